@@ -1,0 +1,53 @@
+import type { AyahRef, Passage } from '../quran';
+
+export const MODES = ['easy', 'medium', 'hard'] as const;
+export type Mode = (typeof MODES)[number];
+
+export type MarkType = 'ok' | 'wrong' | 'missed' | 'extra';
+export type ClarityLevel = 'clear' | 'fair' | 'poor';
+
+export interface Mark extends AyahRef {
+  /** From 1. An extra word has the index of the word before it, or 0 before the passage's first. */
+  wordIndex: number;
+  type: MarkType;
+  /** In Arabic letters. Null for a missed word. */
+  heard: string | null;
+  /** The reciter said something else here, then put it right. */
+  corrected: boolean;
+  endingWrong: boolean;
+  segStartMs: number | null;
+  segEndMs: number | null;
+}
+
+/** What the user decided about a take. Stored beside the evidence, so that it survives re-grading. */
+export interface Choices {
+  /** "I stopped here on purpose": the passage ends with the last word that was recited. */
+  stoppedOnPurpose?: boolean;
+  /** By `markKey`. True: this was right (an extra mark then reads `ok` and is not counted). False: it was a mistake. */
+  overrules?: Readonly<Record<string, boolean>>;
+}
+
+export interface JudgedMark extends Mark {
+  /** Names this mark within its take, in every mode. */
+  markKey: string;
+  overruled: boolean;
+}
+
+export interface Graded {
+  status: 'graded';
+  /** Shorter than the one that was picked, if the user stopped on purpose. */
+  passage: Passage;
+  score: number;
+  clarity: number;
+  clarityLevel: ClarityLevel;
+  /** In the order of the text. */
+  marks: JudgedMark[];
+  /** The take ends before the passage does, so "I stopped here on purpose" can be offered. */
+  stoppedEarly: boolean;
+  /** Most of what was said is not this passage. Nothing should count until the user confirms. */
+  otherPassage: boolean;
+  /** Ayahs whose mistakes are the wording of a look-alike. */
+  drifts: { from: AyahRef; into: AyahRef }[];
+}
+
+export type Grade = Graded | { status: 'unclear' };
