@@ -1,0 +1,84 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { resolve } from 'node:path';
+import express, { type ErrorRequestHandler, type Express, type Response } from 'express';
+import { isAyah } from '../quran';
+import { UpstreamError, type ReferenceAudio } from './reference-audio';
+
+export interface ServerOptions {
+  host: string;
+  /** 0 picks a free one. */
+  port: number;
+  modelsFolder: string;
+  audio: ReferenceAudio;
+  /** The built web app, served at the root. */
+  appFolder?: string | undefined;
+  /** Told of faults on the server's side. Never told who asked. */
+  onFault?: (message: string) => void;
+}
+
+export interface RunningServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+const AUDIO_CACHING = { maxAge: '30d', dotfiles: 'allow' } as const;
+/** Expo puts a hash of the content in these files' names. */
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+function sendStatus(response: Response, status: number, message: string) {
+  response.status(status).set('Cache-Control', 'no-store').type('text/plain').send(`${message}\n`);
+}
+
+function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): Express {
+  const app = express().disable('x-powered-by');
+
+  app.use((request, response, next) => {
+    response.set('X-Content-Type-Options', 'nosniff');
+    if (request.method === 'GET' || request.method === 'HEAD') next();
+    else sendStatus(response.set('Allow', 'GET, HEAD'), 405, 'This server only serves files.');
+  });
+
+  // Revalidated at each use, since a better model can replace one under the same name.
+  app.use('/models', express.static(modelsFolder, { index: false, redirect: false }));
+
+  app.get(/^\/audio\/(\d{3})(\d{3})\.mp3$/, async (request, response, next) => {
+    const [surah = 0, ayah = 0] = Object.values(request.params).map(Number);
+    if (isAyah(surah, ayah)) response.sendFile(resolve(await audio.ayahFile(surah, ayah)), AUDIO_CACHING);
+    else next();
+  });
+
+  if (appFolder) {
+    const setHeaders = (response: Response, path: string) => {
+      if (HASHED_FILE.test(path)) response.set('Cache-Control', 'public, max-age=31536000, immutable');
+    };
+    app.use(express.static(appFolder, { setHeaders }));
+  }
+
+  app.use((_request, response) => sendStatus(response, 404, 'There is no such file.'));
+
+  const handleFault: ErrorRequestHandler = (error: Error & { status?: number }, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    if (error.status !== undefined && error.status < 500) return sendStatus(response, error.status, error.name);
+    onFault?.(error.message);
+    if (error instanceof UpstreamError) sendStatus(response, 502, 'The reference audio could not be fetched.');
+    else sendStatus(response, 500, 'The server could not make that file.');
+  };
+  return app.use(handleFault);
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const server = createApp(options).listen(options.port, options.host);
+  await once(server, 'listening');
+  const { port, address, family } = server.address() as AddressInfo;
+  const isLocal = ['127.0.0.1', '0.0.0.0', '::'].includes(address);
+  const host = isLocal ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
+  return {
+    url: `http://${host}:${port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

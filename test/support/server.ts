@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import express from 'express';
+import { buildWeb } from '../../scripts/setup/build.mjs';
+import { ReferenceAudio } from '../../src/server/reference-audio';
+import { startServer, type RunningServer } from '../../src/server/server';
+import { fixture, root } from './needs';
+import { tempFolder } from './temp';
+
+/** Any request handler, on a free loopback port. */
+export async function listen(handler: RequestListener): Promise<RunningServer> {
+  const server = createServer(handler).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+/** Answers as the upstream host does, for the ayahs in the media sample. */
+export const sampleUpstream = (): RequestListener => express().use(express.static(fixture('media-sample')));
+
+/** The real media server, with an empty cache and the media sample as its upstream. */
+export async function serveMedia(options: { appFolder?: string; modelsFolder?: string; port?: number } = {}) {
+  const { appFolder, modelsFolder = join(root, 'models'), port = 0 } = options;
+  const upstream = await listen(sampleUpstream());
+  const audio = new ReferenceAudio({ folder: tempFolder(), upstream: upstream.url, modelsFolder });
+  const server = await startServer({ host: '127.0.0.1', port, modelsFolder, audio, appFolder });
+  return { url: server.url, close: async () => void (await Promise.all([server.close(), upstream.close()])) };
+}
+
+/** The same with the web app: the export that HIFZ_WEB_BUILD names, or else build/web, rebuilt if it is stale. */
+export async function serveApp(options: { modelsFolder?: string; port?: number } = {}): Promise<RunningServer> {
+  return serveMedia({ ...options, appFolder: process.env.HIFZ_WEB_BUILD ?? (await buildWeb()) });
+}
