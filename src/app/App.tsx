@@ -1,0 +1,87 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { i18n } from '../i18n';
+import { passageName } from '../i18n/format';
+import { failureCode, type FailureCode } from '../platform/failure';
+import { openServices } from '../services';
+import { Loading, Message } from '../ui/Message';
+import { Screen } from '../ui/Screen';
+import { ChosenTheme, useScheme } from '../ui/use-theme';
+import { CrashGuard } from './CrashGuard';
+import { loadFonts } from './load-fonts';
+import { Navigation } from './Navigation';
+import { ServicesContext, useAppSelector } from './state/hooks';
+import { createStore } from './state/store';
+import { Toast } from './Toast';
+
+async function start() {
+  await loadFonts();
+  const services = await openServices();
+  services.reminders.keepScheduled((passage) => ({
+    title: i18n.t('reminder.title'),
+    body: passage ? i18n.t('reminder.due', { passage: passageName(passage) }) : i18n.t('reminder.nothingDue'),
+  }));
+  return { services, store: createStore(services) };
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <Startup />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Startup() {
+  const { t } = useTranslation();
+  const [started, setStarted] = useState<Awaited<ReturnType<typeof start>>>();
+  const [failure, setFailure] = useState<FailureCode>();
+
+  useEffect(() => {
+    if (!started && !failure) start().then(setStarted, (error: unknown) => setFailure(failureCode(error)));
+  }, [started, failure]);
+
+  if (!started) {
+    const retry = { label: t('common.retry'), onPress: () => setFailure(undefined) };
+    return (
+      <Screen>
+        {failure ? (
+          <Message icon="warning" title={t('startup.failed')} detail={t(`failure.${failure}`)} action={retry} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <ServicesContext value={started.services}>
+      <Provider store={started.store}>
+        <Themed>
+          <CrashGuard>
+            <Navigation />
+          </CrashGuard>
+          <Toast />
+        </Themed>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+function Themed({ children }: { children: ReactNode }) {
+  return (
+    <ChosenTheme value={useAppSelector((state) => state.settings.theme)}>
+      <ThemedStatusBar />
+      {children}
+    </ChosenTheme>
+  );
+}
+
+function ThemedStatusBar() {
+  return <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />;
+}

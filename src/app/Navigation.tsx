@@ -1,0 +1,85 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DownloadScreen } from '../features/download/DownloadScreen';
+import { HistoryScreen } from '../features/history/HistoryScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
+import { ListenScreen } from '../features/listen/ListenScreen';
+import { PickerScreen } from '../features/picker/PickerScreen';
+import { RangeScreen } from '../features/picker/RangeScreen';
+import { ProgressScreen } from '../features/progress/ProgressScreen';
+import { SurahScreen } from '../features/progress/SurahScreen';
+import { ReciteScreen } from '../features/recite/ReciteScreen';
+import { ResultScreen } from '../features/result/ResultScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { Icon } from '../ui/Icon';
+import { fonts, typeScale } from '../ui/theme';
+import { useColours, useScheme } from '../ui/use-theme';
+import type { StackRoutes, TabRoutes } from './routes';
+import { useServices } from './state/hooks';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function Tabs() {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon name={route.name} colour={focused ? 'accent' : 'muted'} strokeWidth={focused ? 2.25 : 1.5} />
+        ),
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...typeScale.caption, fontFamily: fonts.strong },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: 60 + bottom, paddingTop: 2, elevation: 0 },
+      })}
+    >
+      <Tab.Screen name="today" component={HomeScreen} />
+      <Tab.Screen name="history" component={HistoryScreen} />
+      <Tab.Screen name="progress" component={ProgressScreen} />
+      <Tab.Screen name="listen" component={ListenScreen} />
+      <Tab.Screen name="settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { ground, page, accent, ink, rule } = useColours();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { library, models } = useServices();
+  // Someone who has recited before and then deleted the model still gets to their history.
+  const [firstRun] = useState(() => !models.status('words').installed && !library.settings.noticeAccepted);
+  return (
+    <NavigationContainer
+      theme={{
+        ...base,
+        colors: { ...base.colors, background: ground, card: page, primary: accent, text: ink, border: rule },
+      }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator initialRouteName={firstRun ? 'Download' : 'Tabs'} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Download" component={DownloadScreen} />
+        <Stack.Screen name="Picker" component={PickerScreen} />
+        <Stack.Screen name="Range" component={RangeScreen} />
+        <Stack.Screen name="ChooseAyahs" component={ChooseAyahsScreen} />
+        <Stack.Screen name="Listen" component={ListenScreen} />
+        <Stack.Screen name="Recite" component={ReciteScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Surah" component={SurahScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

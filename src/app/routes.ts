@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Passage } from '../quran';
+import type { MilestoneCode } from '../revision';
+
+export type Purpose = 'test' | 'listen';
+
+export type TabRoutes = Record<'today' | 'history' | 'progress' | 'listen' | 'settings', undefined>;
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With a passage, it goes on to Recite once the model is there. */
+  Download: { passage: Passage } | undefined;
+  Picker: { purpose: Purpose };
+  Range: { purpose: Purpose; surah: number };
+  ChooseAyahs: { surah: number; ayahs: number[] };
+  /** Listen outside its tab: during the download, or before a test. */
+  Listen: undefined;
+  Recite: { passage: Passage };
+  /** With the milestones that the take has just earned. */
+  Result: { id: string; newMilestones?: MilestoneCode[] };
+  Surah: { surah: number };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,77 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { failureCode, type FailureCode } from '../../platform/failure';
+import type { Services } from '../../services';
+import type { RecitationSummary } from '../../storage';
+
+const HISTORY_PAGE = 50;
+
+type Read<Result = unknown> = (services: Services) => Promise<Result>;
+
+const readServices: BaseQueryFn<Read, unknown, FailureCode> = async (read, { extra }) => {
+  try {
+    return { data: await read(extra as Services) };
+  } catch (error) {
+    return { error: failureCode(error) };
+  }
+};
+
+/** What screens read. Each query is run again whenever the library changes. */
+export const queries = createApi({
+  reducerPath: 'queries',
+  baseQuery: readServices,
+  tagTypes: ['library'],
+  endpoints(build) {
+    const queryBy = <Result, Arg>(read: (services: Services, arg: Arg) => Promise<Result>) =>
+      build.query<Result, Arg>({ query: (arg: Arg) => (services) => read(services, arg), providesTags: ['library'] });
+    const query = <Result>(read: Read<Result>) => queryBy<Result, void>(read);
+
+    return {
+      today: query(async ({ library }) => {
+        const [today, { offerCleanUp }] = await Promise.all([library.today(), library.space()]);
+        return { ...today, offerCleanUp };
+      }),
+      unfinishedTakes: query(({ recorder }) => recorder.unfinished()),
+      recitation: queryBy(({ library }, id: string) => library.recitation(id)),
+      progress: query(async ({ library }) => {
+        const [mastery, milestones, recent] = await Promise.all([
+          library.mastery(),
+          library.milestones(),
+          library.history({ limit: 20 }),
+        ]);
+        return { mastery, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.surah))] };
+      }),
+      scores: queryBy(({ library }, surah: number) => library.scores(surah)),
+      space: query(({ library }) => library.space()),
+      history: build.infiniteQuery<RecitationSummary[], { surah?: number }, RecitationSummary | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page[HISTORY_PAGE - 1],
+        },
+        query:
+          ({ queryArg, pageParam }) =>
+          ({ library }) =>
+            library.history({ ...queryArg, before: pageParam ?? undefined, limit: HISTORY_PAGE }),
+        providesTags: ['library'],
+      }),
+      manifestRead: build.query<boolean, void>({
+        query:
+          () =>
+          ({ models }) =>
+            models.refresh().then(() => true),
+      }),
+    };
+  },
+});
+
+export const refreshQueries = () => queries.util.invalidateTags(['library']);
+
+export const {
+  useHistoryInfiniteQuery,
+  useManifestReadQuery,
+  useProgressQuery,
+  useRecitationQuery,
+  useScoresQuery,
+  useSpaceQuery,
+  useTodayQuery,
+  useUnfinishedTakesQuery,
+} = queries;

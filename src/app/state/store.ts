@@ -1,0 +1,46 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { i18n } from '../../i18n';
+import type { Services } from '../../services';
+import { queries, refreshQueries } from './queries';
+import { downloads, player, settings, toast } from './slices';
+
+/** The services own the state. The store mirrors it for React, for as long as the app runs. */
+export function createStore(services: Services) {
+  const { library, models, listenQueue, wordPlayer, device } = services;
+  const store = configureStore({
+    reducer: {
+      settings: settings.reducer,
+      downloads: downloads.reducer,
+      player: player.reducer,
+      toast: toast.reducer,
+      queries: queries.reducer,
+    },
+    middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(queries.middleware),
+  });
+  const { dispatch } = store;
+
+  dispatch(settings.actions.changed(library.settings));
+  library.subscribe(() => {
+    dispatch(settings.actions.changed(library.settings));
+    dispatch(refreshQueries());
+  });
+  device.onForeground(() => dispatch(refreshQueries()));
+
+  dispatch(toast.actions.regradingChanged(library.regrading));
+  library.subscribeToRegrading((progress) => {
+    const finished = !progress && store.getState().toast.regrading?.total;
+    dispatch(toast.actions.regradingChanged(progress));
+    if (finished) dispatch(toast.actions.shown({ text: i18n.t('settings.regraded') }));
+  });
+
+  for (const kind of ['words', 'endings'] as const) {
+    dispatch(downloads.actions.changed({ kind, status: models.status(kind) }));
+  }
+  models.subscribe((kind, status) => dispatch(downloads.actions.changed({ kind, status })));
+
+  listenQueue.subscribe((queue) => dispatch(player.actions.changed({ queue })));
+  wordPlayer.subscribe((word) => dispatch(player.actions.changed({ word })));
+  return store;
+}
+
+export type Store = ReturnType<typeof createStore>;

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { SerializedError } from '@reduxjs/toolkit';
+import type { FailureCode } from '../../platform/failure';
+import { Loading, Message } from '../../ui/Message';
+
+interface Props {
+  query: { error?: FailureCode | SerializedError; refetch: () => unknown };
+}
+
+/** Stands in for a query that has no data: it is still loading, or it failed. */
+export function Unloaded({ query: { error, refetch } }: Props) {
+  const { t } = useTranslation();
+  if (!error) return <Loading />;
+  return (
+    <Message
+      icon="warning"
+      title={t('common.couldNotLoad')}
+      detail={t(`failure.${typeof error === 'string' ? error : 'unknown'}`)}
+      action={{ label: t('common.retry'), onPress: () => void refetch() }}
+    />
+  );
+}

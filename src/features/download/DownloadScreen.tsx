@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../app/routes';
+import { useAppSelector, useServices } from '../../app/state/hooks';
+import { Button, IconButton, TextButton } from '../../ui/Button';
+import { Cover } from '../../ui/Cover';
+import { Icon } from '../../ui/Icon';
+import { Star } from '../../ui/ornaments/Star';
+import { Dock, Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { column, space } from '../../ui/theme';
+import { DownloadProgress } from './DownloadProgress';
+import { useDownloadAction } from './use-download-action';
+
+const PROMISES = [
+  ['teacher', 'common.caution'],
+  ['book', 'common.edition'],
+  ['private', 'common.privacy'],
+] as const;
+
+export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
+  const { t } = useTranslation();
+  const { models } = useServices();
+  const status = useAppSelector(({ downloads }) => downloads.words);
+  const action = useDownloadAction('words');
+  const passage = route.params?.passage;
+  const done = useIsFocused() && status.installed !== null;
+
+  useEffect(() => {
+    const { state } = models.status('words');
+    if (state === 'absent' || state === 'failed') void models.download('words');
+  }, [models]);
+
+  useEffect(() => {
+    if (!done) return;
+    if (passage) navigation.replace('Recite', { passage });
+    else navigation.popTo('Tabs');
+  }, [done, passage, navigation]);
+
+  return (
+    <Screen>
+      <ScrollView bounces={false}>
+        <Cover style={styles.cover}>
+          {navigation.canGoBack() && (
+            <View style={styles.back}>
+              <IconButton icon="back" colour="onCover" label={t('common.back')} onPress={() => navigation.goBack()} />
+            </View>
+          )}
+          <Star size={112} line="coverGilt" fill="cover" double>
+            <Text role="heading" variant="title" colour="coverGilt" allowFontScaling={false}>
+              {t('appName')}
+            </Text>
+          </Star>
+          <Text variant="heading" colour="onCover" centred>
+            {t('download.tagline')}
+          </Text>
+        </Cover>
+        <View style={[column, styles.promises]}>
+          {PROMISES.map(([icon, text]) => (
+            <View key={icon} style={styles.promise}>
+              <Icon name={icon} colour="giltInk" size={20} />
+              <Text variant="detail" style={styles.fill}>
+                {t(text)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <Dock>
+        <View>
+          <Text variant="strong">{t('download.title')}</Text>
+          <Text variant="caption" colour="muted">
+            {t('download.why')}
+          </Text>
+        </View>
+        <DownloadProgress kind="words" status={status} />
+        {action ? (
+          <Button {...action} kind={status.state === 'downloading' ? 'secondary' : 'primary'} />
+        ) : (
+          <Button busy kind="secondary" label={t('download.pause')} onPress={() => undefined} />
+        )}
+        <TextButton icon="listen" label={t('download.listen')} onPress={() => navigation.navigate('Listen')} />
+      </Dock>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { alignItems: 'center', gap: space.md, padding: space.xl },
+  back: { position: 'absolute', top: space.sm, start: space.sm },
+  promises: { padding: space.gutter, gap: space.md },
+  promise: { flexDirection: 'row', gap: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useAttempt, useServices } from '../../app/state/hooks';
+import { useHistoryInfiniteQuery } from '../../app/state/queries';
+import { passageName } from '../../i18n/format';
+import type { RecitationSummary } from '../../storage';
+import { listContent } from '../../ui/Screen';
+import { Confirm } from '../../ui/Sheet';
+import { Unloaded } from '../common/Unloaded';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface Props {
+  /** Left out, every surah. */
+  surah?: number;
+  /** Above the rows, when there are any. */
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function RecitationList({ surah, header, empty }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { library } = useServices();
+  const attempt = useAttempt();
+  const query = useHistoryInfiniteQuery({ surah });
+  const recitations = useMemo(() => query.data?.pages.flat(), [query.data]);
+  const [doomed, setDoomed] = useState<RecitationSummary>();
+
+  if (!recitations) return <Unloaded query={query} />;
+  return (
+    <>
+      <FlatList
+        data={recitations}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={[listContent, { paddingHorizontal: 0 }]}
+        ListHeaderComponent={recitations.length ? header : null}
+        ListEmptyComponent={empty}
+        onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+        renderItem={({ item }) => (
+          <SwipeToDelete
+            recitation={item}
+            onOpen={() => navigation.navigate('Result', { id: item.id })}
+            onDelete={() => setDoomed(item)}
+          />
+        )}
+      />
+      {doomed && (
+        <Confirm
+          title={t('history.deleteTitle', { passage: passageName(doomed.passage) })}
+          message={t('history.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => attempt(library.deleteRecitation(doomed.id))}
+          onClose={() => setDoomed(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { dayAndTime, pair, passageName, percent } from '../../i18n/format';
+import type { RecitationSummary } from '../../storage';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import type { TouchableProps } from '../../ui/Touchable';
+import { SurahNumber } from '../common/SurahRow';
+
+export function RecitationRow({
+  recitation,
+  ...press
+}: { recitation: RecitationSummary } & Omit<TouchableProps, 'style' | 'children'>) {
+  const { t } = useTranslation();
+  const { passage, createdAt, score, counts } = recitation;
+  const detail = counts ? dayAndTime(createdAt) : pair(dayAndTime(createdAt), t('history.notCounted'));
+  return (
+    <Row
+      aria-label={pair(pair(passageName(passage), percent(score)), detail)}
+      title={passageName(passage)}
+      detail={detail}
+      leading={<SurahNumber surah={passage.surah} />}
+      trailing={
+        <Text variant="heading" colour={counts ? (score === 100 ? 'accent' : 'ink') : 'muted'}>
+          {percent(score)}
+        </Text>
+      }
+      {...press}
+    />
+  );
+}

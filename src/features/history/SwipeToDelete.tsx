@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { passageName } from '../../i18n/format';
+import type { RecitationSummary } from '../../storage';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useColours } from '../../ui/use-theme';
+import { RecitationRow } from './RecitationRow';
+
+interface Props {
+  recitation: RecitationSummary;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+/** A long press and a screen reader's action do the same as the swipe. */
+export function SwipeToDelete({ recitation, onOpen, onDelete }: Props) {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const row = useRef<SwipeableMethods>(null);
+  // In a browser, the end of a drag also counts as a press.
+  const swiped = useRef(false);
+
+  function askToDelete() {
+    row.current?.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={row}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
+      childrenContainerStyle={{ backgroundColor: colours.ground, paddingHorizontal: space.gutter }}
+      renderRightActions={() => (
+        <Touchable
+          aria-label={t('history.deleteNamed', { passage: passageName(recitation.passage) })}
+          onPress={askToDelete}
+          style={[styles.delete, { backgroundColor: colours.wrong }]}
+        >
+          <Icon name="delete" colour="onWrong" size={20} />
+          <Text variant="caption" colour="onWrong">
+            {t('common.delete')}
+          </Text>
+        </Touchable>
+      )}
+    >
+      <RecitationRow
+        recitation={recitation}
+        onPress={() => !swiped.current && onOpen()}
+        onLongPress={() => !swiped.current && onDelete()}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={onDelete}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({ delete: { width: 88, alignItems: 'center', justifyContent: 'center' } });

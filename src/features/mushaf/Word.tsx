@@ -1,0 +1,91 @@
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import type { LineItem } from '../../quran';
+import { fonts, type ColourName } from '../../ui/theme';
+import { useColours } from '../../ui/use-theme';
+import type { Look } from './looks';
+import { ExtraChip, MarkSigns } from './MarkSigns';
+
+interface Props {
+  item: LineItem;
+  look: Look;
+  fontSize: number;
+  height: number;
+  /** The word's share of the spaces on either side. Words meet, so a tap between two is never lost. */
+  before: number;
+  after: number;
+}
+
+function inkOf(item: LineItem, { dimmed, mark }: Look): ColourName {
+  if (dimmed) return 'dimmed';
+  if (item.kind === 'marker') return 'giltInk';
+  return mark === 'wrong' || mark === 'missed' ? mark : 'ink';
+}
+
+export function Word({ item, look, fontSize, height, before, after }: Props) {
+  const colours = useColours();
+  const width = item.widthEm * fontSize;
+  const slot = { width: before + width + after, height };
+  const box = { position: 'absolute', left: after, width, height } as const;
+
+  if (look.hidden && item.kind === 'word') {
+    const blank = { top: height * 0.58, height: Math.max(2, fontSize / 6), borderRadius: fontSize };
+    return (
+      <View style={slot}>
+        <View style={[box, blank, { backgroundColor: colours[look.dimmed ? 'sunken' : 'accentSoft'] }]} />
+      </View>
+    );
+  }
+
+  const drawing = (
+    <>
+      {look.highlighted && <View style={[styles.wash, { backgroundColor: colours.accentWash }]} />}
+      <View style={box}>
+        <MarkSigns look={look} fontSize={fontSize} width={width} />
+        {/* Wider than the word, since Android clips the strokes that overhang a text's box. */}
+        <Text
+          allowFontScaling={false}
+          selectable={false}
+          style={[
+            styles.text,
+            { left: -fontSize, width: width + 2 * fontSize, fontSize, lineHeight: height },
+            { color: colours[inkOf(item, look)] },
+          ]}
+        >
+          {item.text}
+        </Text>
+      </View>
+    </>
+  );
+
+  if (!look.onPress) {
+    return (
+      <View aria-hidden={look.dimmed} style={[slot, styles.inert]}>
+        {drawing}
+      </View>
+    );
+  }
+  return (
+    <View style={[slot, (look.extraBefore ?? look.extraAfter) && styles.raised]}>
+      {look.extraBefore && <ExtraChip extra={look.extraBefore} fontSize={fontSize} height={height} x={slot.width} />}
+      <Pressable
+        role="button"
+        aria-label={look.label ?? item.text}
+        onPress={look.onPress}
+        onLongPress={look.onLongPress}
+        style={({ pressed }) => [styles.target, slot, pressed && styles.pressed]}
+      >
+        {drawing}
+      </Pressable>
+      {look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { position: 'absolute', fontFamily: fonts.quran, textAlign: 'center', writingDirection: 'rtl' },
+  wash: { position: 'absolute', top: 1, bottom: 1, left: -0.25, right: -0.25 },
+  target: { pointerEvents: 'box-only' },
+  inert: { pointerEvents: 'none' },
+  pressed: { opacity: 0.5 },
+  raised: { zIndex: 1 },
+});

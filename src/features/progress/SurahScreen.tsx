@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '../../app/routes';
+import { useProgressQuery, useScoresQuery } from '../../app/state/queries';
+import { surahName } from '../../i18n/format';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { SectionTitle } from '../../ui/Row';
+import { Dock, Header, Screen } from '../../ui/Screen';
+import { space } from '../../ui/theme';
+import { RecitationList } from '../history/RecitationList';
+import { MasteryStar } from './MasteryStar';
+import { ScoreChart } from './ScoreChart';
+
+export function SurahScreen({ navigation, route }: ScreenProps<'Surah'>) {
+  const { t } = useTranslation();
+  const { surah } = route.params;
+  const mastery = useProgressQuery().data?.mastery[surah - 1];
+  const { data: scores } = useScoresQuery(surah);
+  return (
+    <Screen>
+      <Header
+        title={surahName(surah)}
+        subtitle={mastery && t('progress.masteredOf', { mastered: mastery.mastered, total: mastery.ayahCount })}
+        onBack={() => navigation.goBack()}
+        trailing={mastery && <MasteryStar mastery={mastery} size={46} />}
+      />
+      <RecitationList
+        surah={surah}
+        header={
+          <View style={{ paddingHorizontal: space.gutter }}>
+            {scores && scores.length > 0 && (
+              <>
+                <SectionTitle title={t('progress.scores')} />
+                <ScoreChart scores={scores} />
+              </>
+            )}
+            <SectionTitle title={t('progress.recitations')} />
+          </View>
+        }
+        empty={<Message icon="progress" title={t('progress.surahEmpty')} detail={t('progress.surahEmptyDetail')} />}
+      />
+      <Dock>
+        <Button
+          icon="microphone"
+          label={t('progress.testSurah')}
+          onPress={() => navigation.navigate('Range', { purpose: 'test', surah })}
+        />
+      </Dock>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import type { Entry, Review } from './review';
+
+interface Props {
+  marks: Review;
+  selected: Entry | undefined;
+  onSelect: (entry: Entry | undefined) => void;
+}
+
+export function MistakeStepper({ marks, selected, onSelect }: Props) {
+  const { t } = useTranslation();
+  const total = marks.mistakes.length;
+  const index = selected ? marks.mistakes.indexOf(selected) + 1 : 0;
+  const summary = total ? t('result.toReview', { count: total }) : t('result.perfect');
+  return (
+    <View style={styles.row}>
+      {total > 0 && (
+        <IconButton icon="previous" label={t('result.previous')} onPress={() => onSelect(marks.previous(selected))} />
+      )}
+      <View style={styles.text}>
+        <Text variant="strong" centred>
+          {index ? t('result.position', { index, total }) : summary}
+        </Text>
+        {!selected && (
+          <Text variant="caption" colour="muted" centred>
+            {t('result.hint')}
+          </Text>
+        )}
+      </View>
+      {total > 0 && <IconButton icon="next" label={t('result.next')} onPress={() => onSelect(marks.next(selected))} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, text: { flex: 1 } });

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useAttempt, useServices } from '../../app/state/hooks';
+import { ayahName } from '../../i18n/format';
+import type { MilestoneCode } from '../../revision';
+import type { Recitation } from '../../storage';
+import { Notice } from '../../ui/Notice';
+import { column, space } from '../../ui/theme';
+
+interface Props {
+  recitation: Recitation;
+  newMilestones?: MilestoneCode[];
+}
+
+/** What the marks alone do not say, with whatever the user can decide about it. */
+export function ResultNotices({ recitation, newMilestones = [] }: Props) {
+  const { t } = useTranslation();
+  const { library } = useServices();
+  const attempt = useAttempt();
+  const { height } = useWindowDimensions();
+  const { id, grade, choices, counts, assistedAyahs } = recitation;
+  const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { ...choices, stoppedOnPurpose }));
+
+  const notices = [
+    !counts && (
+      <Notice
+        key="uncounted"
+        message={t(grade.otherPassage ? 'result.otherPassage' : 'result.poor')}
+        actions={[{ label: t('result.count'), onPress: () => attempt(library.confirm(id)) }]}
+      />
+    ),
+    choices.stoppedOnPurpose ? (
+      <Notice
+        key="shortened"
+        message={t('result.shortened')}
+        actions={[{ label: t('result.undoShortened'), onPress: () => setStopped(false) }]}
+      />
+    ) : (
+      grade.stoppedEarly &&
+      !grade.otherPassage && (
+        <Notice
+          key="stopped"
+          message={t('result.stoppedEarly')}
+          actions={[{ label: t('result.stoppedOnPurpose'), onPress: () => setStopped(true) }]}
+        />
+      )
+    ),
+    ...grade.drifts.map(({ from, into }) => (
+      <Notice
+        key={ayahName(from) + ayahName(into)}
+        icon="book"
+        message={t('result.drift', { ayah: from.ayah, other: ayahName(into) })}
+      />
+    )),
+    assistedAyahs.length > 0 && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
+    ...newMilestones.map((code) => (
+      <Notice key={code} icon="progress" message={t('progress.newMilestone', { name: t(`milestones.${code}`) })} />
+    )),
+  ].filter(Boolean);
+
+  if (notices.length === 0) return null;
+  return (
+    <ScrollView style={[styles.notices, { maxHeight: height / 4 }]} contentContainerStyle={[column, styles.content]}>
+      {notices}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, flexShrink: 0 },
+  content: { padding: 6, paddingBottom: 0, gap: space.xs },
+});

@@ -1,0 +1,100 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../app/routes';
+import { useRecitationQuery } from '../../app/state/queries';
+import type { Recitation } from '../../storage';
+import { Button } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { Dock, Header, Screen } from '../../ui/Screen';
+import { space } from '../../ui/theme';
+import { ayahNumbers } from '../common/ayah-numbers';
+import { Unloaded } from '../common/Unloaded';
+import { Mushaf } from '../mushaf/Mushaf';
+import { MistakeStepper } from './MistakeStepper';
+import { ResultNotices } from './ResultNotices';
+import { review, type Entry } from './review';
+import { ScoreCover } from './ScoreCover';
+import { useMarkedLooks } from './use-marked-looks';
+import { useWordPlayback } from './use-word-playback';
+import { WordPanel } from './WordPanel';
+
+export function ResultScreen(props: ScreenProps<'Result'>) {
+  const { t } = useTranslation();
+  const query = useRecitationQuery(props.route.params.id);
+  if (query.data) return <Result {...props} recitation={query.data} />;
+  return (
+    <Screen>
+      <Header title={t('result.title')} onBack={() => props.navigation.goBack()} />
+      {query.data === null ? <Message icon="delete" title={t('result.gone')} /> : <Unloaded query={query} />}
+    </Screen>
+  );
+}
+
+function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { recitation: Recitation }) {
+  const { t } = useTranslation();
+  const { grade } = recitation;
+  const { passage } = grade;
+  const marks = useMemo(() => review(grade.marks), [grade.marks]);
+  const ayahs = useMemo(() => ayahNumbers(passage), [passage]);
+  const { playWord, playAyah } = useWordPlayback(recitation.id);
+
+  // The page stays where it is when the panel closes, so the last word that was chosen is kept.
+  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  const [panelOpen, setPanelOpen] = useState(false);
+  const chosen = marks.find(chosenKey);
+  const selected = panelOpen ? chosen : undefined;
+
+  const select = useCallback((entry: Entry | undefined) => {
+    setChosenKey(entry?.mark.markKey ?? null);
+    setPanelOpen(true);
+  }, []);
+  const onTap = useCallback(
+    (entry: Entry) => {
+      select(entry);
+      playWord(entry);
+    },
+    [select, playWord],
+  );
+  const lookOf = useMarkedLooks({ passage, marks, selected, onTap, onHold: playAyah });
+
+  return (
+    <Screen>
+      <ScoreCover recitation={recitation} onBack={() => navigation.goBack()} />
+      {!selected && <ResultNotices recitation={recitation} newMilestones={route.params.newMilestones} />}
+      <Mushaf
+        surah={passage.surah}
+        ayahs={ayahs}
+        focus={chosen?.mark ?? { surah: passage.surah, ayah: passage.startAyah }}
+        lookOf={lookOf}
+      />
+      <Dock>
+        {selected && (
+          <WordPanel
+            recitation={recitation}
+            entry={selected}
+            onPlayWord={() => playWord(selected)}
+            onPlayAyah={() => playAyah(selected)}
+            onClose={() => setPanelOpen(false)}
+          />
+        )}
+        <MistakeStepper marks={marks} selected={selected} onSelect={select} />
+        <View style={styles.buttons}>
+          <Button
+            kind="secondary"
+            label={t('result.again')}
+            style={styles.button}
+            onPress={() => navigation.replace('Recite', { passage })}
+          />
+          <Button
+            label={t('common.done')}
+            style={styles.button}
+            onPress={() => navigation.popTo('Tabs', { screen: 'today' })}
+          />
+        </View>
+      </Dock>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: space.sm }, button: { flex: 1 } });

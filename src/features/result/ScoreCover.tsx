@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { dayAndTime, pair, passageName, percent } from '../../i18n/format';
+import type { Recitation } from '../../storage';
+import { IconButton } from '../../ui/Button';
+import { Cover } from '../../ui/Cover';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+
+export function ScoreCover({ recitation, onBack }: { recitation: Recitation; onBack: () => void }) {
+  const { t } = useTranslation();
+  const { passage, score, clarityLevel } = recitation.grade;
+  const clarity = t('result.clarity', { level: t(`clarity.${clarityLevel}`) });
+  return (
+    <Cover style={styles.cover}>
+      <IconButton icon="back" colour="onCover" label={t('common.back')} onPress={onBack} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" colour="onCover">
+          {passageName(passage)}
+        </Text>
+        <Text variant="caption" colour="onCoverMuted">
+          {dayAndTime(recitation.createdAt)}
+        </Text>
+        <Text variant="caption" colour="onCover">
+          {pair(clarity, t('result.mode', { mode: t(`modes.${recitation.mode}`) }))}
+        </Text>
+      </View>
+      <View accessible role="img" aria-label={t('result.score', { score: percent(score) })}>
+        <Text variant="figure" colour="coverGilt" allowFontScaling={false}>
+          {percent(score)}
+        </Text>
+      </View>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingStart: space.xs,
+    paddingEnd: space.lg,
+  },
+  text: { flex: 1 },
+});

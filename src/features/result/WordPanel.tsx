@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
+import { ayahWords } from '../../quran';
+import type { Recitation } from '../../storage';
+import { IconButton, TextButton } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useColours } from '../../ui/use-theme';
+import { Sign } from '../mushaf/MarkSigns';
+import { verdictOf, type Entry } from './review';
+import { MARK_LOOKS } from './use-marked-looks';
+
+interface Props {
+  recitation: Recitation;
+  entry: Entry;
+  onPlayWord: () => void;
+  onPlayAyah: () => void;
+  onClose: () => void;
+}
+
+export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPlayAyah, onClose }: Props) {
+  const { t } = useTranslation();
+  const { library } = useServices();
+  const attempt = useAttempt();
+  const playing = useAppSelector(({ player }) => player.word);
+  const { mark, added } = entry;
+  const verdict = verdictOf(mark);
+  const sign = verdict === 'extra' ? verdict : MARK_LOOKS[verdict];
+  const mistake = mark.type !== 'ok' || mark.endingWrong;
+
+  function overrule() {
+    const overrules = { ...choices.overrules };
+    if (mark.overruled) delete overrules[mark.markKey];
+    else overrules[mark.markKey] = mistake;
+    attempt(library.setChoices(id, { ...choices, overrules }));
+  }
+
+  function overruleLabel() {
+    if (mark.overruled) return t('result.undo');
+    if (!mistake) return t('result.reject');
+    return t(added ? 'result.acceptExtra' : 'result.accept');
+  }
+
+  function detail() {
+    if (playing) return t(`result.playing.${playing}`);
+    if (mark.heard && (added || (mark.type === 'wrong' && !mark.overruled)))
+      return t('result.heard', { word: mark.heard });
+    return t('mushaf.ayah', { ayah: mark.ayah });
+  }
+
+  return (
+    <View
+      role="region"
+      aria-label={t('result.selected')}
+      aria-live="polite"
+      style={[styles.panel, { borderColor: useColours().rule }]}
+    >
+      <View style={styles.row}>
+        {sign && <Sign mark={sign} size={20} />}
+        <View style={styles.text}>
+          <Text variant="strong">{t(`marks.${verdict}`)}</Text>
+          <Text variant="detail" colour="muted">
+            {detail()}
+          </Text>
+        </View>
+        {!added && (
+          <Text variant="quran" style={styles.word}>
+            {ayahWords(mark.surah, mark.ayah)[mark.wordIndex - 1]}
+          </Text>
+        )}
+        <IconButton icon="down" colour="muted" label={t('result.closeWord')} onPress={onClose} />
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        <TextButton icon="sound" label={t('result.word')} spokenLabel={t('result.playWord')} onPress={onPlayWord} />
+        <TextButton icon="play" label={t('result.ayah')} spokenLabel={t('result.playAyah')} onPress={onPlayAyah} />
+        <TextButton label={overruleLabel()} onPress={overrule} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderBottomWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.md },
+  text: { flex: 1 },
+  word: { fontSize: 26, lineHeight: 52, paddingHorizontal: space.xs },
+  actions: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});

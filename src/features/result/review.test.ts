@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { review, verdictOf } from './review';
+
+const ayah = { surah: 112, ayah: 1 };
+const marks = (...rows) =>
+  rows.map(([wordIndex, type, more], index) => ({ ...ayah, wordIndex, type, markKey: `${index}`, ...more }));
+
+test('an extra is told apart from the word before it, even once it is overruled', () => {
+  const { word, addedAfter } = review(marks([0, 'extra'], [1, 'ok'], [1, 'ok', { overruled: true }], [1, 'extra']));
+  assert.equal(word(ayah, 0), undefined);
+  assert.equal(addedAfter(ayah, 0).length, 1);
+  assert.equal(word(ayah, 1).mark.markKey, '1');
+  assert.deepEqual(
+    addedAfter(ayah, 1).map(({ mark }) => verdictOf(mark)),
+    ['accepted', 'extra'],
+  );
+});
+
+test('stepping visits mistakes and wrong endings in order, from any word, and goes round', () => {
+  const { next, previous, find } = review(
+    marks([1, 'wrong'], [2, 'ok', { corrected: true }], [3, 'ok', { endingWrong: true }], [4, 'missed']),
+  );
+  assert.deepEqual(
+    [next(), next(find('0')), next(find('1')), next(find('3'))].map(({ order }) => order),
+    [0, 2, 2, 0],
+  );
+  assert.deepEqual(
+    [previous(), previous(find('1')), previous(find('0'))].map(({ order }) => order),
+    [3, 0, 3],
+  );
+  assert.equal(review(marks([1, 'ok'])).next(), undefined);
+});

@@ -1,0 +1,47 @@
+import type { JudgedMark } from '../../grading/types';
+import type { AyahRef } from '../../quran';
+
+/** A mark, and whether it is about something added. An overruled Extra has the type `ok`, so its type cannot say. */
+export interface Entry {
+  mark: JudgedMark;
+  added: boolean;
+  /** Its place among all the marks. */
+  order: number;
+}
+
+export type Verdict = 'ok' | 'wrong' | 'missed' | 'extra' | 'ending' | 'corrected' | 'accepted';
+
+export function verdictOf({ type, endingWrong, overruled, corrected }: JudgedMark): Verdict {
+  if (type !== 'ok') return type;
+  if (endingWrong) return 'ending';
+  if (overruled) return 'accepted';
+  return corrected ? 'corrected' : 'ok';
+}
+
+const placeOf = (ayah: number, wordIndex: number) => `${ayah}:${wordIndex}`;
+
+/** Arranges a take's marks for the page, and for stepping from mistake to mistake. */
+export function review(marks: readonly JudgedMark[]) {
+  const places = new Map<string, Entry[]>();
+  const entries = marks.map((mark, order) => {
+    const place = placeOf(mark.ayah, mark.wordIndex);
+    const here = places.get(place) ?? [];
+    const entry = { mark, order, added: mark.wordIndex === 0 || here.length > 0 };
+    places.set(place, [...here, entry]);
+    return entry;
+  });
+  const mistakes = entries.filter(({ mark }) => mark.type !== 'ok' || mark.endingWrong);
+  const at = ({ ayah }: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
+
+  return {
+    mistakes,
+    find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
+    word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ added }) => !added),
+    addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ added }) => added),
+    /** Both go round at the ends. */
+    next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
+    previous: (from?: Entry) => mistakes.findLast(({ order }) => order < (from?.order ?? 0)) ?? mistakes.at(-1),
+  };
+}
+
+export type Review = ReturnType<typeof review>;

@@ -1,0 +1,63 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Passage } from '../../quran';
+import { inPassage } from '../common/ayah-numbers';
+import type { ExtraLook, LookOf, MarkLook } from '../mushaf/looks';
+import { verdictOf, type Entry, type Review, type Verdict } from './review';
+
+export const MARK_LOOKS: Partial<Record<Verdict, MarkLook>> = {
+  wrong: 'wrong',
+  missed: 'missed',
+  corrected: 'corrected',
+  accepted: 'corrected',
+};
+
+interface Options {
+  passage: Passage;
+  marks: Review;
+  selected: Entry | undefined;
+  onTap: (entry: Entry) => void;
+  onHold: (entry: Entry) => void;
+}
+
+/** Draws a take's marks on the page. */
+export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Options): LookOf {
+  const { t } = useTranslation();
+  return useCallback<LookOf>(
+    (item) => {
+      if (!inPassage(passage, item)) return { dimmed: true };
+      if (item.kind === 'marker') return {};
+      const entry = marks.word(item, item.wordIndex);
+      if (!entry) return { dimmed: true };
+
+      function chip(added: Entry[]): ExtraLook | undefined {
+        const standing = added.filter(({ mark }) => mark.type === 'extra');
+        const shown = standing.length ? standing : added;
+        const [first] = shown;
+        if (!first) return;
+        const current = selected ? added.indexOf(selected) : -1;
+        const word = shown.map(({ mark }) => mark.heard).join(' ');
+        return {
+          count: shown.length,
+          label: t('marks.spoken', { mark: t(`marks.${verdictOf(first.mark)}`), word }),
+          dismissed: standing.length === 0,
+          selected: current >= 0,
+          onPress: () => onTap(current < 0 ? first : (added[(current + 1) % added.length] ?? first)),
+        };
+      }
+
+      const verdict = verdictOf(entry.mark);
+      return {
+        mark: MARK_LOOKS[verdict],
+        endingWrong: entry.mark.endingWrong,
+        selected: entry === selected,
+        label: verdict === 'ok' ? undefined : t('marks.spoken', { mark: t(`marks.${verdict}`), word: item.text }),
+        onPress: () => onTap(entry),
+        onLongPress: () => onHold(entry),
+        extraBefore: item.wordIndex === 1 ? chip(marks.addedAfter(item, 0)) : undefined,
+        extraAfter: chip(marks.addedAfter(item, item.wordIndex)),
+      };
+    },
+    [passage, marks, selected, onTap, onHold, t],
+  );
+}

@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useToast } from '../../app/state/hooks';
+import type { Entry } from './review';
+
+export function useWordPlayback(recitationId: string) {
+  const { t } = useTranslation();
+  const { wordPlayer } = useServices();
+  const show = useToast();
+
+  useFocusEffect(useCallback(() => () => wordPlayer.stop(), [wordPlayer]));
+
+  const playWord = useCallback(
+    ({ mark, added }: Entry) =>
+      void wordPlayer.playWord(recitationId, added ? { ...mark, type: 'extra' } : mark).then((played) => {
+        if (played?.own === 'missing') show(t('result.noOwnAudio'), true);
+        else if (played?.reference === 'unavailable') show(t('result.noReference'), true);
+      }),
+    [wordPlayer, recitationId, show, t],
+  );
+
+  const playAyah = useCallback(
+    ({ mark: { surah, ayah } }: Entry) =>
+      void wordPlayer.playAyah({ surah, ayah }).then((played) => {
+        if (played === 'unavailable') show(t('result.noReference'), true);
+      }),
+    [wordPlayer, show, t],
+  );
+
+  return { playWord, playAyah };
+}

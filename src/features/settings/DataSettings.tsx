@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt, useServices, useToast } from '../../app/state/hooks';
+import { useSpaceQuery } from '../../app/state/queries';
+import { fileSize } from '../../i18n/format';
+import { Button } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
+import { Icon } from '../../ui/Icon';
+import { Row, SectionTitle } from '../../ui/Row';
+import { Confirm, Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+const AGES_IN_DAYS = [90, 30, 7, 0];
+
+function RemoveAudio({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { library } = useServices();
+  const attempt = useAttempt();
+  const show = useToast();
+  const [olderThanDays, setOlderThanDays] = useState(90);
+
+  async function remove() {
+    onClose();
+    const freed = await library.removeAudio({ olderThanDays });
+    show(freed ? t('settings.freed', { size: fileSize(freed) }) : t('settings.nothingToRemove'));
+  }
+
+  return (
+    <Sheet title={t('settings.removeAudio')} onClose={onClose}>
+      <Text colour="muted">{t('settings.removeAudioQuestion')}</Text>
+      <Text variant="strong">{t('settings.olderThan')}</Text>
+      <Choices
+        label={t('settings.olderThan')}
+        options={AGES_IN_DAYS.map((count) => ({
+          value: count,
+          label: count ? t('settings.days', { count }) : t('settings.anyAge'),
+        }))}
+        value={olderThanDays}
+        onChange={setOlderThanDays}
+      />
+      <Button kind="danger" label={t('settings.remove')} onPress={() => attempt(remove())} />
+    </Sheet>
+  );
+}
+
+export function DataSettings() {
+  const { t } = useTranslation();
+  const { library } = useServices();
+  const attempt = useAttempt();
+  const show = useToast();
+  const { data: used } = useSpaceQuery();
+  const [sheet, setSheet] = useState<'audio' | 'erase'>();
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      <SectionTitle title={t('settings.data')} />
+      <Row
+        title={t('settings.space')}
+        detail={used && t('settings.spaceUsed', { count: used.recordings, size: fileSize(used.audioBytes) })}
+      />
+      {Boolean(used?.recordings) && (
+        <Row
+          title={t('settings.removeAudio')}
+          detail={t('settings.removeAudioDetail')}
+          trailing={<Icon name="next" colour="muted" />}
+          onPress={() => setSheet('audio')}
+        />
+      )}
+      <Row
+        title={t('settings.erase')}
+        detail={t('settings.eraseDetail')}
+        colour="wrong"
+        trailing={<Icon name="next" colour="muted" />}
+        onPress={() => setSheet('erase')}
+      />
+      {sheet === 'audio' && <RemoveAudio onClose={close} />}
+      {sheet === 'erase' && (
+        <Confirm
+          title={t('settings.eraseTitle')}
+          message={t('settings.eraseMessage')}
+          confirmLabel={t('settings.eraseConfirm')}
+          onConfirm={() => attempt(library.eraseAll().then(() => show(t('settings.erased'))))}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

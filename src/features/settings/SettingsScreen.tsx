@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector, useSettings } from '../../app/state/hooks';
+import { useManifestReadQuery } from '../../app/state/queries';
+import { Choices } from '../../ui/Choices';
+import { SectionTitle } from '../../ui/Row';
+import { Body, Header, Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { CheckingSettings } from './CheckingSettings';
+import { DataSettings } from './DataSettings';
+import { ModelRow } from './ModelRow';
+import { ReminderSettings } from './ReminderSettings';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+const ABOUT = ['common.caution', 'common.edition', 'common.privacy', 'settings.credits'] as const;
+
+/** Offline, nobody can say that there is no endings model, so it stays on offer. */
+function useEndingsExist(): boolean {
+  const { isSuccess: manifestRead } = useManifestReadQuery();
+  return useAppSelector(({ downloads: { endings } }) => {
+    const unlisted = (manifestRead || endings.failure === 'not-offered') && !endings.offered;
+    return endings.installed !== null || !unlisted;
+  });
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const [{ theme }, updateSettings] = useSettings();
+  const endingsExist = useEndingsExist();
+  return (
+    <Screen>
+      <Header title={t('tabs.settings')} />
+      <Body>
+        <CheckingSettings endingsExist={endingsExist} />
+        <ReminderSettings />
+        <SectionTitle title={t('settings.appearance')} />
+        <View style={styles.block}>
+          <Choices
+            label={t('settings.appearance')}
+            options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={theme}
+            onChange={(value) => updateSettings({ theme: value })}
+          />
+        </View>
+        <SectionTitle title={t('settings.models')} />
+        <ModelRow kind="words" />
+        {endingsExist && <ModelRow kind="endings" />}
+        <DataSettings />
+        <SectionTitle title={t('settings.about')} />
+        <View style={styles.block}>
+          {ABOUT.map((text) => (
+            <Text key={text} variant="detail" colour="muted">
+              {t(text)}
+            </Text>
+          ))}
+        </View>
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ block: { paddingTop: space.md, gap: space.md } });

@@ -1,0 +1,77 @@
+import { getLocales } from 'expo-localization';
+import { getSurah, type AyahRef, type Passage } from '../quran';
+import { i18n } from '.';
+
+const { t } = i18n;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** The device's region decides the order of dates and the clock, as long as it speaks the app's language. */
+function locale(): string {
+  return getLocales().find(({ languageCode }) => languageCode === i18n.language)?.languageTag ?? i18n.language;
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatDate(date: Date | number, options: Intl.DateTimeFormatOptions): string {
+  const key = i18n.language + JSON.stringify(options);
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale(), options);
+  formatters.set(key, formatter);
+  return formatter.format(date);
+}
+
+const midnight = (date: Date) => new Date(date.getFullYear(), date.getMonth(), date.getDate()).getTime();
+
+/** Takes a time, or a local day written as YYYY-MM-DD. */
+const dateOf = (when: number | string) => new Date(typeof when === 'string' ? `${when}T12:00:00` : when);
+
+export function shortDate(when: number | string): string {
+  const date = dateOf(when);
+  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return formatDate(date, { day: 'numeric', month: 'short', year });
+}
+
+export function dayName(when: number | string): string {
+  const offset = Math.round((midnight(dateOf(when)) - midnight(new Date())) / DAY_MS);
+  if (offset === 0) return t('units.today');
+  if (offset === 1) return t('units.tomorrow');
+  return offset === -1 ? t('units.yesterday') : shortDate(when);
+}
+
+export const longDate = (day: string) => formatDate(dateOf(day), { weekday: 'long', day: 'numeric', month: 'long' });
+
+export const timeOfDay = (when: Date | number) => formatDate(when, { hour: 'numeric', minute: '2-digit' });
+
+export const pair = (first: string, second: string) => t('units.pair', { first, second });
+
+export const dayAndTime = (when: number) => pair(dayName(when), timeOfDay(when));
+
+export function stopwatch(ms: number): string {
+  const seconds = Math.floor(ms / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export const percent = (value: number) => t('units.percent', { value });
+
+export function fileSize(bytes: number): string {
+  if (bytes >= 1e9) return t('units.gigabytes', { value: Math.round(bytes / 1e8) / 10 });
+  return t('units.megabytes', { value: bytes < 1e7 ? Math.ceil(bytes / 1e5) / 10 : Math.round(bytes / 1e6) });
+}
+
+export function timeLeft(seconds: number): string {
+  return seconds < 90
+    ? t('download.secondsLeft', { count: Math.max(1, Math.round(seconds)) })
+    : t('download.minutesLeft', { count: Math.round(seconds / 60) });
+}
+
+export const surahName = (surah: number) => getSurah(surah).nameTranslit;
+
+export function passageName({ surah, startAyah, endAyah }: Passage): string {
+  return startAyah === endAyah
+    ? t('passage.ayah', { surah: surahName(surah), ayah: startAyah })
+    : t('passage.range', { surah: surahName(surah), from: startAyah, to: endAyah });
+}
+
+export const passageLength = ({ startAyah, endAyah }: Passage) => t('units.ayahs', { count: endAyah - startAyah + 1 });
+
+export const ayahName = ({ surah, ayah }: AyahRef) =>
+  t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah });

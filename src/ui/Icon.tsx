@@ -1,0 +1,92 @@
+// One import an icon: Metro would bundle the whole set from the package's index.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Square from 'lucide-react-native/icons/square';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import type { ColourName } from './theme';
+import { useColours } from './use-theme';
+
+const ICONS = {
+  back: ArrowLeft,
+  bell: Bell,
+  book: BookOpen,
+  check: Check,
+  close: X,
+  delete: Trash,
+  down: ChevronDown,
+  download: Download,
+  hide: EyeOff,
+  history: ScrollText,
+  info: Info,
+  listen: Headphones,
+  microphone: Mic,
+  microphoneOff: MicOff,
+  minus: Minus,
+  next: ChevronRight,
+  offline: WifiOff,
+  pause: Pause,
+  play: Play,
+  plus: Plus,
+  previous: ChevronLeft,
+  private: Lock,
+  progress: Sprout,
+  repeat: Repeat,
+  retry: RotateCcw,
+  search: Search,
+  settings: SlidersHorizontal,
+  show: Eye,
+  skipBack: SkipBack,
+  skipForward: SkipForward,
+  sound: Volume2,
+  stop: Square,
+  teacher: Users,
+  today: Sunrise,
+  warning: TriangleAlert,
+};
+
+export type IconName = keyof typeof ICONS;
+
+interface Props {
+  name: IconName;
+  colour?: ColourName;
+  size?: number;
+  filled?: boolean;
+  strokeWidth?: number;
+}
+
+export function Icon({ name, colour = 'ink', size = 22, filled, strokeWidth = 1.75 }: Props) {
+  const tint = useColours()[colour];
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden color={tint} fill={filled ? tint : 'none'} size={size} strokeWidth={strokeWidth} />;
+}

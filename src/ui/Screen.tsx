@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { column, space } from './theme';
+import { useColours } from './use-theme';
+
+export function Screen({ children }: { children: ReactNode }) {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: useColours().ground, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  trailing?: ReactNode;
+  /** A tab's title is large, unless the page needs the room. */
+  compact?: boolean;
+}
+
+export function Header({ title, subtitle, onBack, trailing, compact = Boolean(onBack) }: HeaderProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[column, styles.header, onBack && styles.withBack, !compact && styles.large, { marginTop: top }]}>
+      {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+      <View style={styles.fill}>
+        <Text role="heading" variant={compact ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" colour="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function Body({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={listContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The bar that holds a screen's main action. Tabs keep clear of the home bar themselves. */
+export function Dock({ children, aboveTabs }: { children: ReactNode; aboveTabs?: boolean }) {
+  const colours = useColours();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.dock, { borderColor: colours.rule, paddingBottom: aboveTabs ? 0 : bottom }]}>
+      <View style={[column, styles.dockContent]}>{children}</View>
+    </View>
+  );
+}
+
+export const listContent = { ...column, flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.xl };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingStart: space.gutter,
+    paddingEnd: space.gutter,
+    paddingVertical: space.sm,
+  },
+  large: { paddingTop: space.gutter },
+  withBack: { paddingStart: space.xs },
+  dock: { borderTopWidth: 1 },
+  dockContent: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },
+});
