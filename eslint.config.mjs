@@ -1,0 +1,127 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import { dirname, join, relative, resolve, sep } from 'node:path';
+import tseslint from 'typescript-eslint';
+
+const PURE = ['quran', 'recognition', 'grading', 'revision'];
+const SERVICES = [...PURE, 'platform', 'storage', 'media', 'recording', 'playback'];
+const SCREENS = ['ui', 'i18n', 'features', 'app'];
+const NODE_ONLY = ['node', 'server', 'cli'];
+
+/** What each folder of src/ may import. */
+const LAYERS = {
+  quran: [],
+  recognition: [],
+  grading: ['quran', 'recognition'],
+  revision: ['quran'],
+  platform: ['recognition'],
+  storage: [...PURE, 'platform'],
+  media: ['quran', 'platform'],
+  recording: [...PURE, 'platform', 'storage', 'media'],
+  playback: [...PURE, 'platform', 'storage', 'media', 'recording'],
+  services: SERVICES,
+  i18n: PURE,
+  ui: ['quran', 'i18n'],
+  features: [...SERVICES, 'services', ...SCREENS],
+  app: [...SERVICES, 'services', ...SCREENS],
+  node: SERVICES,
+  server: [...SERVICES, 'node'],
+  cli: [...SERVICES, 'node', 'server'],
+};
+
+const layerOf = (path) => relative(join(import.meta.dirname, 'src'), path).split(sep)[0];
+
+function importProblem(file, source) {
+  const from = layerOf(file);
+  if (!(from in LAYERS)) return `Add src/${from} to the layers in eslint.config.mjs.`;
+  if (!source.startsWith('.')) {
+    if (PURE.includes(from)) return `src/${from} is pure: it imports no library.`;
+    return source.startsWith('node:') && !NODE_ONLY.includes(from) && `src/${from} runs on phones, which lack Node.`;
+  }
+  const to = layerOf(resolve(dirname(file), source));
+  return to !== from && to in LAYERS && !LAYERS[from].includes(to) && `src/${from} may not import src/${to}.`;
+}
+
+const importDirection = {
+  create: (context) => ({
+    'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration'({ source }) {
+      const message = typeof source?.value === 'string' && importProblem(context.filename, source.value);
+      if (message) context.report({ node: source, message });
+    },
+  }),
+};
+
+const message = "The phones' JavaScript engine, Hermes, lacks this, and browser tests would not notice.";
+const HERMES_LACKS = {
+  globals: ['WebAssembly', 'Worker', 'Float16Array', 'SharedArrayBuffer', 'Buffer', 'Iterator'].map((name) => ({
+    name,
+    message,
+  })),
+  properties: [
+    ...['toSorted', 'union', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({ property, message })),
+    ...[
+      'Object.groupBy',
+      'Map.groupBy',
+      'Array.fromAsync',
+      'AbortSignal.any',
+      'Intl.RelativeTimeFormat',
+      'Intl.ListFormat',
+      'Intl.Segmenter',
+      'Intl.DisplayNames',
+    ].map((name) => ({ object: name.split('.')[0], property: name.split('.')[1], message })),
+  ],
+};
+
+const TESTS = ['**/*.test.ts', 'test/**'];
+const inLayers = (layers) => layers.map((layer) => `src/${layer}/**`);
+
+export default defineConfig(
+  globalIgnores(['build', 'dist', 'public', 'android', 'ios', '.expo', '**/.venv', '.carry', 'training']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  // Expo loads these as CommonJS.
+  { files: ['*.js', 'plugins/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: inLayers(SCREENS), extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { house: { rules: { 'import-direction': importDirection } } },
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { 'house/import-direction': 'error', '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...inLayers(NODE_ONLY), '**/*.web.{ts,tsx}', '**/*.worker.ts', 'src/platform/web/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...HERMES_LACKS.globals],
+      'no-restricted-properties': ['error', ...HERMES_LACKS.properties],
+    },
+  },
+  {
+    files: inLayers(PURE),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'NewExpression[callee.name="Date"][arguments.length=0]',
+            'MemberExpression[property.name="now"][object.name=/^(Date|performance)$/]',
+            'MemberExpression[object.name="Math"][property.name="random"]',
+            'CallExpression[callee.name=/^(fetch|setTimeout|setInterval)$/]',
+          ].join(', '),
+          message: 'This layer is pure: pass time, chance and data in as arguments.',
+        },
+      ],
+    },
+  },
+);
