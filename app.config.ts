@@ -1,0 +1,80 @@
+// Expo compiles only this file. This lets it import other TypeScript.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { description, version } from './package.json';
+import { nativeMediaUrl } from './src/platform/media-url';
+
+const APP_ID = process.env.HIFZ_APP_ID ?? 'org.hifzchecker.app';
+const COVER = '#0F3D2E';
+
+// Gradle and Xcode both make their JavaScript with `expo export:embed`, so a release with no media address stops there.
+const isBundlingRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+nativeMediaUrl(process.env.EXPO_PUBLIC_MEDIA_URL, { release: isBundlingRelease });
+
+const usesApi = (category: string, ...reasons: string[]) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: reasons,
+});
+
+/** Asked for by the project template or by libraries, for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+const config: ExpoConfig = {
+  name: 'Hifz',
+  slug: 'hifz',
+  description,
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        usesApi('DiskSpace', 'E174.1'), // Checking for room before writing.
+        usesApi('FileTimestamp', 'C617.1'), // Files in the app's own container.
+        usesApi('SystemBootTime', '35F9.1'), // Timers.
+        usesApi('UserDefaults', 'CA92.1'), // The app's own preferences.
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/emblem.png',
+      monochromeImage: './assets/icons/emblem.png',
+      backgroundColor: COVER,
+    },
+  },
+  web: { output: 'single', favicon: './assets/icons/icon-192.png', themeColor: COVER },
+  plugins: [
+    // First, because Expo applies changes in reverse, and this one undoes some of the others'.
+    './plugins/with-privacy.ts',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Hifz listens to your recitation to check it. The recording never leaves this device.',
+        enableBackgroundPlayback: true,
+        enableBackgroundRecording: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: COVER }],
+    ['expo-splash-screen', { image: './assets/icons/emblem.png', imageWidth: 240, backgroundColor: COVER }],
+  ],
+};
+
+export default config;
