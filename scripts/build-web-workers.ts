@@ -1,0 +1,18 @@
+// Metro cannot bundle ONNX Runtime or an audio worklet, so these go into public/, which the export copies as it is.
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSync } from 'esbuild';
+
+const root = join(__dirname, '..');
+const outdir = join(root, 'public/workers');
+const RUNTIME = 'ort-wasm-simd-threaded.wasm';
+
+buildSync({
+  entryPoints: ['files', 'microphone', 'model'].map((name) => join(root, `src/platform/workers/${name}.ts`)),
+  outdir,
+  bundle: true,
+  minify: true,
+  format: 'esm',
+  target: 'es2022',
+});
+copyFileSync(require.resolve(`onnxruntime-web/${RUNTIME}`), join(outdir, RUNTIME));

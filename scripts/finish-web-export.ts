@@ -1,0 +1,49 @@
+// Turns the folder that `expo export` wrote into an app that can be installed and opened offline.
+import { createHash } from 'node:crypto';
+import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import { buildSync } from 'esbuild';
+import app from '../app.config';
+
+const root = join(__dirname, '..');
+const SERVICE_WORKER = 'service-worker.js';
+const ICON_SIZES = [192, 512];
+const HEAD = '<link rel="manifest" href="/manifest.webmanifest"><link rel="apple-touch-icon" href="/icon-192.png">';
+
+function addManifest(folder: string): void {
+  const icons = ICON_SIZES.map((size) => {
+    copyFileSync(join(root, `assets/icons/icon-${size}.png`), join(folder, `icon-${size}.png`));
+    return { src: `/icon-${size}.png`, sizes: `${size}x${size}`, type: 'image/png', purpose: 'any maskable' };
+  });
+  const colour = app.web?.themeColor;
+  const manifest = { name: app.name, description: app.description, start_url: '/', display: 'standalone', icons };
+  writeFileSync(
+    join(folder, 'manifest.webmanifest'),
+    JSON.stringify({ ...manifest, theme_color: colour, background_color: colour }),
+  );
+
+  const page = join(folder, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace(HEAD, '').replace('</head>', `${HEAD}</head>`));
+}
+
+function addServiceWorker(folder: string): void {
+  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((file) => statSync(join(folder, file)).isFile() && ![SERVICE_WORKER, 'metadata.json'].includes(file))
+    .sort();
+  const hash = createHash('sha256');
+  for (const file of files) hash.update(file).update(readFileSync(join(folder, file)));
+  // Some hosts redirect /index.html to /, and a browser will not open a page from a cached redirect.
+  const paths = files.map((file) => (file === 'index.html' ? '/' : encodeURI(`/${file.replaceAll(sep, '/')}`)));
+  buildSync({
+    entryPoints: [join(root, 'src/platform/workers/service-worker.ts')],
+    outfile: join(folder, SERVICE_WORKER),
+    bundle: true,
+    minify: true,
+    define: { APP: JSON.stringify({ version: hash.digest('hex').slice(0, 16), paths }) },
+  });
+}
+
+const [folder] = process.argv.slice(2);
+if (!folder) throw new Error('Usage: tsx scripts/finish-web-export.ts FOLDER');
+addManifest(folder);
+addServiceWorker(folder);

@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { enterPlaybackMode } from './audio-mode.native';
+import { openDatabase } from './database';
+import { device } from './device.native';
+import { fetchRange } from './fetch-range.native';
+import { files, prepareFolders } from './files.native';
+import { nativeMediaUrl } from './media-url';
+import { microphone } from './microphone.native';
+import { openModel } from './model.native';
+import { createNotifier } from './notifier.native';
+import { createPlayer } from './player.native';
+import type { Platform } from './types';
+
+export async function openPlatform(): Promise<Platform> {
+  await Promise.all([prepareFolders(), enterPlaybackMode()]);
+  return {
+    mediaUrl: nativeMediaUrl(process.env.EXPO_PUBLIC_MEDIA_URL, { release: !__DEV__ }),
+    files,
+    fetchRange,
+    microphone,
+    player: createPlayer(),
+    notifier: createNotifier(),
+    device,
+    openDatabase,
+    openModel,
+    newId: randomUUID,
+  };
+}

@@ -1,0 +1,28 @@
+import { openDatabase } from './database';
+import { device } from './device.web';
+import { rangeFetcher } from './fetch-range.web';
+import { openFiles } from './files.web';
+import { microphone } from './microphone.web';
+import { openModel } from './model.web';
+import { createNotifier } from './notifier.web';
+import { claimTab, keepAvailableOffline } from './page.web';
+import { createPlayer } from './player.web';
+import type { Platform } from './types';
+
+export async function openPlatform(): Promise<Platform> {
+  await claimTab();
+  keepAvailableOffline();
+  const files = openFiles();
+  return {
+    mediaUrl: process.env.EXPO_PUBLIC_MEDIA_URL || location.origin,
+    files,
+    fetchRange: rangeFetcher(files),
+    microphone,
+    player: createPlayer(),
+    notifier: createNotifier(),
+    device,
+    openDatabase,
+    openModel,
+    newId: () => crypto.randomUUID(),
+  };
+}

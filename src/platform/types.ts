@@ -1,0 +1,112 @@
+import type { ModelSession } from '../recognition';
+import type { Unsubscribe } from './emitter';
+
+export const FOLDERS = ['models', 'recordings'] as const;
+export type Folder = (typeof FOLDERS)[number];
+/** Relative, because iOS moves an app's container when the app is updated. */
+export type FileName = `${Folder}/${string}`;
+
+/** The app's private files. None of them is part of a cloud backup. */
+export interface FileStore {
+  /** Null if there is no such file. */
+  size(name: FileName): Promise<number | null>;
+  /** Gives fewer bytes than asked for at the end of the file. */
+  read(name: FileName, offset: number, length: number): Promise<Uint8Array>;
+  /** Creates the file if it must. */
+  append(name: FileName, bytes: Uint8Array): Promise<void>;
+  /** Does nothing if there is no such file. */
+  remove(name: FileName): Promise<void>;
+  list(folder: Folder): Promise<FileName[]>;
+  /** In lower-case hex. */
+  sha256(name: FileName): Promise<string>;
+  freeBytes(): Promise<number>;
+}
+
+export interface RangeRequest {
+  url: string;
+  firstByte: number;
+  lastByte: number;
+  /** A new file. It receives the body whatever the status, and keeps what had arrived if the transfer fails. */
+  destination: FileName;
+  signal: AbortSignal;
+  /** May be called more than once. */
+  onResponse(status: number, contentRange: string | null): void;
+  onProgress(bytesReceived: number): void;
+}
+export type FetchRange = (request: RangeRequest) => Promise<void>;
+
+export interface SqlConnection {
+  query(sql: string, parameters: readonly unknown[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+export interface MicrophoneListener {
+  /** Mono, at whatever rate the hardware chose. */
+  onSamples(samples: Float32Array, sampleRate: number): void;
+  onInterrupted(): void;
+}
+
+export interface Microphone {
+  /** The system gives no notice of a call here, and feeds the app exact zeros instead. */
+  readonly goesSilentWhenInterrupted: boolean;
+  requestPermission(): Promise<boolean>;
+  /** Resolves with the function that closes it. */
+  open(listener: MicrophoneListener): Promise<() => Promise<void>>;
+}
+
+export interface Sound {
+  source: { url: string } | { wav: Uint8Array<ArrayBuffer> };
+  speed: number;
+  /** If given, the lock screen shows it with controls. */
+  lockScreen?: { title: string; artist: string };
+}
+
+/** `paused` and `playing` also come when the lock screen or the system, not the app, asked for them. */
+export type PlayerEvent = 'waiting' | 'playing' | 'paused' | 'finished' | 'failed';
+
+export interface Player {
+  /** Replaces the last sound, whose listener hears no more. */
+  play(sound: Sound, onEvent: (event: PlayerEvent) => void): void;
+  pause(): void;
+  resume(): void;
+  setSpeed(speed: number): void;
+  stop(): void;
+}
+
+export interface DatedNotification {
+  at: number;
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  /** A browser cannot wake a closed page. */
+  readonly onlyWhileOpen: boolean;
+  isPermitted(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Replaces everything that was scheduled before. */
+  schedule(notifications: readonly DatedNotification[]): Promise<void>;
+}
+
+export interface Device {
+  isOnline(): Promise<boolean>;
+  onConnectionChange(listener: (online: boolean) => void): Unsubscribe;
+  onForeground(listener: () => void): Unsubscribe;
+  /** Opens this app's page in the system's settings. False where that cannot be done. */
+  openSettings(): Promise<boolean>;
+  /** Keeps the screen on until the function that it returns is called. */
+  keepAwake(): () => void;
+}
+
+export interface Platform {
+  mediaUrl: string;
+  files: FileStore;
+  fetchRange: FetchRange;
+  microphone: Microphone;
+  player: Player;
+  notifier: Notifier;
+  device: Device;
+  openDatabase(): Promise<SqlConnection>;
+  openModel(file: FileName): Promise<ModelSession>;
+  newId(): string;
+}

@@ -1,0 +1,71 @@
+// Only a worker may append in place. On the page, every write would copy the whole file first.
+import { expose } from 'comlink';
+import type { FileName, FileStore } from '../types';
+import { folderHandle, locate, openFile } from './private-files';
+
+interface WorkerFileHandle extends FileSystemFileHandle {
+  createSyncAccessHandle(): Promise<{
+    getSize(): number;
+    write(bytes: Uint8Array, options: { at: number }): number;
+    close(): void;
+  }>;
+}
+
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** A file that is open for writing is locked, so calls take turns. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const result = lastCall.then(work);
+  lastCall = result.catch(() => undefined);
+  return result;
+}
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+const files: FileStore = {
+  size: (name) => inTurn(() => openFile(name).then((file) => file.size, nullIfMissing)),
+
+  read: (name, offset, length) =>
+    inTurn(async () => new Uint8Array(await (await openFile(name)).slice(offset, offset + length).arrayBuffer())),
+
+  append: (name, bytes) =>
+    inTurn(async () => {
+      const [folder, baseName] = await locate(name);
+      const file = (await folder.getFileHandle(baseName, { create: true })) as WorkerFileHandle;
+      const access = await file.createSyncAccessHandle();
+      try {
+        if (access.write(bytes, { at: access.getSize() }) !== bytes.length) throw new Error('The disk is full.');
+      } finally {
+        access.close();
+      }
+    }),
+
+  remove: (name) =>
+    inTurn(async () => {
+      const [folder, baseName] = await locate(name);
+      await folder.removeEntry(baseName).catch(nullIfMissing);
+    }),
+
+  list: (folder) =>
+    inTurn(async () => {
+      const names: FileName[] = [];
+      for await (const baseName of (await folderHandle(folder)).keys()) names.push(`${folder}/${baseName}`);
+      return names;
+    }),
+
+  async sha256(name) {
+    const bytes = await inTurn(async () => (await openFile(name)).arrayBuffer());
+    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};
+
+expose(files);
