@@ -1,0 +1,263 @@
+import { Failure, failureCode, type FailureCode } from '../platform/failure';
+import type { Device, FileName } from '../platform/types';
+import { continueDownload, type DownloadTools } from './download';
+import type { Manifest, ModelEntry, ModelKind } from './manifest';
+import type { MediaSource } from './media-source';
+import { isNetworkFault, mayPassByItself, pause, type Patience } from './patience';
+import { TimeLeft } from './time-left';
+
+const REPORT_EVERY_MS = 200;
+
+export interface ModelVersion {
+  version: string;
+  sizeBytes: number;
+}
+
+export interface ModelStatus {
+  state: 'absent' | 'downloading' | 'verifying' | 'paused' | 'ready' | 'failed';
+  /** Usable whenever it is set, also while an update downloads or after one has failed. */
+  installed: ModelVersion | null;
+  offered: ModelVersion | null;
+  updateAvailable: boolean;
+  bytesDone: number;
+  secondsLeft: number | null;
+  failure: FailureCode | null;
+}
+
+/** What outlives the app. How much has been downloaded is always read from the file itself. */
+export interface ModelRecord {
+  installed?: ModelEntry;
+  pending?: ModelEntry;
+  paused?: boolean;
+}
+
+export interface ModelTools extends DownloadTools {
+  source: MediaSource;
+  device: Pick<Device, 'isOnline' | 'onConnectionChange'>;
+  records: {
+    load(kind: ModelKind): Promise<ModelRecord>;
+    save(kind: ModelKind, record: ModelRecord): Promise<void>;
+  };
+  /** Rejects if this version of the app cannot run the file. */
+  tryModel(kind: ModelKind, file: FileName): Promise<void>;
+  patience: Patience;
+}
+
+interface Owner {
+  fetchManifest(signal: AbortSignal): Promise<Manifest>;
+  onChange(): void;
+}
+
+type Activity = Pick<ModelStatus, 'state' | 'bytesDone' | 'secondsLeft' | 'failure'>;
+
+const versionOf = (entry?: ModelEntry) => (entry ? { version: entry.version, sizeBytes: entry.sizeBytes } : null);
+
+/** One kind of model: the copy in use, and the download that may replace it. */
+export class ModelSlot {
+  private record: ModelRecord = {};
+  private offered: ModelEntry | undefined;
+  private activity: Activity = { state: 'absent', bytesDone: 0, secondsLeft: null, failure: null };
+  private cancelDownload: AbortController | null = null;
+  private lastStep: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly kind: ModelKind,
+    private readonly tools: ModelTools,
+    private readonly owner: Owner,
+  ) {}
+
+  get status(): ModelStatus {
+    const { installed, pending } = this.record;
+    const offered = this.offered ?? pending;
+    return {
+      ...this.activity,
+      installed: versionOf(installed),
+      offered: versionOf(offered),
+      updateAvailable: !!installed && !!offered && installed.sha256 !== offered.sha256,
+    };
+  }
+
+  get installedFile(): FileName | null {
+    return this.record.installed ? this.fileOf(this.record.installed) : null;
+  }
+
+  /** Picks up where the last run of the app left off. */
+  async restore(): Promise<void> {
+    this.record = await this.tools.records.load(this.kind);
+    const { installed, pending, paused } = this.record;
+    // A browser that is short of space can evict files.
+    if (installed && (await this.tools.files.size(this.fileOf(installed))) !== installed.sizeBytes) {
+      await this.remember({ pending, paused });
+    }
+    await this.removeUnusedFiles();
+    await this.rest();
+    if (pending && !paused) void this.download();
+  }
+
+  offer(entry: ModelEntry | undefined): void {
+    this.offered = entry;
+    this.owner.onChange();
+  }
+
+  async download(): Promise<void> {
+    if (this.cancelDownload) return void (await this.lastStep);
+    const controller = (this.cancelDownload = new AbortController());
+    this.show({ state: 'downloading', failure: null });
+    await this.inTurn(async () => {
+      let failure: FailureCode | null = null;
+      try {
+        this.show({ state: 'downloading' });
+        await this.install(controller.signal);
+      } catch (error) {
+        failure = failureCode(error);
+      }
+      if (controller.signal.aborted) return;
+      const bytesDone = await this.pendingBytes().catch(() => 0);
+      if (this.cancelDownload === controller) this.cancelDownload = null;
+      this.show({ state: failure ? 'failed' : 'ready', failure, bytesDone, secondsLeft: null });
+    });
+  }
+
+  async pause(): Promise<void> {
+    if (!this.cancelDownload) return;
+    await this.interrupt(async () => {
+      await this.remember({ ...this.record, paused: true });
+      await this.rest();
+    });
+  }
+
+  remove(): Promise<void> {
+    return this.interrupt(async () => {
+      await this.remember({});
+      await this.removeUnusedFiles();
+      await this.rest();
+    });
+  }
+
+  /** For when the model will not load. Resolves true if its file had changed on disk and has been removed. */
+  async removeIfDamaged(): Promise<boolean> {
+    const { installed } = this.record;
+    if (!installed || (await this.isIntact(installed))) return false;
+    await this.remove();
+    return true;
+  }
+
+  private async install(signal: AbortSignal): Promise<void> {
+    const entry = await this.withRetries(signal, async () => (await this.owner.fetchManifest(signal))[this.kind]);
+    if (!entry) throw new Failure('not-offered', `The media server has no ${this.kind} model.`);
+    const { installed } = this.record;
+    const isNew = installed?.sha256 !== entry.sha256;
+    await this.remember({ installed, pending: isNew ? entry : undefined });
+    await this.removeUnusedFiles();
+    if (!isNew) return;
+
+    const url = this.tools.source.modelUrl(entry);
+    await this.withRetries(signal, () => this.fetch(url, entry, signal));
+
+    this.show({ state: 'verifying', bytesDone: entry.sizeBytes, secondsLeft: null });
+    if (!(await this.isIntact(entry))) {
+      await this.remember({ installed });
+      await this.removeUnusedFiles();
+      throw new Failure('checksum', 'The downloaded model does not match its checksum.');
+    }
+    try {
+      await this.tools.tryModel(this.kind, this.fileOf(entry));
+    } catch (error) {
+      // The file is what the server meant, so it is kept for a retry, but it is not tried again at every start.
+      await this.remember({ installed, pending: entry, paused: true });
+      throw new Failure('model-damaged', 'The downloaded model could not be loaded.', error);
+    }
+    // Only now does the old model go.
+    await this.remember({ installed: entry });
+    await this.removeUnusedFiles();
+  }
+
+  private fetch(url: string, entry: ModelEntry, signal: AbortSignal): Promise<void> {
+    const { sizeBytes } = entry;
+    const timeLeft = new TimeLeft();
+    let reportedAt = 0;
+    return continueDownload(this.tools, {
+      url,
+      file: this.fileOf(entry),
+      sizeBytes,
+      stallMs: this.tools.patience.stallMs,
+      signal,
+      onProgress: (bytesDone) => {
+        const now = Date.now();
+        if (now - reportedAt < REPORT_EVERY_MS && this.activity.secondsLeft !== null) return;
+        reportedAt = now;
+        this.show({ bytesDone, secondsLeft: timeLeft.secondsLeft(now, bytesDone, sizeBytes) });
+      },
+    });
+  }
+
+  /** The count starts again whenever an attempt gains ground, so a poor connection still gets there. */
+  private async withRetries<T>(signal: AbortSignal, attempt: () => Promise<T>): Promise<T> {
+    for (let retries = 0; ; retries++) {
+      const bytesBefore = await this.pendingBytes();
+      try {
+        return await attempt();
+      } catch (error) {
+        if (signal.aborted) throw error;
+        if (isNetworkFault(error) && !(await this.tools.device.isOnline())) {
+          throw new Failure('offline', 'There is no internet connection.', error);
+        }
+        if ((await this.pendingBytes()) > bytesBefore) retries = 0;
+        const delay = this.tools.patience.retryDelaysMs[retries];
+        if (delay === undefined || !mayPassByItself(error)) throw error;
+        this.show({ secondsLeft: null });
+        await pause(delay, signal);
+      }
+    }
+  }
+
+  private interrupt(step: () => Promise<void>): Promise<void> {
+    this.cancelDownload?.abort();
+    this.cancelDownload = null;
+    return this.inTurn(step);
+  }
+
+  private inTurn(step: () => Promise<void>): Promise<void> {
+    const result = this.lastStep.then(step);
+    this.lastStep = result.catch(() => undefined);
+    return result;
+  }
+
+  private async rest(): Promise<void> {
+    const { installed, pending, paused } = this.record;
+    const state = pending || (paused && !installed) ? 'paused' : installed ? 'ready' : 'absent';
+    this.show({ state, bytesDone: await this.pendingBytes(), secondsLeft: null, failure: null });
+  }
+
+  private show(change: Partial<Activity>): void {
+    this.activity = { ...this.activity, ...change };
+    this.owner.onChange();
+  }
+
+  private async remember(record: ModelRecord): Promise<void> {
+    await this.tools.records.save(this.kind, record);
+    this.record = record;
+  }
+
+  private fileOf(entry: ModelEntry): FileName {
+    return `models/${this.kind}-${entry.sha256}.onnx`;
+  }
+
+  private async pendingBytes(): Promise<number> {
+    const { pending } = this.record;
+    return pending ? ((await this.tools.files.size(this.fileOf(pending))) ?? 0) : 0;
+  }
+
+  private async isIntact(entry: ModelEntry): Promise<boolean> {
+    const { files } = this.tools;
+    const file = this.fileOf(entry);
+    return (await files.size(file)) === entry.sizeBytes && (await files.sha256(file)) === entry.sha256;
+  }
+
+  private async removeUnusedFiles(): Promise<void> {
+    const inUse = [this.record.installed, this.record.pending].map((entry) => entry && this.fileOf(entry));
+    for (const file of await this.tools.files.list('models')) {
+      if (file.startsWith(`models/${this.kind}-`) && !inUse.includes(file)) await this.tools.files.remove(file);
+    }
+  }
+}
