@@ -1,0 +1,106 @@
+import { ayahIndex, type AyahRef } from '../quran';
+import { dayNumber, dayOfNumber, type Day } from './days';
+
+export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
+export const MASTERED_STEP = 3;
+const TOP_STEP = INTERVAL_DAYS.length - 1;
+
+/** One character an ayah, so that a recitation's outcomes are a short string. */
+export const OUTCOME = { perfect: 'p', assisted: 'a', mistake: 'm' } as const;
+
+/** One recitation, as revision sees it. */
+export interface Review {
+  surah: number;
+  startAyah: number;
+  day: Day;
+  /** An OUTCOME for each ayah from `startAyah` on. */
+  outcomes: string;
+}
+
+export interface Card extends AyahRef {
+  step: number;
+  dueDate: Day;
+  lastReviewed: Day;
+  perfectCount: number;
+}
+
+/** In day numbers, which keep a long replay quick. */
+interface CardState extends AyahRef {
+  step: number;
+  due: number;
+  reviewed: number;
+  /** When it was last created, reset or raised. */
+  moved: number;
+  perfectCount: number;
+}
+
+/** The cards that a history leads to. Give it the reviews in the order in which they were made. */
+export class Deck {
+  private readonly states = new Map<number, CardState>();
+  private readonly masteredIn = new Map<number, number>();
+  private masteredTotal = 0;
+
+  review({ surah, startAyah, day, outcomes }: Review): void {
+    const today = dayNumber(day);
+    const firstIndex = ayahIndex(surah, startAyah);
+    let gained = 0;
+    for (let i = 0; i < outcomes.length; i++) {
+      let card = this.states.get(firstIndex + i);
+      if (!card) {
+        card = { surah, ayah: startAyah + i, step: 0, due: today + 1, reviewed: today, moved: today, perfectCount: 0 };
+        this.states.set(firstIndex + i, card);
+      }
+      if (card.step >= MASTERED_STEP) gained--;
+      reviewCard(card, outcomes.charAt(i), today);
+      if (card.step >= MASTERED_STEP) gained++;
+    }
+    this.masteredIn.set(surah, this.mastered(surah) + gained);
+    this.masteredTotal += gained;
+  }
+
+  /** The number of mastered ayahs in a surah, or in all. */
+  mastered(surah?: number): number {
+    return surah === undefined ? this.masteredTotal : (this.masteredIn.get(surah) ?? 0);
+  }
+
+  /** In the order of the mushaf. */
+  cards(): Card[] {
+    return [...this.states]
+      .sort(([a], [b]) => a - b)
+      .map(([, { surah, ayah, step, due, reviewed, perfectCount }]) => ({
+        surah,
+        ayah,
+        step,
+        dueDate: dayOfNumber(due),
+        lastReviewed: dayOfNumber(reviewed),
+        perfectCount,
+      }));
+  }
+}
+
+function reviewCard(card: CardState, outcome: string, today: number): void {
+  card.reviewed = today;
+  if (outcome === OUTCOME.mistake) {
+    moveTo(card, 0, today);
+  } else if (outcome === OUTCOME.perfect) {
+    card.perfectCount++;
+    // One move a day, so that repeating an ayah in one sitting neither masters it nor undoes a mistake.
+    if (today > card.moved) moveTo(card, Math.min(card.step + 1, TOP_STEP), today);
+  } else {
+    // Reading along proves nothing either way. It is done for today, and is asked again tomorrow.
+    card.due = Math.max(card.due, today + 1);
+  }
+}
+
+function moveTo(card: CardState, step: number, today: number): void {
+  card.step = step;
+  card.due = today + (INTERVAL_DAYS[step] ?? 1);
+  // Flying west can bring a date round again.
+  card.moved = Math.max(card.moved, today);
+}
+
+export function replay(reviews: Iterable<Review>): Card[] {
+  const deck = new Deck();
+  for (const review of reviews) deck.review(review);
+  return deck.cards();
+}

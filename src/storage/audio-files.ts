@@ -1,0 +1,68 @@
+import type { FileName, FileStore } from '../platform/types';
+import type { Db } from './schema';
+
+/** Keeps a statement under SQLite's limit on parameters. */
+const ROWS_AT_ONCE = 500;
+
+export function audioFileOf(id: string): FileName {
+  return `recordings/${id}.wav`;
+}
+
+/**
+ * A file cannot be part of a transaction. So the transaction that deletes a recitation notes its file here, and
+ * `removeDiscardedFiles` deletes it afterwards, or at the next start if the app is killed in between.
+ */
+export async function discardFiles(trx: Db, names: readonly FileName[]): Promise<void> {
+  for (let i = 0; i < names.length; i += ROWS_AT_ONCE) {
+    const rows = names.slice(i, i + ROWS_AT_ONCE).map((name) => ({ name }));
+    await trx.replaceInto('discardedFile').values(rows).execute();
+  }
+}
+
+export async function removeDiscardedFiles(db: Db, files: FileStore): Promise<void> {
+  for (;;) {
+    const rows = await db.selectFrom('discardedFile').select('name').limit(ROWS_AT_ONCE).execute();
+    if (rows.length === 0) return;
+    const names = rows.map(({ name }) => name);
+    for (const name of names) await files.remove(name);
+    await db.deleteFrom('discardedFile').where('name', 'in', names).execute();
+  }
+}
+
+export interface SpaceUsed {
+  recitations: number;
+  /** The recitations that still have their audio. */
+  recordings: number;
+  audioBytes: number;
+  offerCleanUp: boolean;
+}
+
+const CLEAN_UP_FROM_BYTES = 1e9;
+
+export async function spaceUsed(db: Db): Promise<SpaceUsed> {
+  const totals = await db
+    .selectFrom('recitation')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('recitations'),
+      fn.count<number>('audioBytes').as('recordings'),
+      fn<number>('total', ['audioBytes']).as('audioBytes'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...totals, offerCleanUp: totals.audioBytes > CLEAN_UP_FROM_BYTES };
+}
+
+/** Resolves with the number of bytes freed. */
+export async function discardAudioBefore(trx: Db, time: number): Promise<number> {
+  const old = await trx
+    .selectFrom('recitation')
+    .select(['id', 'audioBytes'])
+    .where('createdAt', '<=', time)
+    .where('audioBytes', 'is not', null)
+    .execute();
+  await trx.updateTable('recitation').set({ audioBytes: null }).where('createdAt', '<=', time).execute();
+  await discardFiles(
+    trx,
+    old.map(({ id }) => audioFileOf(id)),
+  );
+  return old.reduce((sum, { audioBytes }) => sum + (audioBytes ?? 0), 0);
+}

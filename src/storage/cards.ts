@@ -1,0 +1,97 @@
+import type { Mode } from '../grading/types';
+import { SURAHS, type Passage } from '../quran';
+import { Deck, MASTERED_STEP, masteryMilestones, replay, type Card, type MilestoneCode } from '../revision';
+import { award } from './milestones';
+import type { Db } from './schema';
+
+const CARDS_AT_ONCE = 500;
+const REVIEWS_AT_ONCE = 1000;
+
+export interface SurahMastery {
+  surah: number;
+  mastered: number;
+  /** Ayahs that have a card. */
+  started: number;
+  ayahCount: number;
+}
+
+const reviews = (db: Db) =>
+  db
+    .selectFrom('recitation')
+    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .select(['surah', 'startAyah', 'day', 'outcomes'])
+    .where('counts', '=', 1)
+    .orderBy('createdAt')
+    .orderBy('seq');
+
+async function insertCards(trx: Db, cards: Card[]): Promise<void> {
+  for (let i = 0; i < cards.length; i += CARDS_AT_ONCE) {
+    await trx
+      .insertInto('card')
+      .values(cards.slice(i, i + CARDS_AT_ONCE))
+      .execute();
+  }
+}
+
+/** An ayah's card depends only on the recitations that include it, so only those are replayed. */
+export async function replayPassage(trx: Db, { surah, startAyah, endAyah }: Passage): Promise<void> {
+  const overlapping = await reviews(trx)
+    .where('surah', '=', surah)
+    .where('startAyah', '<=', endAyah)
+    .where('endAyah', '>=', startAyah)
+    .execute();
+  await trx
+    .deleteFrom('card')
+    .where('surah', '=', surah)
+    .where('ayah', '>=', startAyah)
+    .where('ayah', '<=', endAyah)
+    .execute();
+  await insertCards(
+    trx,
+    replay(overlapping).filter(({ ayah }) => ayah >= startAyah && ayah <= endAyah),
+  );
+}
+
+/** Rebuilds every card, and finds when the mastery milestones were reached in this mode. */
+export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
+  const deck = new Deck();
+  const reached = new Map<MilestoneCode, number>();
+  // In pages, so that the interface gets a turn in between.
+  for (let offset = 0, more = true; more; offset += REVIEWS_AT_ONCE) {
+    const page = await reviews(trx).select('createdAt').limit(REVIEWS_AT_ONCE).offset(offset).execute();
+    for (const review of page) {
+      deck.review(review);
+      for (const code of masteryMilestones(review.surah, deck.mastered(review.surah), deck.mastered())) {
+        if (!reached.has(code)) reached.set(code, review.createdAt);
+      }
+    }
+    more = page.length === REVIEWS_AT_ONCE;
+  }
+  await trx.deleteFrom('card').execute();
+  await insertCards(trx, deck.cards());
+  for (const [code, achievedAt] of reached) await award(trx, [code], mode, achievedAt);
+}
+
+export async function mastery(db: Db): Promise<SurahMastery[]> {
+  const rows = await db
+    .selectFrom('card')
+    .select(({ fn }) => [
+      'surah',
+      fn.countAll<number>().as('started'),
+      fn.countAll<number>().filterWhere('step', '>=', MASTERED_STEP).as('mastered'),
+    ])
+    .groupBy('surah')
+    .execute();
+  const bySurah = new Map(rows.map((row) => [row.surah, row]));
+  return SURAHS.map(({ number, ayahCount }) => ({
+    surah: number,
+    started: 0,
+    mastered: 0,
+    ...bySurah.get(number),
+    ayahCount,
+  }));
+}
+
+export function cardsOf(db: Db, surah: number): Promise<Card[]> {
+  return db.selectFrom('card').selectAll().where('surah', '=', surah).orderBy('ayah').execute();
+}

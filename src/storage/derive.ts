@@ -1,0 +1,32 @@
+import type { Graded, Mode } from '../grading/types';
+import { activityMilestones, masteryMilestones } from '../revision';
+import { mastery, replayPassage } from './cards';
+import { award, EVERY_MODE } from './milestones';
+import { isRegradeOwed } from './regrade';
+import { writeResult, type StoredRecitation } from './results';
+import type { Db } from './schema';
+import { activeDays } from './today';
+
+/** Brings the result, streak, cards and milestones into line with one recitation that is new or has changed. */
+export async function derive(trx: Db, record: StoredRecitation, graded: Graded, mode: Mode): Promise<void> {
+  await writeResult(trx, record, graded, mode);
+  const row = await trx.selectFrom('recitation').selectAll().where('id', '=', record.id).executeTakeFirstOrThrow();
+
+  // A poorly heard take still shows that the user recited that day. Some other passage shows nothing yet.
+  if (!row.inStreak && (record.confirmed || !graded.otherPassage)) {
+    await trx.updateTable('recitation').set({ inStreak: 1 }).where('id', '=', record.id).execute();
+    await trx
+      .insertInto('activeDay')
+      .values({ day: row.day, recitationCount: 1 })
+      .onConflict((conflict) => conflict.doUpdateSet((eb) => ({ recitationCount: eb('recitationCount', '+', 1) })))
+      .execute();
+    await award(trx, activityMilestones(await activeDays(trx)), EVERY_MODE, row.createdAt);
+  }
+
+  await replayPassage(trx, row);
+  // Halfway through a re-grade the cards mix two modes. Its final replay awards what is owed.
+  if (await isRegradeOwed(trx)) return;
+  const surahs = await mastery(trx);
+  const inAll = surahs.reduce((sum, { mastered }) => sum + mastered, 0);
+  await award(trx, masteryMilestones(row.surah, surahs[row.surah - 1]?.mastered ?? 0, inAll), mode, row.createdAt);
+}

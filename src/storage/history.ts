@@ -1,0 +1,101 @@
+import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
+import type { Passage } from '../quran';
+import type { Day } from '../revision';
+import { gradeRecord, loadRecords, movesCards, type Grader } from './results';
+import type { Db } from './schema';
+import { readSettings } from './settings';
+
+const PAGE_SIZE = 50;
+const CHART_POINTS = 200;
+
+export interface RecitationSummary {
+  id: string;
+  /** With `createdAt`, its place in the history. */
+  seq: number;
+  passage: Passage;
+  createdAt: number;
+  day: Day;
+  durationMs: number;
+  score: number;
+  clarityLevel: ClarityLevel;
+  mode: Mode;
+  /** It moves revision cards. */
+  counts: boolean;
+  hasAudio: boolean;
+}
+
+export interface Recitation extends RecitationSummary {
+  grade: Graded;
+  choices: Choices;
+  confirmed: boolean;
+  assistedAyahs: number[];
+}
+
+export interface HistoryQuery {
+  surah?: number;
+  /** The last row of the page before. */
+  before?: Pick<RecitationSummary, 'createdAt' | 'seq'>;
+  limit?: number;
+}
+
+export interface ScorePoint {
+  id: string;
+  createdAt: number;
+  score: number;
+}
+
+const newestFirst = (db: Db) =>
+  db
+    .selectFrom('recitation')
+    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .orderBy('createdAt', 'desc')
+    .orderBy('seq', 'desc');
+
+const summaries = (db: Db) =>
+  newestFirst(db)
+    .select(['id', 'seq', 'surah', 'startAyah', 'createdAt', 'day', 'durationMs', 'audioBytes'])
+    .select(['mode', 'score', 'clarityLevel', 'outcomes', 'counts']);
+
+type SummaryRow = Awaited<ReturnType<ReturnType<typeof summaries>['executeTakeFirstOrThrow']>>;
+
+function toSummary({ surah, startAyah, outcomes, counts, audioBytes, ...rest }: SummaryRow): RecitationSummary {
+  const passage = { surah, startAyah, endAyah: startAyah + outcomes.length - 1 };
+  return { ...rest, passage, counts: counts === 1, hasAudio: audioBytes !== null };
+}
+
+export async function history(
+  db: Db,
+  { surah, before, limit = PAGE_SIZE }: HistoryQuery,
+): Promise<RecitationSummary[]> {
+  let query = summaries(db).limit(limit);
+  if (surah !== undefined) query = query.where('surah', '=', surah);
+  if (before)
+    query = query.where((eb) => eb(eb.refTuple('createdAt', 'seq'), '<', eb.tuple(before.createdAt, before.seq)));
+  return (await query.execute()).map(toSummary);
+}
+
+export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {
+  const latest = newestFirst(db).select(['id', 'createdAt', 'score']).where('surah', '=', surah).limit(CHART_POINTS);
+  return (await latest.execute()).reverse();
+}
+
+/** Marks are not stored. They are graded afresh, so this is right even before a re-grade has reached it. */
+export async function recitation(db: Db, grade: Grader, id: string): Promise<Recitation | null> {
+  const row = await summaries(db).where('id', '=', id).executeTakeFirst();
+  const [record] = await loadRecords(db, [id]);
+  if (!row || !record) return null;
+  const { mode } = await readSettings(db);
+  const graded = gradeRecord(grade, record, mode);
+  return {
+    ...toSummary(row),
+    passage: graded.passage,
+    score: graded.score,
+    clarityLevel: graded.clarityLevel,
+    mode,
+    counts: movesCards(graded, record.confirmed),
+    grade: graded,
+    choices: record.choices,
+    confirmed: record.confirmed,
+    assistedAyahs: record.assistedAyahs,
+  };
+}

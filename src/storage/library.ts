@@ -1,0 +1,211 @@
+import { sql } from 'kysely';
+import type { Choices } from '../grading/types';
+import { Emitter } from '../platform/emitter';
+import { localDay } from '../platform/local-time';
+import type { SqlConnection } from '../platform/types';
+import type { Card } from '../revision';
+import { readState, writeState } from './app-state';
+import {
+  audioFileOf,
+  discardAudioBefore,
+  discardFiles,
+  removeDiscardedFiles,
+  spaceUsed,
+  type SpaceUsed,
+} from './audio-files';
+import { cardsOf, mastery, replayPassage, type SurahMastery } from './cards';
+import { connect } from './connect';
+import { derive } from './derive';
+import {
+  history,
+  recitation,
+  scores,
+  type HistoryQuery,
+  type Recitation,
+  type RecitationSummary,
+  type ScorePoint,
+} from './history';
+import { migrate } from './migrations';
+import { milestones, type Milestone } from './milestones';
+import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
+import { gradeRecord, loadRecords } from './results';
+import type { Db } from './schema';
+import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './settings';
+import type { StoreTools } from './store';
+import { Takes } from './takes';
+import { dueForecast, today, type Today } from './today';
+
+const DAY_MS = 86_400_000;
+const USER_TABLES = ['take', 'recitation', 'card', 'activeDay', 'milestone', 'setting'] as const;
+
+/** Everything that the app keeps about its user. */
+export class Library {
+  private readonly changes = new Emitter();
+  private readonly regradeChanges = new Emitter<[RegradeProgress | null]>();
+  private currentSettings = DEFAULT_SETTINGS;
+  private regradeProgress: RegradeProgress | null = null;
+  private background: Promise<void> = Promise.resolve();
+
+  readonly takes: Takes;
+  readonly subscribe = this.changes.subscribe;
+  readonly subscribeToRegrading = this.regradeChanges.subscribe;
+
+  private constructor(
+    private readonly db: Db,
+    private readonly tools: StoreTools,
+  ) {
+    this.takes = new Takes({ ...tools, db, change: (work) => this.change(work) });
+  }
+
+  static async open(sqlite: SqlConnection, tools: StoreTools): Promise<Library> {
+    const library = new Library(connect(sqlite), tools);
+    await migrate(library.db);
+    library.currentSettings = await readSettings(library.db);
+    await library.tidyUp();
+    return library;
+  }
+
+  get settings(): Settings {
+    return this.currentSettings;
+  }
+
+  get regrading(): RegradeProgress | null {
+    return this.regradeProgress;
+  }
+
+  updateSettings(change: Partial<Settings>): Promise<void> {
+    return this.change(async (trx) => {
+      if (change.mode && change.mode !== (await readSettings(trx)).mode) await oweRegrade(trx);
+      await writeSettings(trx, change);
+    });
+  }
+
+  history(query: HistoryQuery = {}): Promise<RecitationSummary[]> {
+    return history(this.db, query);
+  }
+
+  recitation(id: string): Promise<Recitation | null> {
+    return recitation(this.db, this.tools.grade, id);
+  }
+
+  setChoices(id: string, choices: Choices): Promise<Recitation> {
+    return this.amend(id, { choices: JSON.stringify(choices) });
+  }
+
+  /** Counts a take that was heard poorly, or that seemed to be some other passage. */
+  confirm(id: string): Promise<Recitation> {
+    return this.amend(id, { confirmed: 1 });
+  }
+
+  deleteRecitation(id: string): Promise<void> {
+    return this.change(async (trx) => {
+      const deleted = await trx.deleteFrom('recitation').where('id', '=', id).returningAll().executeTakeFirst();
+      if (!deleted) return;
+      await discardFiles(trx, [audioFileOf(id)]);
+      await replayPassage(trx, deleted);
+    });
+  }
+
+  today(): Promise<Today> {
+    return today(this.db, localDay(this.tools.now()));
+  }
+
+  /** The passage that will head the due list on each day from today on. */
+  forecast(days: number): ReturnType<typeof dueForecast> {
+    return dueForecast(this.db, localDay(this.tools.now()), days);
+  }
+
+  mastery(): Promise<SurahMastery[]> {
+    return mastery(this.db);
+  }
+
+  cards(surah: number): Promise<Card[]> {
+    return cardsOf(this.db, surah);
+  }
+
+  scores(surah: number): Promise<ScorePoint[]> {
+    return scores(this.db, surah);
+  }
+
+  milestones(): Promise<Milestone[]> {
+    return milestones(this.db, this.settings.mode);
+  }
+
+  space(): Promise<SpaceUsed> {
+    return spaceUsed(this.db);
+  }
+
+  /** Keeps the results. Resolves with the number of bytes freed. */
+  removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
+    return this.change((trx) => discardAudioBefore(trx, this.tools.now() - olderThanDays * DAY_MS));
+  }
+
+  /** The models stay: they say nothing about the user. */
+  async eraseAll(): Promise<void> {
+    const recordings = await this.tools.files.list('recordings');
+    await this.change(async (trx) => {
+      for (const table of USER_TABLES) await trx.deleteFrom(table).execute();
+      await discardFiles(trx, recordings);
+    });
+    // The data has been overwritten already. This only gives its space back, and needs some to do so.
+    await sql`vacuum`.execute(this.db).catch(() => undefined);
+  }
+
+  readState<T>(name: string): Promise<T | null> {
+    return readState<T>(this.db, name);
+  }
+
+  writeState(name: string, value: unknown): Promise<void> {
+    return writeState(this.db, name, value);
+  }
+
+  /** Resolves once no re-grade is running. */
+  idle(): Promise<void> {
+    return this.background;
+  }
+
+  async close(): Promise<void> {
+    await this.idle();
+    await this.db.destroy();
+  }
+
+  private amend(id: string, change: { choices: string } | { confirmed: 1 }): Promise<Recitation> {
+    return this.change(async (trx) => {
+      await trx.updateTable('recitation').set(change).where('id', '=', id).execute();
+      const { mode } = await readSettings(trx);
+      for (const record of await loadRecords(trx, [id])) {
+        await derive(trx, record, gradeRecord(this.tools.grade, record, mode), mode);
+      }
+      const amended = await recitation(trx, this.tools.grade, id);
+      if (!amended) throw new Error(`There is no recitation ${id}.`);
+      return amended;
+    });
+  }
+
+  private async change<T>(work: (trx: Db) => Promise<T>): Promise<T> {
+    const [result, settings] = await this.db
+      .transaction()
+      .execute(async (trx) => [await work(trx), await readSettings(trx)] as const);
+    this.currentSettings = settings;
+    await this.tidyUp();
+    this.changes.emit();
+    return result;
+  }
+
+  /** What this cannot finish, say on a full disk, stays noted in the database and is tried again after the next change. */
+  private async tidyUp(): Promise<void> {
+    await removeDiscardedFiles(this.db, this.tools.files).catch(() => undefined);
+    this.background = this.background.then(() => this.regradeIfOwed()).catch(() => undefined);
+  }
+
+  private async regradeIfOwed(): Promise<void> {
+    if (!(await isRegradeOwed(this.db))) return;
+    const report = (progress: RegradeProgress | null) => this.regradeChanges.emit((this.regradeProgress = progress));
+    try {
+      await regrade(this.db, this.tools.grade, report);
+    } finally {
+      report(null);
+      this.changes.emit();
+    }
+  }
+}

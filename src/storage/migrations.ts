@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { Failure } from '../platform/failure';
+import type { Db } from './schema';
+
+export type Migration = readonly string[];
+
+/** Only ever add to this list. The database's user_version says how many of them it has had. */
+export const MIGRATIONS: readonly Migration[] = [
+  [
+    `create table take (
+      id text primary key, surah integer not null, startAyah integer not null, endAyah integer not null,
+      createdAt integer not null, day text not null, assistedAyahs text not null
+    ) strict`,
+    `create table recitation (
+      seq integer primary key, id text not null unique,
+      surah integer not null, startAyah integer not null, endAyah integer not null,
+      createdAt integer not null, day text not null, assistedAyahs text not null,
+      durationMs integer not null, audioBytes integer,
+      choices text not null, confirmed integer not null, inStreak integer not null
+    ) strict`,
+    'create index recitation_by_time on recitation (createdAt)',
+    'create index recitation_by_surah on recitation (surah, createdAt)',
+    `create table evidence (
+      recitationId text primary key references recitation (id) on delete cascade, json text not null
+    ) strict`,
+    `create table result (
+      recitationId text primary key references recitation (id) on delete cascade,
+      mode text not null, score real not null, clarityLevel text not null, outcomes text not null, counts integer not null
+    ) strict, without rowid`,
+    `create table card (
+      surah integer not null, ayah integer not null, step integer not null,
+      dueDate text not null, lastReviewed text not null, perfectCount integer not null,
+      primary key (surah, ayah)
+    ) strict, without rowid`,
+    'create table activeDay (day text primary key, recitationCount integer not null) strict',
+    `create table milestone (
+      code text not null, mode text not null, achievedAt integer not null, primary key (code, mode)
+    ) strict`,
+    'create table setting (name text primary key, json text not null) strict',
+    'create table appState (name text primary key, json text not null) strict',
+    'create table discardedFile (name text primary key) strict',
+  ],
+];
+
+export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(trx);
+    const version = rows[0]?.user_version ?? 0;
+    if (version > migrations.length) {
+      throw new Failure('newer-data', 'This data was saved by a newer version of the app.');
+    }
+    if (version === migrations.length) return;
+    for (const statement of migrations.slice(version).flat()) await sql.raw(statement).execute(trx);
+    await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(trx);
+  });
+}

@@ -1,0 +1,61 @@
+import type { Mode } from '../grading/types';
+import { readState, writeState } from './app-state';
+import { replayEverything } from './cards';
+import { gradeRecord, loadRecords, writeResult, type Grader } from './results';
+import type { Db } from './schema';
+import { readSettings } from './settings';
+
+const OWED = 'regrade-owed';
+const BATCH = 25;
+
+export interface RegradeProgress {
+  done: number;
+  total: number;
+}
+
+/** Part of the transaction that changes the mode, so that a killed app knows to carry on. */
+export function oweRegrade(trx: Db): Promise<void> {
+  return writeState(trx, OWED, true);
+}
+
+export async function isRegradeOwed(db: Db): Promise<boolean> {
+  return (await readState<boolean>(db, OWED)) ?? false;
+}
+
+const gradedInAnotherMode = (db: Db, mode: Mode) =>
+  db
+    .selectFrom('recitation')
+    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .select('id')
+    .where('mode', '!=', mode);
+
+/** In short transactions, newest first, so the app stays usable and the top of History is right at once. */
+export async function regrade(db: Db, grade: Grader, onProgress: (progress: RegradeProgress) => void): Promise<void> {
+  while (await isRegradeOwed(db)) {
+    const { mode } = await readSettings(db);
+    const unlessModeChanged = (work: (trx: Db) => Promise<void>) =>
+      db.transaction().execute(async (trx) => {
+        if ((await readSettings(trx)).mode !== mode) return false;
+        await work(trx);
+        return true;
+      });
+
+    const ids = (await gradedInAnotherMode(db, mode).orderBy('createdAt', 'desc').execute()).map(({ id }) => id);
+    for (let done = 0; done < ids.length; done += BATCH) {
+      onProgress({ done, total: ids.length });
+      const stillWanted = await unlessModeChanged(async (trx) => {
+        for (const record of await loadRecords(trx, ids.slice(done, done + BATCH))) {
+          await writeResult(trx, record, gradeRecord(grade, record, mode), mode);
+        }
+      });
+      if (!stillWanted) break;
+    }
+
+    await unlessModeChanged(async (trx) => {
+      // The mode can have gone away and come back, with a recitation saved in between.
+      if (await gradedInAnotherMode(trx, mode).limit(1).executeTakeFirst()) return;
+      await replayEverything(trx, mode);
+      await writeState(trx, OWED, false);
+    });
+  }
+}

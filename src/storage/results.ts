@@ -1,0 +1,57 @@
+import type { Evidence } from '../grading';
+import type { Choices, Grade, Graded, Mode } from '../grading/types';
+import { ayahOutcomes } from '../revision';
+import type { Db } from './schema';
+
+export type Grader = (evidence: Evidence, mode: Mode, choices: Choices) => Grade;
+
+/** A recitation's record: all that its result is derived from. */
+export interface StoredRecitation {
+  id: string;
+  evidence: Evidence;
+  choices: Choices;
+  confirmed: boolean;
+  assistedAyahs: number[];
+}
+
+export async function loadRecords(db: Db, ids: readonly string[]): Promise<StoredRecitation[]> {
+  const rows = await db
+    .selectFrom('recitation')
+    .innerJoin('evidence', 'evidence.recitationId', 'recitation.id')
+    .select(['id', 'json', 'choices', 'confirmed', 'assistedAyahs'])
+    .where('id', 'in', ids)
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    evidence: JSON.parse(row.json) as Evidence,
+    choices: JSON.parse(row.choices) as Choices,
+    confirmed: row.confirmed === 1,
+    assistedAyahs: JSON.parse(row.assistedAyahs) as number[],
+  }));
+}
+
+export function gradeRecord(grade: Grader, record: StoredRecitation, mode: Mode): Graded {
+  const graded = grade(record.evidence, mode, record.choices);
+  // Unclear takes are never saved, and clarity depends on neither the mode nor the user's choices.
+  if (graded.status !== 'graded') throw new Error(`Recitation ${record.id} can no longer be graded.`);
+  return graded;
+}
+
+/** The app does not trust a take that it heard poorly, or that was some other passage, until the user says so. */
+export function movesCards(graded: Graded, confirmed: boolean): boolean {
+  return confirmed || (graded.clarityLevel !== 'poor' && !graded.otherPassage);
+}
+
+export async function writeResult(trx: Db, record: StoredRecitation, graded: Graded, mode: Mode): Promise<void> {
+  await trx
+    .replaceInto('result')
+    .values({
+      recitationId: record.id,
+      mode,
+      score: graded.score,
+      clarityLevel: graded.clarityLevel,
+      outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
+      counts: movesCards(graded, record.confirmed) ? 1 : 0,
+    })
+    .execute();
+}

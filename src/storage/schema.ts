@@ -1,0 +1,58 @@
+import type { Generated, Kysely } from 'kysely';
+import type { ClarityLevel, Mode } from '../grading/types';
+import type { FileName } from '../platform/types';
+import type { Card, Day, MilestoneCode } from '../revision';
+
+type Flag = 0 | 1;
+type Json = string;
+
+/** A recording that has begun and has not been graded yet. */
+interface TakeTable {
+  id: string;
+  surah: number;
+  startAyah: number;
+  endAyah: number;
+  createdAt: number;
+  day: Day;
+  assistedAyahs: Json;
+}
+
+interface RecitationTable extends TakeTable {
+  /** Orders recitations that were made in the same millisecond. */
+  seq: Generated<number>;
+  durationMs: number;
+  /** Null once the user has removed the audio. */
+  audioBytes: number | null;
+  choices: Json;
+  confirmed: Flag;
+  inStreak: Flag;
+}
+
+interface ResultTable {
+  recitationId: string;
+  mode: Mode;
+  score: number;
+  clarityLevel: ClarityLevel;
+  /** As long as the passage that was graded, which may end before the one that was picked. */
+  outcomes: string;
+  counts: Flag;
+}
+
+export interface Schema {
+  // The record.
+  take: TakeTable;
+  recitation: RecitationTable;
+  evidence: { recitationId: string; json: Json };
+  setting: { name: string; json: Json };
+  // These outlive the recitations that earned them.
+  activeDay: { day: Day; recitationCount: number };
+  milestone: { code: MilestoneCode; mode: Mode; achievedAt: number };
+  // Derived from the record.
+  result: ResultTable;
+  card: Card;
+  // Housekeeping.
+  appState: { name: string; json: Json };
+  discardedFile: { name: FileName };
+}
+
+export type Db = Kysely<Schema>;

@@ -1,0 +1,46 @@
+import type { Mode } from '../grading/types';
+import type { Passage } from '../quran';
+import type { Db } from './schema';
+
+export type RepeatCount = number | 'forever';
+
+export interface Settings {
+  mode: Mode;
+  checkEndings: boolean;
+  reminderOn: boolean;
+  /** HH:mm */
+  reminderTime: string;
+  playbackSpeed: number;
+  repeatCount: RepeatCount;
+  /** Null follows the system. */
+  language: string | null;
+  theme: 'system' | 'light' | 'dark';
+  /** The user has read that the app can be wrong and does not replace a teacher. */
+  noticeAccepted: boolean;
+  lastPassage: Passage | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  mode: 'medium',
+  checkEndings: false,
+  reminderOn: false,
+  reminderTime: '19:00',
+  playbackSpeed: 1,
+  repeatCount: 1,
+  language: null,
+  theme: 'system',
+  noticeAccepted: false,
+  lastPassage: null,
+};
+
+export async function readSettings(db: Db): Promise<Settings> {
+  const rows = await db.selectFrom('setting').selectAll().execute();
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])) };
+}
+
+export async function writeSettings(db: Db, change: Partial<Settings>): Promise<void> {
+  const rows = Object.entries(change)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => ({ name, json: JSON.stringify(value) }));
+  if (rows.length > 0) await db.replaceInto('setting').values(rows).execute();
+}
