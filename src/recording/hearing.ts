@@ -1,0 +1,50 @@
+import type { Evidence } from '../grading';
+import type { FileName, FileStore } from '../platform/types';
+import { MAX_RECORDING_SECONDS, type Passage } from '../quran';
+import { SAMPLE_RATE } from '../recognition';
+import type { TakeOutcome, Takes } from '../storage';
+import { countSamples, readSamples, samplesToMs } from './audio-file';
+
+export const MAX_TAKE_MS = MAX_RECORDING_SECONDS * 1000;
+export const MAX_TAKE_SAMPLES = MAX_RECORDING_SECONDS * SAMPLE_RATE;
+const READ_SAMPLES = 2 * SAMPLE_RATE;
+
+/** The engine, following one take. */
+export interface Hearing {
+  hear(samples: Float32Array): Promise<unknown>;
+  finish(): Promise<Evidence>;
+}
+
+export interface Engine {
+  /** Loads the model if it has not been loaded. */
+  prepare(): Promise<unknown>;
+  follow(passage: Passage): Promise<Hearing>;
+}
+
+export interface Heard {
+  evidence: Evidence;
+  samples: number;
+}
+
+export async function hearFile(
+  hearing: Hearing,
+  files: FileStore,
+  name: FileName,
+  onProgress?: (fraction: number) => void,
+): Promise<Heard> {
+  const samples = Math.min(await countSamples(files, name), MAX_TAKE_SAMPLES);
+  let start = 0;
+  do {
+    const end = Math.min(start + READ_SAMPLES, samples);
+    await hearing.hear(await readSamples(files, name, start, end));
+    onProgress?.(end / samples);
+    start = end;
+  } while (start < samples);
+  return { evidence: await hearing.finish(), samples };
+}
+
+export function saveHeard(takes: Takes, id: string, { evidence, samples }: Heard): Promise<TakeOutcome> {
+  // It is not the reciter's fault that time ran out, so what came after is not marked as missed.
+  const choices = samples >= MAX_TAKE_SAMPLES ? { stoppedOnPurpose: true } : {};
+  return takes.save(id, { evidence, durationMs: samplesToMs(samples), choices });
+}

@@ -1,0 +1,71 @@
+import { localMoment } from '../platform/local-time';
+import type { Device, Notifier } from '../platform/types';
+import type { Passage } from '../quran';
+import type { Library } from '../storage';
+
+/** iOS keeps at most 64 notifications. Every use of the app moves this horizon on. */
+const DAYS_AHEAD = 60;
+
+/** The passage is null on a day when nothing is due. */
+export type ReminderWording = (passage: Passage | null) => { title: string; body: string };
+
+/** One dated notification a day, because a repeating one could not name what is due on each. */
+export class Reminders {
+  private wording: ReminderWording | null = null;
+  private scheduled: string | null = null;
+  private lastUpdate: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly library: Library,
+    private readonly notifier: Notifier,
+    device: Pick<Device, 'onForeground'>,
+    private readonly now: () => number,
+  ) {
+    library.subscribe(() => void this.update());
+    device.onForeground(() => void this.update());
+  }
+
+  get onlyWhileOpen(): boolean {
+    return this.notifier.onlyWhileOpen;
+  }
+
+  /** From now on, reschedules after every change and whenever the app comes to the front. */
+  keepScheduled(wording: ReminderWording): void {
+    this.wording = wording;
+    void this.update();
+  }
+
+  /** False if the user or the system refuses notifications. */
+  async enable(): Promise<boolean> {
+    const reminderOn = await this.notifier.requestPermission();
+    await this.library.updateSettings({ reminderOn });
+    await this.idle();
+    return reminderOn;
+  }
+
+  idle(): Promise<void> {
+    return this.lastUpdate;
+  }
+
+  /** A failure leaves `scheduled` unset, so the next change or return to the app tries again. */
+  private update(): Promise<void> {
+    return (this.lastUpdate = this.lastUpdate.then(() => this.schedule()).catch(() => undefined));
+  }
+
+  private async schedule(): Promise<void> {
+    const { wording, library, notifier } = this;
+    if (!wording) return;
+    const { reminderOn, reminderTime } = library.settings;
+    // Permission can be taken away in the system's settings, and the switch must not go on promising reminders.
+    if (reminderOn && !(await notifier.isPermitted())) return library.updateSettings({ reminderOn: false });
+
+    const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD) : [])
+      .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage) }))
+      .filter(({ at }) => at > this.now());
+    const fingerprint = JSON.stringify(notifications);
+    if (fingerprint === this.scheduled) return;
+    this.scheduled = null;
+    await notifier.schedule(notifications);
+    this.scheduled = fingerprint;
+  }
+}
