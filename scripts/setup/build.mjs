@@ -35,7 +35,7 @@ async function buildIfStale(name, sources, build) {
 
 /** Returns the path of the `hifz` executable. */
 export async function buildCli() {
-  const sources = ['cli', 'server', 'quran', 'recognition', 'grading', 'media'].map((part) => `src/${part}`);
+  const sources = ['src', 'package.json'];
   const folder = await buildIfStale('cli', sources, async (outdir) => {
     const { build } = await import('esbuild');
     const { outputFiles } = await build({
@@ -63,10 +63,19 @@ export async function buildCli() {
 
 /** Returns the folder that holds the web app. */
 export function buildWeb() {
-  const sources = ['src', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js', 'scripts/build-web-workers.ts'];
+  const sources = [
+    'src',
+    'assets',
+    'index.ts',
+    'app.config.ts',
+    'metro.config.js',
+    'scripts/build-web-workers.ts',
+    'scripts/finish-web-export.ts',
+  ];
   return buildIfStale('web', sources, (folder) => {
     console.error('Building the web app. This takes about a minute.');
     run(process.execPath, ['--import=tsx', 'scripts/build-web-workers.ts']);
     run(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform=web', `--output-dir=${folder}`]);
+    run(process.execPath, ['--import=tsx', 'scripts/finish-web-export.ts', folder]);
   });
 }
