@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { httpMediaSource } from './media-source';
+import { TimeLeft } from './time-left';
+
+const model = (url: string) => ({ version: '1', url, sizeBytes: 1, sha256: '' });
+
+test('makes the same addresses with or without a closing slash', () => {
+  for (const base of ['https://example.org/hifz', 'https://example.org/hifz/']) {
+    const source = httpMediaSource(base);
+    assert.equal(source.ayahAudioUrl({ surah: 2, ayah: 5 }), 'https://example.org/hifz/audio/002005.mp3');
+    assert.equal(source.wordAudioUrl({ surah: 2, ayah: 5 }, 3), 'https://example.org/hifz/audio/words/2_5_3.mp3');
+    assert.equal(source.modelUrl(model('words.onnx')), 'https://example.org/hifz/models/words.onnx');
+  }
+});
+
+test('a manifest may point at another host, but not at plain HTTP', () => {
+  const source = httpMediaSource('https://example.org');
+  assert.equal(source.modelUrl(model('https://cdn.example.org/w.onnx')), 'https://cdn.example.org/w.onnx');
+  assert.throws(() => source.modelUrl(model('http://cdn.example.org/w.onnx')), { code: 'server' });
+});
+
+test('time left follows the recent speed, and ignores what an earlier run downloaded', () => {
+  const timeLeft = new TimeLeft();
+  assert.equal(timeLeft.secondsLeft(0, 5000, 10_000), null);
+  assert.equal(timeLeft.secondsLeft(1000, 5100, 10_000), 49);
+  for (let second = 2; second < 30; second++) timeLeft.secondsLeft(second * 1000, 5090 + second * 10, 10_000);
+  assert.equal(timeLeft.secondsLeft(30_000, 5390, 10_000), 461);
+});

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+import fc from 'fast-check';
+import { FakeDevice, FakePlayer, until } from '../../test/platform/support/device';
+import { httpMediaSource } from '../media';
+import { passageAyahs, wholeSurah } from '../quran';
+import type { RepeatCount } from '../storage';
+import { ListenQueue } from './listen-queue';
+import { Speaker } from './speaker';
+
+/** Timers stand still, as they do on Android with the screen off. */
+const stopTimers = (t: TestContext) => t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+
+function listenTo(surah: number, ayahs: number[], repeatCount: RepeatCount = 1, device = new FakeDevice()) {
+  const player = new FakePlayer();
+  const speaker = new Speaker(player);
+  const queue = new ListenQueue(speaker, httpMediaSource('https://example.org'), device);
+  queue.play({ surah, ayahs, repeatCount, speed: 1, describe: ({ ayah }) => ({ title: `Ayah ${ayah}`, artist: '' }) });
+  function playOut(limit = 5000) {
+    for (let i = 0; i < limit && queue.state.status !== 'idle'; i++) player.finish();
+    return player.played;
+  }
+  return { player, speaker, queue, device, playOut };
+}
+
+test('1:1-3 played once stops after 1:3', () => {
+  const { player, playOut } = listenTo(1, [1, 2, 3]);
+  assert.deepEqual(playOut(), ['001001', '001002', '001003']);
+  assert.equal(player.state, 'stopped');
+});
+
+test('the basmala comes before ayah 1, except in surahs 1 and 9', () => {
+  assert.deepEqual(listenTo(112, [1]).playOut(), ['001001', '112001']);
+  assert.deepEqual(listenTo(112, [2]).playOut(), ['112002']);
+  assert.deepEqual(listenTo(1, [1]).playOut(), ['001001']);
+  assert.deepEqual(listenTo(9, [1]).playOut(), ['009001']);
+});
+
+test("a range that ends at a surah's last ayah repeats with no stray basmala", () => {
+  assert.deepEqual(listenTo(112, [3, 4], 2).playOut(), ['112003', '112004', '112003', '112004']);
+  assert.deepEqual(listenTo(108, [1, 2, 3], 2).playOut().slice(3), ['108003', '108001', '108002', '108003']);
+});
+
+test('changing the speed keeps the repeat count, and lasts', () => {
+  const { player, queue, playOut } = listenTo(112, [2], 3);
+  player.finish();
+  queue.setSpeed(1.5);
+  assert.equal(player.speed, 1.5);
+  playOut();
+  assert.deepEqual(
+    player.sounds.map(({ speed }) => speed),
+    [1, 1, 1.5],
+  );
+});
+
+test('repeats for ever, until the count is lowered', () => {
+  const { queue, playOut } = listenTo(112, [2, 3], 'forever');
+  playOut(100);
+  assert.equal(queue.state.pass, 51);
+  queue.setRepeatCount(2);
+  assert.equal(playOut().length, 102);
+});
+
+test('plays al-Baqarah to its end with the screen off, and never lets go of the lock screen', (t) => {
+  stopTimers(t);
+  const { player, playOut } = listenTo(
+    2,
+    passageAyahs(wholeSurah(2)).map(({ ayah }) => ayah),
+  );
+  assert.equal(playOut().length, 287);
+  assert.equal(player.sounds.at(-1)?.lockScreen?.title, 'Ayah 286');
+  assert.equal(player.stops, 1);
+});
+
+test('plays any chosen set in order, as often as asked', () => {
+  const chosen = fc.array(fc.integer({ min: 1, max: 99 }), { minLength: 1 });
+  const property = fc.property(chosen, fc.integer({ min: 1, max: 10 }), (ayahs, repeatCount) => {
+    const once = [...new Set(ayahs.map((ayah) => `0090${`${ayah}`.padStart(2, '0')}`))].sort();
+    assert.deepEqual(listenTo(9, ayahs, repeatCount).playOut(), Array(repeatCount).fill(once).flat());
+  });
+  fc.assert(property, { seed: 9 });
+});
+
+test('follows the lock screen, and moves by ayah', (t) => {
+  stopTimers(t);
+  const { player, queue } = listenTo(112, [2, 4]);
+  player.emit('paused');
+  assert.equal(queue.state.status, 'paused');
+  queue.resume();
+  player.emit('playing');
+  assert.equal(queue.state.status, 'playing');
+  queue.next();
+  queue.previous();
+  queue.jumpTo(3);
+  queue.jumpTo(4);
+  assert.deepEqual(player.played, ['112002', '112004', '112002', '112004']);
+});
+
+test('says that it is offline, and tries the same ayah again', async (t) => {
+  stopTimers(t);
+  const device = new FakeDevice();
+  device.setOnline(false);
+  const { player, queue } = listenTo(112, [2], 1, device);
+  await until(() => queue.state.status === 'failed');
+  assert.deepEqual([queue.state.failure, player.state], ['offline', 'stopped']);
+  device.setOnline(true);
+  queue.resume();
+  player.emit('failed');
+  await until(() => queue.state.failure === 'server');
+  assert.deepEqual(player.played, ['112002', '112002']);
+});
+
+test('gives up on a stream that stalls, but not on one that is paused', async (t) => {
+  stopTimers(t);
+  const { player, queue } = listenTo(112, [2]);
+  queue.pause();
+  t.mock.timers.tick(60_000);
+  queue.resume();
+  player.emit('playing');
+  t.mock.timers.tick(60_000);
+  assert.equal(queue.state.status, 'playing');
+  player.emit('waiting');
+  t.mock.timers.tick(30_000);
+  await until(() => queue.state.failure === 'stalled');
+});
+
+test('keeps its place when a recording or another sound takes over', (t) => {
+  stopTimers(t);
+  const { player, speaker, queue } = listenTo(112, [2, 3]);
+  player.finish();
+  speaker.silence();
+  assert.deepEqual([queue.state.status, player.state], ['paused', 'stopped']);
+  queue.resume();
+  assert.deepEqual(player.played, ['112002', '112003', '112003']);
+});

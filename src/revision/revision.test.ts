@@ -1,0 +1,184 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { ayahWords, passageAyahs, passageProblem, SURAHS, wholeSurah } from '../quran';
+import { MAX_PASSAGE_WORDS } from './due';
+import {
+  activityMilestones,
+  addDays,
+  ayahOutcomes,
+  currentStreak,
+  Deck,
+  duePassages,
+  forecast,
+  masteryMilestones,
+  replay,
+  type Review,
+} from '.';
+
+fc.configureGlobal({ seed: 112 });
+
+const day = (offset: number) => addDays('2027-01-01', offset);
+const review = (offset: number, outcomes: string): Review => ({ surah: 112, startAyah: 1, day: day(offset), outcomes });
+/** The first card's step and due date after reviews written like '0p 1p 2m'. */
+function after(history: string) {
+  const [card] = replay(history.split(' ').map((entry) => review(parseInt(entry), entry.slice(-1))));
+  return [card!.step, card!.dueDate];
+}
+
+const histories = fc
+  .array(fc.tuple(fc.nat(3), fc.stringMatching(/^[pam]{1,4}$/)), { maxLength: 40, size: 'max' })
+  .map((entries) => {
+    let offset = 0;
+    return entries.map(([gap, outcomes]) => review((offset += gap), outcomes));
+  });
+
+describe('cards', () => {
+  test('a first recitation makes a card at step 0, due tomorrow, however it went', () => {
+    for (const history of ['0p', '0m', '0a']) assert.deepEqual(after(history), [0, day(1)]);
+  });
+
+  test('perfect days climb through the intervals and stop at the top', () => {
+    const history = ['0p'];
+    [3, 7, 14, 30, 60, 120, 120].forEach((interval, i) => {
+      history.push(`${i + 1}p`);
+      assert.deepEqual(after(history.join(' ')), [Math.min(i + 1, 6), day(i + 1 + interval)]);
+    });
+  });
+
+  test('a card rises once a day, and not on the day that it was made or reset', () => {
+    assert.deepEqual(after('0p 0p 0p'), [0, day(1)]);
+    assert.deepEqual(after('0p 1p 1p 1p'), [1, day(4)]);
+    assert.deepEqual(after('0p 1p 2m 2p 2p'), [0, day(3)]);
+  });
+
+  test('a mistake resets it, also after a perfect take on the same day', () => {
+    assert.deepEqual(after('0p 1p 2p 2m'), [0, day(3)]);
+  });
+
+  test('a peek neither raises nor resets it, and does not put a due ayah off beyond tomorrow', () => {
+    assert.deepEqual(after('0p 1p 2a'), [1, day(4)]);
+    assert.deepEqual(after('0p 1p 9a'), [1, day(10)]);
+    assert.deepEqual(after('0p 1a 1p'), [1, day(4)]);
+  });
+
+  test('a date that comes round again after a flight west gives no second rise', () => {
+    assert.deepEqual(after('0p 2p 1p 2p'), [1, day(5)]);
+  });
+
+  test('only the type of a mark counts, and a mistake outweighs a peek', () => {
+    const marks = [
+      { ayah: 1, type: 'ok', endingWrong: true },
+      { ayah: 2, type: 'extra' },
+      { ayah: 3, type: 'missed' },
+      { ayah: 4, type: 'ok' },
+    ];
+    assert.equal(ayahOutcomes(wholeSurah(112), marks, [3, 4]), 'pmma');
+  });
+
+  test('repeating every recitation changes no step or due date', () => {
+    const schedule = (reviews: Review[]) => replay(reviews).map(({ step, dueDate }) => [step, dueDate]);
+    fc.assert(
+      fc.property(histories, (reviews) =>
+        assert.deepEqual(schedule(reviews.flatMap((one) => [one, one])), schedule(reviews)),
+      ),
+    );
+  });
+
+  test('a step is less than the days recited, and nothing is due on the day that it was recited', () => {
+    fc.assert(
+      fc.property(histories, (reviews) => {
+        const days = new Set(reviews.map((one) => one.day)).size;
+        return replay(reviews).every(
+          ({ step, dueDate, lastReviewed }) => step < days && step <= 6 && dueDate > lastReviewed,
+        );
+      }),
+    );
+  });
+
+  test('forgiving a mistake never lowers a card', () => {
+    fc.assert(
+      fc.property(histories, fc.nat(40), (reviews, index) => {
+        const forgiven = replay(
+          reviews.map((one, i) => (i === index ? { ...one, outcomes: one.outcomes.replaceAll('m', 'p') } : one)),
+        );
+        return replay(reviews).every(({ step }, i) => forgiven[i]!.step >= step);
+      }),
+    );
+  });
+
+  test('the running count of mastered ayahs is the number at step 3 or more', () => {
+    fc.assert(
+      fc.property(histories, (reviews) => {
+        const deck = new Deck();
+        for (const one of reviews) deck.review({ ...one, outcomes: one.outcomes.replaceAll('a', 'p') });
+        const mastered = deck.cards().filter(({ step }) => step >= 3).length;
+        assert.deepEqual([deck.mastered(112), deck.mastered(), deck.mastered(1)], [mastered, mastered, 0]);
+      }),
+    );
+  });
+});
+
+describe('due passages', () => {
+  const card = (surah: number, ayah: number, due: number) => ({ surah, ayah, dueDate: day(due) });
+  const cards = [card(112, 1, 2), card(112, 2, 1), card(112, 3, 9), card(112, 4, 2), card(113, 5, 0)];
+
+  test('are runs within a surah, the longest-waiting first', () => {
+    assert.deepEqual(duePassages(cards, day(2)), [
+      { surah: 113, startAyah: 5, endAyah: 5, dueDate: day(0) },
+      { surah: 112, startAyah: 1, endAyah: 2, dueDate: day(1) },
+      { surah: 112, startAyah: 4, endAyah: 4, dueDate: day(2) },
+    ]);
+  });
+
+  test('cover the whole Quran once, each within 50 ayahs and 15 slow minutes', () => {
+    const ayahs = SURAHS.flatMap(({ number }) => passageAyahs(wholeSurah(number)));
+    const passages = duePassages(
+      ayahs.map(({ surah, ayah }) => card(surah, ayah, 0)),
+      day(0),
+    );
+    assert.deepEqual(passages.flatMap(passageAyahs), ayahs);
+    for (const passage of passages) {
+      assert.equal(passageProblem(passage), null);
+      assert.ok(passageAyahs(passage).flatMap(({ surah, ayah }) => ayahWords(surah, ayah)).length <= MAX_PASSAGE_WORDS);
+    }
+  });
+
+  test('the forecast grows as more falls due', () => {
+    const ranges = forecast(cards.slice(0, 4), day(0), 3).map(
+      ({ passage }) => passage && [passage.startAyah, passage.endAyah],
+    );
+    assert.deepEqual(ranges, [null, [2, 2], [1, 2]]);
+  });
+});
+
+describe('streak and milestones', () => {
+  const run = (length: number) => Array.from({ length }, (_, offset) => day(offset));
+
+  test('a streak lives through today and ends once a whole day is missed', () => {
+    assert.deepEqual(
+      [1, 2, 3, 4].map((today) => currentStreak(run(3), day(today))),
+      [3, 3, 3, 0],
+    );
+    assert.equal(currentStreak([], day(0)), 0);
+  });
+
+  test('any run of dates is a streak of its length, across months, years and leap days', () => {
+    fc.assert(
+      fc.property(fc.nat(3000), fc.integer({ min: 1, max: 400 }), (start, length) => {
+        const days = [day(start - 2), ...Array.from({ length }, (_, i) => day(start + i))];
+        return currentStreak(days, days.at(-1)!) === length;
+      }),
+    );
+  });
+
+  test('each milestone comes at its threshold', () => {
+    assert.deepEqual(
+      [0, 1, 6, 7, 29, 30, 99, 100].map((days) => activityMilestones(run(days)).length),
+      [0, 1, 1, 2, 2, 3, 3, 4],
+    );
+    assert.deepEqual(activityMilestones([...run(6), day(7)]), ['first-recitation']);
+    assert.deepEqual(masteryMilestones(112, 3, 999), []);
+    assert.deepEqual(masteryMilestones(112, 4, 1000), ['surah-mastered', 'ayahs-1000']);
+  });
+});
