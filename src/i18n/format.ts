@@ -39,6 +39,8 @@ export function dayName(when: number | string): string {
 
 export const longDate = (day: string) => formatDate(dateOf(day), { weekday: 'long', day: 'numeric', month: 'long' });
 
+export const weekdayInitial = (day: string) => formatDate(dateOf(day), { weekday: 'narrow' });
+
 export const timeOfDay = (when: Date | number) => formatDate(when, { hour: 'numeric', minute: '2-digit' });
 
 export const pair = (first: string, second: string) => t('units.pair', { first, second });

@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: space.sm + 2,
     borderBottomWidth: 1,
+    // A disabled row says why, so it must stay readable.
+    opacity: 1,
   },
   text: { flex: 1 },
   section: {

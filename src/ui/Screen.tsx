@@ -32,19 +32,21 @@ export function Header({ title, subtitle, onBack, trailing, compact = Boolean(on
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[column, styles.header, onBack && styles.withBack, !compact && styles.large, { marginTop: top }]}>
-      {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-      <View style={styles.fill}>
-        <Text role="heading" variant={compact ? 'heading' : 'title'}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" colour="muted">
-            {subtitle}
+    <View style={{ paddingTop: top, borderBottomWidth: 1, borderColor: useColours().rule }}>
+      <View style={[column, styles.header, onBack && styles.withBack]}>
+        {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+        <View style={styles.fill}>
+          <Text role="heading" variant={compact ? 'heading' : 'title'}>
+            {title}
           </Text>
-        )}
+          {subtitle && (
+            <Text variant="caption" colour="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
@@ -73,6 +75,7 @@ export const listContent = { ...column, flexGrow: 1, paddingHorizontal: space.gu
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
@@ -80,7 +83,6 @@ const styles = StyleSheet.create({
     paddingEnd: space.gutter,
     paddingVertical: space.sm,
   },
-  large: { paddingTop: space.gutter },
   withBack: { paddingStart: space.xs },
   dock: { borderTopWidth: 1 },
   dockContent: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: space.sm },

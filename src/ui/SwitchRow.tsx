@@ -26,7 +26,7 @@ export function SwitchRow({ title, detail, value, onChange, disabled }: Props) {
       disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, track]}>
+        <View style={[styles.track, track, disabled && styles.disabled]}>
           <View style={[styles.thumb, { backgroundColor: value ? colours.onAccent : colours.muted }]}>
             {value && <Icon name="check" colour="accent" size={14} strokeWidth={3} />}
           </View>
@@ -38,5 +38,6 @@ export function SwitchRow({ title, detail, value, onChange, disabled }: Props) {
 
 const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: 15, borderWidth: 1 },
+  disabled: { opacity: 0.4 },
   thumb: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
 });

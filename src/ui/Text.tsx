@@ -12,7 +12,7 @@ export function Text({ variant = 'body', colour = 'ink', centred, style, ...rest
   const colours = useColours();
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={typeScale[variant].fontSize > 20 ? 1.5 : 2}
       style={[typeScale[variant], { color: colours[colour] }, centred && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -13,9 +13,9 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps) {
       disabled={disabled}
       style={({ pressed }) => [
         { minHeight: size.touch, minWidth: size.touch },
+        disabled && { opacity: 0.4 },
         style,
         pressed && { opacity: 0.6 },
-        disabled && { opacity: 0.4 },
       ]}
       {...rest}
     />

@@ -60,16 +60,16 @@ const dark: Colours = {
 export const palettes = { light, dark };
 
 export const fonts = {
-  display: 'Marcellus',
+  display: 'MarkaziText',
   regular: 'PlexArabic',
   strong: 'PlexArabicSemiBold',
   quran: 'UthmanicHafs',
 } as const;
 
 export const typeScale = {
-  figure: { fontFamily: fonts.display, fontSize: 40, lineHeight: 48 },
-  title: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 26 },
+  figure: { fontFamily: fonts.display, fontSize: 48, lineHeight: 52 },
+  title: { fontFamily: fonts.display, fontSize: 36, lineHeight: 40 },
+  heading: { fontFamily: fonts.display, fontSize: 26, lineHeight: 30 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
   strong: { fontFamily: fonts.strong, fontSize: 16, lineHeight: 24 },
   detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },

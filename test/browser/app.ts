@@ -68,7 +68,22 @@ export function appOn(page: Page) {
 
   const inDialog = (name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
 
-  return { page, button, text, tab, open, chooseSurah, chooseRange, pick, recordedFor, record, score, marks, swipeLeft, inDialog };
+  return {
+    page,
+    button,
+    text,
+    tab,
+    open,
+    chooseSurah,
+    chooseRange,
+    pick,
+    recordedFor,
+    record,
+    score,
+    marks,
+    swipeLeft,
+    inDialog,
+  };
 }
 
 export type App = ReturnType<typeof appOn>;

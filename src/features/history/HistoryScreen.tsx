@@ -15,7 +15,11 @@ export function HistoryScreen() {
       <Header title={t('tabs.history')} />
       <RecitationList
         header={
-          <Text variant="detail" colour="muted" style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>
+          <Text
+            variant="detail"
+            colour="muted"
+            style={{ paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.xs }}
+          >
             {t('history.hint')}
           </Text>
         }

@@ -51,7 +51,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const query = useTodayQuery();
   if (!query.data) return <Unloaded query={query} />;
-  const { day, streak, recitedToday, due, next, offerCleanUp } = query.data;
+  const { day, streak, recitedToday, recentDays, due, next, offerCleanUp } = query.data;
   const dueAyahs = due.reduce((sum, { startAyah, endAyah }) => sum + endAyah - startAyah + 1, 0);
 
   const passageRow = ({ surah, startAyah, endAyah }: Passage, when: string) => {
@@ -68,7 +68,7 @@ export function HomeScreen() {
 
   return (
     <Screen>
-      <TodayCover day={day} streak={streak} recitedToday={recitedToday} />
+      <TodayCover day={day} streak={streak} recitedToday={recitedToday} recentDays={recentDays} />
       <FlatList
         data={due}
         keyExtractor={({ surah, startAyah }) => `${surah}:${startAyah}`}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { longDate } from '../../i18n/format';
+import { longDate, weekdayInitial } from '../../i18n/format';
+import { addDays } from '../../revision';
 import { Cover } from '../../ui/Cover';
 import { Star } from '../../ui/ornaments/Star';
 import { Text } from '../../ui/Text';
@@ -10,9 +11,31 @@ interface Props {
   day: string;
   streak: number;
   recitedToday: boolean;
+  /** The latest days with a recitation. */
+  recentDays: string[];
 }
 
-export function TodayCover({ day, streak, recitedToday }: Props) {
+function Week({ day, recentDays }: Pick<Props, 'day' | 'recentDays'>) {
+  const { t } = useTranslation();
+  const week = Array.from({ length: 7 }, (_, index) => addDays(day, index - 6));
+  const count = week.filter((each) => recentDays.includes(each)).length;
+  return (
+    <View accessible role="img" aria-label={t('home.week', { count })} style={styles.week}>
+      {week.map((each) => {
+        const recited = recentDays.includes(each);
+        return (
+          <Star key={each} size={28} fill={recited ? 'coverGilt' : 'cover'} line={each === day ? 'coverGilt' : 'gilt'}>
+            <Text variant="caption" colour={recited ? 'cover' : 'onCoverMuted'} allowFontScaling={false}>
+              {weekdayInitial(each)}
+            </Text>
+          </Star>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TodayCover({ day, streak, recitedToday, recentDays }: Props) {
   const { t } = useTranslation();
   const open = streak ? 'home.streakOpen' : 'home.streakNone';
   return (
@@ -27,6 +50,7 @@ export function TodayCover({ day, streak, recitedToday }: Props) {
         <Text variant="detail" colour="onCoverMuted">
           {t(recitedToday ? 'home.streakKept' : open)}
         </Text>
+        <Week day={day} recentDays={recentDays} />
       </View>
       <View accessible role="img" aria-label={t('home.streak', { count: streak })} style={styles.streak}>
         <Star size={92} line="coverGilt" fill={recitedToday ? 'coverGilt' : 'cover'} double>
@@ -55,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   text: { flex: 1 },
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, paddingTop: space.md },
   streak: { alignItems: 'center', gap: space.xs },
 });

@@ -82,7 +82,7 @@ export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyah
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.gutter },
   tile: {
     minHeight: size.button,
     alignItems: 'center',

@@ -89,7 +89,7 @@ export function ListenScreen() {
       <Mushaf
         surah={surah}
         ayahs={ayahs}
-        focus={current ?? { surah, ayah: ayahs[0] ?? 1 }}
+        focus={current ?? { ayah: ayahs[0] ?? 1, lastAyah: ayahs.at(-1) }}
         basmalaHighlighted={current?.basmala}
         lookOf={lookOf}
       />

@@ -46,6 +46,13 @@ export function openingGeometry(page: Geometry): Geometry {
 
 export const isOpening = (page: Page) => page.number <= 2;
 
+/** From the top of a page to the top and bottom of one of its lines. */
+export function lineSpan(page: Page, line: number, outer: Geometry): [number, number] {
+  const { lineHeight, headHeight, frameHeight } = isOpening(page) ? openingGeometry(outer) : outer;
+  const top = headHeight + (frameHeight - page.lines.length * lineHeight) / 2 + line * lineHeight;
+  return [top, top + lineHeight];
+}
+
 /** The font size of a line, and the space between its words. */
 export function setLine(line: TextLine, { lineWidth, fontSize: usual }: Geometry) {
   const fontSize = Math.min(usual, lineWidth / line.widthEm);

@@ -73,7 +73,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { justifyContent: 'center', paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  searchBar: { justifyContent: 'center', paddingHorizontal: space.gutter, paddingVertical: space.md },
   input: { minHeight: 48, paddingHorizontal: size.touch, borderWidth: 1, borderRadius: size.radius },
   searchIcon: { position: 'absolute', start: space.gutter + space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', end: space.gutter },

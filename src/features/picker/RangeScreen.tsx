@@ -21,7 +21,10 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
   const { ayahCount, meaning, nameArabic } = getSurah(surah);
   const limit = purpose === 'test' ? MAX_PASSAGE_AYAHS : Infinity;
   const [start, setStart] = useState('1');
-  const [end, setEnd] = useState(String(ayahCount <= limit ? ayahCount : FIRST_PORTION));
+  const [typedEnd, setEnd] = useState<string>();
+  // Until the user sets the end, it follows the start.
+  const portionEnd = Math.min(ayahCount, (parseNumber(start) ?? 1) + FIRST_PORTION - 1);
+  const end = typedEnd ?? String(ayahCount <= limit ? ayahCount : portionEnd);
   const choosePlaylist = useChoosePlaylist();
 
   const passage: Passage = { surah, startAyah: parseNumber(start) ?? 0, endAyah: parseNumber(end) ?? 0 };

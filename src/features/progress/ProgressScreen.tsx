@@ -104,4 +104,7 @@ export function ProgressScreen() {
   );
 }
 
-const styles = StyleSheet.create({ totals: { flexDirection: 'row', gap: space.sm }, total: { flex: 1 } });
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', paddingTop: space.lg, gap: space.sm },
+  total: { flex: 1 },
+});

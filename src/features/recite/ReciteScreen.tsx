@@ -73,7 +73,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
         <Mushaf
           surah={passage.surah}
           ayahs={ayahs}
-          focus={{ surah: passage.surah, ayah: passage.startAyah }}
+          focus={{ ayah: passage.startAyah, lastAyah: passage.endAyah }}
           lookOf={lookOf}
         />
         {stage.name === 'countdown' && <Countdown count={stage.count} />}

@@ -99,7 +99,7 @@ export function useTake({ passage, peeking, onSaved }: Options) {
       if (abandoned()) return await take.discard();
       recording.current = take;
       knock();
-      setStage({ name: 'recording' });
+      setStage((now) => (now.name === 'halted' ? now : { name: 'recording' }));
     } catch (error) {
       if (!abandoned()) setStage({ name: 'ready', problem: failureCode(error) });
     }

@@ -60,7 +60,7 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
 
   if (notices.length === 0) return null;
   return (
-    <ScrollView style={[styles.notices, { maxHeight: height / 4 }]} contentContainerStyle={[column, styles.content]}>
+    <ScrollView style={[styles.notices, { maxHeight: height / 3 }]} contentContainerStyle={[column, styles.content]}>
       {notices}
     </ScrollView>
   );
@@ -68,5 +68,5 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
 
 const styles = StyleSheet.create({
   notices: { flexGrow: 0, flexShrink: 0 },
-  content: { padding: 6, paddingBottom: 0, gap: space.xs },
+  content: { padding: 6, gap: space.xs },
 });

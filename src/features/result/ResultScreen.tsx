@@ -65,7 +65,7 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
       <Mushaf
         surah={passage.surah}
         ayahs={ayahs}
-        focus={chosen?.mark ?? { surah: passage.surah, ayah: passage.startAyah }}
+        focus={chosen?.mark ?? { ayah: passage.startAyah, lastAyah: passage.endAyah }}
         lookOf={lookOf}
       />
       <Dock>
