@@ -22,6 +22,7 @@ ${EXCLUDE_ALL}
 </data-extraction-rules>
 `;
 
+const FIREBASE_STARTER = 'com.google.firebase.provider.FirebaseInitProvider';
 const FIREBASE_SWITCHES = [
   'firebase_messaging_auto_init_enabled',
   'firebase_analytics_collection_enabled',
@@ -52,6 +53,16 @@ const withoutFirebase: ConfigPlugin = (config) =>
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     for (const name of FIREBASE_SWITCHES)
       AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false');
+    const provider = {
+      $: {
+        'android:name': FIREBASE_STARTER,
+        'android:authorities': '${applicationId}.firebaseinitprovider',
+        'tools:node': 'remove',
+      },
+    };
+    const { provider: providers = [] } = application as { provider?: (typeof provider)[] };
+    const others = providers.filter(({ $ }) => $['android:name'] !== FIREBASE_STARTER);
+    Object.assign(application, { provider: [...others, provider] });
     return mod;
   });
 
