@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 
 const root = join(__dirname, '..');
-const outdir = join(root, 'public/workers');
+const outdir = join(process.argv[2] ?? join(root, 'public'), 'workers');
 const RUNTIME = 'ort-wasm-simd-threaded.wasm';
 
 buildSync({

@@ -5,7 +5,8 @@ import type { FetchRange } from './types';
 interface ResponseHead {
   taskId: string;
   status: number;
-  headers: Record<string, string>;
+  /** Missing on iOS when a short reply ends before its headers have been announced. */
+  headers?: Record<string, string>;
 }
 
 /** The part of a blob-util task that its typings leave out. */
@@ -24,7 +25,7 @@ export const fetchRange: FetchRange = async ({
   onProgress,
 }) => {
   if (signal.aborted) throw new Error('The download was cancelled.');
-  const report = ({ status, headers }: ResponseHead) => {
+  const report = ({ status, headers = {} }: ResponseHead) => {
     const contentRange = Object.entries(headers).find(([name]) => name.toLowerCase() === 'content-range');
     onResponse(status, contentRange?.[1] ?? null);
   };
@@ -38,7 +39,10 @@ export const fetchRange: FetchRange = async ({
   task.stateChange((head) => {
     if (head.taskId === task.taskId) report(head);
   });
-  void download.progress({ interval: 250 }, (received) => onProgress(Number(received)));
+  void download.progress({ interval: 250 }, (received) => {
+    // The library leaves this listener on after a cancellation.
+    if (!signal.aborted) onProgress(Number(received));
+  });
 
   const cancel = () => void download.cancel();
   signal.addEventListener('abort', cancel);
