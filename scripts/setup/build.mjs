@@ -41,11 +41,14 @@ export async function buildCli() {
     const { outputFiles } = await build({
       absWorkingDir: root,
       entryPoints: ['src/cli/hifz.ts'],
-      outfile: join(outdir, 'hifz.mjs'),
+      outfile: join(outdir, 'hifz.cjs'),
       bundle: true,
       packages: 'external',
       platform: 'node',
-      format: 'esm',
+      // CommonJS loads a library only when the code that needs it runs, which keeps start-up short.
+      format: 'cjs',
+      define: { 'import.meta.url': 'moduleUrl' },
+      banner: { js: "'use strict'; const moduleUrl = require('node:url').pathToFileURL(__filename).href;" },
       target: 'node20',
       charset: 'utf8',
       write: false,
@@ -58,7 +61,7 @@ export async function buildCli() {
       renameSync(draft, path);
     }
   });
-  return join(folder, 'hifz.mjs');
+  return join(folder, 'hifz.cjs');
 }
 
 /** Returns the folder that holds the web app. */

@@ -1,21 +1,88 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, resolve } from 'node:path';
+import { ayahAudioPath, wordAudioPath } from '../media/media-source';
+import { readMono, type MonoBlock } from '../node/audio';
+import { loadWordsModel } from '../node/model';
+import type { Recogniser } from '../recognition';
+import type { AyahRef } from '../quran';
+import { publish } from './files';
+import { download, UpstreamError } from './upstream';
+import { cutWordClips } from './word-clips';
 
-export class UpstreamError extends Error {}
+export interface ReferenceAudioOptions {
+  /** Laid out as it is served: audio/SSSAAA.mp3 and audio/words/. */
+  folder: string;
+  upstream: string;
+  modelsFolder: string;
+  stallMs?: number;
+}
 
-/** Reference audio in a folder, filled from an upstream host on a miss. */
+async function decode(file: string, allowRaggedEnd: boolean): Promise<MonoBlock[]> {
+  const blocks: MonoBlock[] = [];
+  for await (const block of readMono(file, { allowRaggedEnd })) blocks.push(block);
+  return blocks;
+}
+
+/** Reference audio in a folder. On a miss, an ayah is fetched from the upstream host and its words are cut from it. */
 export class ReferenceAudio {
-  constructor(private readonly options: { folder: string; upstream: string; modelsFolder: string }) {}
+  private readonly inFlight = new Map<string, Promise<void>>();
+  /** Clips that the aligner could not place, so that asking again costs nothing. */
+  private readonly unplaced = new Set<string>();
+  private recogniser: Promise<Recogniser> | undefined;
 
-  async ayahFile(surah: number, ayah: number): Promise<string> {
-    const name = `${[surah, ayah].map((part) => `${part}`.padStart(3, '0')).join('')}.mp3`;
-    const file = join(this.options.folder, 'audio', name);
-    if (existsSync(file)) return file;
-    const response = await fetch(`${this.options.upstream}/${name}`);
-    if (!response.ok) throw new UpstreamError(`The upstream answered ${response.status} for ${name}.`);
-    await mkdir(join(this.options.folder, 'audio'), { recursive: true });
-    await writeFile(file, Buffer.from(await response.arrayBuffer()));
+  constructor(private readonly options: ReferenceAudioOptions) {}
+
+  async ayahFile(ayah: AyahRef): Promise<string> {
+    const file = resolve(this.options.folder, ayahAudioPath(ayah));
+    if (!existsSync(file)) await this.once(`fetch ${file}`, () => this.fetchAyah(file));
     return file;
+  }
+
+  /** Null if the word could not be placed in the recording: no clip is better than a neighbour's. */
+  async wordFile(ayah: AyahRef, wordIndex: number): Promise<string | null> {
+    const file = this.wordPath(ayah, wordIndex);
+    if (!existsSync(file) && !this.unplaced.has(file)) {
+      await this.once(`cut ${ayahAudioPath(ayah)}`, () => this.cutWords(ayah));
+    }
+    return existsSync(file) ? file : null;
+  }
+
+  private wordPath(ayah: AyahRef, wordIndex: number): string {
+    return resolve(this.options.folder, wordAudioPath(ayah, wordIndex));
+  }
+
+  /** Requests that arrive together share one piece of work. A failure is not remembered. */
+  private once(key: string, work: () => Promise<void>): Promise<void> {
+    const promise = this.inFlight.get(key) ?? work().finally(() => this.inFlight.delete(key));
+    this.inFlight.set(key, promise);
+    return promise;
+  }
+
+  private async fetchAyah(file: string): Promise<void> {
+    const url = new URL(this.options.upstream);
+    url.pathname = url.pathname.replace(/\/*$/, `/${basename(file)}`);
+    const { bytes, isWhole } = await download(url.href, this.options.stallMs);
+    await publish(file, bytes, async (draft) => {
+      const blocks = await decode(draft, isWhole).catch(() => []);
+      if (blocks.length === 0) throw new UpstreamError(`${url.href} is not a whole audio file.`);
+    });
+  }
+
+  private getRecogniser(): Promise<Recogniser> {
+    return (this.recogniser ??= loadWordsModel(this.options.modelsFolder).catch((error: unknown) => {
+      this.recogniser = undefined;
+      throw error;
+    }));
+  }
+
+  private async cutWords(ayah: AyahRef): Promise<void> {
+    const audio = await decode(await this.ayahFile(ayah), true);
+    const clips = await cutWordClips(audio, ayah, () => this.getRecogniser());
+    await Promise.all(
+      clips.map((clip, index) => {
+        const file = this.wordPath(ayah, index + 1);
+        return clip ? publish(file, clip) : this.unplaced.add(file);
+      }),
+    );
   }
 }

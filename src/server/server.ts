@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { resolve } from 'node:path';
 import express, { type ErrorRequestHandler, type Express, type Response } from 'express';
-import { isAyah } from '../quran';
-import { UpstreamError, type ReferenceAudio } from './reference-audio';
+import { ayahWords, isAyah } from '../quran';
+import type { ReferenceAudio } from './reference-audio';
+import { UpstreamError } from './upstream';
 
 export interface ServerOptions {
   host: string;
@@ -44,7 +44,15 @@ function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): 
 
   app.get(/^\/audio\/(\d{3})(\d{3})\.mp3$/, async (request, response, next) => {
     const [surah = 0, ayah = 0] = Object.values(request.params).map(Number);
-    if (isAyah(surah, ayah)) response.sendFile(resolve(await audio.ayahFile(surah, ayah)), AUDIO_CACHING);
+    if (isAyah(surah, ayah)) response.sendFile(await audio.ayahFile({ surah, ayah }), AUDIO_CACHING);
+    else next();
+  });
+
+  app.get(/^\/audio\/words\/([1-9]\d*)_([1-9]\d*)_([1-9]\d*)\.mp3$/, async (request, response, next) => {
+    const [surah = 0, ayah = 0, wordIndex = 0] = Object.values(request.params).map(Number);
+    const isWord = isAyah(surah, ayah) && wordIndex <= ayahWords(surah, ayah).length;
+    const file = isWord && (await audio.wordFile({ surah, ayah }, wordIndex));
+    if (file) response.sendFile(file, AUDIO_CACHING);
     else next();
   });
 

@@ -13,7 +13,8 @@ export function ffmpeg(args: string[], input?: Uint8Array): Buffer {
   return execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { input, maxBuffer: 1 << 30 });
 }
 
-export const decode = (file: string) => new Float32Array(new Uint8Array(ffmpeg(['-i', file, ...RAW, '-'])).buffer);
+export const decode = (file: string, inputOptions: string[] = []) =>
+  new Float32Array(new Uint8Array(ffmpeg([...inputOptions, '-i', file, ...RAW, '-'])).buffer);
 
 /** Writes a temporary file, in the format that its name and any ffmpeg output options give. */
 export function writeAudio(samples: Float32Array, name = 'take.wav', options: string[] = []): string {

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -12,4 +12,9 @@ export function tempFolder(): string {
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
   }
   return mkdtempSync(join(parent, 't'));
+}
+
+export function tempFile(name: string, content: string | Uint8Array, folder = tempFolder()): string {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
 }

@@ -1,0 +1,77 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { description, version } from '../../package.json';
+import { MODES, type Mode } from '../grading/types';
+import { codeOf, messageOf } from '../node/errors';
+import { printError } from './terminal';
+
+function parseMode(text: string): Mode {
+  const mode = MODES.find((name) => name === text.trim().toLowerCase());
+  if (!mode) throw new InvalidArgumentError(`The modes are ${MODES.join(', ')}.`);
+  return mode;
+}
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError('A port is a number up to 65535.');
+  return Number(text);
+}
+
+function parseUpstream(text: string): string {
+  const url = URL.canParse(text) ? new URL(text) : undefined;
+  if (url?.protocol !== 'https:' && url?.protocol !== 'http:')
+    throw new InvalidArgumentError('It must start with https:// or http://.');
+  return url.href;
+}
+
+const upstream = new Option('--upstream <url>', 'where ayahs are fetched from, as SSSAAA.mp3')
+  .env('HIFZ_UPSTREAM')
+  .default('https://everyayah.com/data/Alafasy_128kbps/')
+  .argParser(parseUpstream);
+const models = new Option(
+  '--models <folder>',
+  'a folder with manifest.json and its models, instead of the bundled one',
+);
+
+const program = new Command('hifz').description(description).version(version);
+program.configureOutput({ outputError: (text) => printError(messageOf(text).replace(/^error: /, '')) });
+
+// Each command's code is loaded when it runs, to keep start-up short.
+program
+  .command('check')
+  .description('grade a recording of a passage')
+  .argument('[file]', 'WAV, MP3, M4A, Ogg Opus or FLAC, up to 15 minutes')
+  .argument('[passage...]', '112:1-4, 2:255, or 112 for a whole surah; up to 50 ayahs')
+  .option('--batch <list>', 'grade each line of a JSON Lines file: {"id", "audio", "passage"}')
+  .option('--mode <mode>', MODES.join(', '), parseMode, 'medium')
+  .option('--endings', 'also check the last vowel of each word (needs an endings model)')
+  .option('--model <file>', 'another words model')
+  .option('--json', 'print one line of JSON for each recording')
+  .action(async (file, passage, options) => (await import('./check')).check(file, passage.join(' '), options));
+
+program
+  .command('serve')
+  .description('serve the models and reference audio to the app')
+  .addOption(new Option('--port <number>', '0 picks a free one').env('PORT').default(4114).argParser(parsePort))
+  .option('--host <address>', '0.0.0.0 lets other devices connect', '127.0.0.1')
+  .addOption(upstream)
+  .option('--cache <folder>', 'where fetched audio and word clips are kept (default: under ~/.cache/hifz)')
+  .addOption(models)
+  .option('--app <folder>', 'also serve this build of the web app')
+  .action(async (options) => (await import('./serve')).serve(options));
+
+program
+  .command('media')
+  .description('fill a folder with everything that a static host must serve')
+  .argument('<folder>', 'files that are already there are kept')
+  .argument('[passages...]', 'such as 1 78 2:1-5; the whole Quran if none is given')
+  .addOption(upstream)
+  .addOption(models)
+  .action(async (folder, passages, options) => (await import('./media')).media(folder, passages, options));
+
+// As in `hifz check --json ... | head -1`.
+process.stdout.on('error', (error) => process.exit(codeOf(error) === 'EPIPE' ? 0 : 1));
+
+program.parseAsync().catch((error: unknown) => {
+  printError(messageOf(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,40 @@
+import { stat } from 'node:fs/promises';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+import { codeOf, InputError, unreadable } from '../node/errors';
+import { BUNDLED_MODELS } from '../node/model';
+import { ReferenceAudio } from '../server/reference-audio';
+import { startServer } from '../server/server';
+import { printError } from './terminal';
+
+export interface ServeOptions {
+  port: number;
+  host: string;
+  upstream: string;
+  cache?: string;
+  models?: string;
+  app?: string;
+}
+
+/** One for each upstream, so that two reciters are never mixed. */
+function defaultCache(upstream: string): string {
+  const { host, pathname } = new URL(upstream);
+  const name = `${host}${pathname}`.replace(/\/$/, '').replace(/[^\w.-]/g, '_');
+  return join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'hifz', name);
+}
+
+export async function serve(options: ServeOptions): Promise<void> {
+  const { port, host, upstream, cache = defaultCache(upstream), models: modelsFolder = BUNDLED_MODELS, app } = options;
+  for (const file of [join(modelsFolder, 'manifest.json'), ...(app ? [join(app, 'index.html')] : [])]) {
+    await stat(file).catch(unreadable(file));
+  }
+  const audio = new ReferenceAudio({ folder: cache, upstream, modelsFolder });
+  const server = await startServer({ host, port, modelsFolder, audio, appFolder: app, onFault: printError }).catch(
+    (error: unknown) => {
+      if (codeOf(error) !== 'EADDRINUSE') throw error;
+      // A browser keeps the app's data by address, so moving to another port unasked would seem to lose it.
+      throw new InputError(`Port ${port} is in use. Stop what is using it, or choose another with --port.`);
+    },
+  );
+  console.log(app ? `Open ${server.url} in a browser.` : `Serving models and reference audio at ${server.url}`);
+}

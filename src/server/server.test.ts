@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { get, type RequestListener } from 'node:http';
+import { join } from 'node:path';
+import { describe, test, type TestContext } from 'node:test';
+import { buildCli } from '../../scripts/setup/build.mjs';
+import { needs, sampleFile, tempFile, tempFolder } from '../../test/support';
+import { hifz } from '../../test/support/cli';
+import { listen, sampleUpstream } from '../../test/support/server';
+import { BUNDLED_MODELS, loadWordsModel, readManifest } from '../node/model';
+import { ReferenceAudio } from './reference-audio';
+import { startServer } from './server';
+
+const bytesOf = async (response: Response) => Buffer.from(await response.arrayBuffer());
+const filesIn = (folder: string) =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((path) => statSync(join(folder, path)).isFile())
+    .sort();
+
+async function start(t: TestContext, folder = tempFolder()) {
+  const upstream = { handler: sampleUpstream(), asked: [] as string[], headers: [] as string[] };
+  const host = await listen((request, response) => {
+    upstream.asked.push(request.url);
+    upstream.headers.push(...request.rawHeaders);
+    upstream.handler(request, response);
+  });
+  const faults: string[] = [];
+  const audio = new ReferenceAudio({ folder, upstream: host.url, modelsFolder: BUNDLED_MODELS, stallMs: 1500 });
+  const server = await startServer({
+    host: '127.0.0.1',
+    port: 0,
+    modelsFolder: BUNDLED_MODELS,
+    audio,
+    onFault: (fault) => faults.push(fault),
+  });
+  t.after(server.close);
+  const ask = (path: string, init?: RequestInit) => fetch(server.url + path, init);
+  let closed: Promise<void>;
+  const stopUpstream = () => (closed ??= host.close());
+  t.after(stopUpstream);
+  return { url: server.url, ask, folder, upstream, faults, stopUpstream };
+}
+
+describe('the media server', needs('fixtures'), () => {
+  test('serves the manifest, and a model by ranges', async (t) => {
+    const { ask } = await start(t);
+    const manifest = await ask('/models/manifest.json');
+    assert.match(manifest.headers.get('cache-control'), /max-age=0/);
+    const { url, sizeBytes } = (await manifest.json()).words;
+    const part = await ask(`/models/${url}`, { headers: { Range: 'bytes=100-199' } });
+    assert.deepEqual([part.status, part.headers.get('content-range')], [206, `bytes 100-199/${sizeBytes}`]);
+    assert.deepEqual(await bytesOf(part), readFileSync(join(BUNDLED_MODELS, url)).subarray(100, 200));
+    assert.equal((await ask(`/models/${url}`, { headers: { Range: `bytes=${sizeBytes}-` } })).status, 416);
+  });
+
+  test('fetches an ayah once, however many ask, and then needs no upstream', async (t) => {
+    const { ask, upstream, stopUpstream } = await start(t, join(tempFolder(), '.cache'));
+    const headers = { Cookie: 'who=asked', 'User-Agent': 'who-asked' };
+    const paths = ['/audio/112001.mp3', '/audio/112001.mp3', '/audio/words/112_1_1.mp3', '/audio/words/112_1_4.mp3'];
+    const responses = await Promise.all(paths.map((path) => ask(path, { headers })));
+    assert.deepEqual(
+      responses.map((response) => [response.status, response.headers.get('content-type')]),
+      paths.map(() => [200, 'audio/mpeg']),
+    );
+    assert.deepEqual(upstream.asked, ['/112001.mp3']);
+    assert.doesNotMatch(upstream.headers.join(), /who.asked/);
+    assert.deepEqual(await bytesOf(responses[0]), readFileSync(sampleFile(112, 1)));
+    assert.match(responses[0].headers.get('cache-control'), /public, max-age=[1-9]/);
+
+    await stopUpstream();
+    assert.equal((await ask('/audio/112001.mp3', { headers: { Range: 'bytes=0-9' } })).status, 206);
+    assert.equal((await ask('/audio/words/112_1_2.mp3')).status, 200);
+    assert.equal((await ask('/audio/112002.mp3')).status, 502);
+  });
+
+  const mp3 = () => readFileSync(sampleFile(112, 1));
+  const FAULTS: Record<string, RequestListener> = {
+    'answers 404': (_, response) => response.writeHead(404).end('Not found'),
+    'answers 500 with audio': (_, response) => response.writeHead(500).end(mp3()),
+    'sends an error page as audio': (_, response) =>
+      response.writeHead(200, { 'Content-Type': 'audio/mpeg' }).end('<html>Sorry</html>'),
+    'sends nothing': (_, response) => response.end(),
+    'holds half a file': (_, response) => response.end(mp3().subarray(0, 20000)),
+    'cuts off': (_, response) => {
+      response
+        .writeHead(200, { 'Content-Length': mp3().length })
+        .write(mp3().subarray(0, 20000), () => response.destroy());
+    },
+    'never answers': () => {},
+    stalls: (_, response) => response.write(mp3().subarray(0, 20000)),
+    'sends far too much': (_, response) => response.end(Buffer.concat(Array(800).fill(mp3()))),
+  };
+  for (const [name, handler] of Object.entries(FAULTS)) {
+    test(`keeps nothing from an upstream that ${name}, and tries again`, async (t) => {
+      const { ask, folder, upstream, faults } = await start(t);
+      upstream.handler = handler;
+      const response = await ask('/audio/112001.mp3');
+      assert.deepEqual(
+        [response.status, response.headers.get('cache-control'), filesIn(folder)],
+        [502, 'no-store', []],
+      );
+      assert.match(faults.join(), /112001\.mp3/);
+      upstream.handler = sampleUpstream();
+      assert.deepEqual(await bytesOf(await ask('/audio/112001.mp3')), mp3());
+    });
+  }
+
+  test("cuts no clips from another ayah's recording", async (t) => {
+    const { ask, upstream } = await start(t);
+    upstream.handler = (_, response) => response.end(readFileSync(sampleFile(103, 3)));
+    assert.equal((await ask('/audio/words/113_4_3.mp3')).status, 404);
+  });
+
+  test('reports a cache that cannot be written, and keeps serving', async (t) => {
+    const { ask, faults } = await start(t, tempFile('not-a-folder', ''));
+    assert.equal((await ask('/audio/112001.mp3')).status, 500);
+    assert.match(faults.join(), /not-a-folder/);
+    assert.equal((await ask('/models/manifest.json')).status, 200);
+  });
+
+  test('gives nothing outside its folders, and asks upstream only for ayahs that exist', async (t) => {
+    const { url, ask, folder, upstream } = await start(t);
+    tempFile('secret.mp3', 'secret', folder);
+    const paths = [
+      ...[
+        '/models/../package.json',
+        '/models/%2e%2e/package.json',
+        '/models/..%2fpackage.json',
+        '/models/..\\package.json',
+        '/models/%00',
+        '/models/%zz',
+        '/models/',
+        '/package.json',
+      ],
+      ...[
+        '/audio/../secret.mp3',
+        '/secret.mp3',
+        '/audio/',
+        '/audio/115001.mp3',
+        '/audio/112005.mp3',
+        '/audio/112000.mp3',
+      ],
+      ...['112_1_0', '112_1_5', '112_5_1', '112_01_1', '../../secret'].map((name) => `/audio/words/${name}.mp3`),
+    ];
+    for (const path of paths) {
+      // Not with fetch, which would tidy the path first.
+      const [response] = await once(get({ host: '127.0.0.1', port: new URL(url).port, path }), 'response');
+      assert.equal(response.resume().statusCode, 404, path);
+    }
+    assert.equal((await ask('/audio/112001.mp3', { method: 'PUT', body: 'a recording' })).status, 405);
+    assert.deepEqual(upstream.asked, []);
+  });
+
+  test('hifz serve prints its address, logs no request, and names a port that is in use', async (t) => {
+    const upstream = await listen(sampleUpstream());
+    t.after(upstream.close);
+    const cache = tempFolder();
+    const args = ['serve', '--upstream', upstream.url, '--cache', cache, '--port'];
+    const server = spawn(process.execPath, [await buildCli(), ...args, '0']);
+    t.after(() => server.kill());
+    let output = '';
+    for (const stream of [server.stdout, server.stderr]) stream.on('data', (text) => (output += text));
+    await once(server.stdout, 'data');
+    const [url, port] = /http:\/\/localhost:(\d+)/.exec(output);
+    assert.equal((await fetch(`${url}/audio/words/108_1_3.mp3`)).status, 200);
+    assert.ok(existsSync(join(cache, 'audio/108001.mp3')));
+    assert.match((await hifz([...args, port])).stderr, /^hifz: Port \d+ is in use[^\n]+\n$/);
+    assert.equal(output.trim().split('\n').length, 1);
+  });
+
+  test('hifz media fills a folder for a static host, names what it lacks, and resumes', async (t) => {
+    const asked: string[] = [];
+    const upstream = await listen((request, response) => {
+      asked.push(request.url);
+      sampleUpstream()(request, response);
+    });
+    t.after(upstream.close);
+    const folder = tempFolder();
+    const first = await hifz(['media', folder, '110:1', '112:2', '--upstream', upstream.url]);
+    assert.equal(first.status, 1);
+    assert.match(first.stderr, /110001\.mp3: it answered 404/);
+    assert.deepEqual(filesIn(join(folder, 'audio')), ['112002.mp3', 'words/112_2_1.mp3', 'words/112_2_2.mp3']);
+    assert.deepEqual(await readManifest(join(folder, 'models')), await readManifest(BUNDLED_MODELS));
+    await loadWordsModel(join(folder, 'models'));
+
+    const second = await hifz(['media', folder, '112:1-2', '--upstream', upstream.url]);
+    assert.deepEqual([second.status, second.stderr], [0, '']);
+    assert.match(second.stdout, /2 of 2 ayahs and their 6 word clips/);
+    assert.deepEqual(asked, ['/110001.mp3', '/112002.mp3', '/112001.mp3']);
+  });
+});
