@@ -7,3 +7,5 @@ export type { AyahRef, Surah } from './surahs';
 export * from './text';
 export { parseNumber } from './typed';
 export { ayahMarker } from './words';
+export * from './pronunciation';
+export * from './similar';

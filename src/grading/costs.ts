@@ -1,0 +1,45 @@
+/**
+ * How unlikely each departure from the text is before anything is heard, in nats. The audio must favour a departure
+ * by more than its cost.
+ */
+export const COSTS = {
+  wrongWord: 17,
+  extraWord: 19,
+  /** One prefix or pronoun changed: the commonest slip of memory. */
+  slip: 9,
+  /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
+  nonWord: 13,
+  nonWordLetter: 3,
+  /** One letter for a similar-sounding one. Only Hard marks it. */
+  similarLetter: 9,
+  /** Off the cost for each nat of likeness to another ayah, up to `mostLikeness`. */
+  likeness: 0.5,
+  mostLikeness: 20,
+  /** Off the cost for each nat of a word's frequency. */
+  frequency: 0.35,
+  cheapest: 3,
+
+  skip: 9,
+  skippedWord: 1.5,
+  skipAyahs: 9,
+  /** Far skips still grow, so that a refrain is followed to its nearest repeat. */
+  skipDistance: 2,
+  goBack: 12,
+  goBackAfterBreath: 4,
+  falseStart: 8,
+  leavePassage: 7,
+  aside: 2,
+  asideMidPassage: 14,
+
+  /** A sound's probability is never taken as lower than e to the minus this: the model can be sure and wrong. */
+  floor: 11,
+  vowelForVowel: 3,
+  vowelLength: 3,
+  nearSound: 5,
+  faintSound: 5,
+
+  /** The audio counts in full from this clarity up, and by `leastTrust` at `murky`. */
+  clear: 0.9,
+  murky: 0.5,
+  leastTrust: 0.4,
+};

@@ -1,0 +1,46 @@
+import type { AyahRef, Passage } from '../quran';
+
+export type Span = [startMs: number, endMs: number];
+
+/** Something other than the text that may have been said. */
+export interface Doubt {
+  /** Empty when nothing was said. */
+  letters: string;
+  spelling: string;
+  /** From re-listening: the probability that the text was said all the same. */
+  textChance: number;
+}
+
+export interface WordEvidence {
+  ayah: number;
+  wordIndex: number;
+  /** Null when the reciter was never near it. */
+  span: Span | null;
+  /** Another word or none, then a similar-sounding letter. The first that re-listening does not clear is what was said. */
+  doubts?: Doubt[];
+  /** From passes before the last. */
+  earlierDoubts?: Doubt[];
+}
+
+export interface ExtraEvidence extends Doubt {
+  /** Of the word before it. */
+  ayah: number;
+  wordIndex: number;
+  span: Span;
+}
+
+/** All that was learnt from a take's audio. It is stored, and any mode's marks follow from it without the model. */
+export interface Evidence {
+  version: 1;
+  passage: Passage;
+  /** In the passage or not, but without the isti'adha and the like. */
+  wordsHeard: number;
+  clarity: number;
+  words: WordEvidence[];
+  extras: ExtraEvidence[];
+  drifts: { from: AyahRef; into: AyahRef }[];
+}
+
+const RELISTEN_ACCEPTS = 0.6;
+
+export const stands = (doubt: Doubt): boolean => doubt.textChance < RELISTEN_ACCEPTS;

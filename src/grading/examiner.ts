@@ -1,0 +1,139 @@
+import { fit, type Moments } from './acoustics';
+import type { Expectations } from './expectations';
+import type { Step } from './follower';
+import {
+  lexiconRival,
+  rivalOutsideLexicon,
+  rivalWithSimilarLetter,
+  soundsOfEntry,
+  soundsOfStep,
+  Stretch,
+  type Rival,
+} from './relisten';
+import { extentOf, type Extent } from './timing';
+
+/** A step, or a word that was passed over, after re-listening. */
+export interface Finding extends Extent {
+  kind: Step['kind'] | 'skipped';
+  position: number;
+  rivals: Rival[];
+  /** How well the audio fits what was found, from 0 to 1. */
+  confidence: number;
+}
+
+/** Longer runs of departures are plain to hear, and are not weighed as one. */
+const LONGEST_DOUBTFUL_RUN = 4;
+/** How far beyond the first or last word a swallowed word is listened for. */
+const EDGE_FRAMES = 75;
+
+/** Re-listens to each step between its neighbours, and to each run of departures as a whole. */
+export class Examiner {
+  private readonly expect: Expectations;
+  private readonly moments: Moments;
+  private readonly onFinding: (finding: Finding) => void;
+  private previous: Step | undefined;
+  private current: Step | undefined;
+  private position: number;
+  /** The departures since the last step that was as expected. */
+  private run: { after: Step | undefined; from: number; steps: Step[]; rivals: Rival[] };
+
+  constructor(expect: Expectations, moments: Moments, onFinding: (finding: Finding) => void) {
+    this.expect = expect;
+    this.moments = moments;
+    this.onFinding = onFinding;
+    this.position = expect.script.start;
+    this.run = { after: undefined, from: this.position, steps: [], rivals: [] };
+  }
+
+  /** Takes the steps in order, then undefined at the end. */
+  examine(next: Step | undefined): void {
+    const { previous, current } = this;
+    if (current) this.examineStep(current, previous, next);
+    const reached = next?.position ?? Math.max(this.position, this.expect.script.end);
+    this.examineSkip(current, next, reached);
+    if (!next || next.kind === 'text' || next.kind === 'aside') this.closeRun(next, reached);
+    else this.run.steps.push(next);
+    [this.previous, this.current] = [current, next];
+    if (next) this.position = next.kind === 'text' || next.kind === 'other' ? reached + 1 : reached;
+    if (next?.kind === 'text' || next?.kind === 'aside')
+      this.run = { after: next, from: this.position, steps: [], rivals: [] };
+    const inDoubt = this.run.steps.length <= LONGEST_DOUBTFUL_RUN;
+    if (current && (this.run.after || !inDoubt)) {
+      this.moments.forgetBefore(Math.min(current.firstFrame, inDoubt ? this.run.after!.firstFrame : Infinity));
+    }
+  }
+
+  private stretch(before: Step | undefined, after: Step | undefined, within: Step[], scores?: 'exact'): Stretch {
+    const start = before?.firstFrame ?? (within[0] ?? after)!.firstFrame - EDGE_FRAMES;
+    const end = after?.lastFrame ?? (within.at(-1) ?? before)!.lastFrame + EDGE_FRAMES;
+    return new Stretch(this.moments.slice(start, end + 1), before, after, scores);
+  }
+
+  private textBetween(from: number, to: number): string[][] {
+    return this.expect.script.words.slice(from, to).map(({ entry }) => soundsOfEntry(entry));
+  }
+
+  private examineStep(step: Step, before: Step | undefined, after: Step | undefined): void {
+    const { expect, moments } = this;
+    const { kind, position, said, firstFrame, lastFrame } = step;
+    const stretch = this.stretch(before, after, [step]);
+    const sounded = moments.slice(firstFrame, lastFrame + 1);
+    const rivals: Rival[] = [];
+    if (kind === 'text' && expect.isGraded(position)) {
+      // A prefix or a pronoun may have been passed over as silence, just outside the word.
+      const own = moments.slice(
+        Math.max((before?.lastFrame ?? -1) + 1, firstFrame - 8),
+        Math.min(after?.firstFrame ?? Infinity, lastFrame + 12),
+      );
+      const exact = () => this.stretch(before, after, [step], 'exact');
+      rivals.push(
+        ...[rivalOutsideLexicon(step, own, stretch, expect), rivalWithSimilarLetter(step, own, exact)].flatMap(
+          (rival) => rival ?? [],
+        ),
+      );
+    } else if (kind === 'other' || kind === 'extra') {
+      const replaces = kind === 'other';
+      const gain =
+        stretch.fit([soundsOfStep(step)]) - stretch.fit(this.textBetween(position, position + Number(replaces)));
+      rivals.push(
+        lexiconRival(step, { gain, cost: replaces ? expect.wrong(position, said) : expect.extra(position, said) }),
+      );
+      this.run.rivals.push(...rivals);
+    }
+    const confidence = Math.exp(
+      fit(
+        sounded.map(({ meant }) => meant),
+        [[said.sounds]],
+      ) / said.sounds.length,
+    );
+    this.onFinding({ kind, position, rivals, confidence, ...extentOf(step, after, moments) });
+  }
+
+  private examineSkip(before: Step | undefined, after: Step | undefined, to: number): void {
+    const from = this.position;
+    if (to <= from) return;
+    let gain = Infinity;
+    if (to - from <= LONGEST_DOUBTFUL_RUN && (before || after)) {
+      const stretch = this.stretch(before, after, []);
+      gain = stretch.fit([]) - stretch.fit(this.textBetween(from, to));
+    }
+    const rival = { letters: '', spelling: '', weighings: [{ gain, cost: this.expect.skip(from, to) }] };
+    this.run.rivals.push(rival);
+    const start = before?.lastFrame ?? 0;
+    const end = Math.min(after?.firstFrame ?? this.moments.length, start + EDGE_FRAMES);
+    for (let position = from; position < to; position++) {
+      this.onFinding({ kind: 'skipped', position, rivals: [rival], confidence: 0, start, end, pausedAfter: false });
+    }
+  }
+
+  /** One badly heard word can pass for two others, each of which looks sure while the other is taken as given. */
+  private closeRun(before: Step | undefined, to: number): void {
+    const { after, from, steps, rivals } = this.run;
+    if (rivals.length < 2 || steps.length > LONGEST_DOUBTFUL_RUN || to < from || to - from > LONGEST_DOUBTFUL_RUN)
+      return;
+    const stretch = this.stretch(after, before, steps);
+    const gain = stretch.fit(steps.map(soundsOfStep)) - stretch.fit(this.textBetween(from, to));
+    const cost = rivals.reduce((sum, { weighings }) => sum + weighings[0]!.cost, 0);
+    for (const rival of rivals) rival.weighings.push({ gain, cost });
+  }
+}

@@ -1,0 +1,197 @@
+import { BLANK } from './acoustics';
+import { ASIDES } from './asides';
+import { COSTS } from './costs';
+import type { Expectations } from './expectations';
+import { lexicon, type SoundTree, type Utterance } from './sound-tree';
+
+/** One word or phrase of a take. */
+export interface Step {
+  /** `text` and `other` are said for the word at `position`. An `extra` and an `aside` come just before it. */
+  kind: 'text' | 'other' | 'extra' | 'aside';
+  position: number;
+  said: Utterance;
+  /** Those of its first and last sounds. */
+  firstFrame: number;
+  lastFrame: number;
+}
+
+interface History extends Step {
+  previous: History | undefined;
+}
+
+/** What a path is in the middle of: nothing, a word of the script, any word of the Quran, or an aside. */
+type Lane = 'gap' | 'text' | 'lexicon' | 'aside';
+
+interface Path {
+  score: number;
+  lane: Lane;
+  position: number;
+  node: SoundTree;
+  /** Whether this frame is its node's sound, and not the blank after it. */
+  sounding: boolean;
+  firstFrame: number;
+  history: History | undefined;
+}
+
+const BEAM = 30;
+const MOST_PATHS = 160;
+/** Only the next word of the text is followed through sounds less likely than this. */
+const PLAUSIBLE = -4.6;
+/** Paid on entering the lexicon, and returned when the word's own cost is known. */
+const LEXICON_DEPOSIT = 6;
+/** Departures come a little cheaper here, since re-listening has the last word. */
+const LENIENCY = 0.85;
+const WORDS_BACK = 6;
+const WORDS_AHEAD = 3;
+const BREATH_FRAMES = 9;
+/** What is older than this no longer changes. */
+const SETTLE_FRAMES = 150;
+
+/** A beam search for what the reciter is saying: the text, with jumps, asides and any other word of the Quran. */
+export class Follower {
+  private readonly expect: Expectations;
+  private readonly onStep: (step: Step) => void;
+  private readonly anyWord = lexicon();
+  private paths: Path[];
+  private next = new Map<SoundTree, Map<number, Path>>();
+  private cutoff = 0;
+  private frame = 0;
+  private settled: History | undefined;
+
+  constructor(expect: Expectations, onStep: (step: Step) => void) {
+    this.expect = expect;
+    this.onStep = onStep;
+    const position = expect.script.start;
+    this.paths = [
+      { score: 0, lane: 'gap', position, node: ASIDES, sounding: false, firstFrame: 0, history: undefined },
+    ];
+  }
+
+  hear(scores: Float32Array): void {
+    this.next = new Map();
+    this.cutoff = -Infinity;
+    for (const path of this.paths) {
+      this.extend(path, path.node, false, path.score + scores[BLANK]!);
+      if (path.sounding) this.extend(path, path.node, true, path.score + scores[path.node.symbol]!);
+      if (path.lane === 'gap') this.beginWords(path, scores);
+      else this.branch(path, path.node, scores, path.lane === 'lexicon' ? PLAUSIBLE : -Infinity);
+    }
+    for (const path of this.survivors()) if (path.sounding) this.endWords(path);
+    this.paths = this.survivors();
+    if (++this.frame % 10 === 0) this.settle();
+  }
+
+  finish(): void {
+    const { expect } = this;
+    // A word that Stop cut short is dropped, as a false start would be.
+    const final = (path: Path) => path.score - LENIENCY * expect.stop(path.position) - (path.lane === 'gap' ? 0 : BEAM);
+    this.emitUpTo(this.paths.reduce((best, path) => (final(path) > final(best) ? path : best)).history);
+  }
+
+  private survivors(): Path[] {
+    const paths: Path[] = [];
+    for (const group of this.next.values())
+      for (const path of group.values()) if (path.score > this.cutoff) paths.push(path);
+    let room = MOST_PATHS;
+    // The lexicon would crowd out the text, which is what has to survive a badly heard stretch.
+    return paths
+      .sort((a, b) => b.score - a.score)
+      .filter((path, rank) => (path.lane === 'lexicon' ? room-- > 0 : rank < 3 * MOST_PATHS));
+  }
+
+  private extend(from: Path, node: SoundTree, sounding: boolean, score: number): void {
+    if (score <= this.cutoff) return;
+    let group = this.next.get(node);
+    if (!group) this.next.set(node, (group = new Map()));
+    const key = 2 * from.position + Number(sounding);
+    if (score <= (group.get(key)?.score ?? -Infinity)) return;
+    const { lane, position, firstFrame, history } = from;
+    group.set(key, { score, lane, position, node, sounding, firstFrame, history });
+    if (score - BEAM > this.cutoff) this.cutoff = score - BEAM;
+  }
+
+  private branch(path: Path, node: SoundTree, scores: Float32Array, least: number): void {
+    for (const branch of node.branches) {
+      const heard = scores[branch.symbol]!;
+      if (heard > least) this.extend(path, branch, true, path.score + heard);
+    }
+  }
+
+  private afterBreath({ history }: Path, frame: number): boolean {
+    return !history || history.kind === 'aside' || frame - history.lastFrame > BREATH_FRAMES;
+  }
+
+  private beginWords(gap: Path, scores: Float32Array): void {
+    const { expect, frame } = this;
+    const { position, history } = gap;
+    const begin = (lane: Lane, at: number, node: SoundTree, cost: number, least: number) => {
+      const score = gap.score - cost;
+      if (score <= this.cutoff) return;
+      this.branch(
+        { score, lane, position: at, node, sounding: false, firstFrame: frame, history },
+        node,
+        scores,
+        least,
+      );
+    };
+    begin('lexicon', position, this.anyWord, LEXICON_DEPOSIT, PLAUSIBLE);
+    begin('aside', position, ASIDES, expect.aside(position), PLAUSIBLE);
+    for (let to = position - WORDS_BACK; to <= position + WORDS_AHEAD; to++) {
+      const tree = expect.tree(to);
+      const least = to === position ? -Infinity : PLAUSIBLE;
+      if (!tree?.branches.some(({ symbol }) => scores[symbol]! > least && gap.score + scores[symbol]! > this.cutoff))
+        continue;
+      begin('text', to, tree, LENIENCY * expect.move(position, to, this.afterBreath(gap, frame)), least);
+    }
+  }
+
+  private endWords(path: Path): void {
+    const { expect } = this;
+    const { lane, position, node, firstFrame, history: previous } = path;
+    const reach = (at: number, history: History | undefined, score: number) =>
+      this.extend({ ...path, lane: 'gap', position: at, history }, ASIDES, false, score);
+    const end = (kind: Step['kind'], at: number, said: Utterance, cost: number) => {
+      const score = path.score - LENIENCY * cost + (lane === 'lexicon' ? LEXICON_DEPOSIT : 0);
+      if (score <= this.cutoff) return;
+      const history = { kind, position: at, said, firstFrame, lastFrame: this.frame, previous };
+      reach(kind === 'text' || kind === 'other' ? at + 1 : at, history, score);
+    };
+    if (lane === 'text' && node.depth > 1) reach(position, previous, path.score - COSTS.falseStart);
+    for (const said of node.complete) {
+      if (lane !== 'lexicon') {
+        end(lane === 'text' ? 'text' : 'aside', position, said, 0);
+        continue;
+      }
+      for (const to of expect.positionsOf(said.entry)) {
+        const near = to >= position - WORDS_BACK && to <= position + WORDS_AHEAD;
+        if (!near) end('text', to, said, expect.move(position, to, this.afterBreath(path, firstFrame)));
+      }
+      end('extra', position, said, expect.extra(position, said));
+      for (let at = position; at <= position + 1; at++) {
+        if (expect.isGraded(at)) end('other', at, said, expect.skip(position, at) + expect.wrong(at, said));
+      }
+    }
+  }
+
+  /** Commits to the best path's older steps, and drops the paths that disagree. */
+  private settle(): void {
+    const olderPart = (history: History | undefined) => {
+      while (history && history !== this.settled && history.lastFrame > this.frame - SETTLE_FRAMES)
+        history = history.previous;
+      return history;
+    };
+    const agreed = olderPart(this.paths[0]!.history);
+    this.paths = this.paths.filter((path) => olderPart(path.history) === agreed);
+    this.emitUpTo(agreed);
+  }
+
+  private emitUpTo(last: History | undefined): void {
+    const steps: History[] = [];
+    for (let step = last; step && step !== this.settled; step = step.previous) steps.push(step);
+    for (const step of steps.reverse()) {
+      step.previous = undefined;
+      this.onStep(step);
+    }
+    this.settled = last;
+  }
+}

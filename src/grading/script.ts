@@ -1,0 +1,46 @@
+import { ayahAt, ayahEntries, ayahIndex, concordance, TOTAL_AYAHS, type AyahRef, type Passage } from '../quran';
+
+/** How much text on each side of the passage may be recited without being graded. */
+const SURROUNDING_WORDS = 400;
+
+export interface ScriptWord extends AyahRef {
+  wordIndex: number;
+  entry: number;
+  /** Its number and its place in the concordance. */
+  word: number;
+  place: number;
+}
+
+/** The passage within the text around it. A position is the point just before the word with that index. */
+export interface Script {
+  words: ScriptWord[];
+  start: number;
+  end: number;
+}
+
+function wordsOfAyah(index: number): ScriptWord[] {
+  const ref = ayahAt(index);
+  const quran = concordance();
+  return ayahEntries(ref.surah, ref.ayah).map((entry, i) => ({
+    ...ref,
+    wordIndex: i + 1,
+    entry,
+    word: quran.wordOf(entry),
+    place: quran.placeOf(ref, i + 1),
+  }));
+}
+
+export function scriptFor({ surah, startAyah, endAyah }: Passage): Script {
+  const first = ayahIndex(surah, startAyah);
+  const last = ayahIndex(surah, endAyah);
+  const words: ScriptWord[] = [];
+  for (let index = first - 1; index >= 0 && words.length < SURROUNDING_WORDS; index--)
+    words.unshift(...wordsOfAyah(index));
+  const start = words.length;
+  for (let index = first; index <= last; index++) words.push(...wordsOfAyah(index));
+  const end = words.length;
+  for (let index = last + 1; index < TOTAL_AYAHS && words.length < end + SURROUNDING_WORDS; index++) {
+    words.push(...wordsOfAyah(index));
+  }
+  return { words, start, end };
+}

@@ -1,0 +1,79 @@
+import { ayahEntries, everydayWords, passageAyahs } from '../quran';
+import { stands, type Evidence, type ExtraEvidence, type WordEvidence } from './evidence';
+import { accepts } from './modes';
+import type { Choices, ClarityLevel, Grade, JudgedMark, Mark, Mode } from './types';
+
+const FEWEST_WORDS = 2;
+/** With less than this share of what was said in the text, it was some other passage. */
+const OWN_PASSAGE_SHARE = 0.4;
+
+const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
+
+function wordMark(surah: number, word: WordEvidence, spelling: string, mode: Mode): Mark {
+  const { ayah, wordIndex, span } = word;
+  const isMistake = ({ letters }: { letters: string }) =>
+    !accepts(mode, ayahEntries(surah, ayah)[wordIndex - 1]!, letters);
+  const said = word.doubts?.find(stands);
+  const type = !span || said?.letters === '' ? 'missed' : said && isMistake(said) ? 'wrong' : 'ok';
+  const [segStartMs = null, segEndMs = null] = type === 'missed' ? [] : (span ?? []);
+  const corrected = type === 'ok' && !!word.earlierDoubts?.some((doubt) => stands(doubt) && isMistake(doubt));
+  const heard = type === 'missed' ? null : (said?.spelling ?? spelling);
+  return { surah, ayah, wordIndex, type, heard, corrected, endingWrong: false, segStartMs, segEndMs };
+}
+
+function extraMark(surah: number, { ayah, wordIndex, spelling, span: [segStartMs, segEndMs] }: ExtraEvidence): Mark {
+  return {
+    surah,
+    ayah,
+    wordIndex,
+    type: 'extra',
+    heard: spelling,
+    corrected: false,
+    endingWrong: false,
+    segStartMs,
+    segEndMs,
+  };
+}
+
+function overrule(mark: Mark, markKey: string, { overrules }: Choices): JudgedMark {
+  const wasRight = overrules?.[markKey];
+  const overruled = wasRight !== undefined && wasRight !== (mark.type === 'ok');
+  return { ...mark, markKey, overruled, type: !overruled ? mark.type : wasRight ? 'ok' : 'wrong' };
+}
+
+/** Applies a mode and the user's choices to stored evidence. */
+export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Grade {
+  const { passage, clarity, words } = evidence;
+  if (evidence.wordsHeard < Math.min(FEWEST_WORDS, words.length)) return { status: 'unclear' };
+  const { surah, startAyah } = passage;
+  const spellings = passageAyahs(passage).map(({ ayah }) => everydayWords(surah, ayah));
+  const heard = words.map((word) =>
+    wordMark(surah, word, spellings[word.ayah - startAyah]![word.wordIndex - 1]!, mode),
+  );
+
+  const recited = heard.findLastIndex((mark) => mark.type !== 'missed') + 1;
+  const kept = choices.stoppedOnPurpose && recited > 0 ? heard.slice(0, recited) : heard;
+  const last = kept.at(-1)!;
+  const extras = evidence.extras.filter(stands).map((extra) => extraMark(surah, extra));
+  const inOrder = (a: Mark, b: Mark) => a.ayah - b.ayah || a.wordIndex - b.wordIndex;
+  const marks = [
+    ...kept.map((mark) => overrule(mark, `${mark.ayah}:${mark.wordIndex}`, choices)),
+    ...extras.map((mark, i) => overrule(mark, `extra ${i + 1}`, choices)).filter((mark) => inOrder(mark, last) <= 0),
+  ].sort(inOrder);
+
+  const count = (list: Mark[], type: Mark['type']) => list.filter((mark) => mark.type === type).length;
+  const outOf = kept.length + count(marks, 'extra');
+  const mistakes = marks.length - count(marks, 'ok');
+  const matched = count(heard, 'ok');
+  return {
+    status: 'graded',
+    passage: { ...passage, endAyah: last.ayah },
+    score: Math.round((1000 * (outOf - mistakes)) / outOf) / 10,
+    clarity,
+    clarityLevel: clarityLevel(clarity),
+    marks,
+    stoppedEarly: recited > 0 && recited < heard.length,
+    otherPassage: matched === 0 || matched < OWN_PASSAGE_SHARE * (matched + count(heard, 'wrong') + extras.length),
+    drifts: evidence.drifts.filter(({ from }) => marks.some((mark) => mark.ayah === from.ayah && mark.type !== 'ok')),
+  };
+}

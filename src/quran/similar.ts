@@ -1,0 +1,128 @@
+import { ayahEntries, ENTRY_COUNT, lettersAlone } from './pronunciation';
+import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
+import { everydayWords } from './text';
+
+/** Stands between ayahs, so that opening or closing alike counts as a likeness. */
+const BREAK = 0;
+const CONTEXT_WORDS = 3;
+const MOST_LOOK_ALIKES = 3;
+
+/** The whole Quran as a row of word numbers, indexed to find where else a phrase occurs. Words that have the same letters share a number. */
+export class Concordance {
+  private readonly wordOfEntry = new Int32Array(ENTRY_COUNT);
+  private readonly firstPlaceOfEntry = new Int32Array(ENTRY_COUNT);
+  private readonly text: number[] = [BREAK];
+  private readonly ayahOfPlace: number[] = [0];
+  private readonly ayahStarts: number[] = [];
+  private readonly places: number[][] = [[0]];
+  private readonly votes: Float32Array;
+
+  constructor() {
+    const numbers = new Map<string, number>();
+    for (let entry = 0; entry < ENTRY_COUNT; entry++) {
+      const letters = lettersAlone(entry);
+      if (!numbers.has(letters)) numbers.set(letters, this.places.push([]) - 1);
+      this.wordOfEntry[entry] = numbers.get(letters)!;
+    }
+    const append = (word: number, index: number) => {
+      this.places[word]!.push(this.text.length);
+      this.text.push(word);
+      this.ayahOfPlace.push(index);
+    };
+    for (let index = 0; index < TOTAL_AYAHS; index++) {
+      const { surah, ayah } = ayahAt(index);
+      this.ayahStarts.push(this.text.length);
+      for (const entry of ayahEntries(surah, ayah)) {
+        this.firstPlaceOfEntry[entry] ||= this.text.length;
+        append(this.wordOf(entry), index);
+      }
+      append(BREAK, index);
+    }
+    this.votes = new Float32Array(this.text.length);
+  }
+
+  wordOf(entry: number): number {
+    return this.wordOfEntry[entry]!;
+  }
+
+  count(word: number): number {
+    return this.places[word]!.length;
+  }
+
+  placeOf({ surah, ayah }: AyahRef, wordIndex: number): number {
+    return this.ayahStarts[ayahIndex(surah, ayah)]! + wordIndex - 1;
+  }
+
+  /** In everyday spelling. */
+  spelling(entry: number): string {
+    const place = this.firstPlaceOfEntry[entry]!;
+    const index = this.ayahOfPlace[place]!;
+    const { surah, ayah } = ayahAt(index);
+    return everydayWords(surah, ayah)[place - this.ayahStarts[index]!]!;
+  }
+
+  /**
+   * The words that stand, somewhere else, between what comes up to `before` and what comes from `after`.
+   * Each has its best likeness: how improbable by chance, in nats, the shared words around it are.
+   */
+  wordsBetween(before: number, after: number): Map<number, number> {
+    const { text, votes } = this;
+    const voted: number[] = [];
+    const vote = (place: number, offset: number) => {
+      const places = this.places[text[place] ?? -1];
+      if (!places) return;
+      const weight = Math.log(text.length / places.length) / Math.sqrt(Math.abs(offset));
+      for (const other of places) {
+        const between = other - offset;
+        if (other === place || !text[between]) continue;
+        if (votes[between] === 0) voted.push(between);
+        votes[between]! += weight;
+      }
+    };
+    for (let distance = 1; distance <= CONTEXT_WORDS; distance++) {
+      vote(before + 1 - distance, -distance);
+      vote(after - 1 + distance, distance);
+    }
+    const likeness = new Map<number, number>();
+    for (const place of voted) {
+      if (votes[place]! > (likeness.get(text[place]!) ?? 0)) likeness.set(text[place]!, votes[place]!);
+      votes[place] = 0;
+    }
+    return likeness;
+  }
+
+  /** The ayahs that best explain how `said`, a list of words, departs from an ayah. */
+  lookAlikes({ surah, ayah }: AyahRef, said: number[]): AyahRef[] {
+    const own = ayahIndex(surah, ayah);
+    const padded = [BREAK, ...said, BREAK];
+    const shared = new Map<number, { all: number; departing: number }>();
+    for (let i = 1; i <= said.length; i++) {
+      const [previous, word = BREAK, next] = padded.slice(i - 1, i + 2);
+      const places = (this.places[word] ?? []).filter(
+        (at) => this.text[at - 1] === previous && this.text[at + 1] === next,
+      );
+      const ayahs = new Set(places.map((place) => this.ayahOfPlace[place]!));
+      for (const index of ayahs) {
+        const { all, departing } = shared.get(index) ?? { all: 0, departing: 0 };
+        shared.set(index, { all: all + 1, departing: departing + Number(!ayahs.has(own)) });
+      }
+    }
+    const length = (index: number) => (this.ayahStarts[index + 1] ?? this.text.length) - this.ayahStarts[index]! - 1;
+    // One shared run of three words is chance, unless the ayah is hardly longer than that.
+    const ranked = [...shared]
+      .filter(([index, { all, departing }]) => departing > 0 && (all > 1 || length(index) <= 3))
+      .map(([index, { all, departing }]) => ({
+        index,
+        fit: all + departing - Math.abs(length(index) - said.length) / 100,
+      }))
+      .sort((a, b) => b.fit - a.fit);
+    return ranked
+      .filter(({ fit }) => fit === ranked[0]!.fit)
+      .slice(0, MOST_LOOK_ALIKES)
+      .map(({ index }) => ayahAt(index));
+  }
+}
+
+let built: Concordance | undefined;
+
+export const concordance = (): Concordance => (built ??= new Concordance());
