@@ -37,10 +37,11 @@ export interface MonoBlock {
 }
 
 function mixDown({ channelData }: Block): Float32Array {
-  const [first = new Float32Array(), ...others] = channelData;
-  const mono = first.slice();
-  for (const channel of others) for (let i = 0; i < mono.length; i++) mono[i]! += channel[i]!;
-  if (others.length > 0) for (let i = 0; i < mono.length; i++) mono[i]! /= channelData.length;
+  const mono = new Float32Array(channelData[0]?.length ?? 0);
+  const gain = 1 / channelData.length;
+  let total = 0;
+  for (const channel of channelData) for (let i = 0; i < mono.length; i++) total += mono[i]! += gain * channel[i]!;
+  if (!Number.isFinite(total)) throw new Error('it holds samples that are not numbers');
   return mono;
 }
 
@@ -86,7 +87,6 @@ export async function* readMono(path: string, { allowRaggedEnd = false } = {}): 
     for await (const block of blocks) {
       const samples = mixDown(block);
       if (samples.length === 0) continue;
-      if (!samples.every(Number.isFinite)) throw new Error('it holds samples that are not numbers');
       done += samples.length / block.sampleRate;
       if (done > LIMIT_SECONDS) throw tooLong(path);
       yield { samples, sampleRate: block.sampleRate, progress: Math.min(1, done / seconds) };
