@@ -126,7 +126,10 @@ export class Recording {
   /** If the engine fails on the live audio, a second try starts again from the file. */
   private async hearRest(): Promise<Heard> {
     const { engine, files } = this.tools;
-    if (this.hasHeardLive) return hearFile(await engine.follow(this.take.passage), files, audioFileOf(this.id));
+    if (this.hasHeardLive) {
+      await this.close();
+      return hearFile(await engine.follow(this.take.passage), files, audioFileOf(this.id));
+    }
     this.hasHeardLive = true;
     return { evidence: await this.hearing.finish(), samples: this.samples };
   }

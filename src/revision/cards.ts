@@ -6,7 +6,7 @@ export const MASTERED_STEP = 3;
 const TOP_STEP = INTERVAL_DAYS.length - 1;
 
 /** One character an ayah, so that a recitation's outcomes are a short string. */
-export const OUTCOME = { perfect: 'p', assisted: 'a', mistake: 'm' } as const;
+export const OUTCOME = { perfect: 'p', unproven: 'u', mistake: 'm' } as const;
 
 /** One recitation, as revision sees it. */
 export interface Review {
@@ -87,7 +87,7 @@ function reviewCard(card: CardState, outcome: string, today: number): void {
     // One move a day, so that repeating an ayah in one sitting neither masters it nor undoes a mistake.
     if (today > card.moved) moveTo(card, Math.min(card.step + 1, TOP_STEP), today);
   } else {
-    // Reading along proves nothing either way. It is done for today, and is asked again tomorrow.
+    // A peek, or half an ayah, proves nothing either way. It is done for today, and is asked again tomorrow.
     card.due = Math.max(card.due, today + 1);
   }
 }

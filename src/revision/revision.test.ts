@@ -27,7 +27,7 @@ function after(history: string) {
 }
 
 const histories = fc
-  .array(fc.tuple(fc.nat(3), fc.stringMatching(/^[pam]{1,4}$/)), { maxLength: 40, size: 'max' })
+  .array(fc.tuple(fc.nat(3), fc.stringMatching(/^[pum]{1,4}$/)), { maxLength: 40, size: 'max' })
   .map((entries) => {
     let offset = 0;
     return entries.map(([gap, outcomes]) => review((offset += gap), outcomes));
@@ -35,7 +35,7 @@ const histories = fc
 
 describe('cards', () => {
   test('a first recitation makes a card at step 0, due tomorrow, however it went', () => {
-    for (const history of ['0p', '0m', '0a']) assert.deepEqual(after(history), [0, day(1)]);
+    for (const history of ['0p', '0m', '0u']) assert.deepEqual(after(history), [0, day(1)]);
   });
 
   test('perfect days climb through the intervals and stop at the top', () => {
@@ -57,9 +57,9 @@ describe('cards', () => {
   });
 
   test('a peek neither raises nor resets it, and does not put a due ayah off beyond tomorrow', () => {
-    assert.deepEqual(after('0p 1p 2a'), [1, day(4)]);
-    assert.deepEqual(after('0p 1p 9a'), [1, day(10)]);
-    assert.deepEqual(after('0p 1a 1p'), [1, day(4)]);
+    assert.deepEqual(after('0p 1p 2u'), [1, day(4)]);
+    assert.deepEqual(after('0p 1p 9u'), [1, day(10)]);
+    assert.deepEqual(after('0p 1u 1p'), [1, day(4)]);
   });
 
   test('a date that comes round again after a flight west gives no second rise', () => {
@@ -68,12 +68,17 @@ describe('cards', () => {
 
   test('only the type of a mark counts, and a mistake outweighs a peek', () => {
     const marks = [
-      { ayah: 1, type: 'ok', endingWrong: true },
-      { ayah: 2, type: 'extra' },
-      { ayah: 3, type: 'missed' },
-      { ayah: 4, type: 'ok' },
+      { ayah: 1, wordIndex: 1, type: 'ok', endingWrong: true },
+      { ayah: 2, wordIndex: 1, type: 'extra' },
+      { ayah: 3, wordIndex: 1, type: 'missed' },
+      { ayah: 4, wordIndex: 5, type: 'ok' },
     ];
-    assert.equal(ayahOutcomes(wholeSurah(112), marks, [3, 4]), 'pmma');
+    assert.equal(ayahOutcomes(wholeSurah(112), marks, [3, 4]), 'pmmu');
+  });
+
+  test('an ayah that the user stopped halfway through does not rise', () => {
+    const endingAt = (wordIndex: number) => ayahOutcomes(wholeSurah(112), [{ ayah: 4, wordIndex, type: 'ok' }], []);
+    assert.deepEqual([endingAt(4), endingAt(5)], ['pppu', 'pppp']);
   });
 
   test('repeating every recitation changes no step or due date', () => {
@@ -111,7 +116,7 @@ describe('cards', () => {
     fc.assert(
       fc.property(histories, (reviews) => {
         const deck = new Deck();
-        for (const one of reviews) deck.review({ ...one, outcomes: one.outcomes.replaceAll('a', 'p') });
+        for (const one of reviews) deck.review({ ...one, outcomes: one.outcomes.replaceAll('u', 'p') });
         const mastered = deck.cards().filter(({ step }) => step >= 3).length;
         assert.deepEqual([deck.mastered(112), deck.mastered(), deck.mastered(1)], [mastered, mastered, 0]);
       }),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Choices, ClarityLevel, Grade, Mode } from '../../../src/grading/types';
 import { localMoment } from '../../../src/platform/local-time';
-import { parsePassage, passageAyahs, type Passage } from '../../../src/quran';
+import { ayahWords, parsePassage, passageAyahs, type Passage } from '../../../src/quran';
 import { audioFileOf, Library } from '../../../src/storage';
 import { Disk, openSqlite, type TestConnection } from './disk';
 
@@ -30,7 +30,13 @@ export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Gr
   const passage = choices.stoppedOnPurpose ? { ...script.passage, endAyah: lastHeard } : script.passage;
   const marks = passageAyahs(passage).map(({ surah, ayah }) => {
     const heardRight = ayah <= lastHeard && !mistakes.includes(ayah) && !(mode === 'hard' && slips.includes(ayah));
-    return { surah, ayah, markKey: `${ayah}`, type: (choices.overrules?.[ayah] ?? heardRight) ? 'ok' : 'wrong' };
+    return {
+      surah,
+      ayah,
+      wordIndex: ayahWords(surah, ayah).length,
+      markKey: `${ayah}`,
+      type: (choices.overrules?.[ayah] ?? heardRight) ? 'ok' : 'wrong',
+    };
   });
   const score = (100 * marks.filter(({ type }) => type === 'ok').length) / marks.length;
   return { status: 'graded', passage, score, clarityLevel, otherPassage, marks } as Grade;
