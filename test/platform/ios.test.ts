@@ -1,0 +1,3 @@
+import { describePhone } from './phone/suite';
+
+describePhone('ios');

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { EventEmitter } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { microphoneTone } from '../support/contract-routes';
+
+const TICK_MS = 10;
+
+class SharedObject extends EventEmitter {
+  override addListener(event: string, listener: (...args: never[]) => void) {
+    this.on(event, listener);
+    return { remove: () => this.off(event, listener) } as never;
+  }
+}
+
+/** expo-audio 57, after its AudioStream, AudioPlayer and AudioModule in Kotlin and Swift. */
+export function fakeAudio(os: string) {
+  const phone = {
+    category: 'soloAmbient',
+    isPermitted: true,
+    isMicrophoneBusy: false,
+    openStreams: 0,
+    lockScreen: null as object | null,
+  };
+
+  /** The worst that the source allows: never the rate asked for, and on iOS two channels laid end to end. */
+  class AudioStream extends SharedObject {
+    private timer?: NodeJS.Timeout;
+
+    constructor({ encoding }: { encoding: string }) {
+      super();
+      assert.equal(encoding, 'float32');
+      phone.openStreams++;
+    }
+
+    async start() {
+      if (os === 'ios') phone.category = 'record';
+      if (phone.isMicrophoneBusy) throw new Error('The microphone is held by another app');
+      this.timer = setInterval(() => this.send(), TICK_MS);
+    }
+
+    stop() {
+      clearInterval(this.timer);
+      // Android's capture loop posts one more buffer.
+      if (os === 'android') setTimeout(() => this.send(), TICK_MS);
+    }
+
+    release = () => void phone.openStreams--;
+
+    private send() {
+      const [sampleRate, channels] = os === 'ios' ? [48000, 2] : [44100, 1];
+      const data = new Float32Array((sampleRate / 10) * channels);
+      data.set(microphoneTone(sampleRate / 10, sampleRate));
+      this.emit('audioStreamBuffer', { data: data.buffer, sampleRate, channels });
+    }
+  }
+
+  class AudioPlayer extends SharedObject {
+    private item: { msLeft: number | null; error?: string } | null = null;
+    private wantsToPlay = false;
+    private rate = 1;
+
+    constructor() {
+      super();
+      setInterval(() => this.tick(), TICK_MS).unref();
+    }
+
+    replace({ uri }: { uri: string }) {
+      const item: typeof this.item = (this.item = { msLeft: null });
+      const length = uri.startsWith('file:')
+        ? Promise.resolve(readFileSync(new URL(uri)).length)
+        : fetch(uri).then(async (response) => (assert.ok(response.ok), (await response.arrayBuffer()).byteLength));
+      // Errors are never thrown. They come as a status.
+      length.then(
+        (bytes) => (item.msLeft = bytes / 32),
+        () => (item.error = 'Source error'),
+      );
+      this.status({ timeControlStatus: 'paused' });
+    }
+
+    play = () => void (this.wantsToPlay = true);
+    setPlaybackRate = (rate: number) => void (this.rate = rate);
+    setActiveForLockScreen = (active: boolean, metadata: object) => void (phone.lockScreen = active ? metadata : null);
+    updateLockScreenMetadata = (metadata: object) => void (phone.lockScreen &&= metadata);
+
+    pause() {
+      if (this.wantsToPlay) this.status({ timeControlStatus: 'paused' });
+      this.wantsToPlay = false;
+    }
+
+    private tick() {
+      const { item } = this;
+      if (!item || !this.wantsToPlay) return;
+      if (item.error) {
+        this.item = null;
+        this.status({ error: item.error });
+      } else if (item.msLeft === null) {
+        const waiting =
+          os === 'android'
+            ? { playing: true, timeControlStatus: 'playing' }
+            : { timeControlStatus: 'waitingToPlayAtSpecifiedRate' };
+        this.status({ isBuffering: true, ...waiting });
+      } else if (phone.category !== 'record') {
+        const didJustFinish = (item.msLeft -= TICK_MS * this.rate) <= 0;
+        if (didJustFinish) this.item = null;
+        this.status({
+          playing: !didJustFinish,
+          didJustFinish,
+          timeControlStatus: didJustFinish ? 'paused' : 'playing',
+        });
+      }
+    }
+
+    private status(change: object) {
+      const status = { playing: false, isBuffering: false, didJustFinish: false, error: null, ...change };
+      setImmediate(() => this.emit('playbackStatusUpdate', status));
+    }
+  }
+
+  const permission = async () => ({ granted: phone.isPermitted });
+  return {
+    phone,
+    AudioModule: { AudioStream },
+    createAudioPlayer: () => new AudioPlayer(),
+    getRecordingPermissionsAsync: permission,
+    requestRecordingPermissionsAsync: permission,
+    setAudioModeAsync: async (mode: { playsInSilentMode?: boolean }) =>
+      void (phone.category = mode.playsInSilentMode ? 'playback' : 'ambient'),
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import Module, { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import type { Platform } from '../../../src/platform/types';
+import { openSqlite } from '../support/disk';
+import { fakeAudio } from './audio';
+import { fakeBlobUtil } from './blob-util';
+import { fakeFileSystem } from './file-system';
+import { fakeNotifications } from './notifications';
+import { fakeOnnxRuntime } from './onnx-runtime';
+
+/**
+ * The real native adapters over stand-ins for their libraries, written from those libraries' source. They show that
+ * the adapters cope with what that source does, not that a phone does it. One phone a process.
+ */
+export async function openPhone(os: 'android' | 'ios') {
+  const appState = new EventEmitter();
+  const audio = fakeAudio(os);
+  const blobUtil = fakeBlobUtil(os);
+  const fileSystem = fakeFileSystem();
+  const notifications = fakeNotifications(os);
+  const libraries: Record<string, object> = {
+    'expo-audio': audio,
+    'expo-crypto': { randomUUID },
+    'expo-file-system': fileSystem,
+    'expo-keep-awake': { activateKeepAwakeAsync: async () => undefined, deactivateKeepAwake: async () => undefined },
+    'expo-network': {
+      getNetworkStateAsync: async () => ({ isConnected: true }),
+      addNetworkStateListener: () => ({ remove() {} }),
+    },
+    'expo-notifications': notifications,
+    'expo-sqlite': {
+      async openDatabaseAsync(name: string) {
+        const { query, close } = openSqlite(fileURLToPath(`${fileSystem.Paths.document!.uri}/SQLite/${name}`));
+        return { getAllAsync: query, closeAsync: close };
+      },
+    },
+    'onnxruntime-react-native': fakeOnnxRuntime(),
+    'react-native-blob-util': blobUtil,
+    'react-native': {
+      Platform: { OS: os },
+      Linking: { openSettings: async () => undefined },
+      AppState: {
+        addEventListener(event: string, listener: () => void) {
+          appState.on(event, listener);
+          return { remove: () => appState.off(event, listener) };
+        },
+      },
+    },
+  };
+
+  const load = Module.prototype.require;
+  Module.prototype.require = function (this: Module, name: string) {
+    return libraries[name] ?? load.call(this, name);
+  } as typeof load;
+  Object.assign(globalThis, { __DEV__: true });
+  const platform: Platform = await createRequire(__filename)('../../../src/platform/index.native').openPlatform();
+  return { platform, appState, audio: audio.phone, blobUtil, notifications };
+}

@@ -1,0 +1,1 @@
+export const openDatabaseAsync = () => Promise.reject(new Error('This page has no SQLite.'));
