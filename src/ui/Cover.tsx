@@ -7,13 +7,20 @@ import { Lattice } from './ornaments/Lattice';
 import { column } from './theme';
 import { useColours } from './use-theme';
 
+interface Props {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** Takes whatever height the rest of the screen leaves. */
+  grows?: boolean;
+}
+
 /** The green binding at the top of a screen. It runs under the status bar. */
-export function Cover({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+export function Cover({ children, style, grows }: Props) {
   const colours = useColours();
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
-    <View style={{ backgroundColor: colours.cover, paddingTop: top }}>
+    <View style={{ backgroundColor: colours.cover, paddingTop: top, flexGrow: grows ? 1 : 0 }}>
       {focused && <StatusBar style="light" />}
       <Lattice colour={colours.coverGilt} tile={56} opacity={0.11} />
       <View style={[column, style]}>{children}</View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -63,9 +63,18 @@ export function Body({ children }: { children: ReactNode }) {
 export function Dock({ children, aboveTabs }: { children: ReactNode; aboveTabs?: boolean }) {
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
+  // At large text sizes it scrolls, rather than leave the screen no room.
+  const maxHeight = useWindowDimensions().height * 0.55;
   return (
     <View style={[styles.dock, { borderColor: colours.rule, paddingBottom: aboveTabs ? 0 : bottom }]}>
-      <View style={[column, styles.dockContent]}>{children}</View>
+      <ScrollView
+        style={{ maxHeight, flexGrow: 0 }}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.dockContent]}
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }

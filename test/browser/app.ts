@@ -50,6 +50,9 @@ export function appOn(page: Page) {
 
   async function score(): Promise<number> {
     const label = await page.getByRole('img', { name: /^Score / }).getAttribute('aria-label');
+    await text(/^Page \d+$/)
+      .first()
+      .waitFor();
     return parseFloat(label.replace('Score ', ''));
   }
 
@@ -64,6 +67,13 @@ export function appOn(page: Page) {
     await page.mouse.down();
     await page.mouse.move(x + width - 180, y + height / 2, { steps: 10 });
     await page.mouse.up();
+  }
+
+  /** For what no locator can wait on, such as the end of a scroll. */
+  async function until(holds: () => Promise<boolean>) {
+    for (const deadline = Date.now() + 15_000; !(await holds()); await page.waitForTimeout(100)) {
+      if (Date.now() > deadline) throw new Error(`This never came true: ${holds}`);
+    }
   }
 
   const inDialog = (name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -82,6 +92,7 @@ export function appOn(page: Page) {
     score,
     marks,
     swipeLeft,
+    until,
     inDialog,
   };
 }

@@ -41,15 +41,15 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
 
   return (
     <Screen>
-      <ScrollView bounces={false}>
-        <Cover style={styles.cover}>
+      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+        <Cover grows style={styles.cover}>
           {navigation.canGoBack() && (
             <View style={styles.back}>
               <IconButton icon="back" colour="onCover" label={t('common.back')} onPress={() => navigation.goBack()} />
             </View>
           )}
-          <Star size={112} line="coverGilt" fill="cover" double>
-            <Text role="heading" variant="title" colour="coverGilt" allowFontScaling={false}>
+          <Star size={132} line="coverGilt" fill="cover" double>
+            <Text role="heading" variant="figure" colour="coverGilt" allowFontScaling={false}>
               {t('appName')}
             </Text>
           </Star>
@@ -88,7 +88,8 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', gap: space.md, padding: space.xl },
+  grow: { flexGrow: 1 },
+  cover: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', gap: space.md, padding: space.xl },
   back: { position: 'absolute', top: space.sm, start: space.sm },
   promises: { padding: space.gutter, gap: space.md },
   promise: { flexDirection: 'row', gap: space.md },

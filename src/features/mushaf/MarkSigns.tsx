@@ -42,7 +42,7 @@ export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: num
       {mark === 'missed' && (
         <>
           <View style={[styles.box, { backgroundColor: colours.sunken }]} />
-          <View style={[styles.strike, { height: stroke, backgroundColor: colours.missed }]} />
+          <View style={[styles.strike, { height: stroke * 0.7, backgroundColor: colours.missed }]} />
         </>
       )}
       {selected && <View style={[styles.box, { borderColor: colours.accent, borderWidth: stroke }]} />}
@@ -116,7 +116,7 @@ export function ExtraChip({ extra, fontSize, height, x }: ChipProps) {
 const styles = StyleSheet.create({
   centre: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   box: { position: 'absolute', top: 1, bottom: 1, left: -2, right: -2, borderRadius: 3 },
-  strike: { position: 'absolute', top: '54%', left: -2, right: -2, zIndex: 1 },
+  strike: { position: 'absolute', top: '47%', left: -2, right: -2, zIndex: 1 },
   dots: { position: 'absolute', bottom: 0 },
   sign: { position: 'absolute', zIndex: 1 },
   stem: { position: 'absolute', top: 0, width: 1.5, borderRadius: 1, pointerEvents: 'none' },

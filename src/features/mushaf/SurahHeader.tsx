@@ -31,11 +31,11 @@ export function SurahHeader({ surah, dimmed, geometry }: { surah: number; dimmed
       <View style={[styles.tiles, { height: tile }]}>
         <Lattice colour={colours.coverGilt} tile={tile} opacity={0.85} />
       </View>
-      <View style={{ width: fontSize * 9, height: band - 6, justifyContent: 'center' }}>
+      <View style={{ width: fontSize * 9, height: band, justifyContent: 'center' }}>
         <Cartouche fill={colours.page} line={colours.gilt} endWidth={fontSize * 0.8} />
         <Text
           allowFontScaling={false}
-          style={[styles.name, { fontSize: fontSize * 0.95, lineHeight: band - 6, color: colours.ink }]}
+          style={[styles.name, { fontSize: fontSize * 0.95, lineHeight: band, color: colours.ink }]}
         >
           {`سورة ${getSurah(surah).nameArabic}`}
         </Text>

@@ -22,7 +22,7 @@ export function Lattice({ colour, tile, opacity }: Props) {
               d={starPath(half, half, half) + starPath(half, half, half * 0.45)}
               fill="none"
               stroke={colour}
-              strokeWidth={0.8}
+              strokeWidth={Math.max(0.8, tile / 50)}
             />
           </Pattern>
         </Defs>
