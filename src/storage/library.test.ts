@@ -214,9 +214,10 @@ describe('the record', () => {
     const app = await TestLibrary.open();
     const change = {
       reminderTime: '05:30',
-      language: `العربية'"`,
-      lastPassage: { surah: 1, startAyah: 1, endAyah: 7 },
-    };
+      playbackSpeed: 0.75,
+      repeatCount: 'forever',
+      noticeAccepted: true,
+    } as const;
     await app.library.updateSettings(change);
     assert.deepEqual((await app.restart()).library.settings, { ...DEFAULT_SETTINGS, ...change });
   });

@@ -1,5 +1,4 @@
 import type { Mode } from '../grading/types';
-import type { Passage } from '../quran';
 import type { Db } from './schema';
 
 export type RepeatCount = number | 'forever';
@@ -12,12 +11,9 @@ export interface Settings {
   reminderTime: string;
   playbackSpeed: number;
   repeatCount: RepeatCount;
-  /** Null follows the system. */
-  language: string | null;
   theme: 'system' | 'light' | 'dark';
   /** The user has read that the app can be wrong and does not replace a teacher. */
   noticeAccepted: boolean;
-  lastPassage: Passage | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -27,10 +23,8 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTime: '19:00',
   playbackSpeed: 1,
   repeatCount: 1,
-  language: null,
   theme: 'system',
   noticeAccepted: false,
-  lastPassage: null,
 };
 
 export async function readSettings(db: Db): Promise<Settings> {
