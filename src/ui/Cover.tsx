@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Lattice } from './ornaments/Lattice';
+import { InFixedBar } from './Text';
 import { column } from './theme';
 import { useColours } from './use-theme';
 
@@ -23,7 +24,9 @@ export function Cover({ children, style, grows }: Props) {
     <View style={{ backgroundColor: colours.cover, paddingTop: top, flexGrow: grows ? 1 : 0 }}>
       {focused && <StatusBar style="light" />}
       <Lattice colour={colours.coverGilt} tile={56} opacity={0.11} />
-      <View style={[column, style]}>{children}</View>
+      <View style={[column, style]}>
+        <InFixedBar value>{children}</InFixedBar>
+      </View>
       <View style={[styles.tooling, { borderColor: colours.gilt }]} />
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { InFixedBar, Text } from './Text';
 import { column, space } from './theme';
 import { useColours } from './use-theme';
 
@@ -34,18 +34,20 @@ export function Header({ title, subtitle, onBack, trailing, compact = Boolean(on
   return (
     <View style={{ paddingTop: top, borderBottomWidth: 1, borderColor: useColours().rule }}>
       <View style={[column, styles.header, onBack && styles.withBack]}>
-        {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-        <View style={styles.fill}>
-          <Text role="heading" variant={compact ? 'heading' : 'title'}>
-            {title}
-          </Text>
-          {subtitle && (
-            <Text variant="caption" colour="muted">
-              {subtitle}
+        <InFixedBar value>
+          {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+          <View style={styles.fill}>
+            <Text role="heading" variant={compact ? 'heading' : 'title'}>
+              {title}
             </Text>
-          )}
-        </View>
-        {trailing}
+            {subtitle && (
+              <Text variant="caption" colour="muted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {trailing}
+        </InFixedBar>
       </View>
     </View>
   );
@@ -73,7 +75,7 @@ export function Dock({ children, aboveTabs }: { children: ReactNode; aboveTabs?:
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.dockContent]}
       >
-        {children}
+        <InFixedBar value>{children}</InFixedBar>
       </ScrollView>
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
-import { Text } from './Text';
+import { InFixedBar, Text } from './Text';
 import { column, space } from './theme';
 import { useColours } from './use-theme';
 
@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <IconButton icon="close" label={t('common.close')} colour="muted" onPress={onClose} />
           </View>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
-            {children}
+            <InFixedBar value={false}>{children}</InFixedBar>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -24,7 +24,7 @@ function Week({ day, recentDays }: Pick<Props, 'day' | 'recentDays'>) {
       {week.map((each) => {
         const recited = recentDays.includes(each);
         return (
-          <Star key={each} size={28} fill={recited ? 'coverGilt' : 'cover'} line={each === day ? 'coverGilt' : 'gilt'}>
+          <Star key={each} size={34} fill={recited ? 'coverGilt' : 'cover'} line={each === day ? 'coverGilt' : 'gilt'}>
             <Text variant="caption" colour={recited ? 'cover' : 'onCoverMuted'} allowFontScaling={false}>
               {weekdayInitial(each)}
             </Text>
@@ -40,45 +40,42 @@ export function TodayCover({ day, streak, recitedToday, recentDays }: Props) {
   const open = streak ? 'home.streakOpen' : 'home.streakNone';
   return (
     <Cover style={styles.cover}>
-      <View style={styles.text}>
-        <Text variant="detail" colour="coverGilt">
-          {longDate(day)}
-        </Text>
-        <Text role="heading" variant="figure" colour="onCover">
-          {t('tabs.today')}
-        </Text>
-        <Text variant="detail" colour="onCoverMuted">
-          {t(recitedToday ? 'home.streakKept' : open)}
-        </Text>
-        <Week day={day} recentDays={recentDays} />
-      </View>
-      <View accessible role="img" aria-label={t('home.streak', { count: streak })} style={styles.streak}>
-        <Star size={92} line="coverGilt" fill={recitedToday ? 'coverGilt' : 'cover'} double>
-          <Text
-            variant={streak < 100 ? 'figure' : 'title'}
-            colour={recitedToday ? 'cover' : 'coverGilt'}
-            allowFontScaling={false}
-          >
-            {streak}
+      <View style={styles.top}>
+        <View style={styles.text}>
+          <Text variant="detail" colour="coverGilt">
+            {longDate(day)}
           </Text>
-        </Star>
-        <Text variant="caption" colour="onCover">
-          {t('home.streakUnit')}
-        </Text>
+          <Text role="heading" variant="figure" colour="onCover">
+            {t('tabs.today')}
+          </Text>
+          <Text variant="detail" colour="onCoverMuted">
+            {t(recitedToday ? 'home.streakKept' : open)}
+          </Text>
+        </View>
+        <View accessible role="img" aria-label={t('home.streak', { count: streak })} style={styles.streak}>
+          <Star size={84} line="coverGilt" fill={recitedToday ? 'coverGilt' : 'cover'} double>
+            <Text
+              variant={streak < 100 ? 'figure' : 'title'}
+              colour={recitedToday ? 'cover' : 'coverGilt'}
+              allowFontScaling={false}
+            >
+              {streak}
+            </Text>
+          </Star>
+          <Text variant="caption" colour="onCover">
+            {t('home.streakUnit')}
+          </Text>
+        </View>
       </View>
+      <Week day={day} recentDays={recentDays} />
     </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.xl,
-  },
+  cover: { padding: space.gutter, gap: space.md },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   text: { flex: 1 },
-  week: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, paddingTop: space.md },
+  week: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 380 },
   streak: { alignItems: 'center', gap: space.xs },
 });

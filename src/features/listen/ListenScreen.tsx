@@ -7,6 +7,7 @@ import type { Playlist } from '../../app/state/slices';
 import { i18n } from '../../i18n';
 import { pair, passageName, surahName } from '../../i18n/format';
 import type { ListenItem } from '../../playback';
+import type { AyahRef } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Dock, Header, Screen } from '../../ui/Screen';
@@ -51,6 +52,14 @@ export function ListenScreen() {
     listenQueue.play({ ...playlist, repeatCount, speed: playbackSpeed, describe });
   }, [library, listenQueue, playlist]);
 
+  const playFrom = useCallback(
+    ({ ayah }: AyahRef) => {
+      if (listenQueue.state.status === 'idle') start();
+      listenQueue.jumpTo(ayah);
+    },
+    [listenQueue, start],
+  );
+
   const playingAyah = current && !current.basmala ? current.ayah : null;
   const lookOf = useCallback<LookOf>(
     (item) => {
@@ -58,13 +67,10 @@ export function ListenScreen() {
       return {
         highlighted: item.ayah === playingAyah,
         label: item.kind === 'marker' ? t('listen.playFrom', { ayah: item.ayah }) : undefined,
-        onPress() {
-          if (listenQueue.state.status === 'idle') start();
-          listenQueue.jumpTo(item.ayah);
-        },
+        onPress: playFrom,
       };
     },
-    [surah, ayahs, playingAyah, listenQueue, start, t],
+    [surah, ayahs, playingAyah, playFrom, t],
   );
 
   const total = repeatCount === 'forever' ? t('listen.forever') : repeatCount;

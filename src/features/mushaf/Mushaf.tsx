@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { getPage, pageOf } from '../../quran';
 import { size } from '../../ui/theme';
@@ -18,20 +18,24 @@ interface Props {
 }
 
 const MARGIN = 6;
+const FOUR_LINES = 140;
 /** The header and dock around the page, and a page's height for each unit of its width. */
 const CHROME_HEIGHT = 280;
 const PAGE_ASPECT = 1.6;
 const LARGE_PHONE = 430;
 
-export function Mushaf(props: Props) {
+export const Mushaf = memo(function Mushaf(props: Props) {
   const [frame, setFrame] = useState<LayoutRectangle>();
   return (
     // A covered screen measures zero in a browser, and would lose its place.
-    <View style={{ flex: 1 }} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}>
+    <View
+      style={{ flex: 1, minHeight: FOUR_LINES }}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+    >
       {frame && <Pages {...props} frame={frame} />}
     </View>
   );
-}
+});
 
 function Pages({ surah, ayahs, focus, basmalaHighlighted, lookOf, frame }: Props & { frame: LayoutRectangle }) {
   const screen = useWindowDimensions();

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { LineItem } from '../../quran';
 import { fonts, type ColourName } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
@@ -21,7 +23,7 @@ function inkOf(item: LineItem, { dimmed, mark }: Look): ColourName {
   return mark === 'wrong' || mark === 'missed' ? mark : 'ink';
 }
 
-export function Word({ item, look, fontSize, height, before, after }: Props) {
+function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
   const colours = useColours();
   const width = item.widthEm * fontSize;
   const slot = { width: before + width + after, height };
@@ -70,8 +72,8 @@ export function Word({ item, look, fontSize, height, before, after }: Props) {
       <Pressable
         role="button"
         aria-label={look.label ?? item.text}
-        onPress={look.onPress}
-        onLongPress={look.onLongPress}
+        onPress={() => look.onPress?.(item)}
+        onLongPress={look.onLongPress && (() => look.onLongPress?.(item))}
         style={({ pressed }) => [styles.target, slot, pressed && styles.pressed]}
       >
         {drawing}
@@ -80,6 +82,11 @@ export function Word({ item, look, fontSize, height, before, after }: Props) {
     </View>
   );
 }
+
+export const Word = memo(
+  DrawnWord,
+  ({ look: was, ...old }, { look, ...now }) => shallowEqual(was, look) && shallowEqual(old, now),
+);
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', fontFamily: fonts.quran, textAlign: 'center', writingDirection: 'rtl' },

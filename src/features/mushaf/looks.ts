@@ -13,8 +13,9 @@ export interface Look {
   endingWrong?: boolean;
   /** For a screen reader, where it differs from the word itself. */
   label?: string;
-  onPress?: () => void;
-  onLongPress?: () => void;
+  /** A word is drawn again only when its look changes, so these should be the same functions each time. */
+  onPress?: (item: LineItem) => void;
+  onLongPress?: (item: LineItem) => void;
   extraBefore?: ExtraLook;
   extraAfter?: ExtraLook;
 }

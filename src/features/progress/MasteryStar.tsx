@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { starPath } from '../../ui/ornaments/star-path';
@@ -15,7 +16,7 @@ export interface Mastery {
 export const masteredPercent = ({ mastered, ayahCount }: Mastery) => Math.floor((100 * mastered) / ayahCount);
 
 /** A surah's star fills clockwise: pale as its ayahs enter revision, and deep as they are mastered. */
-export function MasteryStar({ mastery, size }: { mastery: Mastery; size: number }) {
+export const MasteryStar = memo(function MasteryStar({ mastery, size }: { mastery: Mastery; size: number }) {
   const colours = useColours();
   const { surah, mastered, started, ayahCount } = mastery;
   const centre = size / 2;
@@ -40,7 +41,7 @@ export function MasteryStar({ mastery, size }: { mastery: Mastery; size: number 
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center' },

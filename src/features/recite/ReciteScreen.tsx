@@ -50,6 +50,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
   }
 
   const ayahs = useMemo(() => ayahNumbers(passage), [passage]);
+  const focus = useMemo(() => ({ ayah: passage.startAyah, lastAyah: passage.endAyah }), [passage]);
   const lookOf = useCallback(
     (item: LineItem) => ({ hidden: !peeking, dimmed: !inPassage(passage, item) }),
     [peeking, passage],
@@ -70,12 +71,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
         }
       />
       <View style={{ flex: 1 }}>
-        <Mushaf
-          surah={passage.surah}
-          ayahs={ayahs}
-          focus={{ ayah: passage.startAyah, lastAyah: passage.endAyah }}
-          lookOf={lookOf}
-        />
+        <Mushaf surah={passage.surah} ayahs={ayahs} focus={focus} lookOf={lookOf} />
         {stage.name === 'countdown' && <Countdown count={stage.count} />}
       </View>
       <Dock>

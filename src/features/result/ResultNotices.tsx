@@ -67,6 +67,6 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, flexShrink: 0 },
+  notices: { flexGrow: 0, flexShrink: 1 },
   content: { padding: 6, gap: space.xs },
 });

@@ -1,6 +1,6 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Passage } from '../../quran';
+import type { LineItem, Passage } from '../../quran';
 import { inPassage } from '../common/ayah-numbers';
 import type { ExtraLook, LookOf, MarkLook } from '../mushaf/looks';
 import { verdictOf, type Entry, type Review, type Verdict } from './review';
@@ -23,6 +23,14 @@ interface Options {
 /** Draws a take's marks on the page. */
 export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Options): LookOf {
   const { t } = useTranslation();
+  const gestures = useMemo(() => {
+    const onEntry = (act: (entry: Entry) => void) => (item: LineItem) => {
+      const entry = item.kind === 'word' && marks.word(item, item.wordIndex);
+      if (entry) act(entry);
+    };
+    return { onPress: onEntry(onTap), onLongPress: onEntry(onHold) };
+  }, [marks, onTap, onHold]);
+
   return useCallback<LookOf>(
     (item) => {
       if (!inPassage(passage, item)) return { dimmed: true };
@@ -52,12 +60,11 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
         endingWrong: entry.mark.endingWrong,
         selected: entry === selected,
         label: verdict === 'ok' ? undefined : t('marks.spoken', { mark: t(`marks.${verdict}`), word: item.text }),
-        onPress: () => onTap(entry),
-        onLongPress: () => onHold(entry),
+        ...gestures,
         extraBefore: item.wordIndex === 1 ? chip(marks.addedAfter(item, 0)) : undefined,
         extraAfter: chip(marks.addedAfter(item, item.wordIndex)),
       };
     },
-    [passage, marks, selected, onTap, onHold, t],
+    [passage, marks, selected, onTap, gestures, t],
   );
 }
