@@ -29,7 +29,7 @@ export function Message({ icon, title, detail, action }: Props) {
           {detail}
         </Text>
       )}
-      {action && <Button kind="secondary" {...action} />}
+      {action && <Button kind="secondary" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -46,4 +46,5 @@ export function Loading() {
 const styles = StyleSheet.create({
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
   text: { maxWidth: 320 },
+  action: { minWidth: 200, marginTop: space.sm },
 });
