@@ -20,6 +20,7 @@ export async function openPhone(os: 'android' | 'ios') {
   const blobUtil = fakeBlobUtil(os);
   const fileSystem = fakeFileSystem();
   const notifications = fakeNotifications(os);
+  const pathOf = (name: string) => fileURLToPath(`${fileSystem.Paths.document!.uri}/${name}`);
   const libraries: Record<string, object> = {
     'expo-audio': audio,
     'expo-crypto': { randomUUID },
@@ -32,7 +33,7 @@ export async function openPhone(os: 'android' | 'ios') {
     'expo-notifications': notifications,
     'expo-sqlite': {
       async openDatabaseAsync(name: string) {
-        const { query, close } = openSqlite(fileURLToPath(`${fileSystem.Paths.document!.uri}/SQLite/${name}`));
+        const { query, close } = openSqlite(pathOf(`SQLite/${name}`));
         return { getAllAsync: query, closeAsync: close };
       },
     },
@@ -56,5 +57,5 @@ export async function openPhone(os: 'android' | 'ios') {
   } as typeof load;
   Object.assign(globalThis, { __DEV__: true });
   const platform: Platform = await createRequire(__filename)('../../../src/platform/index.native').openPlatform();
-  return { platform, appState, audio: audio.phone, blobUtil, notifications };
+  return { platform, pathOf, appState, audio: audio.phone, blobUtil, notifications };
 }
