@@ -56,7 +56,8 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.equal(result.marks.length, 15);
     const { surah, ayah, wordIndex, type, heard, endingWrong, segStartMs, segEndMs } = result.marks[0];
     assert.deepEqual([surah, ayah, wordIndex, type, heard, endingWrong], [112, 1, 1, 'ok', 'قل', false]);
-    assert.ok(segStartMs < segEndMs && result.clarity > 0.75);
+    assert.ok(segStartMs < segEndMs, 'a word has a length');
+    assert.ok(result.clarity >= 0.75, `a studio recording has a clarity of ${result.clarity}`);
   });
 
   test('shows a person the marked passage and the score, in Easy too', async () => {

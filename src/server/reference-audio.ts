@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { ayahAudioPath, wordAudioPath } from '../media/media-source';
-import { readMono, type MonoBlock } from '../node/audio';
+import { readMono } from '../node/audio';
 import { loadWordsModel } from '../node/model';
 import type { Recogniser } from '../recognition';
 import type { AyahRef } from '../quran';
 import { publish } from './files';
 import { download, UpstreamError } from './upstream';
-import { cutWordClips } from './word-clips';
+import { cutWordClips, type Recording } from './word-clips';
 
 export interface ReferenceAudioOptions {
   /** Laid out as it is served: audio/SSSAAA.mp3 and audio/words/. */
@@ -17,10 +17,14 @@ export interface ReferenceAudioOptions {
   stallMs?: number;
 }
 
-async function decode(file: string, allowRaggedEnd: boolean): Promise<MonoBlock[]> {
-  const blocks: MonoBlock[] = [];
-  for await (const block of readMono(file, { allowRaggedEnd })) blocks.push(block);
-  return blocks;
+async function decode(file: string, allowRaggedEnd: boolean): Promise<Recording> {
+  const blocks: Uint8Array[] = [];
+  let sampleRate = 0;
+  for await (const block of readMono(file, { allowRaggedEnd })) {
+    blocks.push(new Uint8Array(block.samples.buffer));
+    sampleRate = block.sampleRate;
+  }
+  return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate };
 }
 
 /** Reference audio in a folder. On a miss, an ayah is fetched from the upstream host and its words are cut from it. */
@@ -63,8 +67,8 @@ export class ReferenceAudio {
     url.pathname = url.pathname.replace(/\/*$/, `/${basename(file)}`);
     const { bytes, isWhole } = await download(url.href, this.options.stallMs);
     await publish(file, bytes, async (draft) => {
-      const blocks = await decode(draft, isWhole).catch(() => []);
-      if (blocks.length === 0) throw new UpstreamError(`${url.href} is not a whole audio file.`);
+      const recording = await decode(draft, isWhole).catch(() => undefined);
+      if (!recording?.samples.length) throw new UpstreamError(`${url.href} is not a whole audio file.`);
     });
   }
 
@@ -76,8 +80,8 @@ export class ReferenceAudio {
   }
 
   private async cutWords(ayah: AyahRef): Promise<void> {
-    const audio = await decode(await this.ayahFile(ayah), true);
-    const clips = await cutWordClips(audio, ayah, () => this.getRecogniser());
+    const recording = await decode(await this.ayahFile(ayah), true);
+    const clips = await cutWordClips(recording, ayah, () => this.getRecogniser());
     await Promise.all(
       clips.map((clip, index) => {
         const file = this.wordPath(ayah, index + 1);

@@ -82,7 +82,9 @@ describe('the media server', needs('fixtures'), () => {
     'sends an error page as audio': (_, response) =>
       response.writeHead(200, { 'Content-Type': 'audio/mpeg' }).end('<html>Sorry</html>'),
     'sends nothing': (_, response) => response.end(),
-    'holds half a file': (_, response) => response.end(mp3().subarray(0, 20000)),
+    'holds less than its header says': (_, response) => response.end(readFileSync(sampleFile(1, 1)).subarray(0, 20000)),
+    'closes early without having given a length': ({ socket }) =>
+      socket.end(Buffer.concat([Buffer.from('HTTP/1.0 200 OK\r\n\r\n'), mp3().subarray(0, 20000)])),
     'cuts off': (_, response) => {
       response
         .writeHead(200, { 'Content-Length': mp3().length })

@@ -1,57 +1,84 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { grade } from '../grading';
-import type { MonoBlock } from '../node/audio';
 import { listenTo } from '../node/listen';
-import type { Recogniser } from '../recognition';
 import { ayahWords, type AyahRef } from '../quran';
+import type { Recogniser } from '../recognition';
+
+export interface Recording {
+  samples: Float32Array;
+  sampleRate: number;
+}
 
 export interface Span {
   startMs: number;
   endMs: number;
 }
 
-/** A clip fades in and out over this much audio beyond the word, so that it neither clicks nor loses a sound. */
-export const MARGIN_MS = 40;
+/** A clip fades in and out over this long, centred on its span's edges, so that it does not click. */
+export const FADE_MS = 40;
+/** The model reports a sound a little after it begins. */
+const LEAD_IN_MS = 20;
+const STEP_MS = 40;
+/** Within 8 dB of the word, the voice is still sounding. Below that, it is the room's echo. */
+const STILL_SOUNDING = 0.16;
+
+const indexAt = ({ sampleRate }: Recording, ms: number) => Math.max(0, Math.round((ms * sampleRate) / 1000));
+
+function power(recording: Recording, startMs: number, endMs: number): number {
+  const samples = recording.samples.subarray(indexAt(recording, startMs), indexAt(recording, endMs));
+  return samples.reduce((sum, sample) => sum + sample * sample, 0) / Math.max(1, samples.length);
+}
+
+/** A reference reciter says nothing but the text, so a voice that sounds on after a word is still that word. */
+function toEndOfVoice(recording: Recording, { startMs, endMs }: Span, limitMs: number): number {
+  const floor = STILL_SOUNDING * power(recording, startMs, endMs);
+  let end = endMs;
+  while (end + STEP_MS <= limitMs && power(recording, end, end + STEP_MS) > floor) end += STEP_MS;
+  return end;
+}
 
 /** Where each word of the ayah lies in its recording, or null for one that was not heard. */
 export async function wordSpans(
-  audio: MonoBlock[],
+  recording: Recording,
   { surah, ayah }: AyahRef,
   getRecogniser: () => Promise<Recogniser>,
 ): Promise<(Span | null)[]> {
-  const result = grade(await listenTo(audio, { surah, startAyah: ayah, endAyah: ayah }, getRecogniser), 'easy');
+  const passage = { surah, startAyah: ayah, endAyah: ayah };
+  const result = grade(await listenTo([{ ...recording, progress: 1 }], passage, getRecogniser), 'easy');
   if (result.status !== 'graded' || result.otherPassage) return ayahWords(surah, ayah).map(() => null);
-  return result.marks
+  const heard = result.marks
     .filter((mark) => mark.type !== 'extra')
-    .map(({ segStartMs, segEndMs }) =>
-      segStartMs === null || segEndMs === null ? null : { startMs: segStartMs, endMs: segEndMs },
+    .map(({ segStartMs: startMs, segEndMs: endMs }) =>
+      startMs === null || endMs === null ? null : { startMs, endMs },
     );
+  return heard.map((span, index) => {
+    if (!span) return null;
+    const next = heard[index + 1];
+    // Before a word that was not placed, the voice may be that word.
+    const limitMs = next === undefined ? Infinity : (next?.startMs ?? span.endMs);
+    return { startMs: Math.max(0, span.startMs - LEAD_IN_MS), endMs: toEndOfVoice(recording, span, limitMs) };
+  });
 }
 
-function excerpt(samples: Float32Array, sampleRate: number, { startMs, endMs }: Span): Float32Array {
-  const toIndex = (ms: number) => Math.round((ms * sampleRate) / 1000);
-  const [start, end, margin] = [toIndex(startMs), toIndex(endMs), toIndex(MARGIN_MS)];
-  const from = Math.max(0, start - margin);
-  return samples.subarray(from, end + margin).map((sample, offset) => {
-    const outside = Math.max(0, start - from - offset, from + offset - end);
-    return sample * (1 - outside / margin);
-  });
+function excerpt(recording: Recording, { startMs, endMs }: Span): Float32Array {
+  const fade = indexAt(recording, FADE_MS);
+  return recording.samples
+    .subarray(indexAt(recording, startMs - FADE_MS / 2), indexAt(recording, endMs + FADE_MS / 2))
+    .map((sample, index, { length }) => sample * Math.min(1, startMs > 0 ? index / fade : 1, (length - index) / fade));
 }
 
 /** An MP3 for each word of the ayah, in order, or null for a word that could not be placed. */
 export async function cutWordClips(
-  audio: MonoBlock[],
+  recording: Recording,
   ayah: AyahRef,
   getRecogniser: () => Promise<Recogniser>,
 ): Promise<(Buffer | null)[]> {
-  const spans = await wordSpans(audio, ayah, getRecogniser);
-  const sampleRate = audio[0]?.sampleRate ?? 0;
-  const samples = new Float32Array(await new Blob(audio.map((block) => block.samples.slice())).arrayBuffer());
+  const spans = await wordSpans(recording, ayah, getRecogniser);
   const encoder = await createMp3Encoder();
   return spans.map((span) => {
     if (!span) return null;
-    encoder.configure({ sampleRate, channels: 1, bitrate: 64 });
+    encoder.configure({ sampleRate: recording.sampleRate, channels: 1, bitrate: 64 });
     // The encoder reuses its buffer, so the first part is copied before the second is made.
-    return Buffer.concat([encoder.encode([excerpt(samples, sampleRate, span)]).slice(), encoder.finalize()]);
+    return Buffer.concat([encoder.encode([excerpt(recording, span)]).slice(), encoder.finalize()]);
   });
 }

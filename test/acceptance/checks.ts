@@ -108,7 +108,7 @@ export const CHECKS: Check[] = [
       await app.button(/^Al-Ikhlas 1–4.*Tomorrow/).waitFor();
 
       // A day later, so that the other ayahs rise and ayah 2 is seen to stay at step 0, the only one-day step.
-      const microphone = recitation('112', { omit: '112:2:1' });
+      const microphone = recitation('112', { omit: '112:2:2' });
       app = await phone.launch({ microphone, now: '2030-03-05T10:00' });
       await app.button(/^Al-Ikhlas 1–4.*Due today/).click();
       await app.record(microphone);
@@ -141,9 +141,9 @@ export const CHECKS: Check[] = [
       await app.page.getByRole('switch', { name: /^Daily reminder/ }).click();
       await app.page.getByLabel('Reminder time').fill('18:32');
       await app.tab('Today');
-      await app.page.clock.fastForward('00:45');
+      // The last seconds pass in real time.
+      await app.page.clock.fastForward(Date.parse('2030-03-05T18:31:54Z') - (await app.page.evaluate('Date.now()')));
       assert.deepEqual(await app.page.evaluate('notified'), []);
-      await app.page.clock.fastForward('01:15');
       await app.page.waitForFunction('notified.length > 0');
       assert.deepEqual(await app.page.evaluate('notified'), ['Al-Ikhlas 1 is due for revision.']);
     },

@@ -21,7 +21,7 @@ const OBSERVER = `
   HTMLMediaElement.prototype.play = function () {
     const source = this.src;
     const record = () => this.src === source && played.push({ source, seconds: this.duration });
-    this.addEventListener('ended', record, { once: true });
+    this.addEventListener('ended', record, { once: true, capture: true });
     return play.call(this);
   };
   window.Notification = new Proxy(Notification, {

@@ -1,36 +1,82 @@
-import { grade } from '../../src/grading';
+import { grade, type Mode } from '../../src/grading';
 import { listenTo } from '../../src/node/listen';
 import { loadWordsModel } from '../../src/node/model';
-import { ayahWords, parsePassage } from '../../src/quran';
-import { joinAudio, quiet, RATE, recitation } from '../support';
+import { ayahWords, everydayWords } from '../../src/quran';
+import { cut, joinAudio, quiet, RATE } from '../support';
 import { corpusClips } from '../support/corpus';
 
-/** A word of the media sample, and a word said alone that differs from it only in letters that sound alike. */
-const SWAPS = [
-  ['113:1:4', '30:46:11'], // الفلق, الفلك
-  ['112:4:5', '2:27:3'], // أحد, عهد
-  ['112:1:4', '2:27:3'],
-  ['112:4:5', '3:183:5'],
-];
+/** Pairs that Medium merges and Hard tells apart. */
+const SIMILAR_LETTERS = ['قك', 'سص', 'ثس', 'حه', 'تط', 'ذز', 'ضد', 'أع'].flatMap(([a, b]) => [
+  [a, b],
+  [b, a],
+]);
+const LONGEST_AYAH_MS = 9000;
+const MOST_TRIES = 40;
+
+/** Every word of the corpus's short ayahs that were recited whole, in one breath. */
+function spokenWords() {
+  return corpusClips('recitation').flatMap(({ row, audio }) => {
+    const [surah, ayah] = row.first_word.split(':').map(Number);
+    const words = everydayWords(surah, ayah);
+    const isWhole = row.first_word.endsWith(':1') && row.last_word === `${surah}:${ayah}:${words.length}`;
+    if (!isWhole || words.length < 3 || Number(row.end_ms) - Number(row.start_ms) > LONGEST_AYAH_MS) return [];
+    return words.map((text, index) => ({ text, index, isLast: index === words.length - 1, surah, ayah, audio }));
+  });
+}
+
+type SpokenWord = ReturnType<typeof spokenWords>[number];
+
+/** Pairs of words that differ in one similar letter, longest first. A last word has its pausal form, so it pairs with another. */
+function similarPairs(): [SpokenWord, SpokenWord][] {
+  const byText = new Map(spokenWords().map((word) => [`${word.text} ${word.isLast}`, word]));
+  return [...byText]
+    .flatMap(([key, word]) => SIMILAR_LETTERS.map(([a, b]) => [word, byText.get(key.replace(a, b))]))
+    .filter((pair): pair is [SpokenWord, SpokenWord] => pair[1] !== undefined && pair[1] !== pair[0])
+    .sort(([a], [b]) => b.text.length - a.text.length);
+}
 
 /**
- * An ayah with one similar-letter substitution that Hard marks. The check is of re-grading, not of the model's ear,
- * so this takes the first swap that the model hears.
+ * An ayah with one word swapped for another that differs in a similar letter. The check is of re-grading, not of the
+ * model's ear, so this takes the first swap that the model hears, wherever its frames happen to fall.
  */
 export async function withSimilarLetter() {
   const recogniser = await loadWordsModel();
-  const isolated = corpusClips('isolated-words');
-  for (const [omit, other] of SWAPS) {
-    const [surah, ayah, wordIndex] = omit.split(':').map(Number);
-    const insert = joinAudio(quiet(0.2), isolated.find(({ row }) => row.word === other).audio());
-    const microphone = recitation(`${surah}:${ayah}`, { omit, insert });
-    const audio = [{ samples: microphone.slice(), sampleRate: RATE, progress: 1 }];
-    const evidence = await listenTo(audio, parsePassage(`${surah}:${ayah}`), async () => recogniser);
-    const [hard, medium] = [grade(evidence, 'hard'), grade(evidence, 'medium')];
-    const marked = hard.marks?.filter((mark) => mark.type !== 'ok').map((mark) => `${mark.type} ${mark.wordIndex}`);
-    if (`${marked}` === `wrong ${wordIndex}` && medium.score === 100) {
-      return { microphone, surah, ayah, word: ayahWords(surah, ayah)[wordIndex - 1] };
+  const listen = (samples: Float32Array, { surah, ayah }: SpokenWord) =>
+    listenTo(
+      [{ samples: samples.slice(), sampleRate: RATE, progress: 1 }],
+      { surah, startAyah: ayah, endAyah: ayah },
+      async () => recogniser,
+    );
+
+  async function splitAround(word: SpokenWord) {
+    const samples = word.audio();
+    const mark = grade(await listen(samples, word), 'easy').marks?.filter(({ type }) => type !== 'extra')[word.index];
+    if (mark?.type !== 'ok') return undefined;
+    return [
+      cut(samples, 0, mark.segStartMs),
+      cut(samples, mark.segStartMs, mark.segEndMs),
+      cut(samples, mark.segEndMs),
+    ];
+  }
+
+  async function isHeard(microphone: Float32Array, word: SpokenWord) {
+    for (const lead of [0.31, 0.5, 0.72]) {
+      const evidence = await listen(joinAudio(quiet(lead), microphone, quiet(1)), word);
+      const marked = (mode: Mode) =>
+        grade(evidence, mode)
+          .marks?.flatMap(({ type, wordIndex }) => (type === 'ok' ? [] : `${type} ${wordIndex}`))
+          .join();
+      if (marked('hard') !== `wrong ${word.index + 1}` || marked('medium') !== '') return false;
+    }
+    return true;
+  }
+
+  for (const [word, other] of similarPairs().slice(0, MOST_TRIES)) {
+    const [kept, swapped] = [await splitAround(word), await splitAround(other)];
+    const microphone = kept && swapped && joinAudio(kept[0], swapped[1], kept[2]);
+    if (microphone && (await isHeard(microphone, word))) {
+      return { microphone, surah: word.surah, ayah: word.ayah, word: ayahWords(word.surah, word.ayah)[word.index] };
     }
   }
-  throw new Error('The model heard none of the similar-letter swaps as Wrong in Hard and ok in Medium.');
+  throw new Error('The model heard no similar-letter swap as Wrong in Hard and ok in Medium.');
 }

@@ -7,7 +7,7 @@ import type { InputAudioTrack } from 'mediabunny';
 const SMALLEST_PLACEHOLDER_SIZE = 0x7f000000;
 const LONGEST_OGG_PAGE = 65307;
 const LONGEST_MP3_FRAME = 2881;
-/** Headers round, and count the encoder's padding in different ways. */
+/** Headers count a lossy encoder's padding in different ways. */
 const SLACK_SECONDS = 0.2;
 
 async function readAt(file: FileHandle, position: number, length: number): Promise<Buffer> {
@@ -62,9 +62,10 @@ export async function containerIsCut(file: FileHandle, size: number): Promise<bo
 
 /** Whether a track that ends at `seconds` is shorter than its header says. */
 export async function trackIsCut(track: InputAudioTrack, seconds: number): Promise<boolean> {
+  const codec = await track.getCodec();
   // An MP3 without an encoder's header, which also moves its start below zero, has only an estimated length.
-  if ((await track.getCodec()) === 'mp3' && (await track.getFirstTimestamp()) >= 0) return false;
-  return seconds < ((await track.getDurationFromMetadata()) ?? 0) - SLACK_SECONDS;
+  if (codec === 'mp3' && (await track.getFirstTimestamp()) >= 0) return false;
+  return seconds < ((await track.getDurationFromMetadata()) ?? 0) - (codec === 'flac' ? 1e-6 : SLACK_SECONDS);
 }
 
 /** Whether another MP3 frame starts after the last whole one. Nothing else shows a cut in a file with no header. */
