@@ -36,9 +36,9 @@ describe('from the microphone to the marked page', inChromium, () => {
 
     assert.equal(await app.score(), 100);
     assert.deepEqual(await app.marks(), []);
-    await text('Clear audio · Medium mode').waitFor();
     await text('Milestone: First recitation').waitFor();
     assert.equal(await text(/text showing/).count(), 0, 'a peek before recording does not count');
+    assert.equal(await text(/audio · /).textContent(), 'Clear audio · Medium mode');
   });
 
   test('a word that was left out is Missed, in Easy too', async (t) => {

@@ -8,7 +8,7 @@ describe('Result', inChromium, () => {
   const { recite } = appLauncher();
 
   test('mistakes can be stepped through and overruled, and an overrule outlasts a re-grade', async (t) => {
-    const added = joinAudio(quiet(0.3), wordAudio('114:5:2'), quiet(0.3));
+    const added = joinAudio(quiet(0.3), wordAudio('1:6:2'), quiet(0.3));
     const audio = joinAudio(ayahAudio(112, 1), added, recitation('112:2-4', { omit: '112:4:3' }));
     const app = await recite(t, audio, 112);
     const { page, button, text } = app;

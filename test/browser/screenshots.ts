@@ -53,7 +53,7 @@ async function main() {
   await recite('05T19:40', 103);
   await recite('05T19:45', 1);
 
-  const added = joinAudio(quiet(0.3), wordAudio('112:1:1'), quiet(0.3));
+  const added = joinAudio(quiet(0.3), wordAudio('1:6:2'), quiet(0.3));
   const flawed = joinAudio(
     recitation('113:1', { omit: '113:1:4', insert: wordAudio('114:1:4') }),
     ayahAudio(113, 2),
