@@ -80,8 +80,8 @@ export async function* readMono(path: string, { allowRaggedEnd = false } = {}): 
     if (seconds > LIMIT_SECONDS) throw tooLong(path);
     if (await trackIsCut(track, end)) throw cutOff(path);
     if (!last) throw new InputError(`${path} is empty: it has a header but no audio.`);
-    const mayBeRagged = !allowRaggedEnd && (await track.getCodec()) === 'mp3';
-    if (mayBeRagged && (await mp3EndsWithinFrame(file, size, last.data))) throw cutOff(path);
+    const codec = await track.getCodec();
+    if (codec === 'mp3' && !allowRaggedEnd && (await mp3EndsWithinFrame(file, size, last.data))) throw cutOff(path);
 
     let done = 0;
     for await (const block of blocks) {
@@ -91,6 +91,8 @@ export async function* readMono(path: string, { allowRaggedEnd = false } = {}): 
       if (done > LIMIT_SECONDS) throw tooLong(path);
       yield { samples, sampleRate: block.sampleRate, progress: Math.min(1, done / seconds) };
     }
+    // The decoder can drop a last frame that is not whole without a word.
+    if (codec === 'flac' && (await trackIsCut(track, done))) throw cutOff(path);
   } catch (error) {
     if (error instanceof InputError) throw error;
     if (error instanceof UnsupportedInputFormatError) {
