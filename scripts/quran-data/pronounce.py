@@ -72,6 +72,8 @@ def plain_form(text: str, joined: str, pausal: str) -> tuple[str, str]:
         return pausal + joined[-1].lower(), joined[-1].lower()
     if joined[-1] in "aiu" and joined[:-1] in (pausal, pausal[:-1] + "t"):
         return joined, joined[-1]
+    if (joined[-3:], pausal[-1]) in (("iya", "I"), ("uwa", "U")):
+        return joined, "a"
     return pausal, ""
 
 
@@ -121,7 +123,10 @@ def readings_of(surah: int) -> list[list[Entry]]:
         if name not in CLOSED_LIPS
     }
     pairs = zip(entries_of(surah, {}), entries_of(surah, other), strict=True)
-    return [list(dict.fromkeys([usual, variant._replace(stem=IMALA.get(variant.stem, variant.stem))])) for usual, variant in pairs]
+    return [
+        list(dict.fromkeys([usual, variant._replace(stem=IMALA.get(variant.stem, variant.stem))]))
+        for usual, variant in pairs
+    ]
 
 
 def ayah_lengths(surah: int) -> list[int]:

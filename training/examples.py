@@ -1,0 +1,116 @@
+"""Draws training examples: spans of one voice joined in memory, so that the text cannot predict what comes next."""
+
+import random
+from collections import defaultdict
+from dataclasses import dataclass
+from typing import NamedTuple
+
+import torch
+from torch import Tensor
+
+from training.corpus import Clip, Corpus
+from training.features import HOP, SAMPLE_RATE, WINDOW
+from training.model import EXTRA_MELS, MELS_PER_CHUNK
+from training.pronunciation import token_ids
+
+EXAMPLE_MELS = 16 * MELS_PER_CHUNK + EXTRA_MELS
+# Learners recite much faster than the corpus does, so an example may be made from up to twice its length.
+SOURCE_SAMPLES = 2 * EXAMPLE_MELS * HOP + WINDOW
+# The head's delay pushes the last sounds this far.
+END_MARGIN_MELS = 16
+FASTEST_SOUNDS_A_SECOND = 15
+FADE_SAMPLES = 80
+KIND_SHARES = {"recitation": 0.81, "isolated-words": 0.1, "everyday-speech": 0.07, "silence": 0.02}
+
+
+class Span(NamedTuple):
+    start: int
+    end: int
+    sounds: str
+    starts_breath: bool
+    ends_breath: bool
+
+
+@dataclass
+class Batch:
+    audio: Tensor
+    # How many source frames each frame of the example stands for.
+    tempo: Tensor
+    targets: Tensor
+    target_lengths: Tensor
+
+
+class Examples:
+    def __init__(self, corpus: Corpus, clips: list[Clip]) -> None:
+        self.audio = corpus.audio
+        self.random = random.Random(0)
+        self.voices: dict[str, dict[str, list[Clip]]] = defaultdict(lambda: defaultdict(list))
+        for clip in clips:
+            self.voices[clip.kind][clip.voice].append(clip)
+        self.kinds = [*self.voices, "silence"]
+
+    def span(self, clip: Clip, most_words: int) -> Span:
+        count = len(clip.words)
+        if not clip.cuts or most_words >= count:
+            return Span(clip.start, clip.end, "".join(clip.words), True, True)
+        # Breaths start and end as often as they are cut into.
+        first = min(max(self.random.randint(-1, count - most_words + 1), 0), count - most_words)
+        last = first + most_words
+        edges = [clip.start, *clip.cuts, clip.end]
+        return Span(edges[first], edges[last], "".join(clip.words[first:last]), first == 0, last == count)
+
+    def spans(self, room: int) -> list[tuple[int, Span]]:
+        """Spans of one voice, each with its place in an example of `room` samples."""
+        kind = self.random.choices(self.kinds, [KIND_SHARES[kind] for kind in self.kinds])[0]
+        if kind == "silence":
+            return []
+        voices = list(self.voices[kind].values())
+        clips = self.random.choices(voices, [len(clips) ** 0.5 for clips in voices])[0]
+        most_words = self.random.choice([2, 3, 5, 12])
+        hesitation = self.random.choice([0, 0, 0.1, 0.5])
+        at = int(self.random.expovariate(4) * SAMPLE_RATE)
+        placed: list[tuple[int, Span]] = []
+        for _ in range(24):
+            span = self.span(self.random.choice(clips), self.random.randint(1, most_words))
+            pauses = placed and (placed[-1][1].ends_breath or span.starts_breath or self.random.random() < hesitation)
+            start = at + (int(self.random.expovariate(5) * SAMPLE_RATE) if pauses else 0)
+            if 0 < span.end - span.start <= room - start:
+                placed.append((start, span))
+                at = start + span.end - span.start - FADE_SAMPLES
+        return placed
+
+    def batch(self, size: int) -> Batch:
+        rows, tempos, targets = [], [], []
+        for row in range(size):
+            tempo = self.random.choice([1.0, self.random.uniform(0.85, 1.3), self.random.uniform(1.2, 2.0)])
+            placed = self.spans(int((EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP))
+            tokens = token_ids("".join(span.sounds for _, span in placed))
+            seconds = sum(span.end - span.start for _, span in placed) / SAMPLE_RATE
+            while tempo > 1 and tokens and len(tokens) * tempo / seconds > FASTEST_SOUNDS_A_SECOND:
+                tempo = max(1, tempo * 0.85)
+                room = (EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP
+                placed = [(at, span) for at, span in placed if at + span.end - span.start <= room]
+                tokens = token_ids("".join(span.sounds for _, span in placed))
+                seconds = sum(span.end - span.start for _, span in placed) / SAMPLE_RATE
+            rows += [(row * SOURCE_SAMPLES + at, span.start, span.end - span.start) for at, span in placed]
+            tempos.append(tempo)
+            targets.append(tokens)
+        device = self.audio.device
+        return Batch(
+            self.join(rows, size),
+            torch.tensor(tempos, device=device),
+            torch.tensor([token for tokens in targets for token in tokens], dtype=torch.long, device=device),
+            torch.tensor([len(tokens) for tokens in targets]),
+        )
+
+    def join(self, rows: list[tuple[int, int, int]], size: int) -> Tensor:
+        """Copies each (destination, source, length) into silence, faded at both ends."""
+        device = self.audio.device
+        total = sum(length for _, _, length in rows)
+        table = torch.tensor(rows, dtype=torch.long, device=device).view(-1, 3)
+        span = torch.repeat_interleave(table[:, 2], output_size=total)
+        within = torch.arange(total, device=device) - (table[:, 2].cumsum(0) - table[:, 2])[span]
+        fade = (torch.minimum(within, table[span, 2] - within) / FADE_SAMPLES).clamp(max=1)
+        sources = (table[span, 1] + within).clamp(max=len(self.audio) - 1)
+        joined = torch.zeros(size * SOURCE_SAMPLES, device=device)
+        return joined.index_add_(0, table[span, 0] + within, self.audio[sources] * fade / 32768).view(size, -1)

@@ -1,0 +1,111 @@
+"""Writes the int8 ONNX graph that the app runs, and reads one back to train on from."""
+
+import json
+import tempfile
+from dataclasses import asdict
+from pathlib import Path
+
+import numpy as np
+import onnx
+import onnxruntime
+import torch
+from onnx import numpy_helper
+from onnxruntime.quantization import QuantType, quantize_dynamic
+from torch import Tensor, nn
+
+from training.features import SAMPLE_RATE
+from training.model import (
+    CHUNK_SAMPLES,
+    DELAY_MS,
+    FRAME_MS,
+    LOOK_AHEAD_MS,
+    POSITION_CHUNKS,
+    TAIL_SAMPLES,
+    Shape,
+    WordsModel,
+)
+from training.pronunciation import VOCABULARY
+
+METADATA = {
+    "kind": "words",
+    "vocabulary": VOCABULARY,
+    "sampleRate": SAMPLE_RATE,
+    "frameMs": FRAME_MS,
+    "delayMs": DELAY_MS,
+    "lookAheadMs": LOOK_AHEAD_MS,
+}
+# These are small, and the features and probabilities need their precision.
+FLOAT_NODES = ("/model/front/", "/model/output/", "/features/", "/MatMul")
+
+
+class Step(nn.Module):
+    """One chunk of audio in. Each other input starts as zeros, and is then the output named `next_` and its name."""
+
+    def __init__(self, model: WordsModel) -> None:
+        super().__init__()
+        self.model = model
+
+    def forward(self, audio: Tensor, tail: Tensor, position: Tensor, *caches: Tensor) -> tuple[Tensor, ...]:
+        audio = torch.cat([tail, audio], 1)
+        mels = self.model.features(self.model.features.power(audio))
+        log_probs, kept = self.model(mels, position.long(), list(caches))
+        # ONNX Runtime's JavaScript packages cannot read a model's properties, so they are an output too.
+        metadata = torch.tensor(list(json.dumps(METADATA).encode()), dtype=torch.float32)
+        return log_probs, metadata, audio[:, -TAIL_SAMPLES:], (position + 1) % POSITION_CHUNKS, *kept
+
+
+def export(model: WordsModel, path: Path) -> None:
+    caches = model.empty_caches(1)
+    state = ["tail", "position", *(f"cache_{i}" for i in range(len(caches)))]
+    with tempfile.TemporaryDirectory() as folder:
+        traced = f"{folder}/traced.onnx"
+        torch.onnx.export(
+            Step(model).eval(),
+            (torch.zeros(1, CHUNK_SAMPLES), torch.zeros(1, TAIL_SAMPLES), torch.zeros(1), *caches),
+            traced,
+            input_names=["audio", *state],
+            output_names=["log_probs", "metadata", *(f"next_{name}" for name in state)],
+            opset_version=17,
+            dynamo=False,
+        )
+        graph = onnx.load(traced)
+    exact = [node.name for node in graph.graph.node if node.name.startswith(FLOAT_NODES)]
+    # Seven bits a weight: with eight, processors without VNNI overflow and give other results than the rest.
+    quantize_dynamic(
+        graph,
+        path,
+        ["MatMul"],
+        per_channel=True,
+        reduce_range=True,
+        weight_type=QuantType.QInt8,
+        nodes_to_exclude=exact,
+    )
+    graph = onnx.load(path)
+    properties = {**METADATA, "shape": json.dumps(asdict(model.shape))}
+    onnx.helper.set_model_props(graph, {key: str(value) for key, value in properties.items()})
+    onnx.save(graph, path)
+
+
+def read_exported(path: Path) -> WordsModel:
+    graph = onnx.load(path)
+    shape = json.loads(next(entry.value for entry in graph.metadata_props if entry.key == "shape"))
+    model = WordsModel(Shape(**{**shape, "layers": tuple(shape["layers"])}))
+    stored = {item.name: torch.tensor(numpy_helper.to_array(item)) for item in graph.graph.initializer}
+
+    def weight(name: str) -> Tensor:
+        return stored[name] if name in stored else stored[f"{name}_quantized"] * stored[f"{name}_scale"]
+
+    model.load_state_dict({name: weight(f"model.{name}") for name in model.state_dict()})
+    return model.eval()
+
+
+def listen_exported(session: onnxruntime.InferenceSession, audio: Tensor) -> Tensor:
+    """Feeds whole chunks through the graph, as the app does."""
+    state = {item.name: np.zeros(item.shape, np.float32) for item in session.get_inputs() if item.name != "audio"}
+    frames = []
+    for chunk in audio.unfold(0, CHUNK_SAMPLES, CHUNK_SAMPLES):
+        names = ["log_probs", *(f"next_{name}" for name in state)]
+        log_probs, *kept = session.run(names, {"audio": chunk[None].numpy(), **state})
+        state = dict(zip(state, kept, strict=True))
+        frames.append(torch.tensor(log_probs[0]))
+    return torch.cat(frames)

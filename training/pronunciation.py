@@ -1,0 +1,62 @@
+"""Reads the pronunciation table that the grader uses too."""
+
+import json
+import re
+from functools import cache
+from pathlib import Path
+from typing import NamedTuple
+
+TABLE = Path(__file__).parents[1] / "src/quran/data/pronunciation.json"
+CONSONANTS = "2btvjHxdVrzscSDTZ3gfqklmnhwy"
+# CTC's blank comes first.
+VOCABULARY = "_" + CONSONANTS + "aiuAIU"
+
+
+class Word(NamedTuple):
+    starting_onset: str
+    joined_onset: str
+    stem: str
+    joined_ending: str
+    pausal_ending: str
+    plain_ending: str
+    last_vowel: str
+
+
+@cache
+def quran() -> tuple[list[Word], dict[str, int]]:
+    """Every word in order, in its usual reading, and the place in that list of each `surah:ayah:word`."""
+    table = json.loads(TABLE.read_text())
+    entries = [Word(*entry.split("|")[0].split(",")) for entry in table["entries"]]
+    words: list[Word] = []
+    places = {}
+    for surah, ayahs in enumerate(table["ayahs"], 1):
+        for ayah, numbers in enumerate(ayahs, 1):
+            for index, number in enumerate(numbers.split(), 1):
+                places[f"{surah}:{ayah}:{index}"] = len(words)
+                words.append(entries[int(number)])
+    return words, places
+
+
+def breath(words: list[Word], *, pausal: bool = True) -> list[str]:
+    """How each word sounds when they are said in one breath."""
+    onsets = [words[0].starting_onset] + [word.joined_onset for word in words[1:]]
+    last = words[-1].pausal_ending if pausal else words[-1].plain_ending
+    endings = [word.joined_ending for word in words[:-1]] + [last]
+    return [onset + word.stem + ending for onset, word, ending in zip(onsets, words, endings, strict=True)]
+
+
+def everyday(text: str) -> str:
+    """A fully vowelled everyday word, said alone."""
+    letters = dict(zip("ءبتثجحخدذرزسشصضطظعغفقكلمنهوي", CONSONANTS, strict=True))
+    letters |= {"أ": "2", "إ": "2", "\u064e": "a", "\u0650": "i", "\u064f": "u", "ا": "A", "ى": "A", "ة": "h"}
+    if text.startswith("ال"):
+        text = "أَ" + text[2:]
+    if text.startswith("ا"):
+        text = "إ" + text[1:]
+    sounds = "".join(letters.get(letter, "") for letter in text)
+    return re.sub("aA|(iy|uw)(?![aiuA])", lambda long: long[0][0].upper(), sounds)
+
+
+def token_ids(sounds: str) -> list[int]:
+    """A sound that ends one word and starts the next is heard once."""
+    return [VOCABULARY.index(sound) for i, sound in enumerate(sounds) if i == 0 or sound != sounds[i - 1]]
