@@ -15,5 +15,5 @@ const PHRASES = [
 ] as const;
 
 export const ASIDES = new SoundTree(
-  PHRASES.flatMap(([pausal, vowel]) => [pausal, pausal + vowel]).map((sounds) => ({ sounds, letters: '', entry: -1 })),
+  PHRASES.flatMap(([pausal, vowel]) => [pausal, pausal + vowel]).map((sounds) => ({ sounds, letters: '' })),
 );

@@ -28,6 +28,8 @@ export const COSTS = {
   goBackAfterBreath: 4,
   falseStart: 8,
   leavePassage: 7,
+  /** Reciting only what lies around the passage. Dear, so that a look-alike nearby is taken as a drift. */
+  missPassage: 25,
   aside: 2,
   asideMidPassage: 14,
 

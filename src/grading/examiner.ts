@@ -2,8 +2,8 @@ import { fit, type Moments } from './acoustics';
 import type { Expectations } from './expectations';
 import type { Step } from './follower';
 import {
-  lexiconRival,
-  rivalOutsideLexicon,
+  rivalOf,
+  rivalNonWord,
   rivalWithSimilarLetter,
   soundsOfEntry,
   soundsOfStep,
@@ -33,6 +33,7 @@ export class Examiner {
   private readonly onFinding: (finding: Finding) => void;
   private previous: Step | undefined;
   private current: Step | undefined;
+  private extent: Extent | undefined;
   private position: number;
   /** The departures since the last step that was as expected. */
   private run: { after: Step | undefined; from: number; steps: Step[]; rivals: Rival[] };
@@ -80,14 +81,9 @@ export class Examiner {
     const sounded = moments.slice(firstFrame, lastFrame + 1);
     const rivals: Rival[] = [];
     if (kind === 'text' && expect.isGraded(position)) {
-      // A prefix or a pronoun may have been passed over as silence, just outside the word.
-      const own = moments.slice(
-        Math.max((before?.lastFrame ?? -1) + 1, firstFrame - 8),
-        Math.min(after?.firstFrame ?? Infinity, lastFrame + 12),
-      );
       const exact = () => this.stretch(before, after, [step], 'exact');
       rivals.push(
-        ...[rivalOutsideLexicon(step, own, stretch, expect), rivalWithSimilarLetter(step, own, exact)].flatMap(
+        ...[rivalNonWord(step, sounded, stretch), rivalWithSimilarLetter(step, sounded, exact)].flatMap(
           (rival) => rival ?? [],
         ),
       );
@@ -96,7 +92,7 @@ export class Examiner {
       const gain =
         stretch.fit([soundsOfStep(step)]) - stretch.fit(this.textBetween(position, position + Number(replaces)));
       rivals.push(
-        lexiconRival(step, { gain, cost: replaces ? expect.wrong(position, said) : expect.extra(position, said) }),
+        rivalOf(said, { gain, cost: replaces ? expect.wrong(position, said) : expect.extra(position, said.entry!) }),
       );
       this.run.rivals.push(...rivals);
     }
@@ -106,7 +102,8 @@ export class Examiner {
         [[said.sounds]],
       ) / said.sounds.length,
     );
-    this.onFinding({ kind, position, rivals, confidence, ...extentOf(step, after, moments) });
+    this.extent = extentOf(step, this.extent, after, moments);
+    this.onFinding({ kind, position, rivals, confidence, ...this.extent });
   }
 
   private examineSkip(before: Step | undefined, after: Step | undefined, to: number): void {

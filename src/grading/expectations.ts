@@ -1,6 +1,5 @@
-import { concordance, formsOf, type Form } from '../quran';
+import { concordance, formsOf } from '../quran';
 import { COSTS } from './costs';
-import { accepts } from './modes';
 import type { Script } from './script';
 import { slipsOf } from './slips';
 import { SoundTree, utterancesOf, type Utterance } from './sound-tree';
@@ -37,23 +36,29 @@ export class Expectations {
   }
 
   private readonly replacements = remembered((position) => {
-    const { place, entry } = this.script.words[position]!;
-    const slips = new Set(formsOf(entry).flatMap(({ sounds }) => slipsOf(sounds).map(({ letters }) => letters)));
-    return { alike: this.quran.wordsBetween(place - 1, place + 1), slips };
+    const { place } = this.script.words[position]!;
+    return this.quran.likenessBetween(place - 1, place + 1);
+  });
+
+  readonly slips = remembered((position) => {
+    const forms = formsOf(this.script.words[position]!.entry);
+    const own = new Set(forms.map(({ letters }) => letters));
+    const slips = forms.flatMap(slipsOf).filter(({ letters }) => !own.has(letters));
+    return { tree: new SoundTree(slips), letters: new Set(slips.map(({ letters }) => letters)) };
   });
 
   /** Between two ayahs, a word may be added to the end of one or to the start of the next. */
   private readonly additions = remembered((position) => {
     const { words } = this.script;
     const places = new Set([words[position - 1] && words[position - 1]!.place + 1, words[position]?.place]);
-    return [...places].flatMap((place) => (place ? [this.quran.wordsBetween(place - 1, place)] : []));
+    return [...places].flatMap((place) => (place ? [this.quran.likenessBetween(place - 1, place)] : []));
   });
 
   /** How like another ayah it is to drop one word, or two. */
   private readonly omissions = remembered((position) =>
     [1, 2].map((count) => {
       const [first, next] = [this.script.words[position], this.script.words[position + count]];
-      return first && next ? this.quran.wordsBetween(first.place - 1, next.place + 1).get(next.word) : 0;
+      return first && next ? this.quran.likenessBetween(first.place - 1, next.place + 1)[next.word] : 0;
     }),
   );
 
@@ -74,22 +79,21 @@ export class Expectations {
     return (this.script.words[position]?.wordIndex ?? 1) === 1;
   }
 
-  wrong(position: number, said: Utterance): number {
-    const { alike, slips } = this.replacements(position);
-    const word = this.quran.wordOf(said.entry);
-    const base = slips.has(said.letters) ? COSTS.slip : COSTS.wrongWord - this.frequencyBonus(word);
-    return Math.max(COSTS.cheapest, base - likenessBonus(alike.get(word)));
+  wrong(position: number, { entry, letters }: Utterance): number {
+    if (entry === undefined) return COSTS.slip;
+    const word = this.quran.wordOf(entry);
+    const base = this.slips(position).letters.has(letters) ? COSTS.slip : COSTS.wrongWord;
+    return Math.max(
+      COSTS.cheapest,
+      base - this.frequencyBonus(word) - likenessBonus(this.replacements(position)[word]),
+    );
   }
 
-  extra(position: number, said: Utterance): number {
-    const word = this.quran.wordOf(said.entry);
-    const likeness = Math.max(0, ...this.additions(position).map((alike) => alike.get(word) ?? 0));
+  extra(position: number, entry: number): number {
+    const word = this.quran.wordOf(entry);
+    let likeness = 0;
+    for (const alike of this.additions(position)) likeness = Math.max(likeness, alike[word]!);
     return Math.max(COSTS.cheapest, COSTS.extraWord - this.frequencyBonus(word) - likenessBonus(likeness));
-  }
-
-  /** Whether saying this at the position could be marked in Medium. */
-  differs(position: number, { letters }: Form): boolean {
-    return !accepts('medium', this.script.words[position]!.entry, letters);
   }
 
   /** Of leaving out the words from `from` up to `to`. */
@@ -106,7 +110,7 @@ export class Expectations {
   move(from: number, to: number, afterBreath: boolean): number {
     const { start, end } = this.script;
     const leaves = (from >= start && to < start) || (from <= end && to >= end) ? COSTS.leavePassage : 0;
-    if (to >= from) return this.skip(from, to) + leaves;
+    if (to >= from) return this.skip(from, to) + leaves + (from <= start && to >= end ? COSTS.missPassage : 0);
     const distance = Math.log(from - to) * (this.startsAyah(to) ? 0.5 : COSTS.skipDistance);
     return (afterBreath ? COSTS.goBackAfterBreath : COSTS.goBack) + distance + leaves / 2;
   }
@@ -119,7 +123,8 @@ export class Expectations {
 
   /** Of ending the take here. */
   stop(position: number): number {
-    if (position < this.script.end) return this.skip(position, this.script.end);
+    const { start, end } = this.script;
+    if (position < end) return this.skip(position, end) + (position <= start ? COSTS.missPassage : 0);
     return this.startsAyah(position) ? 0 : COSTS.leavePassage;
   }
 

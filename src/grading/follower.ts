@@ -19,8 +19,8 @@ interface History extends Step {
   previous: History | undefined;
 }
 
-/** What a path is in the middle of: nothing, a word of the script, any word of the Quran, or an aside. */
-type Lane = 'gap' | 'text' | 'lexicon' | 'aside';
+/** What a path is in the middle of: nothing, a word of the script, a slip of it, any word of the Quran, or an aside. */
+type Lane = 'gap' | 'text' | 'slip' | 'lexicon' | 'aside';
 
 interface Path {
   score: number;
@@ -34,7 +34,10 @@ interface Path {
 }
 
 const BEAM = 30;
-const MOST_PATHS = 160;
+/** Only paths this near the best one between two words try anything but the next word. */
+const DEPARTURE_BEAM = 10;
+const MOST_PATHS: Record<Lane, number> = { gap: 16, text: 70, slip: 20, lexicon: 90, aside: 12 };
+const BLANKS_SEARCHED = 2;
 /** Only the next word of the text is followed through sounds less likely than this. */
 const PLAUSIBLE = -4.6;
 /** Paid on entering the lexicon, and returned when the word's own cost is known. */
@@ -53,8 +56,11 @@ export class Follower {
   private readonly onStep: (step: Step) => void;
   private readonly anyWord = lexicon();
   private paths: Path[];
-  private next = new Map<SoundTree, Map<number, Path>>();
+  private next: Path[] = [];
+  private readonly nextAt = new Map<SoundTree, Path[]>();
+  private silentFor = 0;
   private cutoff = 0;
+  private bestGap = 0;
   private frame = 0;
   private settled: History | undefined;
 
@@ -67,17 +73,10 @@ export class Follower {
     ];
   }
 
-  hear(scores: Float32Array): void {
-    this.next = new Map();
-    this.cutoff = -Infinity;
-    for (const path of this.paths) {
-      this.extend(path, path.node, false, path.score + scores[BLANK]!);
-      if (path.sounding) this.extend(path, path.node, true, path.score + scores[path.node.symbol]!);
-      if (path.lane === 'gap') this.beginWords(path, scores);
-      else this.branch(path, path.node, scores, path.lane === 'lexicon' ? PLAUSIBLE : -Infinity);
-    }
-    for (const path of this.survivors()) if (path.sounding) this.endWords(path);
-    this.paths = this.survivors();
+  hear(scores: Float32Array, surelyBlank: boolean): void {
+    // Every path passes a run of blanks alike. The first few frames are kept for sounds that the model dropped.
+    this.silentFor = surelyBlank ? this.silentFor + 1 : 0;
+    if (this.silentFor <= BLANKS_SEARCHED) this.advance(scores);
     if (++this.frame % 10 === 0) this.settle();
   }
 
@@ -88,25 +87,44 @@ export class Follower {
     this.emitUpTo(this.paths.reduce((best, path) => (final(path) > final(best) ? path : best)).history);
   }
 
-  private survivors(): Path[] {
-    const paths: Path[] = [];
-    for (const group of this.next.values())
-      for (const path of group.values()) if (path.score > this.cutoff) paths.push(path);
-    let room = MOST_PATHS;
-    // The lexicon would crowd out the text, which is what has to survive a badly heard stretch.
-    return paths
+  private advance(scores: Float32Array): void {
+    this.next = [];
+    this.nextAt.clear();
+    this.cutoff = -Infinity;
+    this.bestGap = this.paths.find(({ lane }) => lane === 'gap')?.score ?? -Infinity;
+    for (const path of this.paths) {
+      this.extend(path, path.node, false, path.score + scores[BLANK]!);
+      if (path.sounding) this.extend(path, path.node, true, path.score + scores[path.node.symbol]!);
+      if (path.lane === 'gap') this.beginWords(path, scores);
+      else
+        this.branch(path, path.node, scores, path.lane === 'lexicon' || path.lane === 'slip' ? PLAUSIBLE : -Infinity);
+    }
+    for (const path of this.next) if (path.sounding && path.score > this.cutoff) this.endWords(path);
+    // Each lane has its own room: the lexicon would crowd out the text, which has to survive a badly heard stretch.
+    const room = { ...MOST_PATHS };
+    this.paths = this.next
+      .filter(({ score }) => score > this.cutoff)
       .sort((a, b) => b.score - a.score)
-      .filter((path, rank) => (path.lane === 'lexicon' ? room-- > 0 : rank < 3 * MOST_PATHS));
+      .filter(({ lane }) => room[lane]-- > 0);
   }
 
   private extend(from: Path, node: SoundTree, sounding: boolean, score: number): void {
     if (score <= this.cutoff) return;
-    let group = this.next.get(node);
-    if (!group) this.next.set(node, (group = new Map()));
-    const key = 2 * from.position + Number(sounding);
-    if (score <= (group.get(key)?.score ?? -Infinity)) return;
     const { lane, position, firstFrame, history } = from;
-    group.set(key, { score, lane, position, node, sounding, firstFrame, history });
+    let here = this.nextAt.get(node);
+    if (!here) this.nextAt.set(node, (here = []));
+    for (const rival of here) {
+      if (rival.position !== position || rival.sounding !== sounding) continue;
+      if (score > rival.score) {
+        rival.score = score;
+        rival.firstFrame = firstFrame;
+        rival.history = history;
+      }
+      return;
+    }
+    const path = { score, lane, position, node, sounding, firstFrame, history };
+    here.push(path);
+    this.next.push(path);
     if (score - BEAM > this.cutoff) this.cutoff = score - BEAM;
   }
 
@@ -134,9 +152,15 @@ export class Follower {
         least,
       );
     };
-    begin('lexicon', position, this.anyWord, LEXICON_DEPOSIT, PLAUSIBLE);
-    begin('aside', position, ASIDES, expect.aside(position), PLAUSIBLE);
-    for (let to = position - WORDS_BACK; to <= position + WORDS_AHEAD; to++) {
+    const inContention = gap.score > this.bestGap - DEPARTURE_BEAM;
+    if (inContention) {
+      begin('lexicon', position, this.anyWord, LEXICON_DEPOSIT, PLAUSIBLE);
+      begin('aside', position, ASIDES, expect.aside(position), PLAUSIBLE);
+      if (expect.isGraded(position))
+        begin('slip', position, expect.slips(position).tree, LENIENCY * COSTS.slip, PLAUSIBLE);
+    }
+    const [back, ahead] = inContention ? [WORDS_BACK, WORDS_AHEAD] : [0, 0];
+    for (let to = position - back; to <= position + ahead; to++) {
       const tree = expect.tree(to);
       const least = to === position ? -Infinity : PLAUSIBLE;
       if (!tree?.branches.some(({ symbol }) => scores[symbol]! > least && gap.score + scores[symbol]! > this.cutoff))
@@ -157,16 +181,15 @@ export class Follower {
       reach(kind === 'text' || kind === 'other' ? at + 1 : at, history, score);
     };
     if (lane === 'text' && node.depth > 1) reach(position, previous, path.score - COSTS.falseStart);
+    if (lane === 'lexicon' && path.score < this.cutoff + LEXICON_DEPOSIT) return;
     for (const said of node.complete) {
-      if (lane !== 'lexicon') {
-        end(lane === 'text' ? 'text' : 'aside', position, said, 0);
-        continue;
-      }
+      if (lane !== 'lexicon') end(lane === 'slip' ? 'other' : (lane as 'text' | 'aside'), position, said, 0);
+      if (lane !== 'lexicon' || said.entry === undefined) continue;
       for (const to of expect.positionsOf(said.entry)) {
         const near = to >= position - WORDS_BACK && to <= position + WORDS_AHEAD;
         if (!near) end('text', to, said, expect.move(position, to, this.afterBreath(path, firstFrame)));
       }
-      end('extra', position, said, expect.extra(position, said));
+      end('extra', position, said, expect.extra(position, said.entry));
       for (let at = position; at <= position + 1; at++) {
         if (expect.isGraded(at)) end('other', at, said, expect.skip(position, at) + expect.wrong(at, said));
       }

@@ -1,6 +1,6 @@
 import { concordance, passageAyahs, type Passage } from '../quran';
 import type { Frame } from '../recognition';
-import { earFor, Moments, type Ear } from './acoustics';
+import { BLANK, earFor, Moments, type Ear } from './acoustics';
 import { stands, type Doubt, type Evidence, type ExtraEvidence, type Span, type WordEvidence } from './evidence';
 import { Examiner, type Finding } from './examiner';
 import { Expectations } from './expectations';
@@ -11,6 +11,7 @@ import { scriptFor, type Script } from './script';
 
 /** A word that fits worse than this is noise, and does not show that anyone spoke. */
 const AUDIBLE = 0.1;
+const SURELY = Math.log(0.995);
 
 /** Frames in, evidence out: follow, re-listen, keep the last pass. */
 export class Listener {
@@ -41,7 +42,7 @@ export class Listener {
   hear(frame: Frame): void {
     const moment = this.ear(frame);
     this.moments.push(moment);
-    this.follower.hear(moment.meant);
+    this.follower.hear(moment.meant, moment.exact[BLANK]! > SURELY);
   }
 
   finish(): Evidence {

@@ -1,10 +1,9 @@
-import { concordance, formsOf, lettersOf, spell, type Form } from '../quran';
+import { concordance, formsOf, lettersOf, spell } from '../quran';
 import { fit, freelyHeard, type Moment } from './acoustics';
 import { COSTS } from './costs';
-import type { Expectations } from './expectations';
 import type { Step } from './follower';
 import { editDistance, mergeSimilar, SIMILAR_LETTERS } from './modes';
-import { slipsOf } from './slips';
+import type { Utterance } from './sound-tree';
 
 /** A departure is believed when the audio's `gain` for it, over the text, outweighs its `cost`. Both are in nats. */
 export interface Weighing {
@@ -45,51 +44,29 @@ export class Stretch {
 
 export const soundsOfEntry = (entry: number): string[] => formsOf(entry).map(({ sounds }) => sounds);
 
-export const soundsOfStep = ({ kind, said }: Step): string[] =>
-  kind === 'text' ? soundsOfEntry(said.entry) : [said.sounds];
+export const soundsOfStep = ({ kind, said: { sounds, entry } }: Step): string[] =>
+  kind === 'text' && entry !== undefined ? soundsOfEntry(entry) : [sounds];
 
-export function lexiconRival({ said }: Step, weighing: Weighing): Rival {
+export function rivalOf({ sounds, letters, entry }: Utterance, weighing: Weighing): Rival {
+  if (entry === undefined) return { letters, spelling: spell(sounds), weighings: [weighing] };
   const quran = concordance();
-  return {
-    letters: said.letters,
-    spelling: quran.spelling(said.entry),
-    word: quran.wordOf(said.entry),
-    weighings: [weighing],
-  };
+  return { letters, spelling: quran.spelling(entry), word: quran.wordOf(entry), weighings: [weighing] };
 }
-
-const inventedRival = ({ sounds, letters }: Form, weighing: Weighing): Rival => ({
-  letters,
-  spelling: spell(sounds),
-  weighings: [weighing],
-});
 
 const strongest = (rivals: Rival[]): Rival | undefined => {
   const margin = ({ weighings: [first] }: Rival) => first!.gain - first!.cost;
   return rivals.filter((rival) => margin(rival) > -1).sort((a, b) => margin(b) - margin(a))[0];
 };
 
-/** The lexicon holds only the Quran's words. This weighs a word that passed against slips and sounds outside it. */
-export function rivalOutsideLexicon(
-  step: Step,
-  own: Moment[],
-  stretch: Stretch,
-  expect: Expectations,
-): Rival | undefined {
-  const { said, position } = step;
+/** Following knows only words. This weighs a word that passed against the sounds as they were heard. */
+export function rivalNonWord(step: Step, own: Moment[], stretch: Stretch): Rival | undefined {
   // The long vowel of "lahū" is not a letter.
   const sounds = freelyHeard(own).replace(/h[UI]$/, (ending) => ending.toLowerCase());
-  const heard = { sounds, letters: lettersOf(sounds) };
-  if (heard.letters === '' || !expect.differs(position, heard)) return undefined;
-  const edits = editDistance(mergeSimilar(heard.letters), mergeSimilar(lettersOf(said.sounds)));
-  const text = stretch.fit([soundsOfStep(step)]);
-  const weigh = (form: Form, cost: number) => inventedRival(form, { gain: stretch.fit([[form.sounds]]) - text, cost });
-  const nearer = ({ letters }: Form) => editDistance(mergeSimilar(heard.letters), mergeSimilar(letters)) < edits;
-  const slips = slipsOf(said.sounds).filter((slip) => nearer(slip) && expect.differs(position, slip));
-  return strongest([
-    weigh(heard, COSTS.nonWord + COSTS.nonWordLetter * (edits - 1)),
-    ...slips.map((slip) => weigh(slip, COSTS.slip)),
-  ]);
+  const letters = lettersOf(sounds);
+  const edits = editDistance(mergeSimilar(letters), mergeSimilar(lettersOf(step.said.sounds)));
+  if (letters === '' || edits === 0) return undefined;
+  const gain = stretch.fit([[sounds]]) - stretch.fit([soundsOfStep(step)]);
+  return strongest([rivalOf({ sounds, letters }, { gain, cost: COSTS.nonWord + COSTS.nonWordLetter * (edits - 1) })]);
 }
 
 /** Following hears no difference within a group of similar letters. This listens for it, for Hard. */
@@ -108,7 +85,7 @@ export function rivalWithSimilarLetter(step: Step, own: Moment[], exact: () => S
   const stretch = exact();
   const text = stretch.fit([soundsOfStep(step)]);
   return strongest(
-    swaps.map((swap) => inventedRival(swap, { gain: stretch.fit([[swap.sounds]]) - text, cost: COSTS.similarLetter })),
+    swaps.map((swap) => rivalOf(swap, { gain: stretch.fit([[swap.sounds]]) - text, cost: COSTS.similarLetter })),
   );
 }
 

@@ -2,8 +2,8 @@ import { ENTRY_COUNT, formsOf, type Form } from '../quran';
 import { SYMBOLS } from './acoustics';
 
 export interface Utterance extends Form {
-  /** In the pronunciation table. */
-  entry: number;
+  /** In the pronunciation table, if it is a word of the Quran. */
+  entry?: number;
 }
 
 /** Words by their sounds. Branches grow when first followed, since a take touches little of the Quran's lexicon. */

@@ -2,7 +2,10 @@ import type { Moments } from './acoustics';
 import type { Step } from './follower';
 
 /** The model reports a sound about this many frames after it begins. */
-const ONSET_FRAMES = 2;
+const ONSET_FRAMES = 3;
+const SHORT_VOWEL_FRAMES = 2;
+/** With a ghunna. */
+const LONGEST_DOUBLING_FRAMES = 40;
 /** A long vowel is reported once, however long it is held. */
 const LONGEST_HOLD_FRAMES = 125;
 /** 16 dB under the word's loudest frame, for longer than a doubled stop is held. */
@@ -13,11 +16,13 @@ export interface Extent {
   start: number;
   end: number;
   pausedAfter: boolean;
+  /** The next word starts where this one ends. */
+  runsOn?: boolean;
 }
 
 /** The frames that a word fills: up to the next word, or to where the voice stops. */
-export function extentOf(step: Step, next: Step | undefined, moments: Moments): Extent {
-  const start = Math.max(0, step.firstFrame - ONSET_FRAMES);
+export function extentOf(step: Step, previous: Extent | undefined, next: Step | undefined, moments: Moments): Extent {
+  const start = previous?.runsOn ? previous.end : Math.max(0, step.firstFrame - ONSET_FRAMES);
   const sounded = step.lastFrame + 1;
   const limit = next ? next.firstFrame - ONSET_FRAMES : moments.length;
   const loudest = Math.max(...moments.slice(step.firstFrame, sounded).map(({ power }) => power));
@@ -26,6 +31,8 @@ export function extentOf(step: Step, next: Step | undefined, moments: Moments): 
   const pause = following.findIndex(
     ({ power }) => (quietFor = power < QUIET * loudest ? quietFor + 1 : 0) === PAUSE_FRAMES,
   );
-  const end = pause < 0 ? sounded + following.length : sounded + pause - PAUSE_FRAMES + 3;
-  return { start, end: Math.max(start + 1, Math.min(end, limit)), pausedAfter: pause >= 0 };
+  // A doubled letter is reported as it is released. After a short vowel, what is held belongs to the next word.
+  const runsOn = !!next && pause < 0 && /[aiu]$/.test(step.said.sounds) && limit - sounded < LONGEST_DOUBLING_FRAMES;
+  const held = runsOn ? SHORT_VOWEL_FRAMES : pause < 0 ? following.length : pause - PAUSE_FRAMES + 3;
+  return { start, end: Math.max(start + 1, Math.min(sounded + held, limit)), pausedAfter: pause >= 0, runsOn };
 }

@@ -21,8 +21,9 @@ export class Concordance {
     const numbers = new Map<string, number>();
     for (let entry = 0; entry < ENTRY_COUNT; entry++) {
       const letters = lettersAlone(entry);
-      if (!numbers.has(letters)) numbers.set(letters, this.places.push([]) - 1);
-      this.wordOfEntry[entry] = numbers.get(letters)!;
+      let word = numbers.get(letters);
+      if (word === undefined) numbers.set(letters, (word = this.places.push([]) - 1));
+      this.wordOfEntry[entry] = word;
     }
     const append = (word: number, index: number) => {
       this.places[word]!.push(this.text.length);
@@ -62,10 +63,10 @@ export class Concordance {
   }
 
   /**
-   * The words that stand, somewhere else, between what comes up to `before` and what comes from `after`.
-   * Each has its best likeness: how improbable by chance, in nats, the shared words around it are.
+   * For each word, how much the text around it somewhere else is like the text up to `before` and from `after`:
+   * how improbable by chance the shared words are, in nats.
    */
-  wordsBetween(before: number, after: number): Map<number, number> {
+  likenessBetween(before: number, after: number): Uint8Array {
     const { text, votes } = this;
     const voted: number[] = [];
     const vote = (place: number, offset: number) => {
@@ -83,9 +84,10 @@ export class Concordance {
       vote(before + 1 - distance, -distance);
       vote(after - 1 + distance, distance);
     }
-    const likeness = new Map<number, number>();
+    const likeness = new Uint8Array(this.places.length);
     for (const place of voted) {
-      if (votes[place]! > (likeness.get(text[place]!) ?? 0)) likeness.set(text[place]!, votes[place]!);
+      const word = text[place]!;
+      if (votes[place]! > likeness[word]!) likeness[word] = votes[place]! + 0.5;
       votes[place] = 0;
     }
     return likeness;
