@@ -4,15 +4,18 @@ import copy
 import math
 import time
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import partial, reduce
 from pathlib import Path
 
 import torch
-from torch.nn import functional
+from torch import Tensor
+from torch.nn import Parameter, functional
 from torch.optim.swa_utils import get_ema_multi_avg_fn
 
 from training.augment.batch import augmented_mels
-from training.examples import Examples
+from training.examples import Batch, Examples
 from training.model import POSITION_CHUNKS, WordsModel
 
 REPORTS = 8
@@ -23,6 +26,8 @@ WARM_UP_STEPS = 150
 class Plan:
     minutes: float
     batch_size: int = 64
+    # Each step sums this many batches, worked at once. One a core keeps a processor busier than splitting each product.
+    workers: int = 1
     learning_rate: float = 3e-4
     # Each layer learns at this share of the rate of the one above, so that 40 men do not erase Whisper's other voices.
     layer_decay: float = 0.85
@@ -33,12 +38,20 @@ class Plan:
     @staticmethod
     def for_processor(minutes: float) -> "Plan":
         """Without a GPU the corpus is seen only a few times, so there is nothing to overfit and steps are scarce."""
-        return Plan(minutes, batch_size=6, learning_rate=3.5e-4, layer_decay=0.9, frozen_layers=1, dropout=0)
+        return Plan(
+            minutes,
+            batch_size=2,
+            workers=torch.get_num_threads(),
+            learning_rate=3.5e-4,
+            layer_decay=0.9,
+            frozen_layers=1,
+            dropout=0,
+        )
 
 
 def optimiser_for(model: WordsModel, plan: Plan) -> torch.optim.AdamW:
     depth = len(model.layers)
-    groups: dict[float, list[torch.nn.Parameter]] = {}
+    groups: dict[float, list[Parameter]] = {}
     for name, parameter in model.named_parameters():
         part, number = name.split(".")[:2]
         share = 3.0
@@ -51,6 +64,23 @@ def optimiser_for(model: WordsModel, plan: Plan) -> torch.optim.AdamW:
             groups.setdefault(share, []).append(parameter)
     settings = [{"params": parameters, "share": share} for share, parameters in groups.items()]
     return torch.optim.AdamW(settings, betas=(0.9, 0.98), weight_decay=0.01, fused=True)
+
+
+def use_one_core() -> None:
+    torch.get_num_threads()  # A thread's first call takes the process's setting, and would undo the next line.
+    torch.set_num_threads(1)
+
+
+def learn(model: WordsModel, trained: list[Parameter], sounds: int, batch: Batch) -> tuple[Tensor, tuple[Tensor, ...]]:
+    """One batch's share of the loss for each sound, and its gradients."""
+    size, device = len(batch.audio), batch.audio.device
+    mels = augmented_mels(batch, model.features)
+    first_chunk = torch.randint(POSITION_CHUNKS, (size,), device=device)
+    with torch.autocast(device.type, torch.bfloat16, enabled=device.type == "cuda"):
+        log_probs = model(mels, first_chunk, model.empty_caches(size))[0].transpose(0, 1)
+    frames = torch.full((size,), len(log_probs))
+    loss = functional.ctc_loss(log_probs, batch.targets, frames, batch.target_lengths, 0, "sum", True) / sounds
+    return loss.detach(), torch.autograd.grad(loss, trained)
 
 
 def fit(
@@ -72,26 +102,23 @@ def fit(
         if isinstance(module, torch.nn.Dropout):
             module.p = plan.dropout
     recent = torch.zeros((), device=device)
+    trained = [parameter for parameter in model.parameters() if parameter.requires_grad]
+    pool = ThreadPoolExecutor(plan.workers, initializer=use_one_core)
     while progress < 1:
         started = time.monotonic()
         step += 1
         rate = plan.learning_rate * min(1, step / WARM_UP_STEPS) * (0.05 + 0.475 * (1 + math.cos(math.pi * progress)))
         for group in optimiser.param_groups:
             group["lr"] = rate * group["share"]
-        batch = examples.batch(plan.batch_size)
-        mels = augmented_mels(batch, model.features)
-        first_chunk = torch.randint(POSITION_CHUNKS, (plan.batch_size,), device=device)
-        with torch.autocast(device.type, torch.bfloat16, enabled=device.type == "cuda"):
-            log_probs = model(mels, first_chunk, model.empty_caches(plan.batch_size))[0].transpose(0, 1)
-        frames = torch.full((plan.batch_size,), len(log_probs))
-        loss = functional.ctc_loss(log_probs, batch.targets, frames, batch.target_lengths, 0, "sum", True)
-        loss = loss / max(1, len(batch.targets))
-        optimiser.zero_grad()
-        torch.autograd.backward(loss)
-        torch.nn.utils.clip_grad_norm_(model.parameters(), 1)
+        batches = [examples.batch(plan.batch_size) for _ in range(plan.workers)]
+        sounds = max(1, sum(len(batch.targets) for batch in batches))
+        losses, gradients = zip(*pool.map(partial(learn, model, trained, sounds), batches), strict=True)
+        for parameter, first, *others in zip(trained, *gradients, strict=True):
+            parameter.grad = reduce(Tensor.add_, others, first).contiguous()
+        torch.nn.utils.clip_grad_norm_(trained, 1)
         optimiser.step()
         get_ema_multi_avg_fn(min(0.999, step / (step + 12)))(list(average.parameters()), list(model.parameters()), step)
-        recent = recent * 0.98 + loss.detach() * 0.02
+        recent = recent * 0.98 + sum(losses) * 0.02
 
         before, progress = progress, progress + (time.monotonic() - started) / (60 * plan.minutes)
         if int(progress * REPORTS) > int(before * REPORTS):

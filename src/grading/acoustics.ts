@@ -6,6 +6,8 @@ import { SIMILAR_LETTERS } from './modes';
 /** Scores are indexed by a sound's place here. */
 export const SYMBOLS = `_${SOUNDS}`;
 export const BLANK = 0;
+/** A long vowel is reported once, however long it is held. */
+export const LONGEST_HOLD_FRAMES = 135;
 
 export interface Moment {
   /** For each symbol, the log probability of this frame if the reciter meant it, allowing for accents. */
@@ -47,6 +49,9 @@ export function earFor(vocabulary: string): Ear {
   return ({ logProbs, power }) => {
     const exact = Float32Array.from(columns, (column) => logProbs[column]!);
     const heard = exact.map(Math.exp);
+    heard[BLANK]! *= Math.exp(-COSTS.blank);
+    const total = heard.reduce((sum, chance) => sum + chance);
+    for (let i = 0; i < heard.length; i++) heard[i]! /= total;
     const meant = heard.slice();
     for (const pair of mistaken) meant[pair.meant]! += pair.weight * heard[pair.heard]!;
     return {

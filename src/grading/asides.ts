@@ -5,6 +5,10 @@ const PHRASES = [
   ['2a3UVubilAhiminacayTAnirajIm', 'i'],
   ['2a3UVubilAhisamI3il3alIminacayTAnirajIm', 'i'],
   ['bismilAhiraHmAniraHIm', 'i'],
+  ['bismilAh2araHmAn2araHIm', 'i'],
+  // Recording often starts a moment late.
+  ['smilAhiraHmAniraHIm', 'i'],
+  ['lAhiraHmAniraHIm', 'i'],
   ['2AmIn', 'a'],
   ['2alAhu2akbar', 'u'],
   ['lA2ilAha2ilalAhuwalAhu2akbar', 'u'],

@@ -4,14 +4,16 @@
  */
 export const COSTS = {
   wrongWord: 17,
+  /** Another word of the Quran, with one letter changed. */
+  nearWord: 11,
   extraWord: 19,
   /** One prefix or pronoun changed: the commonest slip of memory. */
   slip: 9,
   /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
-  nonWord: 13,
+  nonWord: 10,
   nonWordLetter: 3,
   /** One letter for a similar-sounding one. Only Hard marks it. */
-  similarLetter: 9,
+  similarLetter: 3.5,
   /** Off the cost for each nat of likeness to another ayah, up to `mostLikeness`. */
   likeness: 0.5,
   mostLikeness: 20,
@@ -27,21 +29,24 @@ export const COSTS = {
   goBack: 12,
   goBackAfterBreath: 4,
   falseStart: 8,
-  leavePassage: 7,
+  leavePassage: 6,
+  wordAway: 0.3,
   /** Reciting only what lies around the passage. Dear, so that a look-alike nearby is taken as a drift. */
-  missPassage: 25,
+  missPassage: 18,
   aside: 2,
   asideMidPassage: 14,
 
   /** A sound's probability is never taken as lower than e to the minus this: the model can be sure and wrong. */
-  floor: 11,
+  floor: 12,
+  /** The model drops sounds more often than it invents them, so silence is taken as this much less likely. */
+  blank: 1,
   vowelForVowel: 3,
-  vowelLength: 3,
-  nearSound: 5,
+  vowelLength: 4.5,
+  nearSound: 8,
   faintSound: 5,
 
   /** The audio counts in full from this clarity up, and by `leastTrust` at `murky`. */
   clear: 0.9,
   murky: 0.5,
-  leastTrust: 0.4,
+  leastTrust: 0.5,
 };

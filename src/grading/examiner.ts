@@ -116,8 +116,8 @@ export class Examiner {
     }
     const rival = { letters: '', spelling: '', weighings: [{ gain, cost: this.expect.skip(from, to) }] };
     this.run.rivals.push(rival);
-    const start = before?.lastFrame ?? 0;
-    const end = Math.min(after?.firstFrame ?? this.moments.length, start + EDGE_FRAMES);
+    const start = before?.lastFrame ?? Math.max(0, (after?.firstFrame ?? 0) - EDGE_FRAMES);
+    const end = Math.max(start + 1, Math.min(after?.firstFrame ?? this.moments.length, start + EDGE_FRAMES));
     for (let position = from; position < to; position++) {
       this.onFinding({ kind: 'skipped', position, rivals: [rival], confidence: 0, start, end, pausedAfter: false });
     }

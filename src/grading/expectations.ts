@@ -1,5 +1,6 @@
 import { concordance, formsOf } from '../quran';
 import { COSTS } from './costs';
+import { editDistance } from './modes';
 import type { Script } from './script';
 import { slipsOf } from './slips';
 import { SoundTree, utterancesOf, type Utterance } from './sound-tree';
@@ -44,7 +45,7 @@ export class Expectations {
     const forms = formsOf(this.script.words[position]!.entry);
     const own = new Set(forms.map(({ letters }) => letters));
     const slips = forms.flatMap(slipsOf).filter(({ letters }) => !own.has(letters));
-    return { tree: new SoundTree(slips), letters: new Set(slips.map(({ letters }) => letters)) };
+    return { tree: new SoundTree(slips), letters: new Set(slips.map(({ letters }) => letters)), own: [...own] };
   });
 
   /** Between two ayahs, a word may be added to the end of one or to the start of the next. */
@@ -82,7 +83,9 @@ export class Expectations {
   wrong(position: number, { entry, letters }: Utterance): number {
     if (entry === undefined) return COSTS.slip;
     const word = this.quran.wordOf(entry);
-    const base = this.slips(position).letters.has(letters) ? COSTS.slip : COSTS.wrongWord;
+    const slips = this.slips(position);
+    const near = slips.own.some((own) => own.length === letters.length && editDistance(own, letters) === 1);
+    const base = slips.letters.has(letters) ? COSTS.slip : near ? COSTS.nearWord : COSTS.wrongWord;
     return Math.max(
       COSTS.cheapest,
       base - this.frequencyBonus(word) - likenessBonus(this.replacements(position)[word]),
@@ -109,10 +112,12 @@ export class Expectations {
   /** Of saying the word at `to` next. */
   move(from: number, to: number, afterBreath: boolean): number {
     const { start, end } = this.script;
-    const leaves = (from >= start && to < start) || (from <= end && to >= end) ? COSTS.leavePassage : 0;
-    if (to >= from) return this.skip(from, to) + leaves + (from <= start && to >= end ? COSTS.missPassage : 0);
+    const leaves = (from >= start && to < start) || (from <= end && to >= end);
+    const away = Math.max(start - to, to - end);
+    const leaving = leaves ? COSTS.leavePassage + Math.min(away * COSTS.wordAway, COSTS.missPassage) : 0;
+    if (to >= from) return this.skip(from, to) + leaving + (from <= start && to >= end ? COSTS.missPassage : 0);
     const distance = Math.log(from - to) * (this.startsAyah(to) ? 0.5 : COSTS.skipDistance);
-    return (afterBreath ? COSTS.goBackAfterBreath : COSTS.goBack) + distance + leaves / 2;
+    return (afterBreath ? COSTS.goBackAfterBreath : COSTS.goBack) + distance + leaving;
   }
 
   aside(position: number): number {

@@ -1,4 +1,4 @@
-import { BLANK } from './acoustics';
+import { BLANK, LONGEST_HOLD_FRAMES, type Moment } from './acoustics';
 import { ASIDES } from './asides';
 import { COSTS } from './costs';
 import type { Expectations } from './expectations';
@@ -37,6 +37,7 @@ const BEAM = 30;
 /** Only paths this near the best one between two words try anything but the next word. */
 const DEPARTURE_BEAM = 10;
 const MOST_PATHS: Record<Lane, number> = { gap: 16, text: 70, slip: 20, lexicon: 90, aside: 12 };
+const SURELY = Math.log(0.995);
 const BLANKS_SEARCHED = 2;
 /** Only the next word of the text is followed through sounds less likely than this. */
 const PLAUSIBLE = -4.6;
@@ -58,7 +59,8 @@ export class Follower {
   private paths: Path[];
   private next: Path[] = [];
   private readonly nextAt = new Map<SoundTree, Path[]>();
-  private silentFor = 0;
+  private sureBlanks = 0;
+  private blanks = 0;
   private cutoff = 0;
   private bestGap = 0;
   private frame = 0;
@@ -73,10 +75,12 @@ export class Follower {
     ];
   }
 
-  hear(scores: Float32Array, surelyBlank: boolean): void {
+  hear({ meant, exact, likeliest }: Moment): void {
     // Every path passes a run of blanks alike. The first few frames are kept for sounds that the model dropped.
-    this.silentFor = surelyBlank ? this.silentFor + 1 : 0;
-    if (this.silentFor <= BLANKS_SEARCHED) this.advance(scores);
+    this.sureBlanks = exact[BLANK]! > SURELY ? this.sureBlanks + 1 : 0;
+    if (this.sureBlanks <= BLANKS_SEARCHED) this.advance(meant);
+    this.blanks = likeliest === BLANK ? this.blanks + 1 : 0;
+    if (this.blanks === LONGEST_HOLD_FRAMES) this.dropUnfinishedWords();
     if (++this.frame % 10 === 0) this.settle();
   }
 
@@ -155,7 +159,7 @@ export class Follower {
     const inContention = gap.score > this.bestGap - DEPARTURE_BEAM;
     if (inContention) {
       begin('lexicon', position, this.anyWord, LEXICON_DEPOSIT, PLAUSIBLE);
-      begin('aside', position, ASIDES, expect.aside(position), PLAUSIBLE);
+      begin('aside', position, ASIDES, expect.aside(position), -Infinity);
       if (expect.isGraded(position))
         begin('slip', position, expect.slips(position).tree, LENIENCY * COSTS.slip, PLAUSIBLE);
     }
@@ -194,6 +198,12 @@ export class Follower {
         if (expect.isGraded(at)) end('other', at, said, expect.skip(position, at) + expect.wrong(at, said));
       }
     }
+  }
+
+  /** An unfinished word has not yet paid its cost, so through a long silence it would beat the word that was said. */
+  private dropUnfinishedWords(): void {
+    const between = this.paths.filter(({ lane }) => lane === 'gap');
+    if (between.length > 0) this.paths = between;
   }
 
   /** Commits to the best path's older steps, and drops the paths that disagree. */

@@ -1,17 +1,18 @@
 import { concordance, passageAyahs, type Passage } from '../quran';
 import type { Frame } from '../recognition';
-import { BLANK, earFor, Moments, type Ear } from './acoustics';
+import { earFor, Moments, type Ear } from './acoustics';
 import { stands, type Doubt, type Evidence, type ExtraEvidence, type Span, type WordEvidence } from './evidence';
 import { Examiner, type Finding } from './examiner';
 import { Expectations } from './expectations';
 import { Follower } from './follower';
 import { Passes } from './passes';
-import { textChance, type Rival } from './relisten';
+import { textChance, trustAt, type Rival } from './relisten';
 import { scriptFor, type Script } from './script';
 
 /** A word that fits worse than this is noise, and does not show that anyone spoke. */
-const AUDIBLE = 0.1;
-const SURELY = Math.log(0.995);
+const AUDIBLE = 0.04;
+const FEWEST_TO_STRAY = 5;
+const ASTRAY_TRUST = 1.5;
 
 /** Frames in, evidence out: follow, re-listen, keep the last pass. */
 export class Listener {
@@ -24,6 +25,7 @@ export class Listener {
   private readonly examiner: Examiner;
   private readonly passes: Passes;
   private readonly confidences: number[] = [];
+  private followed = 0;
 
   constructor(passage: Passage, { vocabulary, frameMs }: { vocabulary: string; frameMs: number }) {
     this.passage = passage;
@@ -34,6 +36,7 @@ export class Listener {
     this.passes = new Passes(this.script);
     this.examiner = new Examiner(expect, this.moments, (finding) => {
       if (finding.kind !== 'skipped' && finding.kind !== 'aside') this.confidences.push(finding.confidence);
+      if (finding.kind === 'text') this.followed++;
       this.passes.add(finding);
     });
     this.follower = new Follower(expect, (step) => this.examiner.examine(step));
@@ -42,7 +45,7 @@ export class Listener {
   hear(frame: Frame): void {
     const moment = this.ear(frame);
     this.moments.push(moment);
-    this.follower.hear(moment.meant, moment.exact[BLANK]! > SURELY);
+    this.follower.hear(moment);
   }
 
   finish(): Evidence {
@@ -52,10 +55,13 @@ export class Listener {
     const { confidences, passage } = this;
     const clarity =
       Math.round((100 * confidences.reduce((sum, each) => sum + each, 0)) / (confidences.length || 1)) / 100;
+    // Where little of the text was found, there is no reason to expect the rest of it.
+    const astray = confidences.length >= FEWEST_TO_STRAY && this.followed < confidences.length / 3;
+    const trust = astray ? ASTRAY_TRUST : trustAt(clarity);
     const doubt = (rival: Rival): Doubt => ({
       letters: rival.letters,
       spelling: rival.spelling,
-      textChance: textChance(rival, clarity),
+      textChance: textChance(rival, trust),
     });
     const wordsHeard = confidences.filter((confidence) => confidence >= AUDIBLE).length;
     return {

@@ -89,10 +89,14 @@ export function rivalWithSimilarLetter(step: Step, own: Moment[], exact: () => S
   );
 }
 
-/** The probability of the text. The murkier the take, the less its audio counts against what was expected. */
-export function textChance({ weighings }: Rival, clarity: number): number {
+/** How far a take's audio counts against the text. The murkier it is, the more the reciter gets the benefit of the doubt. */
+export function trustAt(clarity: number): number {
   const clearness = Math.max(0, Math.min(1, (clarity - COSTS.murky) / (COSTS.clear - COSTS.murky)));
-  const trust = COSTS.leastTrust + (1 - COSTS.leastTrust) * clearness;
+  return COSTS.leastTrust + (1 - COSTS.leastTrust) * clearness;
+}
+
+/** The probability that the text was said, and not the rival. */
+export function textChance({ weighings }: Rival, trust: number): number {
   const odds = Math.max(...weighings.map(({ gain, cost }) => cost - trust * gain));
   return Math.round(1000 / (1 + Math.exp(-odds))) / 1000;
 }

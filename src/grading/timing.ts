@@ -1,4 +1,4 @@
-import type { Moments } from './acoustics';
+import { LONGEST_HOLD_FRAMES, type Moments } from './acoustics';
 import type { Step } from './follower';
 
 /** The model reports a sound about this many frames after it begins. */
@@ -6,8 +6,6 @@ const ONSET_FRAMES = 3;
 const SHORT_VOWEL_FRAMES = 2;
 /** With a ghunna. */
 const LONGEST_DOUBLING_FRAMES = 40;
-/** A long vowel is reported once, however long it is held. */
-const LONGEST_HOLD_FRAMES = 125;
 /** 16 dB under the word's loudest frame, for longer than a doubled stop is held. */
 const QUIET = 0.025;
 const PAUSE_FRAMES = 6;

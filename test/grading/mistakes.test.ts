@@ -12,6 +12,7 @@ const everyMode = (passage: string, said: string[], expected: string[]) => {
 describe('what is not a mistake', () => {
   test("the isti'adha, the basmala, amin and sadaqallah", () => {
     everyMode('112', [REFUGE, PAUSE, BASMALA, PAUSE, ...ayahs('112'), 'SadaqalAhul3aZIm'], []);
+    everyMode('112', [BASMALA.slice(2), PAUSE, ...ayahs('112')], []);
     everyMode('1', [REFUGE, PAUSE, ...ayahs('1'), '2AmIn'], []);
   });
 
@@ -78,6 +79,16 @@ describe('a correction', () => {
 
 describe('what is a mistake', () => {
   test('a skipped word', () => everyMode('112:4', words('112:4').toSpliced(2, 1), ['missed 4:3']));
+
+  test('a wrong word, however long the silence after it', () => {
+    const silence = PAUSE.repeat(30);
+    everyMode('114:1-2', [...words('114:1', 1, 3), 'kitAb', silence, ...words('114:2'), silence], ['wrong 1:4']);
+    everyMode('114:1', [...words('114:1', 1, 3), 'kitAb', silence], ['wrong 1:4']);
+  });
+
+  test('a look-alike from nearby in the surah is a drift, not an early start', () => {
+    everyMode('26:167', words('26:116'), ['wrong 167:5', 'wrong 167:8']);
+  });
 
   test('a skipped ayah', () => {
     everyMode('112', [...ayahs('112:1'), ...ayahs('112:3-4')], ['missed 2:1', 'missed 2:2']);
