@@ -90,6 +90,8 @@ const config: ExpoConfig = {
         enableBackgroundRecording: false,
       },
     ],
+    // The interface is in English, and would otherwise be mirrored on a phone that is set to Arabic or Urdu.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: COVER }],
     ['expo-splash-screen', { image: './assets/icons/emblem.png', imageWidth: 240, backgroundColor: COVER }],
   ],

@@ -20,7 +20,7 @@ const PERMISSIONS = {
   VIBRATE: 'haptics',
 };
 const NATIVE_LIBRARIES = [
-  ...['audio', 'crypto', 'file-system', 'keep-awake', 'network', 'notifications', 'sqlite'].map(
+  ...['audio', 'clipboard', 'crypto', 'file-system', 'keep-awake', 'network', 'notifications', 'sqlite'].map(
     (name) => `expo-${name}`,
   ),
   'onnxruntime-react-native',
@@ -162,6 +162,11 @@ void describe('iOS', () => {
     assert.match(plist('PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key><false\/>/);
     assert.match(plist('PrivacyInfo.xcprivacy'), /NSPrivacyCollectedDataTypes<\/key><array\/>/);
   });
+});
+
+void test('the English interface is not mirrored on a right-to-left phone', () => {
+  assert.match(generated('android/app/src/main/res/values/strings.xml'), /ExpoLocalization_supportsRTL"[^>]*>false</);
+  assert.match(generated('ios/Hifz/Info.plist'), /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
 });
 
 void describe('bundles', () => {

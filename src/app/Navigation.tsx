@@ -15,10 +15,12 @@ import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
 import { ReciteScreen } from '../features/recite/ReciteScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
+import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { Icon } from '../ui/Icon';
 import { fonts, typeScale } from '../ui/theme';
 import { useColours, useScheme } from '../ui/use-theme';
+import { browserHistory } from './browser-history';
 import type { StackRoutes, TabRoutes } from './routes';
 import { useServices } from './state/hooks';
 
@@ -67,6 +69,7 @@ export function Navigation() {
         ...base,
         colors: { ...base.colors, background: ground, card: page, primary: accent, text: ink, border: rule },
       }}
+      linking={browserHistory}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator initialRouteName={firstRun ? 'Download' : 'Tabs'} screenOptions={{ headerShown: false }}>
@@ -79,6 +82,7 @@ export function Navigation() {
         <Stack.Screen name="Recite" component={ReciteScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Surah" component={SurahScreen} />
+        <Stack.Screen name="SelfCheck" component={SelfCheckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

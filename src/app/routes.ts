@@ -20,6 +20,7 @@ export type StackRoutes = {
   /** With the milestones that the take has just earned. */
   Result: { id: string; newMilestones?: MilestoneCode[] };
   Surah: { surah: number };
+  SelfCheck: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

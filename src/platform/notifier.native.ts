@@ -2,6 +2,8 @@ import * as Notifications from 'expo-notifications';
 import type { Notifier } from './types';
 
 const CHANNEL = 'reminders';
+/** iOS rounds a date down to the second and throws if that has passed, which would lose every later reminder. */
+const SOONEST_MS = 2000;
 
 /** Local notifications only. Asking for a push token is what would make this library use the network. */
 export function createNotifier(): Notifier {
@@ -30,9 +32,10 @@ export function createNotifier(): Notifier {
       // The title is in the user's language, which the channel's name in the system's settings should be too.
       if (notifications[0]) await nameChannel(notifications[0].title);
       for (const { at, title, body } of notifications) {
+        const date = Math.max(at, Date.now() + SOONEST_MS);
         await Notifications.scheduleNotificationAsync({
           content: { title, body },
-          trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+          trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
         });
       }
     },

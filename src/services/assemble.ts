@@ -6,6 +6,7 @@ import { Recorder } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Library } from '../storage';
 import { Reminders } from './reminders';
+import { runSelfCheck, type SelfCheckRequest } from './self-check';
 
 /** All that the screens need, free of React. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   listenQueue: ListenQueue;
   reminders: Reminders;
   device: Device;
+  selfCheck(request: SelfCheckRequest): Promise<void>;
 }
 
 export async function assembleServices(platform: Platform): Promise<Services> {
@@ -42,6 +44,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     },
   });
 
+  const reminders = new Reminders(library, platform.notifier, device, now);
   return {
     library,
     models,
@@ -55,7 +58,8 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     }),
     wordPlayer: new WordPlayer(speaker, source, files, device),
     listenQueue: new ListenQueue(speaker, source, device),
-    reminders: new Reminders(library, platform.notifier, device, now),
+    reminders,
     device,
+    selfCheck: (request) => runSelfCheck({ platform, library, models, reminders, source, speaker }, request),
   };
 }

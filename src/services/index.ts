@@ -5,6 +5,7 @@ import { assembleServices, type Services } from './assemble';
 
 export type { Services } from './assemble';
 export type { ReminderWording } from './reminders';
+export { CHECKS, type Check, type Finding } from './self-check';
 
 let platform: Platform | undefined;
 

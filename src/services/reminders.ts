@@ -1,10 +1,11 @@
 import { localMoment } from '../platform/local-time';
-import type { Device, Notifier } from '../platform/types';
+import type { DatedNotification, Device, Notifier } from '../platform/types';
 import type { Passage } from '../quran';
 import type { Library } from '../storage';
 
 /** iOS keeps at most 64 notifications. Every use of the app moves this horizon on. */
 const DAYS_AHEAD = 60;
+const TRIAL_DELAY_MS = 3000;
 
 /** The passage is null on a day when nothing is due. */
 export type ReminderWording = (passage: Passage | null) => { title: string; body: string };
@@ -13,6 +14,7 @@ export type ReminderWording = (passage: Passage | null) => { title: string; body
 export class Reminders {
   private wording: ReminderWording | null = null;
   private scheduled: string | null = null;
+  private trial: DatedNotification[] = [];
   private lastUpdate: Promise<void> = Promise.resolve();
 
   constructor(
@@ -43,6 +45,18 @@ export class Reminders {
     return reminderOn;
   }
 
+  /** Schedules one notification for a few seconds from now, beside the reminders. False if they are refused. */
+  async sendTrial(words: ReturnType<ReminderWording>): Promise<boolean> {
+    if (!(await this.notifier.requestPermission())) return false;
+    const sent = this.lastUpdate.then(() => {
+      this.trial = [{ at: this.now() + TRIAL_DELAY_MS, ...words }];
+      return this.schedule();
+    });
+    this.lastUpdate = sent.catch(() => undefined);
+    await sent;
+    return true;
+  }
+
   idle(): Promise<void> {
     return this.lastUpdate;
   }
@@ -59,9 +73,12 @@ export class Reminders {
     // Permission can be taken away in the system's settings, and the switch must not go on promising reminders.
     if (reminderOn && !(await notifier.isPermitted())) return library.updateSettings({ reminderOn: false });
 
+    const now = this.now();
     const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD) : [])
       .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage) }))
-      .filter(({ at }) => at > this.now());
+      .concat(this.trial)
+      .filter(({ at }) => at > now)
+      .sort((a, b) => a.at - b.at);
     const fingerprint = JSON.stringify(notifications);
     if (fingerprint === this.scheduled) return;
     this.scheduled = null;

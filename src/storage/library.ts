@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Choices } from '../grading/types';
 import { Emitter } from '../platform/emitter';
+import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
 import type { SqlConnection } from '../platform/types';
 import type { Card } from '../revision';
@@ -44,6 +45,7 @@ export class Library {
   private readonly regradeChanges = new Emitter<[RegradeProgress | null]>();
   private currentSettings = DEFAULT_SETTINGS;
   private regradeProgress: RegradeProgress | null = null;
+  private regradeFault: FailureCode | null = null;
   private background: Promise<void> = Promise.resolve();
 
   readonly takes: Takes;
@@ -71,6 +73,11 @@ export class Library {
 
   get regrading(): RegradeProgress | null {
     return this.regradeProgress;
+  }
+
+  /** Why the last re-grade stopped short. It is tried again after the next change, and at the next start. */
+  get regradeFailure(): FailureCode | null {
+    return this.regradeFault;
   }
 
   updateSettings(change: Partial<Settings>): Promise<void> {
@@ -201,8 +208,11 @@ export class Library {
   private async regradeIfOwed(): Promise<void> {
     if (!(await isRegradeOwed(this.db))) return;
     const report = (progress: RegradeProgress | null) => this.regradeChanges.emit((this.regradeProgress = progress));
+    this.regradeFault = null;
     try {
       await regrade(this.db, this.tools.grade, report);
+    } catch (error) {
+      this.regradeFault = failureCode(error);
     } finally {
       report(null);
       this.changes.emit();

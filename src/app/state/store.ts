@@ -26,12 +26,17 @@ export function createStore(services: Services) {
   });
   device.onForeground(() => dispatch(refreshQueries()));
 
-  dispatch(toast.actions.regradingChanged(library.regrading));
-  library.subscribeToRegrading((progress) => {
-    const finished = !progress && store.getState().toast.regrading?.total;
-    dispatch(toast.actions.regradingChanged(progress));
-    if (finished) dispatch(toast.actions.shown({ text: i18n.t('settings.regraded') }));
-  });
+  function showRegrading() {
+    const { regrading, regradeFailure } = library;
+    const finished = !regrading && store.getState().toast.regrading?.total;
+    dispatch(toast.actions.regradingChanged(regrading));
+    if (regradeFailure) {
+      const text = i18n.t('settings.notRegraded', { reason: i18n.t(`failure.${regradeFailure}`) });
+      dispatch(toast.actions.shown({ text, problem: true }));
+    } else if (finished) dispatch(toast.actions.shown({ text: i18n.t('settings.regraded') }));
+  }
+  showRegrading();
+  library.subscribeToRegrading(showRegrading);
 
   for (const kind of ['words', 'endings'] as const) {
     dispatch(downloads.actions.changed({ kind, status: models.status(kind) }));

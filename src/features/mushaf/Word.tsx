@@ -43,13 +43,13 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
       {look.highlighted && <View style={[styles.wash, { backgroundColor: colours.accentWash }]} />}
       <View style={box}>
         <MarkSigns look={look} fontSize={fontSize} width={width} />
-        {/* Wider than the word, since Android clips the strokes that overhang a text's box. */}
+        {/* Wider and taller than the word, since phones clip the strokes and marks that overhang a text's box. */}
         <Text
           allowFontScaling={false}
           selectable={false}
           style={[
             styles.text,
-            { left: -fontSize, width: width + 2 * fontSize, fontSize, lineHeight: height },
+            { left: -fontSize, width: width + 2 * fontSize, top: -height / 2, lineHeight: 2 * height, fontSize },
             { color: colours[inkOf(item, look)] },
           ]}
         >

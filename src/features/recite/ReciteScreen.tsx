@@ -44,6 +44,9 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
     attempt(recorder.prepare().catch(fetchModelIfNeeded));
   }, [recorder, navigation, passage, attempt, show, t]);
 
+  // On iOS a stray swipe across the page would otherwise end the take.
+  useEffect(() => navigation.setOptions({ gestureEnabled: stage.name === 'ready' }), [navigation, stage.name]);
+
   function begin() {
     if (!noticeAccepted) updateSettings({ noticeAccepted: true });
     take.begin();

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useSettings } from '../../app/state/hooks';
 import { useManifestReadQuery } from '../../app/state/queries';
 import { Choices } from '../../ui/Choices';
-import { SectionTitle } from '../../ui/Row';
+import { Icon } from '../../ui/Icon';
+import { Row, SectionTitle } from '../../ui/Row';
 import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -28,6 +30,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const [{ theme }, updateSettings] = useSettings();
   const endingsExist = useEndingsExist();
+  const navigation = useNavigation();
   return (
     <Screen>
       <Header title={t('tabs.settings')} />
@@ -48,6 +51,12 @@ export function SettingsScreen() {
         {endingsExist && <ModelRow kind="endings" />}
         <DataSettings />
         <SectionTitle title={t('settings.about')} />
+        <Row
+          title={t('selfCheck.title')}
+          detail={t('selfCheck.detail')}
+          trailing={<Icon name="next" colour="muted" />}
+          onPress={() => navigation.navigate('SelfCheck')}
+        />
         <View style={styles.block}>
           {ABOUT.map((text) => (
             <Text key={text} variant="detail" colour="muted">

@@ -32,6 +32,7 @@ export function fakeNotifications(os: string) {
     async scheduleNotificationAsync(request: Request) {
       assert.equal(request.trigger.type, 'date');
       assert.ok(channels.has(request.trigger.channelId));
+      if (os === 'ios') assert.ok(Math.floor(request.trigger.date / 1000) * 1000 > Date.now(), 'the time has passed');
       pending.push(request);
     },
   };

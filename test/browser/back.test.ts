@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { recitation } from '../support';
+import { appLauncher, inChromium } from './launch';
+
+describe('the browser’s Back button', inChromium, () => {
+  const { launch } = appLauncher();
+
+  test('steps back through the app, keeps a take, and leaves only from Today', async (t) => {
+    const app = await launch(t, { microphone: recitation('112:1-2') });
+    const { page } = app;
+    const at = (query: string) => page.waitForURL(`${app.url}/${query}`);
+
+    await app.tab('Settings');
+    await at('?settings');
+    await page.reload();
+    await app.button('Test a passage').waitFor();
+    await page.goBack();
+    await app.tab('History');
+    await at('?history');
+    await page.goBack();
+    await app.button('Test a passage').waitFor();
+
+    await app.pick(112, 1, 2);
+    await app.button('Record').click();
+    await app.recordedFor(5);
+    await page.goBack();
+    await app.button('Continue').waitFor();
+    await app.button('Back').click();
+    await at('?Picker');
+    await page.goBack();
+    await app.button('Check it').click();
+    await app.button('Done').click();
+    await at('');
+
+    const devtools = await app.browser.context.newCDPSession(page);
+    const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+    const behind = entries.slice(0, currentIndex).map(({ url }) => url);
+    assert.ok(!behind.some((url) => url.includes('?')), `finished screens are left behind: ${behind}`);
+  });
+});
