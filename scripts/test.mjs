@@ -1,4 +1,4 @@
-// `npm test`: every *.test.ts, or those whose path holds one of the arguments.
+// `npm test`: every *.test.ts and *.jest.tsx, or those whose path holds one of the arguments.
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { join, sep } from 'node:path';
@@ -16,20 +16,25 @@ const filters = process.argv.slice(2);
 const files = ['src', 'test', 'plugins']
   .flatMap((folder) => readdirSync(join(root, folder), { recursive: true }).map((path) => `${folder}/${path}`))
   .map((path) => path.replaceAll(sep, '/'))
-  .filter((path) => path.endsWith('.test.ts') && (filters.length === 0 || filters.some((part) => path.includes(part))))
+  .filter(
+    (path) =>
+      /\.(test\.ts|jest\.tsx)$/.test(path) && (filters.length === 0 || filters.some((part) => path.includes(part))),
+  )
   .sort();
 if (files.length === 0) {
   console.error(`No test file matches ${filters.join(' or ')}.`);
   process.exit(1);
 }
 
+const inJest = files.filter((path) => path.endsWith('.jest.tsx'));
 const alone = files.filter((path) => ONE_AT_A_TIME.some((folder) => path.startsWith(folder)));
+const nodeTest = ['--import=tsx', '--test', '--test-reporter=spec'];
 const groups = [
-  { paths: files.filter((path) => !alone.includes(path)), options: [] },
-  { paths: alone, options: ['--test-concurrency=1'] },
+  { paths: files.filter((path) => !alone.includes(path) && !inJest.includes(path)), runner: nodeTest },
+  { paths: alone, runner: [...nodeTest, '--test-concurrency=1'] },
+  { paths: inJest, runner: ['node_modules/jest/bin/jest.js', '--runInBand', '--verbose'] },
 ];
-for (const { paths, options } of groups.filter((group) => group.paths.length > 0)) {
-  const args = ['--import=tsx', '--test', '--test-reporter=spec', ...options, ...paths];
-  if (spawnSync(process.execPath, args, { cwd: root, env: toolEnv, stdio: 'inherit' }).status !== 0)
+for (const { paths, runner } of groups.filter((group) => group.paths.length > 0)) {
+  if (spawnSync(process.execPath, [...runner, ...paths], { cwd: root, env: toolEnv, stdio: 'inherit' }).status !== 0)
     process.exitCode = 1;
 }

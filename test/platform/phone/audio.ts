@@ -19,6 +19,8 @@ export function fakeAudio(os: string) {
     isPermitted: true,
     isMicrophoneBusy: false,
     openStreams: 0,
+    /** What is left to say, at 16 kHz. Without it the microphone hears a tone. */
+    voice: null as Float32Array | null,
     lockScreen: null as object | null,
   };
 
@@ -47,6 +49,12 @@ export function fakeAudio(os: string) {
     release = () => void phone.openStreams--;
 
     private send() {
+      if (phone.voice) {
+        // Once all has been said it sends only a trickle, so that a slow machine does not make a long take.
+        const data = phone.voice.length > 0 ? phone.voice.slice(0, 1600) : Float32Array.of(1e-4);
+        phone.voice = phone.voice.subarray(data.length);
+        return void this.emit('audioStreamBuffer', { data: data.buffer, sampleRate: 16000, channels: 1 });
+      }
       const [sampleRate, channels] = os === 'ios' ? [48000, 2] : [44100, 1];
       const data = new Float32Array((sampleRate / 10) * channels);
       data.set(microphoneTone(sampleRate / 10, sampleRate));

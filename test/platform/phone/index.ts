@@ -3,19 +3,16 @@ import { EventEmitter } from 'node:events';
 import Module, { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import type { Platform } from '../../../src/platform/types';
-import { openSqlite } from '../support/disk';
+import { openSqlite, type TestConnection } from '../support/disk';
 import { fakeAudio } from './audio';
 import { fakeBlobUtil } from './blob-util';
 import { fakeFileSystem } from './file-system';
 import { fakeNotifications } from './notifications';
 import { fakeOnnxRuntime } from './onnx-runtime';
 
-/**
- * The real native adapters over stand-ins for their libraries, written from those libraries' source. They show that
- * the adapters cope with what that source does, not that a phone does it. One phone a process.
- */
-export async function openPhone(os: 'android' | 'ios') {
-  const appState = new EventEmitter();
+/** Stand-ins for the native libraries, by package name. */
+export function phoneLibraries(os: 'android' | 'ios') {
+  const database: Pick<TestConnection, 'beforeQuery'> = {};
   const audio = fakeAudio(os);
   const blobUtil = fakeBlobUtil(os);
   const fileSystem = fakeFileSystem();
@@ -33,12 +30,26 @@ export async function openPhone(os: 'android' | 'ios') {
     'expo-notifications': notifications,
     'expo-sqlite': {
       async openDatabaseAsync(name: string) {
-        const { query, close } = openSqlite(pathOf(`SQLite/${name}`));
-        return { getAllAsync: query, closeAsync: close };
+        const sqlite = openSqlite(pathOf(`SQLite/${name}`));
+        sqlite.beforeQuery = (sql) => database.beforeQuery?.(sql);
+        return { getAllAsync: sqlite.query, closeAsync: sqlite.close };
       },
     },
     'onnxruntime-react-native': fakeOnnxRuntime(),
     'react-native-blob-util': blobUtil,
+  };
+  return { libraries, pathOf, audio, blobUtil, database, notifications };
+}
+
+/**
+ * The real native adapters over stand-ins for their libraries, written from those libraries' source. They show that
+ * the adapters cope with what that source does, not that a phone does it. One phone a process.
+ */
+export async function openPhone(os: 'android' | 'ios') {
+  const appState = new EventEmitter();
+  const { pathOf, audio, blobUtil, notifications, ...phone } = phoneLibraries(os);
+  const libraries: Record<string, object> = {
+    ...phone.libraries,
     'react-native': {
       Platform: { OS: os },
       Linking: { openSettings: async () => undefined },

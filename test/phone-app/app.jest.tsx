@@ -1,0 +1,157 @@
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { App } from '../../src/app/App';
+import type { Evidence } from '../../src/grading';
+import { ayahWords } from '../../src/quran';
+import type { Services } from '../../src/services';
+
+let mockServices: Services;
+jest.mock('../../src/services', () => {
+  const actual = jest.requireActual<typeof import('../../src/services')>('../../src/services');
+  return { ...actual, openServices: async () => (mockServices = await actual.openServices()) };
+});
+// So that reaching the limit does not take 15 minutes of recognition.
+jest.mock('../../src/quran/passage', () => ({
+  ...jest.requireActual<object>('../../src/quran/passage'),
+  MAX_RECORDING_SECONDS: 20,
+}));
+
+configure({ asyncUtilTimeout: 120_000 });
+const { audio, joinAudio, quiet, recitation, perfectEar } = outside;
+
+// A search of the whole tree is slow, and would starve the app if it ran at the default rate.
+const seldom = { interval: 400 };
+const button = (name: string | RegExp) => screen.findByRole('button', { name }, seldom);
+const press = async (name: string | RegExp) => fireEvent.press(await button(name));
+const tab = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
+const text = (words: string | RegExp) => screen.findByText(words, {}, seldom);
+
+/** Nothing is measured here, and the page is drawn only once it knows its room. */
+function layOut() {
+  const layout = { x: 0, y: 0, width: 360, height: 480 };
+  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.style?.minHeight > 100)) {
+    fireEvent(view, 'layout', { nativeEvent: { layout } });
+  }
+}
+
+async function record(voice: Float32Array, endAyah: number) {
+  audio.phone.voice = voice;
+  await press('Test a passage');
+  fireEvent.changeText(await screen.findByLabelText('Search surahs'), '112');
+  await press(/Al-Ikhlas/);
+  fireEvent.changeText(await screen.findByLabelText('End ayah'), `${endAyah}`);
+  await press('Continue');
+  await press('Record');
+}
+
+const goBack = async () =>
+  Platform.OS === 'ios' ? press('Back') : act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+const untilSaid = () => waitFor(() => expect(audio.phone.voice).toHaveLength(0));
+
+async function save(evidence: Evidence) {
+  const { takes } = mockServices.library;
+  await act(async () => {
+    const { id } = await takes.begin(evidence.passage);
+    await takes.save(id, { evidence, durationMs: 5000, choices: {} });
+  });
+}
+
+(outside.skip ? describe.skip : describe)(`the whole app on ${Platform.OS} ${outside.skip || ''}`, () => {
+  // The first start downloads the model.
+  beforeEach(async () => {
+    render(<App />);
+    await button('Test a passage');
+  });
+  afterEach(async () => {
+    screen.unmount();
+    await mockServices.library.eraseAll();
+    await mockServices.library.close();
+  });
+
+  test('goes from Recite to a marked page, and draws every tab', async () => {
+    await record(joinAudio(recitation('112:1-2'), quiet(0.5)), 3);
+    await untilSaid();
+    await press('Stop');
+    await screen.findByLabelText(/^Score [1-9]/);
+    layOut();
+    await button(new RegExp(`${ayahWords(112, 2)[1]}$`));
+    await button(`Missed: ${ayahWords(112, 3)[3]}`);
+    expect([audio.phone.category, audio.phone.openStreams]).toEqual(['playback', 0]);
+
+    await press('Done');
+    await tab('History');
+    await button(/^Al-Ikhlas 1–3/);
+    await tab('Progress');
+    await text('Hifz map');
+    await tab('Listen');
+    await button('Play');
+    await tab('Settings');
+    await text(/^1 recording/);
+  });
+
+  test('at the time limit it stops by itself, says so, and ends the passage there', async () => {
+    await record(joinAudio(recitation('112:1-2'), quiet(20)), 4);
+    await text(/^That was the 15-minute limit/);
+    await text('The passage ends where you stopped.');
+    expect(audio.phone.openStreams).toBe(0);
+  });
+
+  test('going back while recording closes the microphone and keeps the take', async () => {
+    await record(recitation('112:1'), 4);
+    await untilSaid();
+    await button('Stop');
+    await goBack();
+    await button('Continue');
+    await waitFor(() => expect(audio.phone.openStreams).toBe(0));
+    await goBack();
+    await goBack();
+    await text(/^A recording of Al-Ikhlas 1–4 .* was not checked/);
+  });
+
+  test('a Poor take is said not to count, until the user counts it', async () => {
+    await save({ ...perfectEar.evidenceOf('112', perfectEar.ayahs('112')), clarity: 0.2 });
+    await tab('History');
+    await press(/^Al-Ikhlas 1–4/);
+    await text(/^This was hard to hear/);
+    expect(await mockServices.library.cards(112)).toHaveLength(0);
+    await press('Count it anyway');
+    await waitFor(() => expect(screen.queryByText(/^This was hard to hear/)).toBeNull());
+    expect(await mockServices.library.cards(112)).toHaveLength(4);
+  });
+
+  test('a drift into a similar ayah is named', async () => {
+    await save(perfectEar.evidenceOf('2:147', perfectEar.words('3:60')));
+    await tab('History');
+    await press(/^Al-Baqarah 147/);
+    await text(/^In ayah 147 you followed the wording of a similar ayah, .* 3:60\.$/);
+  });
+
+  test('a re-grade that meets a full disk says so, and finishes after the next change', async () => {
+    await save(perfectEar.evidenceOf('112', perfectEar.ayahs('112')));
+    await tab('Settings');
+    outside.database.beforeQuery = (sql) => {
+      if (sql.startsWith('replace into "result"')) throw new Error('database or disk is full');
+    };
+    fireEvent.press(await screen.findByRole('radio', { name: 'Hard' }));
+    await text(/^Some past recitations still show their old scores. There is not enough free space/);
+
+    outside.database.beforeQuery = undefined;
+    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await text('Past recitations are re-graded.');
+  });
+
+  test('the self-check exercises every native adapter', async () => {
+    audio.phone.voice = joinAudio(recitation('112:1'), quiet(3));
+    await tab('Settings');
+    await press(/^Self-check/);
+    await press('Start the check');
+    const report = (await text(/^Hifz \d/)).props.children;
+    for (const check of ['Microphone', 'Playback', 'Reference audio', 'Model loading', 'Storage', 'Notifications']) {
+      expect(report).toContain(`${check}: Passed.`);
+    }
+    expect(report).toMatch(/Recognition speed: \w+\. 10 s of audio took/);
+    await waitFor(() => expect(outside.notifications.shown).toEqual(['This is the self-check’s test notification.']));
+  });
+});
