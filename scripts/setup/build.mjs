@@ -64,8 +64,9 @@ export async function buildCli() {
   return join(folder, 'hifz.cjs');
 }
 
-/** Returns the folder that holds the web app. */
-export function buildWeb() {
+/** Returns the folder that holds the web app: the one that HIFZ_WEB_BUILD names, or else build/web, rebuilt if stale. */
+export async function buildWeb() {
+  if (process.env.HIFZ_WEB_BUILD) return process.env.HIFZ_WEB_BUILD;
   const sources = [
     'src',
     'assets',

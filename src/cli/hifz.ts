@@ -64,6 +64,7 @@ program
   .description('fill a folder with everything that a static host must serve')
   .argument('<folder>', 'files that are already there are kept')
   .argument('[passages...]', 'such as 1 78 2:1-5; the whole Quran if none is given')
+  .option('--no-audio', 'only the models')
   .addOption(upstream)
   .addOption(models)
   .action(async (folder, passages, options) => (await import('./media')).media(folder, passages, options));

@@ -22,7 +22,13 @@ async function copyModels(from: string, to: string): Promise<void> {
   await publish(join(to, 'manifest.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
-export async function media(folder: string, typed: string[], options: { upstream: string; models?: string }) {
+interface MediaOptions {
+  upstream: string;
+  audio: boolean;
+  models?: string;
+}
+
+export async function media(folder: string, typed: string[], options: MediaOptions) {
   const { upstream, models: modelsFolder = BUNDLED_MODELS } = options;
   const passages =
     typed.length > 0
@@ -31,6 +37,7 @@ export async function media(folder: string, typed: string[], options: { upstream
   const ayahs = passages.flatMap(passageAyahs);
   const audio = new ReferenceAudio({ folder, upstream, modelsFolder });
   await copyModels(modelsFolder, join(folder, 'models'));
+  if (!options.audio) return console.log(`${folder} holds the models.`);
 
   const bar = progressBar('Fetching and cutting');
   const fault = (message: string) => {

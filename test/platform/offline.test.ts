@@ -1,14 +1,28 @@
 import assert from 'node:assert/strict';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
+import express from 'express';
 import { appOn } from '../browser/app';
-import { needs, recitation } from '../support';
+import { needs, recitation, root, tempFile, tempFolder } from '../support';
 import { openBrowser } from '../support/browser';
-import { serveApp } from '../support/server';
+import { listen } from '../support/server';
 
 const options = { ...needs('fixtures', 'ffmpeg', 'chromium'), timeout: 600_000 };
 
-test('the browser build can be installed, and opens and grades with its server gone', options, async (t) => {
-  const server = await serveApp();
+const EXPORT = join(root, 'scripts/export-web.mjs');
+
+test('the export does not write over someone’s own site', () => {
+  const folder = dirname(tempFile('index.html', 'Mine'));
+  const { status, stderr } = spawnSync(process.execPath, [EXPORT, folder], { encoding: 'utf8' });
+  assert.deepEqual([status, /holds other files/.test(stderr), readdirSync(folder)], [1, true, ['index.html']]);
+});
+
+test('the export can be installed from a static host, and opens and grades with that host gone', options, async (t) => {
+  const folder = join(tempFolder(), 'site');
+  execFileSync(process.execPath, [EXPORT, folder]);
+  const server = await listen(express().use(express.static(folder)));
   const first = await openBrowser();
   try {
     await appOn(first.page).open(server.url);

@@ -35,7 +35,7 @@ export async function serveMedia(options: { appFolder?: string; modelsFolder?: s
   return { url: server.url, close: async () => void (await Promise.all([server.close(), upstream.close()])) };
 }
 
-/** The same with the web app: the export that HIFZ_WEB_BUILD names, or else build/web, rebuilt if it is stale. */
+/** The same with the web app. */
 export async function serveApp(options: { modelsFolder?: string; port?: number } = {}): Promise<RunningServer> {
-  return serveMedia({ ...options, appFolder: process.env.HIFZ_WEB_BUILD ?? (await buildWeb()) });
+  return serveMedia({ ...options, appFolder: await buildWeb() });
 }
