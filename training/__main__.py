@@ -15,7 +15,7 @@ from training.fit import Plan, fit
 from training.model import Shape, WordsModel
 from training.whisper import from_whisper
 
-SHAPE = Shape("openai/whisper-base", width=512, layers=(1, 5, 0))
+SHAPE = Shape("openai/whisper-base", width=512, layers=(1, 5))
 # Never trained on, so that thresholds and calibrations can be set on them.
 HELD_OUT = {"ali-jaber", "idrees-abkar", "fares-abbad"}
 # From Whisper, this share of the time is spent on whole clips, since nothing can be aligned yet.

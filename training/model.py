@@ -32,8 +32,8 @@ HEAD_SIZE = 64
 class Shape:
     source: str
     width: int
-    # How many layers run at 50, 25 and 12.5 frames a second.
-    layers: tuple[int, int, int]
+    # How many layers run at 50 frames a second, and how many then at 25.
+    layers: tuple[int, int]
     # Short, so that the model listens and cannot recite from memory.
     past_chunks: int = 3
 
@@ -118,10 +118,7 @@ class WordsModel(nn.Module):
         chunks = [2 * CHUNK_FRAMES >> stage for stage, count in enumerate(shape.layers) for _ in range(count)]
         self.layers = nn.ModuleList(Layer(shape.width, chunk, chunk * shape.past_chunks) for chunk in chunks)
         self.norm = nn.LayerNorm(shape.width)
-        self.project = Linear(shape.width, HEAD_WIDTH * 2 if shape.layers[2] else HEAD_WIDTH)
-        if shape.layers[2]:
-            self.skip_norm = nn.LayerNorm(shape.width)
-            self.skip = Linear(shape.width, HEAD_WIDTH)
+        self.project = Linear(shape.width, HEAD_WIDTH)
         self.context = Linear(HEAD_WIDTH * (2 * HEAD_DELAY + 1), HEAD_WIDTH)
         self.output = Linear(HEAD_WIDTH, len(VOCABULARY))
 
@@ -136,17 +133,10 @@ class WordsModel(nn.Module):
         chunks = first_chunk[:, None] + torch.arange(mels.shape[1] // MELS_PER_CHUNK, device=mels.device)
         x = x + self.positions[chunks % POSITION_CHUNKS].flatten(1, 2)
         kept: list[Tensor] = []
-        stages = []
-        for stage, count in enumerate(self.shape.layers):
-            if stage == 1 or (stage == 2 and count):
-                x = halve(x)
-            for _ in range(count):
-                x, cache = self.layers[len(kept)](x, caches[len(kept)])
-                kept.append(cache)
-            stages.append(x)
-        x = self.project(self.norm(x)).view(x.shape[0], -1, HEAD_WIDTH)
-        if self.shape.layers[2]:
-            x = x + self.skip(self.skip_norm(stages[1]))
+        for i, layer in enumerate(self.layers):
+            x, cache = layer(halve(x) if i == self.shape.layers[0] else x, caches[i])
+            kept.append(cache)
+        x = self.project(self.norm(x))
         x = torch.cat([caches[-1].to(x.dtype), x], 1)
         hidden = x[:, HEAD_DELAY:-HEAD_DELAY] + functional.gelu(self.context(windows(x, 2 * HEAD_DELAY + 1)))
         return self.output(hidden).float().log_softmax(2), [*kept, x[:, -2 * HEAD_DELAY :]]

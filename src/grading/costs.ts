@@ -5,12 +5,12 @@
 export const COSTS = {
   wrongWord: 17,
   /** Another word of the Quran, with one letter changed. */
-  nearWord: 11,
+  nearWord: 12,
   extraWord: 19,
   /** One prefix or pronoun changed: the commonest slip of memory. */
-  slip: 9,
+  slip: 10.5,
   /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
-  nonWord: 10,
+  nonWord: 11,
   nonWordLetter: 3,
   /** One letter for a similar-sounding one. Only Hard marks it. */
   similarLetter: 3.5,
@@ -19,7 +19,7 @@ export const COSTS = {
   mostLikeness: 20,
   /** Off the cost for each nat of a word's frequency. */
   frequency: 0.35,
-  cheapest: 3,
+  cheapest: 4.5,
 
   skip: 9,
   skippedWord: 1.5,
@@ -39,14 +39,14 @@ export const COSTS = {
   /** A sound's probability is never taken as lower than e to the minus this: the model can be sure and wrong. */
   floor: 12,
   /** The model drops sounds more often than it invents them, so silence is taken as this much less likely. */
-  blank: 1,
+  blank: 1.6,
   vowelForVowel: 3,
   vowelLength: 4.5,
-  nearSound: 8,
+  nearSound: 10.5,
   faintSound: 5,
 
-  /** The audio counts in full from this clarity up, and by `leastTrust` at `murky`. */
-  clear: 0.9,
+  /** The audio counts in full at this clarity, falling to `leastTrust` at `murky`. */
+  clear: 1,
   murky: 0.5,
   leastTrust: 0.5,
 };
