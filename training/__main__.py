@@ -41,7 +41,7 @@ def main() -> None:
     corpus.audio = corpus.audio.to(device)
     plan = Plan(options.minutes) if device == "cuda" else Plan.for_processor(options.minutes)
     clips = [clip for clip in corpus.clips if clip.voice not in HELD_OUT]
-    held_out = [(corpus.samples(clip), "".join(clip.words)) for clip in corpus.clips if clip.voice in HELD_OUT][::6]
+    held_out = [(corpus.samples(clip), "".join(clip.words)) for clip in corpus.clips if clip.voice in HELD_OUT][::4]
 
     def report(model: WordsModel) -> str:
         return f"held-out letter error {letter_error(model, held_out):.1f}%" if held_out else ""
