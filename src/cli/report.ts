@@ -1,6 +1,6 @@
 import { styleText } from 'node:util';
 import type { Grade, Graded, JudgedMark, Mode } from '../grading/types';
-import { ayahWords, formatPassage, getSurah, passageAyahs } from '../quran';
+import { ayahWords, formatPassage, getSurah, passageAyahs, sameAyah, surahsOf } from '../quran';
 
 export const UNCLEAR_MESSAGE = "We couldn't hear you clearly. Try a quiet room.";
 
@@ -45,16 +45,21 @@ function notes({ otherPassage, stoppedEarly, drifts }: Graded): string[] {
 export function report(grade: Grade, mode: Mode, colour: boolean): string {
   if (grade.status === 'unclear') return UNCLEAR_MESSAGE;
   const { passage, marks, score, clarityLevel } = grade;
-  const ayahs = passageAyahs(passage).map(({ ayah }) => {
-    const words = marks.filter((mark) => mark.ayah === ayah).map((mark) => marked(mark.type, textOf(mark), colour));
-    return `${`${ayah}`.padStart(3)}  ${words.join(' ')}`;
+  const crosses = passage.start.surah !== passage.end.surah;
+  const ayahs = passageAyahs(passage).map((ayah) => {
+    const words = marks.filter((mark) => sameAyah(mark, ayah)).map((mark) => marked(mark.type, textOf(mark), colour));
+    return `${crosses ? `${ayah.surah}:${ayah.ayah}`.padStart(7) : `${ayah.ayah}`.padStart(3)}  ${words.join(' ')}`;
   });
   const counts = (['wrong', 'missed', 'extra'] as const).flatMap((type) => {
     const count = marks.filter((mark) => mark.type === type).length;
     return count > 0 ? [`${count} ${marked(type, type, colour)}`] : [];
   });
   return [
-    [`${getSurah(passage.surah).nameTranslit} ${formatPassage(passage)}`],
+    [
+      `${surahsOf(passage)
+        .map((surah) => getSurah(surah).nameTranslit)
+        .join(', ')} ${formatPassage(passage)}`,
+    ],
     ayahs,
     grade.otherPassage ? [] : marks.filter((mark) => mark.type !== 'ok' || mark.corrected).map(describe),
     notes(grade),

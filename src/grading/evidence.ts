@@ -11,8 +11,7 @@ export interface Doubt {
   textChance: number;
 }
 
-export interface WordEvidence {
-  ayah: number;
+export interface WordEvidence extends AyahRef {
   wordIndex: number;
   /** Null when the reciter was never near it. */
   span: Span | null;
@@ -22,9 +21,8 @@ export interface WordEvidence {
   earlierDoubts?: Doubt[];
 }
 
-export interface ExtraEvidence extends Doubt {
-  /** Of the word before it. */
-  ayah: number;
+export interface ExtraEvidence extends Doubt, AyahRef {
+  /** Of the word before it, like its ayah. */
   wordIndex: number;
   span: Span;
 }

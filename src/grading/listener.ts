@@ -1,4 +1,4 @@
-import { concordance, passageAyahs, type Passage } from '../quran';
+import { ayahAt, concordance, indexOfAyah, passageAyahs, type Passage } from '../quran';
 import type { Frame } from '../recognition';
 import { earFor, Moments, type Ear } from './acoustics';
 import { stands, type Doubt, type Evidence, type ExtraEvidence, type Span, type WordEvidence } from './evidence';
@@ -81,12 +81,14 @@ export class Listener {
 
   private words(doubt: (rival: Rival) => Doubt): WordEvidence[] {
     const { words, start, end } = this.script;
-    return words.slice(start, end).map(({ ayah, wordIndex }, i) => {
+    return words.slice(start, end).map(({ surah, ayah, wordIndex }, i) => {
       const { last, earlier = [] } = this.passes.words.get(start + i) ?? {};
       const doubts = last?.rivals.map(doubt) ?? [];
       const earlierDoubts = earlier.flatMap(({ rivals }) => rivals.map(doubt));
-      if (!last || (last.kind === 'skipped' && doubts[0]!.textChance === 0)) return { ayah, wordIndex, span: null };
+      if (!last || (last.kind === 'skipped' && doubts[0]!.textChance === 0))
+        return { surah, ayah, wordIndex, span: null };
       return {
+        surah,
         ayah,
         wordIndex,
         span: this.span(last),
@@ -101,19 +103,19 @@ export class Listener {
     return this.passes.extras
       .filter(({ position }) => position >= start && position <= end)
       .map((extra) => {
-        const { ayah, wordIndex } =
+        const { surah, ayah, wordIndex } =
           extra.position > start ? words[extra.position - 1]! : { ...words[start]!, wordIndex: 0 };
-        return { ayah, wordIndex, span: this.span(extra), ...doubt(extra.rivals[0]!) };
+        return { surah, ayah, wordIndex, span: this.span(extra), ...doubt(extra.rivals[0]!) };
       });
   }
 
   private drifts(doubt: (rival: Rival) => Doubt): Evidence['drifts'] {
     const { words, start, end } = this.script;
     const said = new Map(
-      passageAyahs(this.passage).map(({ ayah }) => [ayah, { words: [] as number[], departs: false }]),
+      passageAyahs(this.passage).map((ayah) => [indexOfAyah(ayah), { words: [] as number[], departs: false }]),
     );
     const note = (position: number, finding: Finding | undefined) => {
-      const ayah = said.get(words[position]!.ayah)!;
+      const ayah = said.get(indexOfAyah(words[position]!))!;
       const rival = finding?.rivals.find((each) => stands(doubt(each)));
       if (rival) ayah.departs = true;
       if (rival ? rival.letters !== '' : finding?.kind !== 'extra')
@@ -124,8 +126,8 @@ export class Listener {
         if (extra.position === position) note(Math.max(start, position - 1), extra);
       if (position < end) note(position, this.passes.words.get(position)?.last);
     }
-    return [...said].flatMap(([ayah, { words: heard, departs }]) => {
-      const from = { surah: this.passage.surah, ayah };
+    return [...said].flatMap(([index, { words: heard, departs }]) => {
+      const from = ayahAt(index);
       return departs
         ? concordance()
             .lookAlikes(from, heard)

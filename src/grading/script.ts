@@ -1,4 +1,4 @@
-import { ayahAt, ayahEntries, ayahIndex, concordance, TOTAL_AYAHS, type AyahRef, type Passage } from '../quran';
+import { ayahAt, ayahEntries, concordance, rangeOf, TOTAL_AYAHS, type AyahRef, type Passage } from '../quran';
 
 /** How much text on each side of the passage may be recited without being graded. */
 const SURROUNDING_WORDS = 400;
@@ -30,9 +30,8 @@ function wordsOfAyah(index: number): ScriptWord[] {
   }));
 }
 
-export function scriptFor({ surah, startAyah, endAyah }: Passage): Script {
-  const first = ayahIndex(surah, startAyah);
-  const last = ayahIndex(surah, endAyah);
+export function scriptFor(passage: Passage): Script {
+  const { startIndex: first, endIndex: last } = rangeOf(passage);
   const words: ScriptWord[] = [];
   for (let index = first - 1; index >= 0 && words.length < SURROUNDING_WORDS; index--)
     words.unshift(...wordsOfAyah(index));

@@ -1,4 +1,4 @@
-import { ayahEntries, everydayWords, passageAyahs } from '../quran';
+import { ayahEntries, compareAyahs, everydayWords, passageAyahs, passageBetween, sameAyah } from '../quran';
 import { stands, type Evidence, type ExtraEvidence, type WordEvidence } from './evidence';
 import { accepts } from './modes';
 import type { Choices, ClarityLevel, Grade, JudgedMark, Mark, Mode } from './types';
@@ -9,8 +9,8 @@ const OWN_PASSAGE_SHARE = 0.4;
 
 const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
 
-function wordMark(surah: number, word: WordEvidence, spelling: string, mode: Mode): Mark {
-  const { ayah, wordIndex, span } = word;
+function wordMark(word: WordEvidence, spelling: string, mode: Mode): Mark {
+  const { surah, ayah, wordIndex, span } = word;
   const isMistake = ({ letters }: { letters: string }) =>
     !accepts(mode, ayahEntries(surah, ayah)[wordIndex - 1]!, letters);
   const said = word.doubts?.find(stands);
@@ -21,7 +21,7 @@ function wordMark(surah: number, word: WordEvidence, spelling: string, mode: Mod
   return { surah, ayah, wordIndex, type, heard, corrected, endingWrong: false, segStartMs, segEndMs };
 }
 
-function extraMark(surah: number, { ayah, wordIndex, spelling, span: [segStartMs, segEndMs] }: ExtraEvidence): Mark {
+function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEndMs] }: ExtraEvidence): Mark {
   return {
     surah,
     ayah,
@@ -45,19 +45,16 @@ function overrule(mark: Mark, markKey: string, { overrules }: Choices): JudgedMa
 export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Grade {
   const { passage, clarity, words } = evidence;
   if (evidence.wordsHeard < Math.min(FEWEST_WORDS, words.length)) return { status: 'unclear' };
-  const { surah, startAyah } = passage;
-  const spellings = passageAyahs(passage).map(({ ayah }) => everydayWords(surah, ayah));
-  const heard = words.map((word) =>
-    wordMark(surah, word, spellings[word.ayah - startAyah]![word.wordIndex - 1]!, mode),
-  );
+  const spellings = passageAyahs(passage).flatMap(({ surah, ayah }) => everydayWords(surah, ayah));
+  const heard = words.map((word, i) => wordMark(word, spellings[i]!, mode));
 
   const recited = heard.findLastIndex((mark) => mark.type !== 'missed') + 1;
   const kept = choices.stoppedOnPurpose && recited > 0 ? heard.slice(0, recited) : heard;
   const last = kept.at(-1)!;
-  const extras = evidence.extras.filter(stands).map((extra) => extraMark(surah, extra));
-  const inOrder = (a: Mark, b: Mark) => a.ayah - b.ayah || a.wordIndex - b.wordIndex;
+  const extras = evidence.extras.filter(stands).map((extra) => extraMark(extra));
+  const inOrder = (a: Mark, b: Mark) => compareAyahs(a, b) || a.wordIndex - b.wordIndex;
   const marks = [
-    ...kept.map((mark) => overrule(mark, `${mark.ayah}:${mark.wordIndex}`, choices)),
+    ...kept.map((mark) => overrule(mark, `${mark.surah}:${mark.ayah}:${mark.wordIndex}`, choices)),
     ...extras.map((mark, i) => overrule(mark, `extra ${i + 1}`, choices)).filter((mark) => inOrder(mark, last) <= 0),
   ].sort(inOrder);
 
@@ -67,13 +64,13 @@ export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Gr
   const matched = count(heard, 'ok');
   return {
     status: 'graded',
-    passage: { ...passage, endAyah: last.ayah },
+    passage: passageBetween(passage.start, last),
     score: Math.round((1000 * (outOf - mistakes)) / outOf) / 10,
     clarity,
     clarityLevel: clarityLevel(clarity),
     marks,
     stoppedEarly: recited > 0 && recited < heard.length,
     otherPassage: matched === 0 || matched < OWN_PASSAGE_SHARE * (matched + count(heard, 'wrong') + extras.length),
-    drifts: evidence.drifts.filter(({ from }) => marks.some((mark) => mark.ayah === from.ayah && mark.type !== 'ok')),
+    drifts: evidence.drifts.filter(({ from }) => marks.some((mark) => sameAyah(mark, from) && mark.type !== 'ok')),
   };
 }

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { getSurah, type AyahRef, type Passage } from '../quran';
+import { countAyahs, getSurah, type AyahRef, type Passage } from '../quran';
 import { i18n } from '.';
 
 const { t } = i18n;
@@ -67,13 +67,15 @@ export function timeLeft(seconds: number): string {
 
 export const surahName = (surah: number) => getSurah(surah).nameTranslit;
 
-export function passageName({ surah, startAyah, endAyah }: Passage): string {
-  return startAyah === endAyah
-    ? t('passage.ayah', { surah: surahName(surah), ayah: startAyah })
-    : t('passage.range', { surah: surahName(surah), from: startAyah, to: endAyah });
+export function passageName({ start, end }: Passage): string {
+  const point = ({ surah, ayah }: AyahRef) => t('passage.ayah', { surah: surahName(surah), ayah });
+  if (start.surah !== end.surah) return `${point(start)} – ${point(end)}`;
+  return start.ayah === end.ayah
+    ? point(start)
+    : t('passage.range', { surah: surahName(start.surah), from: start.ayah, to: end.ayah });
 }
 
-export const passageLength = ({ startAyah, endAyah }: Passage) => t('units.ayahs', { count: endAyah - startAyah + 1 });
+export const passageLength = (passage: Passage) => t('units.ayahs', { count: countAyahs(passage) });
 
 export const ayahName = ({ surah, ayah }: AyahRef) =>
   t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah });

@@ -77,7 +77,7 @@ test('line widths are those that Chromium draws, and short lines are centred', (
 test('each juz starts where it should', async () => {
   const { JuzList } = await import('quran-meta/hafs');
   for (let juz = 1; juz <= quran.JUZ_COUNT; juz++) {
-    const { surah, ayah } = quran.juzStart(juz);
+    const { surah, ayah } = quran.juzPassage(juz).start;
     assert.deepEqual([quran.ayahIndex(surah, ayah) + 1, quran.juzOf(surah, ayah)], [JuzList[juz], juz]);
   }
   assert.deepEqual(

@@ -1,5 +1,6 @@
 export * from './divisions';
 export * from './layout';
+export * from './parse-passage';
 export * from './passage';
 export { searchSurahs } from './search';
 export { ayahAt, ayahCount, ayahIndex, getSurah, hasBasmala, isAyah, SURAHS, TOTAL_AYAHS } from './surahs';

@@ -1,8 +1,8 @@
 import { at } from './at';
 import layout from './data/layout.json';
 import { hizbOf, juzOf } from './divisions';
-import type { Passage } from './passage';
-import { ayahAt, ayahIndex, partHolding, type AyahRef } from './surahs';
+import { passageAt, type Passage } from './passage';
+import { ayahAt, ayahIndex, partHolding, TOTAL_AYAHS, type AyahRef } from './surahs';
 import { ayahWords } from './text';
 import { ayahMarker } from './words';
 
@@ -58,9 +58,12 @@ const PAGE_STARTS = layout.pages.map(({ first }) => ayahIndex(at(first, 0), at(f
 
 export const pageOf = (surah: number, ayah: number): number => partHolding(PAGE_STARTS, ayahIndex(surah, ayah));
 
-export function pagesOf({ surah, startAyah, endAyah }: Passage): number[] {
-  const first = pageOf(surah, startAyah);
-  return Array.from({ length: pageOf(surah, endAyah) - first + 1 }, (_, offset) => first + offset);
+export const pagePassage = (page: number): Passage =>
+  passageAt({ startIndex: at(PAGE_STARTS, page - 1), endIndex: (PAGE_STARTS[page] ?? TOTAL_AYAHS) - 1 });
+
+export function pagesOf({ start, end }: Passage): number[] {
+  const first = pageOf(start.surah, start.ayah);
+  return Array.from({ length: pageOf(end.surah, end.ayah) - first + 1 }, (_, offset) => first + offset);
 }
 
 function itemsOf({ surah, ayah }: AyahRef) {

@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   ayahAt,
-  ayahCount,
   ayahIndex,
   formatPassage,
   parseNumber,
   parsePassage,
+  passageAt,
   PassageError,
+  passageIn,
   passageProblem,
   TOTAL_AYAHS,
 } from '.';
@@ -16,8 +17,7 @@ import {
 const SEED = { seed: 114 };
 
 const passages = fc.tuple(fc.nat(TOTAL_AYAHS - 1), fc.nat(49)).map(([index, more]) => {
-  const { surah, ayah } = ayahAt(index);
-  return { surah, startAyah: ayah, endAyah: Math.min(ayah + more, ayahCount(surah)) };
+  return passageAt({ startIndex: index, endIndex: Math.min(index + more, TOTAL_AYAHS - 1) });
 });
 
 test('reads a passage as people type it', () => {
@@ -56,7 +56,7 @@ test('names what is wrong with a passage', () => {
     '112:4-1': /starts after it ends/,
     '2:1-51': /51 ayahs, and the limit is 50/,
     '2': /286 ayahs/,
-    '112:1-113:2': /another surah/,
+    '113:1-112:2': /starts after it ends/,
     '112-114': /not a passage/,
     '112:1,3': /not a passage/,
     '112:': /not a passage/,
@@ -69,9 +69,9 @@ test('names what is wrong with a passage', () => {
 });
 
 test('allows 50 ayahs, and more when the limit is lifted', () => {
-  assert.equal(passageProblem({ surah: 2, startAyah: 1, endAyah: 50 }), null);
-  assert.equal(passageProblem({ surah: 2, startAyah: 1, endAyah: 286 }, Infinity), null);
-  assert.equal(passageProblem({ surah: 2, startAyah: 1.5, endAyah: NaN }), 'startOutOfRange');
+  assert.equal(passageProblem(passageIn(2, 1, 50)), null);
+  assert.equal(passageProblem(passageIn(2, 1, 286), Infinity), null);
+  assert.equal(passageProblem(passageIn(2, 1.5, NaN)), 'startOutOfRange');
 });
 
 test('reads back any passage that it writes', () => {

@@ -72,7 +72,7 @@ test('stops at 15 minutes, and shortens the passage by itself', async () => {
   assert.deepEqual(seen.ends, ['limit']);
   await recording.finish();
   const [{ durationMs, passage, score }] = await app.library.history();
-  assert.deepEqual([durationMs, passage.endAyah, score], [MAX_TAKE_MS, 2, 100]);
+  assert.deepEqual([durationMs, passage.end.ayah, score], [MAX_TAKE_MS, 2, 100]);
 });
 
 test('a microphone that stops sending is an interruption, and the take can still be graded', async (t) => {
@@ -102,7 +102,7 @@ test('exact zeros are an interruption only where the system sends them for one',
 test('after a crash the take is offered, and graded with its own date and peeks', async (t) => {
   t.mock.timers.enable({ apis: ['setInterval'] });
   const { app, microphone, seen, newRecorder, start } = await setUp();
-  const { id } = await start().then((recording) => (recording.markAssisted([2]), recording));
+  const { id } = await start().then((recording) => (recording.markAssisted([{ surah: 112, ayah: 2 }]), recording));
   microphone.say(voice(5));
   await until(async () => (await countSamples(app.disk, audioFileOf(id))) > 4.9 * 16000);
 
@@ -115,7 +115,10 @@ test('after a crash the take is offered, and graded with its own date and peeks'
   const progress: number[] = [];
   await recorder.gradeUnfinished(id, (fraction) => progress.push(fraction));
   const { day, assistedAyahs } = (await app.library.recitation(id))!;
-  assert.deepEqual([day, assistedAyahs, progress.at(-1), await recorder.unfinished()], ['2027-03-01', [2], 1, []]);
+  assert.deepEqual(
+    [day, assistedAyahs, progress.at(-1), await recorder.unfinished()],
+    ['2027-03-01', [{ surah: 112, ayah: 2 }], 1, []],
+  );
   assert.ok(seen.samples > 4.9 * 16000);
 });
 

@@ -1,5 +1,5 @@
 import type { Device, FileStore, Microphone } from '../platform/types';
-import { passageAyahs } from '../quran';
+import { ayahAt, indexOfAyah, passageAyahs, type AyahRef } from '../quran';
 import { audioFileOf, type StoredTake, type TakeOutcome, type Takes } from '../storage';
 import { AudioFileWriter, samplesToMs } from './audio-file';
 import { meterLevel, startCapture, type Capture } from './capture';
@@ -56,8 +56,8 @@ export class Recording {
   }
 
   /** The user looked at the text, so these ayahs will not rise. */
-  markAssisted(ayahs: readonly number[] = passageAyahs(this.take.passage).map(({ ayah }) => ayah)): void {
-    for (const ayah of ayahs) this.assisted.add(ayah);
+  markAssisted(ayahs: readonly AyahRef[] = passageAyahs(this.take.passage)): void {
+    for (const ayah of ayahs) this.assisted.add(indexOfAyah(ayah));
     // Written now in case of a crash, and again at Stop, where a failure can be shown.
     this.saveAssisted().catch(() => undefined);
   }
@@ -135,6 +135,6 @@ export class Recording {
   }
 
   private saveAssisted(): Promise<void> {
-    return this.tools.takes.setAssisted(this.id, [...this.assisted]);
+    return this.tools.takes.setAssisted(this.id, [...this.assisted].map(ayahAt));
   }
 }

@@ -1,4 +1,4 @@
-import { ayahIndex, type AyahRef } from '../quran';
+import { ayahAt, type AyahRef } from '../quran';
 import { dayNumber, dayOfNumber, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
@@ -10,10 +10,10 @@ export const OUTCOME = { perfect: 'p', unproven: 'u', mistake: 'm' } as const;
 
 /** One recitation, as revision sees it. */
 export interface Review {
-  surah: number;
-  startAyah: number;
+  /** Of its first ayah in the whole Quran. */
+  startIndex: number;
   day: Day;
-  /** An OUTCOME for each ayah from `startAyah` on. */
+  /** An OUTCOME for each ayah from the first on. */
   outcomes: string;
 }
 
@@ -40,22 +40,21 @@ export class Deck {
   private readonly masteredIn = new Map<number, number>();
   private masteredTotal = 0;
 
-  review({ surah, startAyah, day, outcomes }: Review): void {
+  review({ startIndex, day, outcomes }: Review): void {
     const today = dayNumber(day);
-    const firstIndex = ayahIndex(surah, startAyah);
-    let gained = 0;
     for (let i = 0; i < outcomes.length; i++) {
-      let card = this.states.get(firstIndex + i);
+      let card = this.states.get(startIndex + i);
       if (!card) {
-        card = { surah, ayah: startAyah + i, step: 0, due: today + 1, reviewed: today, moved: today, perfectCount: 0 };
-        this.states.set(firstIndex + i, card);
+        card = { ...ayahAt(startIndex + i), step: 0, due: today + 1, reviewed: today, moved: today, perfectCount: 0 };
+        this.states.set(startIndex + i, card);
       }
-      if (card.step >= MASTERED_STEP) gained--;
+      const wasMastered = card.step >= MASTERED_STEP;
       reviewCard(card, outcomes.charAt(i), today);
-      if (card.step >= MASTERED_STEP) gained++;
+      const gained = Number(card.step >= MASTERED_STEP) - Number(wasMastered);
+      if (gained === 0) continue;
+      this.masteredIn.set(card.surah, this.mastered(card.surah) + gained);
+      this.masteredTotal += gained;
     }
-    this.masteredIn.set(surah, this.mastered(surah) + gained);
-    this.masteredTotal += gained;
   }
 
   /** The number of mastered ayahs in a surah, or in all. */

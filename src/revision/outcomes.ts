@@ -1,20 +1,21 @@
-import { ayahWords, type Passage } from '../quran';
+import { ayahWords, indexOfAyah, rangeOf, type AyahRef, type Passage } from '../quran';
 import { OUTCOME } from './cards';
 
 /** A wrong ending is no mistake for a card, so only the type counts. An extra word has the ayah of the word before. */
 export function ayahOutcomes(
-  { surah, startAyah, endAyah }: Passage,
-  marks: readonly { ayah: number; wordIndex: number; type: string }[],
-  assistedAyahs: readonly number[],
+  passage: Passage,
+  marks: readonly (AyahRef & { wordIndex: number; type: string })[],
+  assistedAyahs: readonly AyahRef[],
 ): string {
-  const mistaken = new Set(marks.filter(({ type }) => type !== 'ok').map(({ ayah }) => ayah));
-  const unproven = new Set(assistedAyahs);
+  const { startIndex, endIndex } = rangeOf(passage);
+  const mistaken = new Set(marks.filter(({ type }) => type !== 'ok').map(indexOfAyah));
+  const unproven = new Set(assistedAyahs.map(indexOfAyah));
   // Stopping on purpose can leave the last ayah half said.
-  if (marks.at(-1)?.wordIndex !== ayahWords(surah, endAyah).length) unproven.add(endAyah);
+  if (marks.at(-1)?.wordIndex !== ayahWords(passage.end.surah, passage.end.ayah).length) unproven.add(endIndex);
   let outcomes = '';
-  for (let ayah = startAyah; ayah <= endAyah; ayah++) {
-    if (mistaken.has(ayah)) outcomes += OUTCOME.mistake;
-    else outcomes += unproven.has(ayah) ? OUTCOME.unproven : OUTCOME.perfect;
+  for (let index = startIndex; index <= endIndex; index++) {
+    if (mistaken.has(index)) outcomes += OUTCOME.mistake;
+    else outcomes += unproven.has(index) ? OUTCOME.unproven : OUTCOME.perfect;
   }
   return outcomes;
 }

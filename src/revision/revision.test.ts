@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { ayahWords, passageAyahs, passageProblem, SURAHS, wholeSurah } from '../quran';
+import { ayahIndex, ayahWords, passageAyahs, passageIn, passageProblem, SURAHS, wholeSurah } from '../quran';
 import { MAX_PASSAGE_WORDS } from './due';
 import {
   activityMilestones,
@@ -19,7 +19,11 @@ import {
 fc.configureGlobal({ seed: 112 });
 
 const day = (offset: number) => addDays('2027-01-01', offset);
-const review = (offset: number, outcomes: string): Review => ({ surah: 112, startAyah: 1, day: day(offset), outcomes });
+const review = (offset: number, outcomes: string): Review => ({
+  startIndex: ayahIndex(112, 1),
+  day: day(offset),
+  outcomes,
+});
 /** The first card's step and due date after reviews written like '0p 1p 2m'. */
 function after(history: string) {
   const [card] = replay(history.split(' ').map((entry) => review(parseInt(entry), entry.slice(-1))));
@@ -68,16 +72,17 @@ describe('cards', () => {
 
   test('only the type of a mark counts, and a mistake outweighs a peek', () => {
     const marks = [
-      { ayah: 1, wordIndex: 1, type: 'ok', endingWrong: true },
-      { ayah: 2, wordIndex: 1, type: 'extra' },
-      { ayah: 3, wordIndex: 1, type: 'missed' },
-      { ayah: 4, wordIndex: 5, type: 'ok' },
+      { surah: 112, ayah: 1, wordIndex: 1, type: 'ok', endingWrong: true },
+      { surah: 112, ayah: 2, wordIndex: 1, type: 'extra' },
+      { surah: 112, ayah: 3, wordIndex: 1, type: 'missed' },
+      { surah: 112, ayah: 4, wordIndex: 5, type: 'ok' },
     ];
-    assert.equal(ayahOutcomes(wholeSurah(112), marks, [3, 4]), 'pmmu');
+    assert.equal(ayahOutcomes(wholeSurah(112), marks, passageAyahs(passageIn(112, 3, 4))), 'pmmu');
   });
 
   test('an ayah that the user stopped halfway through does not rise', () => {
-    const endingAt = (wordIndex: number) => ayahOutcomes(wholeSurah(112), [{ ayah: 4, wordIndex, type: 'ok' }], []);
+    const endingAt = (wordIndex: number) =>
+      ayahOutcomes(wholeSurah(112), [{ surah: 112, ayah: 4, wordIndex, type: 'ok' }], []);
     assert.deepEqual([endingAt(4), endingAt(5)], ['pppu', 'pppp']);
   });
 
@@ -130,9 +135,9 @@ describe('due passages', () => {
 
   test('are runs within a surah, the longest-waiting first', () => {
     assert.deepEqual(duePassages(cards, day(2)), [
-      { surah: 113, startAyah: 5, endAyah: 5, dueDate: day(0) },
-      { surah: 112, startAyah: 1, endAyah: 2, dueDate: day(1) },
-      { surah: 112, startAyah: 4, endAyah: 4, dueDate: day(2) },
+      { ...passageIn(113, 5), dueDate: day(0) },
+      { ...passageIn(112, 1, 2), dueDate: day(1) },
+      { ...passageIn(112, 4), dueDate: day(2) },
     ]);
   });
 
@@ -151,7 +156,7 @@ describe('due passages', () => {
 
   test('the forecast grows as more falls due', () => {
     const ranges = forecast(cards.slice(0, 4), day(0), 3).map(
-      ({ passage }) => passage && [passage.startAyah, passage.endAyah],
+      ({ passage }) => passage && [passage.start.ayah, passage.end.ayah],
     );
     assert.deepEqual(ranges, [null, [2, 2], [1, 2]]);
   });

@@ -1,7 +1,7 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
 import { grade } from '../grading';
 import { listenTo } from '../node/listen';
-import { ayahWords, type AyahRef } from '../quran';
+import { ayahWords, passageIn, type AyahRef } from '../quran';
 import type { Recogniser } from '../recognition';
 
 export interface Recording {
@@ -43,7 +43,7 @@ export async function wordSpans(
   { surah, ayah }: AyahRef,
   getRecogniser: () => Promise<Recogniser>,
 ): Promise<(Span | null)[]> {
-  const passage = { surah, startAyah: ayah, endAyah: ayah };
+  const passage = passageIn(surah, ayah);
   const result = grade(await listenTo([{ ...recording, progress: 1 }], passage, getRecogniser), 'easy');
   if (result.status !== 'graded' || result.otherPassage) return ayahWords(surah, ayah).map(() => null);
   const heard = result.marks

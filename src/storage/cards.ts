@@ -1,5 +1,5 @@
 import type { Mode } from '../grading/types';
-import { SURAHS, type Passage } from '../quran';
+import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange } from '../quran';
 import { Deck, MASTERED_STEP, masteryMilestones, replay, type Card, type MilestoneCode } from '../revision';
 import { award } from './milestones';
 import type { Db } from './schema';
@@ -19,7 +19,7 @@ const reviews = (db: Db) =>
   db
     .selectFrom('recitation')
     .innerJoin('result', 'result.recitationId', 'recitation.id')
-    .select(['surah', 'startAyah', 'day', 'outcomes'])
+    .select(['startIndex', 'endIndex', 'day', 'outcomes'])
     .where('counts', '=', 1)
     .orderBy('createdAt')
     .orderBy('seq');
@@ -34,21 +34,21 @@ async function insertCards(trx: Db, cards: Card[]): Promise<void> {
 }
 
 /** An ayah's card depends only on the recitations that include it, so only those are replayed. */
-export async function replayPassage(trx: Db, { surah, startAyah, endAyah }: Passage): Promise<void> {
+export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
+  const passage = passageAt(range);
+  const { start, end } = passage;
   const overlapping = await reviews(trx)
-    .where('surah', '=', surah)
-    .where('startAyah', '<=', endAyah)
-    .where('endAyah', '>=', startAyah)
+    .where('startIndex', '<=', range.endIndex)
+    .where('endIndex', '>=', range.startIndex)
     .execute();
   await trx
     .deleteFrom('card')
-    .where('surah', '=', surah)
-    .where('ayah', '>=', startAyah)
-    .where('ayah', '<=', endAyah)
+    .where((eb) => eb(eb.refTuple('surah', 'ayah'), '>=', eb.tuple(start.surah, start.ayah)))
+    .where((eb) => eb(eb.refTuple('surah', 'ayah'), '<=', eb.tuple(end.surah, end.ayah)))
     .execute();
   await insertCards(
     trx,
-    replay(overlapping).filter(({ ayah }) => ayah >= startAyah && ayah <= endAyah),
+    replay(overlapping).filter((card) => inPassage(passage, card)),
   );
 }
 
@@ -61,8 +61,10 @@ export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
     const page = await reviews(trx).select('createdAt').limit(REVIEWS_AT_ONCE).offset(offset).execute();
     for (const review of page) {
       deck.review(review);
-      for (const code of masteryMilestones(review.surah, deck.mastered(review.surah), deck.mastered())) {
-        if (!reached.has(code)) reached.set(code, review.createdAt);
+      for (const surah of surahsOf(passageAt(review))) {
+        for (const code of masteryMilestones(surah, deck.mastered(surah), deck.mastered())) {
+          if (!reached.has(code)) reached.set(code, review.createdAt);
+        }
       }
     }
     more = page.length === REVIEWS_AT_ONCE;

@@ -1,4 +1,5 @@
 import type { Graded, Mode } from '../grading/types';
+import { surahsOf } from '../quran';
 import { activityMilestones, masteryMilestones } from '../revision';
 import { mastery, replayPassage } from './cards';
 import { award, EVERY_MODE } from './milestones';
@@ -28,5 +29,8 @@ export async function derive(trx: Db, record: StoredRecitation, graded: Graded, 
   if (await isRegradeOwed(trx)) return;
   const surahs = await mastery(trx);
   const inAll = surahs.reduce((sum, { mastered }) => sum + mastered, 0);
-  await award(trx, masteryMilestones(row.surah, surahs[row.surah - 1]?.mastered ?? 0, inAll), mode, row.createdAt);
+  const reached = surahsOf(graded.passage).flatMap((surah) =>
+    masteryMilestones(surah, surahs[surah - 1]?.mastered ?? 0, inAll),
+  );
+  await award(trx, reached, mode, row.createdAt);
 }

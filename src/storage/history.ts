@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
-import type { Passage } from '../quran';
+import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage } from '../quran';
 import type { Day } from '../revision';
 import { gradeRecord, loadRecords, movesCards, type Grader } from './results';
 import type { Db } from './schema';
@@ -28,7 +29,7 @@ export interface Recitation extends RecitationSummary {
   grade: Graded;
   choices: Choices;
   confirmed: boolean;
-  assistedAyahs: number[];
+  assistedAyahs: AyahRef[];
 }
 
 export interface HistoryQuery {
@@ -44,6 +45,11 @@ export interface ScorePoint {
   score: number;
 }
 
+function touching(surah: number) {
+  const { startIndex, endIndex } = rangeOf(wholeSurah(surah));
+  return sql<boolean>`startIndex <= ${endIndex} and endIndex >= ${startIndex}`;
+}
+
 const newestFirst = (db: Db) =>
   db
     .selectFrom('recitation')
@@ -53,13 +59,13 @@ const newestFirst = (db: Db) =>
 
 const summaries = (db: Db) =>
   newestFirst(db)
-    .select(['id', 'seq', 'surah', 'startAyah', 'createdAt', 'day', 'durationMs', 'audioBytes'])
+    .select(['id', 'seq', 'startIndex', 'createdAt', 'day', 'durationMs', 'audioBytes'])
     .select(['mode', 'score', 'clarityLevel', 'outcomes', 'counts']);
 
 type SummaryRow = Awaited<ReturnType<ReturnType<typeof summaries>['executeTakeFirstOrThrow']>>;
 
-function toSummary({ surah, startAyah, outcomes, counts, audioBytes, ...rest }: SummaryRow): RecitationSummary {
-  const passage = { surah, startAyah, endAyah: startAyah + outcomes.length - 1 };
+function toSummary({ startIndex, outcomes, counts, audioBytes, ...rest }: SummaryRow): RecitationSummary {
+  const passage = passageAt({ startIndex, endIndex: startIndex + outcomes.length - 1 });
   return { ...rest, passage, counts: counts === 1, hasAudio: audioBytes !== null };
 }
 
@@ -68,14 +74,14 @@ export async function history(
   { surah, before, limit = PAGE_SIZE }: HistoryQuery,
 ): Promise<RecitationSummary[]> {
   let query = summaries(db).limit(limit);
-  if (surah !== undefined) query = query.where('surah', '=', surah);
+  if (surah !== undefined) query = query.where(touching(surah));
   if (before)
     query = query.where((eb) => eb(eb.refTuple('createdAt', 'seq'), '<', eb.tuple(before.createdAt, before.seq)));
   return (await query.execute()).map(toSummary);
 }
 
 export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {
-  const latest = newestFirst(db).select(['id', 'createdAt', 'score']).where('surah', '=', surah).limit(CHART_POINTS);
+  const latest = newestFirst(db).select(['id', 'createdAt', 'score']).where(touching(surah)).limit(CHART_POINTS);
   return (await latest.execute()).reverse();
 }
 

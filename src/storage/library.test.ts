@@ -6,7 +6,7 @@ import { until } from '../../test/platform/support/device';
 import { Disk, openSqlite } from '../../test/platform/support/disk';
 import { TestLibrary } from '../../test/platform/support/library';
 import type { Mode } from '../grading/types';
-import { formatPassage } from '../quran';
+import { formatPassage, wholeSurah } from '../quran';
 import { addDays } from '../revision';
 import { connect } from './connect';
 import { migrate, MIGRATIONS } from './migrations';
@@ -50,12 +50,12 @@ describe('revision', () => {
     const app = await TestLibrary.open();
     await app.on(day(0)).recite('112:1-4');
     const first = await app.library.today();
-    assert.deepEqual([first.due, first.next], [[], { surah: 112, startAyah: 1, endAyah: 4, dueDate: day(1) }]);
+    assert.deepEqual([first.due, first.next], [[], { ...wholeSurah(112), dueDate: day(1) }]);
     assert.deepEqual((await app.on(day(1)).library.today()).due.map(formatPassage), ['112:1-4']);
     await app.recite('112:1-4', { mistakes: [2], assisted: [4] });
     assert.deepEqual(await steps(app.library), [1, 0, 1, 0]);
     assert.deepEqual(
-      (await app.on(day(2)).library.today()).due.map(({ startAyah }) => startAyah),
+      (await app.on(day(2)).library.today()).due.map(({ start }) => start.ayah),
       [2, 4],
     );
   });
@@ -110,7 +110,7 @@ describe('revision', () => {
     const id = await app.recite('112:1-4', { lastHeard: 2 });
     await app.library.setChoices(id, { stoppedOnPurpose: true });
     const [{ passage, score }] = await app.library.history();
-    assert.deepEqual([passage.endAyah, score, await steps(app.library)], [2, 100, [0, 0]]);
+    assert.deepEqual([passage.end.ayah, score, await steps(app.library)], [2, 100, [0, 0]]);
     assert.equal((await app.library.setChoices(id, {})).score, 50);
     assert.equal((await steps(app.library)).length, 4);
   });

@@ -8,18 +8,18 @@ export type Migration = readonly string[];
 export const MIGRATIONS: readonly Migration[] = [
   [
     `create table take (
-      id text primary key, surah integer not null, startAyah integer not null, endAyah integer not null,
+      id text primary key, startIndex integer not null, endIndex integer not null,
       createdAt integer not null, day text not null, assistedAyahs text not null
     ) strict`,
     `create table recitation (
       seq integer primary key, id text not null unique,
-      surah integer not null, startAyah integer not null, endAyah integer not null,
+      startIndex integer not null, endIndex integer not null,
       createdAt integer not null, day text not null, assistedAyahs text not null,
       durationMs integer not null, audioBytes integer,
       choices text not null, confirmed integer not null, inStreak integer not null
     ) strict`,
     'create index recitation_by_time on recitation (createdAt)',
-    'create index recitation_by_surah on recitation (surah, createdAt)',
+    'create index recitation_by_passage on recitation (startIndex, endIndex)',
     `create table evidence (
       recitationId text primary key references recitation (id) on delete cascade, json text not null
     ) strict`,

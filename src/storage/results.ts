@@ -1,5 +1,6 @@
 import type { Evidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
+import type { AyahRef } from '../quran';
 import { ayahOutcomes } from '../revision';
 import type { Db } from './schema';
 
@@ -11,7 +12,7 @@ export interface StoredRecitation {
   evidence: Evidence;
   choices: Choices;
   confirmed: boolean;
-  assistedAyahs: number[];
+  assistedAyahs: AyahRef[];
 }
 
 export async function loadRecords(db: Db, ids: readonly string[]): Promise<StoredRecitation[]> {
@@ -26,7 +27,7 @@ export async function loadRecords(db: Db, ids: readonly string[]): Promise<Store
     evidence: JSON.parse(row.json) as Evidence,
     choices: JSON.parse(row.choices) as Choices,
     confirmed: row.confirmed === 1,
-    assistedAyahs: JSON.parse(row.assistedAyahs) as number[],
+    assistedAyahs: JSON.parse(row.assistedAyahs) as AyahRef[],
   }));
 }
 

@@ -1,17 +1,15 @@
 import type { Generated, Kysely } from 'kysely';
 import type { ClarityLevel, Mode } from '../grading/types';
 import type { FileName } from '../platform/types';
+import type { IndexRange } from '../quran';
 import type { Card, Day, MilestoneCode } from '../revision';
 
 type Flag = 0 | 1;
 type Json = string;
 
 /** A recording that has begun and has not been graded yet. */
-interface TakeTable {
+interface TakeTable extends IndexRange {
   id: string;
-  surah: number;
-  startAyah: number;
-  endAyah: number;
   createdAt: number;
   day: Day;
   assistedAyahs: Json;

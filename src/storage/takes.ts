@@ -1,7 +1,7 @@
 import type { Evidence } from '../grading';
 import type { Choices } from '../grading/types';
 import { localDay } from '../platform/local-time';
-import type { Passage } from '../quran';
+import { passageAt, passageBetween, rangeOf, type AyahRef, type Passage } from '../quran';
 import type { MilestoneCode } from '../revision';
 import { audioFileOf, discardFiles } from './audio-files';
 import { derive } from './derive';
@@ -31,18 +31,18 @@ export type TakeOutcome = { status: 'saved'; id: string; newMilestones: Mileston
 export class Takes {
   constructor(private readonly store: Store) {}
 
-  async begin({ surah, startAyah, endAyah }: Passage): Promise<StoredTake> {
-    const passage = { surah, startAyah, endAyah };
+  async begin({ start, end }: Passage): Promise<StoredTake> {
+    const passage = passageBetween(start, end);
     const id = this.store.newId();
     const createdAt = this.store.now();
     await this.store.db
       .insertInto('take')
-      .values({ id, ...passage, createdAt, day: localDay(createdAt), assistedAyahs: '[]' })
+      .values({ id, ...rangeOf(passage), createdAt, day: localDay(createdAt), assistedAyahs: '[]' })
       .execute();
     return { id, passage, createdAt };
   }
 
-  async setAssisted(id: string, ayahs: readonly number[]): Promise<void> {
+  async setAssisted(id: string, ayahs: readonly AyahRef[]): Promise<void> {
     await this.store.db
       .updateTable('take')
       .set({ assistedAyahs: JSON.stringify(ayahs) })
@@ -52,11 +52,7 @@ export class Takes {
 
   async list(): Promise<StoredTake[]> {
     const rows = await this.store.db.selectFrom('take').selectAll().orderBy('createdAt', 'desc').execute();
-    return rows.map(({ id, surah, startAyah, endAyah, createdAt }) => ({
-      id,
-      passage: { surah, startAyah, endAyah },
-      createdAt,
-    }));
+    return rows.map((row) => ({ id: row.id, passage: passageAt(row), createdAt: row.createdAt }));
   }
 
   async save(id: string, { evidence, durationMs, choices }: FinishedTake): Promise<TakeOutcome> {
@@ -83,7 +79,7 @@ export class Takes {
       const earned = async () =>
         (await milestones(trx, mode)).filter(({ achievedAt }) => achievedAt !== null).map(({ code }) => code);
       const before = await earned();
-      const assistedAyahs = JSON.parse(take.assistedAyahs) as number[];
+      const assistedAyahs = JSON.parse(take.assistedAyahs) as AyahRef[];
       await derive(trx, { id, evidence, choices, confirmed: false, assistedAyahs }, graded, mode);
       return { status: 'saved', id, newMilestones: (await earned()).filter((code) => !before.includes(code)) };
     });

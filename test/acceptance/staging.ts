@@ -44,7 +44,7 @@ export async function withSimilarLetter() {
   const listen = (samples: Float32Array, { surah, ayah }: SpokenWord) =>
     listenTo(
       [{ samples: samples.slice(), sampleRate: RATE, progress: 1 }],
-      { surah, startAyah: ayah, endAyah: ayah },
+      { start: { surah, ayah }, end: { surah, ayah } },
       async () => recogniser,
     );
 

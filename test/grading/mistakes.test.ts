@@ -181,14 +181,14 @@ describe('the result', () => {
     const evidence = evidenceOf('112', ayahs('112:1-2'));
     const [asIs, stopped] = [{}, { stoppedOnPurpose: true }].map((choices) => grade(evidence, 'medium', choices));
     assert.ok(asIs?.status === 'graded' && stopped?.status === 'graded');
-    assert.deepEqual([asIs.score, asIs.stoppedEarly, asIs.passage.endAyah], [40, true, 4]);
-    assert.deepEqual([stopped.score, stopped.passage.endAyah, stopped.marks.length], [100, 2, 6]);
+    assert.deepEqual([asIs.score, asIs.stoppedEarly, asIs.passage.end.ayah], [40, true, 4]);
+    assert.deepEqual([stopped.score, stopped.passage.end.ayah, stopped.marks.length], [100, 2, 6]);
   });
 
   test('an overrule goes either way, and holds in every mode', () => {
     const evidence = evidenceOf('112:3', words('112:3').toSpliced(2, 0, 'jamI3an'));
     for (const mode of MODES) {
-      const result = grade(evidence, mode, { overrules: { 'extra 1': true, '3:1': false } });
+      const result = grade(evidence, mode, { overrules: { 'extra 1': true, '112:3:1': false } });
       assert.ok(result.status === 'graded');
       assert.deepEqual([mistakesOf(result), result.score], [['wrong 3:1'], 75]);
     }

@@ -10,8 +10,8 @@ export const PAUSE = ' ';
 
 /** The sounds of each word of an ayah, said in one breath. `from` and `to` count words from 1. */
 export function words(ayah: string, from = 1, to = Infinity): string[] {
-  const { surah, startAyah } = parsePassage(ayah);
-  const said = ayahEntries(surah, startAyah).slice(from - 1, to);
+  const { start } = parsePassage(ayah);
+  const said = ayahEntries(start.surah, start.ayah).slice(from - 1, to);
   return said.map((entry, i) => {
     const word = pronunciations(entry)[0]!;
     return (

@@ -9,6 +9,7 @@ import {
   formatPassage,
   parsePassage,
   passageAyahs,
+  passageIn,
   SOUNDS,
   TOTAL_AYAHS,
 } from '../../src/quran';
@@ -18,7 +19,7 @@ const settings = { seed: 114, numRuns: 40 };
 
 const passages = fc.tuple(fc.nat(TOTAL_AYAHS - 1), fc.nat(2)).map(([index, more]) => {
   const { surah, ayah } = ayahAt(index);
-  return formatPassage({ surah, startAyah: ayah, endAyah: Math.min(ayah + more, ayahCount(surah)) });
+  return formatPassage(passageIn(surah, ayah, Math.min(ayah + more, ayahCount(surah))));
 });
 
 test('any passage, recited as written, is perfect in Hard, with its words timed in order', () => {

@@ -38,7 +38,7 @@ export const queries = createApi({
           library.milestones(),
           library.history({ limit: 20 }),
         ]);
-        return { mastery, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.surah))] };
+        return { mastery, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
       }),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       space: query(({ library }) => library.space()),

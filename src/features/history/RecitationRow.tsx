@@ -18,7 +18,7 @@ export function RecitationRow({
       aria-label={pair(pair(passageName(passage), percent(score)), detail)}
       title={passageName(passage)}
       detail={detail}
-      leading={<SurahNumber surah={passage.surah} />}
+      leading={<SurahNumber surah={passage.start.surah} />}
       trailing={
         <Text variant="heading" colour={counts ? (score === 100 ? 'accent' : 'ink') : 'muted'}>
           {percent(score)}

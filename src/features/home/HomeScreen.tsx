@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/state/hooks';
 import { useTodayQuery, useUnfinishedTakesQuery } from '../../app/state/queries';
 import { dayName, pair, passageLength, passageName, shortDate } from '../../i18n/format';
-import type { Passage } from '../../quran';
+import { countAyahs, formatPassage, type Passage } from '../../quran';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Notice } from '../../ui/Notice';
@@ -52,13 +52,13 @@ export function HomeScreen() {
   const query = useTodayQuery();
   if (!query.data) return <Unloaded query={query} />;
   const { day, streak, recitedToday, recentDays, due, next, offerCleanUp } = query.data;
-  const dueAyahs = due.reduce((sum, { startAyah, endAyah }) => sum + endAyah - startAyah + 1, 0);
+  const dueAyahs = due.reduce((sum, passage) => sum + countAyahs(passage), 0);
 
-  const passageRow = ({ surah, startAyah, endAyah }: Passage, when: string) => {
-    const passage = { surah, startAyah, endAyah };
+  const passageRow = ({ start, end }: Passage, when: string) => {
+    const passage = { start, end };
     return (
       <SurahRow
-        surah={surah}
+        surah={start.surah}
         title={passageName(passage)}
         detail={pair(passageLength(passage), when)}
         onPress={() => navigation.navigate('Recite', { passage })}
@@ -71,7 +71,7 @@ export function HomeScreen() {
       <TodayCover day={day} streak={streak} recitedToday={recitedToday} recentDays={recentDays} />
       <FlatList
         data={due}
-        keyExtractor={({ surah, startAyah }) => `${surah}:${startAyah}`}
+        keyExtractor={formatPassage}
         contentContainerStyle={[listContent, styles.list]}
         ListHeaderComponent={
           <>

@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { surahName } from '../../i18n/format';
-import { wholeSurah } from '../../quran';
+import { passageAyahs, wholeSurah } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColours } from '../../ui/use-theme';
-import { ayahNumbers } from '../common/ayah-numbers';
 import { useChoosePlaylist } from './use-choose-playlist';
 
 export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyahs'>) {
   const { t } = useTranslation();
   const colours = useColours();
   const { surah, ayahs } = route.params;
-  const all = ayahNumbers(wholeSurah(surah));
+  const all = passageAyahs(wholeSurah(surah)).map(({ ayah }) => ayah);
   const [chosen, setChosen] = useState(() => new Set(ayahs));
   const choosePlaylist = useChoosePlaylist();
   const width = Math.min(useWindowDimensions().width, size.content) - 2 * space.gutter + space.sm;

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useServices } from '../../app/state/hooks';
@@ -7,7 +7,7 @@ import type { Playlist } from '../../app/state/slices';
 import { i18n } from '../../i18n';
 import { pair, passageName, surahName } from '../../i18n/format';
 import type { ListenItem } from '../../playback';
-import type { AyahRef } from '../../quran';
+import { passageIn, type AyahRef } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Dock, Header, Screen } from '../../ui/Screen';
@@ -22,7 +22,7 @@ const { t: translate } = i18n;
 function playlistName({ surah, ayahs }: Playlist): string {
   const [startAyah, endAyah] = [Math.min(...ayahs), Math.max(...ayahs)];
   return endAyah - startAyah + 1 === ayahs.length
-    ? passageName({ surah, startAyah, endAyah })
+    ? passageName(passageIn(surah, startAyah, endAyah))
     : translate('listen.chosen', { surah: surahName(surah), ayahs: translate('units.ayahs', { count: ayahs.length }) });
 }
 
@@ -43,6 +43,7 @@ export function ListenScreen() {
   const { status, current, pass, failure } = useAppSelector(({ player }) => player.queue);
   const repeatCount = useAppSelector(({ settings }) => settings.repeatCount);
   const { surah, ayahs } = playlist;
+  const shown = useMemo(() => ayahs.map((ayah) => ({ surah, ayah })), [surah, ayahs]);
 
   // Outside the tabs, leaving would take the only controls away.
   useEffect(() => (inTabs ? undefined : () => listenQueue.stop()), [inTabs, listenQueue]);
@@ -93,9 +94,8 @@ export function ListenScreen() {
         }
       />
       <Mushaf
-        surah={surah}
-        ayahs={ayahs}
-        focus={current ?? { ayah: ayahs[0] ?? 1, lastAyah: ayahs.at(-1) }}
+        ayahs={shown}
+        focus={current ?? { surah, ayah: ayahs[0] ?? 1, last: shown.at(-1) }}
         basmalaHighlighted={current?.basmala}
         lookOf={lookOf}
       />

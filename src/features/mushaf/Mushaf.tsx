@@ -1,6 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { getPage, pageOf } from '../../quran';
+import { getPage, pageOf, type AyahRef } from '../../quran';
 import { size } from '../../ui/theme';
 import { pageGeometry } from './geometry';
 import type { LookOf } from './looks';
@@ -8,9 +8,8 @@ import { MushafPage } from './MushafPage';
 import { useFollow, type Focus } from './use-follow';
 
 interface Props {
-  surah: number;
   /** The pages that hold these are shown. */
-  ayahs: readonly number[];
+  ayahs: readonly AyahRef[];
   /** Brought into view whenever it changes. */
   focus: Focus;
   basmalaHighlighted?: boolean;
@@ -37,14 +36,15 @@ export const Mushaf = memo(function Mushaf(props: Props) {
   );
 });
 
-function Pages({ surah, ayahs, focus, basmalaHighlighted, lookOf, frame }: Props & { frame: LayoutRectangle }) {
+function Pages({ ayahs, focus, basmalaHighlighted, lookOf, frame }: Props & { frame: LayoutRectangle }) {
   const screen = useWindowDimensions();
   const wholePageFits = Math.max(LARGE_PHONE, (screen.height - CHROME_HEIGHT) / PAGE_ASPECT);
   const width = Math.floor(Math.min(frame.width - 2 * MARGIN, size.content, wholePageFits));
   const geometry = useMemo(() => pageGeometry(width), [width]);
-  const pages = useMemo(() => [...new Set(ayahs.map((ayah) => pageOf(surah, ayah)))].map(getPage), [surah, ayahs]);
+  const pages = useMemo(() => [...new Set(ayahs.map(({ surah, ayah }) => pageOf(surah, ayah)))].map(getPage), [ayahs]);
+  const surahs = useMemo(() => [...new Set(ayahs.map(({ surah }) => surah))], [ayahs]);
 
-  const { list, onScroll } = useFollow(pages, surah, focus, geometry, frame.height);
+  const { list, onScroll } = useFollow(pages, focus, geometry, frame.height);
   const { height } = geometry;
 
   return (
@@ -62,8 +62,8 @@ function Pages({ surah, ayahs, focus, basmalaHighlighted, lookOf, frame }: Props
         <MushafPage
           page={item}
           geometry={geometry}
-          surah={surah}
-          basmalaHighlighted={basmalaHighlighted}
+          surahs={surahs}
+          highlightedBasmala={basmalaHighlighted ? focus.surah : undefined}
           lookOf={lookOf}
         />
       )}

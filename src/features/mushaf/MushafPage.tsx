@@ -15,9 +15,10 @@ import { Word } from './Word';
 interface Props {
   page: Page;
   geometry: Geometry;
-  /** The surah being read. Other surahs' headers are dimmed. */
-  surah: number;
-  basmalaHighlighted?: boolean;
+  /** The surahs being read. Other surahs' headers are dimmed. */
+  surahs: readonly number[];
+  /** The surah whose basmala is playing. */
+  highlightedBasmala?: number;
   lookOf: LookOf;
 }
 
@@ -46,8 +47,8 @@ function Line({ line, geometry, lookOf }: { line: TextLine; geometry: Geometry; 
 export const MushafPage = memo(function MushafPage({
   page,
   geometry: outer,
-  surah,
-  basmalaHighlighted,
+  surahs,
+  highlightedBasmala,
   lookOf,
 }: Props) {
   const { t } = useTranslation();
@@ -56,9 +57,11 @@ export const MushafPage = memo(function MushafPage({
   const geometry = opening ? openingGeometry(outer) : outer;
   const paper = { backgroundColor: colours.page, borderColor: colours.gilt };
 
+  const surah = surahs.find((each) => each >= page.surah) ?? page.surah;
+
   const lines = page.lines.map((line, index) => {
     if (line.kind === 'text') return <Line key={index} line={line} geometry={geometry} lookOf={lookOf} />;
-    const dimmed = line.surah !== surah;
+    const dimmed = !surahs.includes(line.surah);
     if (line.kind === 'header')
       return <SurahHeader key={index} surah={line.surah} dimmed={dimmed} geometry={geometry} />;
     return (
@@ -69,7 +72,7 @@ export const MushafPage = memo(function MushafPage({
         style={[
           styles.basmala,
           { fontSize: geometry.fontSize, lineHeight: geometry.lineHeight, color: colours[dimmed ? 'dimmed' : 'ink'] },
-          basmalaHighlighted && !dimmed && { backgroundColor: colours.accentWash },
+          line.surah === highlightedBasmala && { backgroundColor: colours.accentWash },
         ]}
       >
         {BASMALA}

@@ -1,30 +1,29 @@
 import { useEffect, useRef } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Page } from '../../quran';
+import { inPassage, type AyahRef, type Page } from '../../quran';
 import { lineSpan, type Geometry } from './geometry';
 
-/** One word, one ayah, or the ayahs up to `lastAyah`. */
-export interface Focus {
-  ayah: number;
+/** One word, one ayah, or the ayahs up to `last`. */
+export interface Focus extends AyahRef {
   wordIndex?: number;
-  lastAyah?: number;
+  last?: AyahRef;
 }
 
 /** Enough for a surah's header and basmala to show above its first ayah. */
 const LINES_ABOVE = 3.2;
 
 /** Where the focus starts and ends, measured down the list of pages. */
-function extentOf(pages: Page[], surah: number, { ayah, wordIndex, lastAyah = ayah }: Focus, geometry: Geometry) {
+function extentOf(pages: Page[], focus: Focus, geometry: Geometry) {
+  const { wordIndex, last = focus } = focus;
+  const passage = { start: focus, end: last };
   const edges = pages.flatMap((page, index) =>
     page.lines.flatMap((line, number) => {
       const held =
         line.kind === 'text' &&
         line.items.some(
           (item) =>
-            item.surah === surah &&
-            item.ayah >= ayah &&
-            item.ayah <= lastAyah &&
+            inPassage(passage, item) &&
             (wordIndex === undefined || (item.kind === 'word' && item.wordIndex === Math.max(1, wordIndex))),
         );
       return held ? lineSpan(page, number, geometry).map((y) => index * geometry.height + y) : [];
@@ -34,12 +33,12 @@ function extentOf(pages: Page[], surah: number, { ayah, wordIndex, lastAyah = ay
 }
 
 /** Scrolls the pages when the focus moves, or when something covers it. Otherwise they stay where the reader put them. */
-export function useFollow(pages: Page[], surah: number, focus: Focus, geometry: Geometry, height: number) {
+export function useFollow(pages: Page[], focus: Focus, geometry: Geometry, height: number) {
   const animated = !useReducedMotion();
   const list = useRef<FlatList<Page>>(null);
   const scrolled = useRef(0);
   const before = useRef<{ top: number; height: number; pages: Page[] }>(null);
-  const { top, bottom } = extentOf(pages, surah, focus, geometry);
+  const { top, bottom } = extentOf(pages, focus, geometry);
   const { lineHeight } = geometry;
 
   useEffect(() => {

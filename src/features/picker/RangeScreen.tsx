@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { pair, passageLength, passageName, surahName } from '../../i18n/format';
-import { getSurah, MAX_PASSAGE_AYAHS, parseNumber, passageProblem, wholeSurah, type Passage } from '../../quran';
+import {
+  getSurah,
+  MAX_PASSAGE_AYAHS,
+  parseNumber,
+  passageAyahs,
+  passageIn,
+  passageProblem,
+  wholeSurah,
+} from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { ayahNumbers } from '../common/ayah-numbers';
 import { useChoosePlaylist } from '../listen/use-choose-playlist';
 import { AyahField } from './AyahField';
 
@@ -27,7 +34,7 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
   const end = typedEnd ?? String(ayahCount <= limit ? ayahCount : portionEnd);
   const choosePlaylist = useChoosePlaylist();
 
-  const passage: Passage = { surah, startAyah: parseNumber(start) ?? 0, endAyah: parseNumber(end) ?? 0 };
+  const passage = passageIn(surah, parseNumber(start) ?? 0, parseNumber(end) ?? 0);
   const problem = passageProblem(passage, limit);
   const outside = (typed: string) =>
     parseNumber(typed) === null ? t('picker.problem.number') : t('picker.problem.outside', { last: ayahCount });
@@ -35,7 +42,7 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
   function endProblem() {
     if (problem === 'endOutOfRange') return outside(end);
     if (problem === 'startAfterEnd') return t('picker.problem.order');
-    if (problem === 'tooManyAyahs') return t('picker.problem.length', { limit, last: passage.startAyah + limit - 1 });
+    if (problem === 'tooManyAyahs') return t('picker.problem.length', { limit, last: passage.start.ayah + limit - 1 });
   }
 
   function setWholeSurah() {
@@ -43,7 +50,7 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
     setEnd(String(ayahCount));
   }
 
-  const listen = () => choosePlaylist({ surah, ayahs: ayahNumbers(passage) });
+  const listen = () => choosePlaylist({ surah, ayahs: passageAyahs(passage).map(({ ayah }) => ayah) });
   const chooseAyahs = () => navigation.navigate('ChooseAyahs', { surah, ayahs: [] });
 
   return (

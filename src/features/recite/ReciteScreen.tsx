@@ -5,11 +5,10 @@ import type { ScreenProps } from '../../app/routes';
 import { useAttempt, useServices, useSettings, useToast } from '../../app/state/hooks';
 import { passageLength, passageName } from '../../i18n/format';
 import { failureCode } from '../../platform/failure';
-import type { LineItem } from '../../quran';
+import { inPassage, passageAyahs, type LineItem } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Dock, Header, Screen } from '../../ui/Screen';
-import { ayahNumbers, inPassage } from '../common/ayah-numbers';
 import { Mushaf } from '../mushaf/Mushaf';
 import { Countdown } from './Countdown';
 import { TakeControls } from './TakeControls';
@@ -52,8 +51,8 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
     take.begin();
   }
 
-  const ayahs = useMemo(() => ayahNumbers(passage), [passage]);
-  const focus = useMemo(() => ({ ayah: passage.startAyah, lastAyah: passage.endAyah }), [passage]);
+  const ayahs = useMemo(() => passageAyahs(passage), [passage]);
+  const focus = useMemo(() => ({ ...passage.start, last: passage.end }), [passage]);
   const lookOf = useCallback(
     (item: LineItem) => ({ hidden: !peeking, dimmed: !inPassage(passage, item) }),
     [peeking, passage],
@@ -74,7 +73,7 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
         }
       />
       <View style={{ flex: 1 }}>
-        <Mushaf surah={passage.surah} ayahs={ayahs} focus={focus} lookOf={lookOf} />
+        <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} />
         {stage.name === 'countdown' && <Countdown count={stage.count} />}
       </View>
       <Dock>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useRecitationQuery } from '../../app/state/queries';
+import { passageAyahs } from '../../quran';
 import type { Recitation } from '../../storage';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { ayahNumbers } from '../common/ayah-numbers';
 import { Unloaded } from '../common/Unloaded';
 import { Mushaf } from '../mushaf/Mushaf';
 import { MistakeStepper } from './MistakeStepper';
@@ -36,7 +36,7 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
   const { grade } = recitation;
   const { passage } = grade;
   const marks = useMemo(() => review(grade.marks), [grade.marks]);
-  const ayahs = useMemo(() => ayahNumbers(passage), [passage]);
+  const ayahs = useMemo(() => passageAyahs(passage), [passage]);
   const { playWord, playAyah } = useWordPlayback(recitation.id);
 
   // The page stays where it is when the panel closes, so the last word that was chosen is kept.
@@ -62,12 +62,7 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
     <Screen>
       <ScoreCover recitation={recitation} onBack={() => navigation.goBack()} />
       {!selected && <ResultNotices recitation={recitation} newMilestones={route.params.newMilestones} />}
-      <Mushaf
-        surah={passage.surah}
-        ayahs={ayahs}
-        focus={chosen?.mark ?? { ayah: passage.startAyah, lastAyah: passage.endAyah }}
-        lookOf={lookOf}
-      />
+      <Mushaf ayahs={ayahs} focus={chosen?.mark ?? { ...passage.start, last: passage.end }} lookOf={lookOf} />
       <Dock>
         {selected && (
           <WordPanel

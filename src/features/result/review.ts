@@ -18,20 +18,20 @@ export function verdictOf({ type, endingWrong, overruled, corrected }: JudgedMar
   return corrected ? 'corrected' : 'ok';
 }
 
-const placeOf = (ayah: number, wordIndex: number) => `${ayah}:${wordIndex}`;
+const placeOf = ({ surah, ayah }: AyahRef, wordIndex: number) => `${surah}:${ayah}:${wordIndex}`;
 
 /** Arranges a take's marks for the page, and for stepping from mistake to mistake. */
 export function review(marks: readonly JudgedMark[]) {
   const places = new Map<string, Entry[]>();
   const entries = marks.map((mark, order) => {
-    const place = placeOf(mark.ayah, mark.wordIndex);
+    const place = placeOf(mark, mark.wordIndex);
     const here = places.get(place) ?? [];
     const entry = { mark, order, added: mark.wordIndex === 0 || here.length > 0 };
     places.set(place, [...here, entry]);
     return entry;
   });
   const mistakes = entries.filter(({ mark }) => mark.type !== 'ok' || mark.endingWrong);
-  const at = ({ ayah }: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
+  const at = (ayah: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
 
   return {
     mistakes,

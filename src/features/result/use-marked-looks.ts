@@ -1,7 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LineItem, Passage } from '../../quran';
-import { inPassage } from '../common/ayah-numbers';
+import { inPassage, type LineItem, type Passage } from '../../quran';
 import type { ExtraLook, LookOf, MarkLook } from '../mushaf/looks';
 import { verdictOf, type Entry, type Review, type Verdict } from './review';
 

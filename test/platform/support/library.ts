@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Choices, ClarityLevel, Grade, Mode } from '../../../src/grading/types';
 import { localMoment } from '../../../src/platform/local-time';
-import { ayahWords, parsePassage, passageAyahs, type Passage } from '../../../src/quran';
+import { ayahWords, parsePassage, passageAyahs, passageBetween, type Passage } from '../../../src/quran';
 import { audioFileOf, Library } from '../../../src/storage';
 import { Disk, openSqlite, type TestConnection } from './disk';
 
@@ -20,14 +20,11 @@ export interface Script {
 export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Grade {
   const script = evidence as Script & { passage: Passage };
   if (script.unclear) return { status: 'unclear' };
-  const {
-    mistakes = [],
-    slips = [],
-    lastHeard = script.passage.endAyah,
-    clarityLevel = 'clear',
-    otherPassage = false,
-  } = script;
-  const passage = choices.stoppedOnPurpose ? { ...script.passage, endAyah: lastHeard } : script.passage;
+  const { mistakes = [], slips = [], lastHeard = Infinity, clarityLevel = 'clear', otherPassage = false } = script;
+  const { start, end } = script.passage;
+  const passage = choices.stoppedOnPurpose
+    ? passageBetween(start, { ...end, ayah: Math.min(lastHeard, end.ayah) })
+    : script.passage;
   const marks = passageAyahs(passage).map(({ surah, ayah }) => {
     const heardRight = ayah <= lastHeard && !mistakes.includes(ayah) && !(mode === 'hard' && slips.includes(ayah));
     return {
@@ -74,7 +71,11 @@ export class TestLibrary {
     const passage = parsePassage(typed);
     const { id } = await this.library.takes.begin(passage);
     await this.disk.append(audioFileOf(id), new Uint8Array(1000));
-    if (assisted) await this.library.takes.setAssisted(id, assisted);
+    if (assisted)
+      await this.library.takes.setAssisted(
+        id,
+        passageAyahs(passage).filter(({ ayah }) => assisted.includes(ayah)),
+      );
     const save = () =>
       this.library.takes.save(id, { evidence: { passage, ...script } as never, durationMs: 5000, choices: {} });
     return { id, save };
