@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { countAyahs, getSurah, type AyahRef, type Passage } from '../quran';
-import { i18n } from '.';
+import { currentLanguage, i18n } from '.';
+import { inDigitsOf, numberIn } from './numbers';
 
 const { t } = i18n;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -47,9 +48,15 @@ export const pair = (first: string, second: string) => t('units.pair', { first, 
 
 export const dayAndTime = (when: number) => pair(dayName(when), timeOfDay(when));
 
+/** For a number that stands alone. One that is passed to `t` is formatted there. */
+export const number = (value: number) => numberIn(currentLanguage(), value);
+
+/** For text with digits in it, such as `2:255`. */
+export const localDigits = (text: string) => inDigitsOf(currentLanguage(), text);
+
 export function stopwatch(ms: number): string {
   const seconds = Math.floor(ms / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return localDigits(`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);
 }
 
 export const percent = (value: number) => t('units.percent', { value });

@@ -1,0 +1,83 @@
+import { translated } from '../translated';
+
+export const failures = translated({
+  en: {
+    failure: {
+      offline: 'There is no internet connection. Connect, then try again.',
+      server: 'The server is not answering. Try again in a little while.',
+      stalled: 'The connection is too slow just now. Check it, then try again.',
+      checksum: 'The download arrived damaged, so it was deleted. Try again.',
+      'low-storage': 'There is not enough free space on this device. Free some, then try again.',
+      'not-offered': 'This model has not been published yet.',
+      'model-missing': 'The recognition model is not on this device. Download it from Settings.',
+      'model-damaged': 'The recognition model was damaged, so it has to be downloaded again.',
+      'microphone-denied':
+        'The app needs the microphone to hear you recite. Your voice is checked on this device and is never uploaded.',
+      'microphone-unavailable': 'No microphone could be opened. Close any other app that uses it, then try again.',
+      'audio-missing': 'This recording is no longer on the device.',
+      'already-open': 'Hifz is open in another tab. Close that tab, then try again here.',
+      'newer-data': 'Your history was saved by a newer version of Hifz. Update the app to open it.',
+      'storage-failed': 'Your device’s storage could not be used. Check that it has free space, then try again.',
+      unknown: 'Something went wrong. Try again, and restart the app if it happens twice.',
+    },
+  },
+  ar: {
+    failure: {
+      offline: 'لا يوجد اتصال بالإنترنت. اتصل ثم أعد المحاولة.',
+      server: 'الخادم لا يستجيب. أعد المحاولة بعد قليل.',
+      stalled: 'الاتصال بطيء جدًا الآن. تحقّق منه ثم أعد المحاولة.',
+      checksum: 'وصل الملف تالفًا فحُذف. أعد المحاولة.',
+      'low-storage': 'لا توجد مساحة كافية على هذا الجهاز. أفرغ بعض المساحة ثم أعد المحاولة.',
+      'not-offered': 'لم يُنشر هذا النموذج بعد.',
+      'model-missing': 'نموذج التعرّف غير موجود على هذا الجهاز. نزّله من الإعدادات.',
+      'model-damaged': 'تلف نموذج التعرّف، فلا بدّ من تنزيله من جديد.',
+      'microphone-denied': 'يحتاج التطبيق إلى الميكروفون ليسمع تلاوتك. يُفحص صوتك على هذا الجهاز ولا يُرفع أبدًا.',
+      'microphone-unavailable': 'تعذّر تشغيل الميكروفون. أغلق أي تطبيق آخر يستخدمه ثم أعد المحاولة.',
+      'audio-missing': 'لم يعد هذا التسجيل على الجهاز.',
+      'already-open': 'التطبيق مفتوح في علامة تبويب أخرى. أغلقها ثم أعد المحاولة هنا.',
+      'newer-data': 'حُفظ سجلّك بإصدار أحدث من التطبيق. حدّث التطبيق لفتحه.',
+      'storage-failed': 'تعذّر استخدام ذاكرة جهازك. تأكد من وجود مساحة خالية ثم أعد المحاولة.',
+      unknown: 'حدث خطأ. أعد المحاولة، وإن تكرّر فأعد تشغيل التطبيق.',
+    },
+  },
+  ur: {
+    failure: {
+      offline: 'انٹرنیٹ دستیاب نہیں۔ انٹرنیٹ سے جڑ کر دوبارہ کوشش کریں۔',
+      server: 'سرور جواب نہیں دے رہا۔ تھوڑی دیر بعد کوشش کریں۔',
+      stalled: 'انٹرنیٹ اس وقت بہت سست ہے۔ اسے دیکھ کر دوبارہ کوشش کریں۔',
+      checksum: 'فائل خراب پہنچی، اس لیے حذف کر دی گئی۔ دوبارہ کوشش کریں۔',
+      'low-storage': 'اس آلے میں کافی جگہ نہیں۔ کچھ جگہ خالی کر کے دوبارہ کوشش کریں۔',
+      'not-offered': 'یہ ماڈل ابھی جاری نہیں ہوا۔',
+      'model-missing': 'شناخت کا ماڈل اس آلے میں نہیں ہے۔ اسے ترتیبات سے ڈاؤن لوڈ کریں۔',
+      'model-damaged': 'شناخت کا ماڈل خراب ہو گیا، اسے دوبارہ ڈاؤن لوڈ کرنا ہوگا۔',
+      'microphone-denied':
+        'آپ کی تلاوت سننے کے لیے ایپ کو مائیکروفون درکار ہے۔ آواز اسی آلے پر جانچی جاتی ہے اور کبھی اپ لوڈ نہیں ہوتی۔',
+      'microphone-unavailable': 'مائیکروفون نہیں کھل سکا۔ اسے استعمال کرنے والی دوسری ایپ بند کر کے دوبارہ کوشش کریں۔',
+      'audio-missing': 'یہ ریکارڈنگ اب آلے میں نہیں ہے۔',
+      'already-open': 'ایپ کسی اور ٹیب میں کھلی ہے۔ وہ ٹیب بند کر کے یہاں دوبارہ کوشش کریں۔',
+      'newer-data': 'آپ کا ریکارڈ ایپ کے نئے ورژن نے محفوظ کیا تھا۔ اسے کھولنے کے لیے ایپ اپ ڈیٹ کریں۔',
+      'storage-failed': 'آلے کی اسٹوریج استعمال نہیں ہو سکی۔ خالی جگہ دیکھ کر دوبارہ کوشش کریں۔',
+      unknown: 'کچھ غلط ہو گیا۔ دوبارہ کوشش کریں، اور پھر بھی ایسا ہو تو ایپ بند کر کے کھولیں۔',
+    },
+  },
+  id: {
+    failure: {
+      offline: 'Tidak ada koneksi internet. Sambungkan, lalu coba lagi.',
+      server: 'Server tidak menjawab. Coba lagi sebentar lagi.',
+      stalled: 'Koneksi sedang terlalu lambat. Periksa, lalu coba lagi.',
+      checksum: 'Unduhan rusak, jadi sudah dihapus. Coba lagi.',
+      'low-storage': 'Ruang kosong di perangkat ini tidak cukup. Kosongkan sebagian, lalu coba lagi.',
+      'not-offered': 'Model ini belum diterbitkan.',
+      'model-missing': 'Model pengenalan tidak ada di perangkat ini. Unduh dari Pengaturan.',
+      'model-damaged': 'Model pengenalan rusak, jadi harus diunduh ulang.',
+      'microphone-denied':
+        'Aplikasi memerlukan mikrofon untuk menyimak bacaan Anda. Suara Anda diperiksa di perangkat ini dan tidak pernah diunggah.',
+      'microphone-unavailable': 'Mikrofon tidak dapat dibuka. Tutup aplikasi lain yang memakainya, lalu coba lagi.',
+      'audio-missing': 'Rekaman ini sudah tidak ada di perangkat.',
+      'already-open': 'Hifz sedang terbuka di tab lain. Tutup tab itu, lalu coba lagi di sini.',
+      'newer-data': 'Riwayat Anda disimpan oleh Hifz versi lebih baru. Perbarui aplikasi untuk membukanya.',
+      'storage-failed': 'Penyimpanan perangkat tidak dapat dipakai. Pastikan ada ruang kosong, lalu coba lagi.',
+      unknown: 'Terjadi kesalahan. Coba lagi, dan buka ulang aplikasi jika terulang.',
+    },
+  },
+});

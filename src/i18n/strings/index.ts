@@ -1,0 +1,44 @@
+import type { Language } from '../languages';
+import { backup } from './backup';
+import { common } from './common';
+import { download } from './download';
+import { failures } from './failures';
+import { history } from './history';
+import { home } from './home';
+import { listen } from './listen';
+import { picker } from './picker';
+import { planning } from './planning';
+import { profiles } from './profiles';
+import { progress } from './progress';
+import { recite } from './recite';
+import { report } from './report';
+import { result } from './result';
+import { selfCheck } from './self-check';
+import { settings } from './settings';
+import { teaching } from './teaching';
+
+export const AREAS = [
+  backup,
+  common,
+  download,
+  failures,
+  history,
+  home,
+  listen,
+  picker,
+  planning,
+  profiles,
+  progress,
+  recite,
+  report,
+  result,
+  selfCheck,
+  settings,
+  teaching,
+] as const;
+
+type Merged<Areas> = Areas extends readonly [{ en: infer First }, ...infer Rest] ? First & Merged<Rest> : unknown;
+
+export type Strings = Merged<typeof AREAS>;
+
+export const stringsIn = (language: Language): object => Object.assign({}, ...AREAS.map((area) => area[language]));

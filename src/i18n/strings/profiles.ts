@@ -1,0 +1,8 @@
+import { translated } from '../translated';
+
+export const profiles = translated({
+  en: {},
+  ar: {},
+  ur: {},
+  id: {},
+});

@@ -1,0 +1,8 @@
+import { translated } from '../translated';
+
+export const teaching = translated({
+  en: {},
+  ar: {},
+  ur: {},
+  id: {},
+});
