@@ -10,3 +10,4 @@ export { parseNumber } from './typed';
 export { ayahMarker } from './words';
 export * from './pronunciation';
 export * from './similar';
+export * from './similar-ayahs';

@@ -93,6 +93,25 @@ export class Concordance {
     return likeness;
   }
 
+  /** The other ayahs, by index, that have a pair of words in a row from this one: those that share most come first. */
+  sharingPairsWith({ surah, ayah }: AyahRef): number[] {
+    const { text } = this;
+    const own = ayahIndex(surah, ayah);
+    const shared = new Map<number, number>();
+    for (let place = this.ayahStarts[own]!; place < (this.ayahStarts[own + 1] ?? text.length); place++) {
+      const [first, second] = [text[place - 1]!, text[place]!];
+      const pairs =
+        this.count(first) < this.count(second)
+          ? this.places[first]!.filter((at) => text[at + 1] === second).map((at) => at + 1)
+          : this.places[second]!.filter((at) => text[at - 1] === first);
+      const rarity = Math.log(text.length / pairs.length);
+      for (const index of new Set(pairs.map((at) => this.ayahOfPlace[at]!)))
+        shared.set(index, (shared.get(index) ?? 0) + rarity);
+    }
+    shared.delete(own);
+    return [...shared].sort((a, b) => b[1] - a[1] || a[0] - b[0]).map(([index]) => index);
+  }
+
   /** The ayahs that best explain how `said`, a list of words, departs from an ayah. */
   lookAlikes({ surah, ayah }: AyahRef, said: number[]): AyahRef[] {
     const own = ayahIndex(surah, ayah);
