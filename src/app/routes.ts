@@ -5,20 +5,31 @@ import type { MilestoneCode } from '../revision';
 
 export type Purpose = 'test' | 'listen';
 
+/** One passage to recite, and what the page shows of it beforehand. */
+export interface Turn {
+  passage: Passage;
+  firstWords?: boolean;
+  /** As an examiner asks: only this many opening words are given, and the passage is not named. */
+  opening?: number;
+}
+
+/** `queue` holds the turns that come after this one. */
+export type Turns = Turn & { queue?: Turn[] };
+
 export type TabRoutes = Record<'today' | 'history' | 'progress' | 'listen' | 'settings', undefined>;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** With a passage, it goes on to Recite once the model is there. */
-  Download: { passage: Passage } | undefined;
+  Download: Turns | undefined;
   Picker: { purpose: Purpose };
   Range: { purpose: Purpose; surah: number };
   ChooseAyahs: { surah: number; ayahs: number[] };
   /** Listen outside its tab: during the download, or before a test. */
   Listen: undefined;
-  Recite: { passage: Passage };
+  Recite: Turns;
   /** With the milestones that the take has just earned. */
-  Result: { id: string; newMilestones?: MilestoneCode[] };
+  Result: { id: string; newMilestones?: MilestoneCode[]; queue?: Turn[] };
   Surah: { surah: number };
   SelfCheck: undefined;
 };

@@ -7,6 +7,7 @@ export { ayahAt, ayahCount, ayahIndex, getSurah, hasBasmala, isAyah, SURAHS, TOT
 export type { AyahRef, Surah } from './surahs';
 export * from './text';
 export { parseNumber } from './typed';
+export * from './word-ref';
 export { ayahMarker } from './words';
 export * from './pronunciation';
 export * from './similar';

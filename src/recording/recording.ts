@@ -135,6 +135,6 @@ export class Recording {
   }
 
   private saveAssisted(): Promise<void> {
-    return this.tools.takes.setAssisted(this.id, [...this.assisted].map(ayahAt));
+    return this.tools.takes.setHelp(this.id, { assistedAyahs: [...this.assisted].map(ayahAt), prompts: [] });
   }
 }

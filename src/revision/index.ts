@@ -4,3 +4,4 @@ export { duePassages, forecast, type DuePassage } from './due';
 export { activityMilestones, masteryMilestones, MILESTONES, type MilestoneCode } from './milestones';
 export { ayahOutcomes } from './outcomes';
 export { currentStreak } from './streak';
+export { SlipTally, type WeakSpot } from './weak-spots';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
-import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage } from '../quran';
+import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type WordRef } from '../quran';
 import type { Day } from '../revision';
 import { gradeRecord, loadRecords, movesCards, type Grader } from './results';
 import type { Db } from './schema';
@@ -30,6 +30,7 @@ export interface Recitation extends RecitationSummary {
   choices: Choices;
   confirmed: boolean;
   assistedAyahs: AyahRef[];
+  prompts: WordRef[];
 }
 
 export interface HistoryQuery {
@@ -87,7 +88,7 @@ export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {
 
 /** Marks are not stored. They are graded afresh, so this is right even before a re-grade has reached it. */
 export async function recitation(db: Db, grade: Grader, id: string): Promise<Recitation | null> {
-  const row = await summaries(db).where('id', '=', id).executeTakeFirst();
+  const row = await summaries(db).select('prompts').where('id', '=', id).executeTakeFirst();
   const [record] = await loadRecords(db, [id]);
   if (!row || !record) return null;
   const { mode } = await readSettings(db);
@@ -103,5 +104,6 @@ export async function recitation(db: Db, grade: Grader, id: string): Promise<Rec
     choices: record.choices,
     confirmed: record.confirmed,
     assistedAyahs: record.assistedAyahs,
+    prompts: JSON.parse(row.prompts) as WordRef[],
   };
 }

@@ -35,6 +35,7 @@ import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './
 import type { StoreTools } from './store';
 import { Takes } from './takes';
 import { dueForecast, today, type Today } from './today';
+import { weakSpots } from './weak-spots';
 
 const DAY_MS = 86_400_000;
 const USER_TABLES = ['take', 'recitation', 'card', 'activeDay', 'milestone', 'setting'] as const;
@@ -132,6 +133,10 @@ export class Library {
 
   scores(surah: number): Promise<ScorePoint[]> {
     return scores(this.db, surah);
+  }
+
+  weakSpots(): ReturnType<typeof weakSpots> {
+    return weakSpots(this.db);
   }
 
   milestones(): Promise<Milestone[]> {

@@ -8,15 +8,16 @@ export type Migration = readonly string[];
 export const MIGRATIONS: readonly Migration[] = [
   [
     `create table take (
-      id text primary key, startIndex integer not null, endIndex integer not null,
-      createdAt integer not null, day text not null, assistedAyahs text not null
+      id text primary key, startIndex integer, endIndex integer,
+      createdAt integer not null, day text not null, assistedAyahs text not null,
+      prompts text not null, choices text not null
     ) strict`,
     `create table recitation (
       seq integer primary key, id text not null unique,
       startIndex integer not null, endIndex integer not null,
       createdAt integer not null, day text not null, assistedAyahs text not null,
       durationMs integer not null, audioBytes integer,
-      choices text not null, confirmed integer not null, inStreak integer not null
+      choices text not null, confirmed integer not null, inStreak integer not null, prompts text not null
     ) strict`,
     'create index recitation_by_time on recitation (createdAt)',
     'create index recitation_by_passage on recitation (startIndex, endIndex)',
@@ -25,7 +26,8 @@ export const MIGRATIONS: readonly Migration[] = [
     ) strict`,
     `create table result (
       recitationId text primary key references recitation (id) on delete cascade,
-      mode text not null, score real not null, clarityLevel text not null, outcomes text not null, counts integer not null
+      mode text not null, score real not null, clarityLevel text not null, outcomes text not null, counts integer not null,
+      slips text not null
     ) strict, without rowid`,
     `create table card (
       surah integer not null, ayah integer not null, step integer not null,

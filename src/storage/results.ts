@@ -3,6 +3,7 @@ import type { Choices, Grade, Graded, Mode } from '../grading/types';
 import type { AyahRef } from '../quran';
 import { ayahOutcomes } from '../revision';
 import type { Db } from './schema';
+import { slipsJson } from './weak-spots';
 
 export type Grader = (evidence: Evidence, mode: Mode, choices: Choices) => Grade;
 
@@ -53,6 +54,7 @@ export async function writeResult(trx: Db, record: StoredRecitation, graded: Gra
       clarityLevel: graded.clarityLevel,
       outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
       counts: movesCards(graded, record.confirmed) ? 1 : 0,
+      slips: slipsJson(graded),
     })
     .execute();
 }

@@ -7,21 +7,27 @@ import type { Card, Day, MilestoneCode } from '../revision';
 type Flag = 0 | 1;
 type Json = string;
 
-/** A recording that has begun and has not been graded yet. */
-interface TakeTable extends IndexRange {
+interface RecordingColumns {
   id: string;
   createdAt: number;
   day: Day;
   assistedAyahs: Json;
+  prompts: Json;
+  choices: Json;
 }
 
-interface RecitationTable extends TakeTable {
+/** A recording that has begun and has not been graded yet. It has no passage if the app is to find the place. */
+interface TakeTable extends RecordingColumns {
+  startIndex: number | null;
+  endIndex: number | null;
+}
+
+interface RecitationTable extends RecordingColumns, IndexRange {
   /** Orders recitations that were made in the same millisecond. */
   seq: Generated<number>;
   durationMs: number;
   /** Null once the user has removed the audio. */
   audioBytes: number | null;
-  choices: Json;
   confirmed: Flag;
   inStreak: Flag;
 }
@@ -34,6 +40,8 @@ interface ResultTable {
   /** As long as the passage that was graded, which may end before the one that was picked. */
   outcomes: string;
   counts: Flag;
+  /** The `wordKey` of each wrong and missed word. */
+  slips: Json;
 }
 
 export interface Schema {

@@ -6,6 +6,10 @@ export type RepeatCount = number | 'forever';
 export interface Settings {
   mode: Mode;
   checkEndings: boolean;
+  revealAsIRecite: boolean;
+  vibrateOnMistake: boolean;
+  promptOnSilence: boolean;
+  stopAtEnd: boolean;
   reminderOn: boolean;
   /** HH:mm */
   reminderTime: string;
@@ -19,6 +23,10 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   mode: 'medium',
   checkEndings: false,
+  revealAsIRecite: false,
+  vibrateOnMistake: false,
+  promptOnSilence: false,
+  stopAtEnd: false,
   reminderOn: false,
   reminderTime: '19:00',
   playbackSpeed: 1,

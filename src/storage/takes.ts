@@ -1,7 +1,7 @@
 import type { Evidence } from '../grading';
 import type { Choices } from '../grading/types';
 import { localDay } from '../platform/local-time';
-import { passageAt, passageBetween, rangeOf, type AyahRef, type Passage } from '../quran';
+import { passageAt, passageBetween, rangeOf, type AyahRef, type Passage, type WordRef } from '../quran';
 import type { MilestoneCode } from '../revision';
 import { audioFileOf, discardFiles } from './audio-files';
 import { derive } from './derive';
@@ -12,8 +12,16 @@ import type { Store } from './store';
 
 export interface StoredTake {
   id: string;
-  passage: Passage;
+  /** Null when the app is to find the place. */
+  passage: Passage | null;
   createdAt: number;
+}
+
+/** What the reciter was shown while recording. */
+export interface Help {
+  /** These do not step up. */
+  assistedAyahs: readonly AyahRef[];
+  prompts: readonly WordRef[];
 }
 
 export interface FinishedTake {
@@ -31,35 +39,48 @@ export type TakeOutcome = { status: 'saved'; id: string; newMilestones: Mileston
 export class Takes {
   constructor(private readonly store: Store) {}
 
-  async begin({ start, end }: Passage): Promise<StoredTake> {
-    const passage = passageBetween(start, end);
+  async begin(picked: Passage | null, choices: Choices = {}): Promise<StoredTake> {
+    const passage = picked && passageBetween(picked.start, picked.end);
     const id = this.store.newId();
     const createdAt = this.store.now();
     await this.store.db
       .insertInto('take')
-      .values({ id, ...rangeOf(passage), createdAt, day: localDay(createdAt), assistedAyahs: '[]' })
+      .values({
+        id,
+        ...(passage && rangeOf(passage)),
+        createdAt,
+        day: localDay(createdAt),
+        assistedAyahs: '[]',
+        prompts: '[]',
+        choices: JSON.stringify(choices),
+      })
       .execute();
     return { id, passage, createdAt };
   }
 
-  async setAssisted(id: string, ayahs: readonly AyahRef[]): Promise<void> {
+  async setHelp(id: string, { assistedAyahs, prompts }: Help): Promise<void> {
     await this.store.db
       .updateTable('take')
-      .set({ assistedAyahs: JSON.stringify(ayahs) })
+      .set({ assistedAyahs: JSON.stringify(assistedAyahs), prompts: JSON.stringify(prompts) })
       .where('id', '=', id)
       .execute();
   }
 
   async list(): Promise<StoredTake[]> {
     const rows = await this.store.db.selectFrom('take').selectAll().orderBy('createdAt', 'desc').execute();
-    return rows.map((row) => ({ id: row.id, passage: passageAt(row), createdAt: row.createdAt }));
+    return rows.map(({ id, startIndex, endIndex, createdAt }) => ({
+      id,
+      passage: startIndex === null || endIndex === null ? null : passageAt({ startIndex, endIndex }),
+      createdAt,
+    }));
   }
 
-  async save(id: string, { evidence, durationMs, choices }: FinishedTake): Promise<TakeOutcome> {
+  async save(id: string, { evidence, durationMs, choices: atStop }: FinishedTake): Promise<TakeOutcome> {
     const audioBytes = await this.store.files.size(audioFileOf(id));
     return this.store.change(async (trx) => {
       const take = await trx.selectFrom('take').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
       const { mode } = await readSettings(trx);
+      const choices = { ...(JSON.parse(take.choices) as Choices), ...atStop };
       const graded = this.store.grade(evidence, mode, choices);
       if (graded.status === 'unclear') {
         await discardTake(trx, id);
@@ -69,7 +90,15 @@ export class Takes {
       await trx.deleteFrom('take').where('id', '=', id).execute();
       await trx
         .insertInto('recitation')
-        .values({ ...take, durationMs, audioBytes, choices: JSON.stringify(choices), confirmed: 0, inStreak: 0 })
+        .values({
+          ...take,
+          ...rangeOf(evidence.passage),
+          durationMs,
+          audioBytes,
+          choices: JSON.stringify(choices),
+          confirmed: 0,
+          inStreak: 0,
+        })
         .execute();
       await trx
         .insertInto('evidence')

@@ -25,7 +25,7 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
   const { models } = useServices();
   const status = useAppSelector(({ downloads }) => downloads.words);
   const action = useDownloadAction('words');
-  const passage = route.params?.passage;
+  const turns = route.params;
   const done = useIsFocused() && status.installed !== null;
 
   useEffect(() => {
@@ -35,9 +35,9 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
 
   useEffect(() => {
     if (!done) return;
-    if (passage) navigation.replace('Recite', { passage });
+    if (turns) navigation.replace('Recite', turns);
     else navigation.popTo('Tabs');
-  }, [done, passage, navigation]);
+  }, [done, turns, navigation]);
 
   return (
     <Screen>

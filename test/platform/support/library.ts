@@ -72,10 +72,10 @@ export class TestLibrary {
     const { id } = await this.library.takes.begin(passage);
     await this.disk.append(audioFileOf(id), new Uint8Array(1000));
     if (assisted)
-      await this.library.takes.setAssisted(
-        id,
-        passageAyahs(passage).filter(({ ayah }) => assisted.includes(ayah)),
-      );
+      await this.library.takes.setHelp(id, {
+        assistedAyahs: passageAyahs(passage).filter(({ ayah }) => assisted.includes(ayah)),
+        prompts: [],
+      });
     const save = () =>
       this.library.takes.save(id, { evidence: { passage, ...script } as never, durationMs: 5000, choices: {} });
     return { id, save };

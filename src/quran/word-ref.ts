@@ -1,0 +1,25 @@
+import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
+import { ayahWords } from './text';
+
+export interface WordRef extends AyahRef {
+  /** From 1. */
+  wordIndex: number;
+}
+
+/** More than the longest ayah has words. */
+const WORD_SLOTS = 256;
+
+/** One number for a word, rising through the mushaf. */
+export const wordKey = ({ surah, ayah, wordIndex }: WordRef): number => ayahIndex(surah, ayah) * WORD_SLOTS + wordIndex;
+
+export const wordOfKey = (key: number): WordRef => ({
+  ...ayahAt(Math.floor(key / WORD_SLOTS)),
+  wordIndex: key % WORD_SLOTS,
+});
+
+/** Null after the Quran's last word. */
+export function wordAfter({ surah, ayah, wordIndex }: WordRef): WordRef | null {
+  if (wordIndex < ayahWords(surah, ayah).length) return { surah, ayah, wordIndex: wordIndex + 1 };
+  const next = ayahIndex(surah, ayah) + 1;
+  return next < TOTAL_AYAHS ? { ...ayahAt(next), wordIndex: 1 } : null;
+}

@@ -1,0 +1,34 @@
+import type { Graded } from '../grading/types';
+import { wordKey, wordOfKey, type WordRef } from '../quran';
+import { SlipTally, type WeakSpot } from '../revision';
+import type { Db } from './schema';
+
+/** Few enough that the screen gets a turn between pages. */
+const AT_ONCE = 200;
+
+/** A result's wrong and missed words, as they are stored. */
+export const slipsJson = ({ marks }: Graded): string =>
+  JSON.stringify(marks.filter(({ type }) => type === 'wrong' || type === 'missed').map(wordKey));
+
+export async function weakSpots(db: Db): Promise<WeakSpot[]> {
+  const tally = new SlipTally();
+  const attempts = db
+    .selectFrom('recitation')
+    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .select(['createdAt', 'seq', 'startIndex', 'outcomes', 'slips', 'prompts'])
+    .where('counts', '=', 1)
+    .orderBy('createdAt')
+    .orderBy('seq')
+    .limit(AT_ONCE);
+  for (let page = await attempts.execute(); ;) {
+    for (const { startIndex, outcomes, slips, prompts } of page) {
+      const marked = (JSON.parse(slips) as number[]).map(wordOfKey);
+      tally.add({ startIndex, outcomes, slips: [...marked, ...(JSON.parse(prompts) as WordRef[])] });
+    }
+    const last = page[AT_ONCE - 1];
+    if (!last) return tally.weakSpots();
+    page = await attempts
+      .where((eb) => eb(eb.refTuple('createdAt', 'seq'), '>', eb.tuple(last.createdAt, last.seq)))
+      .execute();
+  }
+}
