@@ -5,6 +5,7 @@ export * from './passage';
 export { searchSurahs } from './search';
 export { ayahAt, ayahCount, ayahIndex, getSurah, hasBasmala, isAyah, SURAHS, TOTAL_AYAHS } from './surahs';
 export type { AyahRef, Surah } from './surahs';
+export * from './spans';
 export * from './text';
 export { parseNumber } from './typed';
 export * from './word-ref';

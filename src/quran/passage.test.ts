@@ -11,6 +11,7 @@ import {
   PassageError,
   passageIn,
   passageProblem,
+  SURAHS,
   TOTAL_AYAHS,
 } from '.';
 
@@ -46,6 +47,49 @@ test('reads a passage as people type it', () => {
   assert.equal(formatPassage(parsePassage('2:255-255')), '2:255');
 });
 
+test('reads pages, juz, quarters and spans across surahs, in four languages', () => {
+  const forms = {
+    '2:255': [
+      '٢:٢٥٥',
+      'QS 2:255',
+      'Q.S. Al-Baqarah: 255',
+      'Al-Baqarah (2:255)',
+      'baqara, verse 255',
+      'البقرة آية ٢٥٥',
+      '[2:255]',
+    ],
+    '2:1-5': ['Al-Baqarah 1-5', 'Surat Al Baqarah ayat 1 sampai 5', 'al-baqarah 1 to 5', 'سورہ البقرہ آیت ۱ تا ۵'],
+    '3:1-9': ['page 50', 'Page50', 'p. 50', 'صفحة ٥٠', 'صفحہ ۵۰', 'halaman 50'],
+    '3:1-22': ['pages 50-52', 'pp. 50 – 52', 'page 50 to page 52'],
+    '78:1-114:6': [
+      'juz 30',
+      "Juz' 30",
+      'juz ‘amma',
+      'para 30',
+      'الجزء ٣٠',
+      'جزء عمّ',
+      'پارہ ۳۰',
+      'hizb 59-60',
+      '78-114',
+    ],
+    '2:26-43': ['quarter 2', 'hizb 1 quarter 2', 'Hizb 1, quarter 2', 'rub el-hizb 2', 'الحزب ١ الربع ٢', 'ربع 2'],
+    '112:1-114:6': ['112-114', '112:1-114:6', 'Al-Ikhlas - An-Nas', 'al-ikhlas-an-nas', 'ikhlas to nas', 'page 604'],
+    '2:285-3:2': ['2:285–3:2', 'Al-Baqarah 285 - Ali Imran 2'],
+    '38:50': ['ص ٥٠'],
+    '33:3': ['Al-Ahzab 3', 'Ahzab 3'],
+  };
+  for (const [meant, spellings] of Object.entries(forms)) {
+    for (const typed of spellings) assert.equal(formatPassage(parsePassage(typed, Infinity)), meant, typed);
+  }
+});
+
+test('reads every surah by its English and Arabic names', () => {
+  for (const { number, nameTranslit, nameArabic } of SURAHS) {
+    for (const name of [nameTranslit, nameArabic])
+      assert.equal(formatPassage(parsePassage(`${name} 1-3`)), `${number}:1-3`, name);
+  }
+});
+
 test('names what is wrong with a passage', () => {
   const causes = {
     '115': /no surah 115/,
@@ -57,7 +101,16 @@ test('names what is wrong with a passage', () => {
     '2:1-51': /51 ayahs, and the limit is 50/,
     '2': /286 ayahs/,
     '113:1-112:2': /starts after it ends/,
-    '112-114': /not a passage/,
+    '114-112': /starts after it ends/,
+    '114-115': /no surah 115/,
+    'page 605': /no page 605: they are numbered 1 to 604/,
+    'juz 0': /no juz 0/,
+    'pages 52-50': /after it ends/,
+    'hizb 3 quarter 5': /quarters 1 to 4/,
+    'juz 30': /564 ayahs, and the limit is 50. Take it in parts, starting with 78:1-40/,
+    'page 50 juz 3': /not a passage/,
+    'Al-Baqarah 3:5': /not a passage/,
+    ['al-'.repeat(100_000)]: /not a passage/,
     '112:1,3': /not a passage/,
     '112:': /not a passage/,
     al: /not a passage/,
@@ -82,7 +135,13 @@ test('reads back any passage that it writes', () => {
 });
 
 test('any text gives a valid passage or a PassageError', () => {
-  const typed = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...'0129٣:- .') }));
+  const words =
+    'page|juz|hizb|quarter|ayah|surah|to|al-|nas|amma|جزء|ص|0|1|2|30|114|604|٣|1e9|99999999999999999999999| | |-|–|:|.|(';
+  const typed = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: fc.constantFrom(...'0129٣:- .') }),
+    fc.string({ unit: fc.constantFrom(...words.split('|')), maxLength: 7 }),
+  );
   const property = fc.property(typed, (text) => {
     try {
       return passageProblem(parsePassage(text)) === null;
@@ -90,7 +149,7 @@ test('any text gives a valid passage or a PassageError', () => {
       return error instanceof PassageError;
     }
   });
-  fc.assert(property, { ...SEED, numRuns: 1000 });
+  fc.assert(property, { ...SEED, numRuns: 10_000 });
 });
 
 test('an ayah and its index name each other', () => {
