@@ -4,27 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { i18n } from '../i18n';
-import { passageName } from '../i18n/format';
+import { currentLanguage } from '../i18n';
+import { WRITING } from '../i18n/languages';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { openServices } from '../services';
+import { Directed } from '../ui/direction';
 import { Loading, Message } from '../ui/Message';
 import { Screen } from '../ui/Screen';
 import { ChosenTheme, useScheme } from '../ui/use-theme';
 import { CrashGuard } from './CrashGuard';
-import { loadFonts } from './load-fonts';
+import { followLanguage, speak } from './language';
 import { Navigation } from './Navigation';
 import { ServicesContext, useAppSelector } from './state/hooks';
 import { createStore } from './state/store';
 import { Toast } from './Toast';
 
 async function start() {
-  await loadFonts();
+  // In the device's language until the settings are read, so that a failure to read them can be explained.
+  await speak('system');
   const services = await openServices();
-  services.reminders.keepScheduled((passage) => ({
-    title: i18n.t('reminder.title'),
-    body: passage ? i18n.t('reminder.due', { passage: passageName(passage) }) : i18n.t('reminder.nothingDue'),
-  }));
+  await followLanguage(services);
   return { services, store: createStore(services) };
 }
 
@@ -32,9 +31,20 @@ export function App() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
-        <Startup />
+        <Mirrored>
+          <Startup />
+        </Mirrored>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function Mirrored({ children }: { children: ReactNode }) {
+  useTranslation();
+  return (
+    <Directed direction={WRITING[currentLanguage()].direction} style={{ flex: 1 }}>
+      {children}
+    </Directed>
   );
 }
 

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DownloadScreen } from '../features/download/DownloadScreen';
@@ -17,6 +17,7 @@ import { ReciteScreen } from '../features/recite/ReciteScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
 import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { useDirection } from '../ui/direction';
 import { Icon } from '../ui/Icon';
 import { fonts, typeScale } from '../ui/theme';
 import { useColours, useScheme } from '../ui/use-theme';
@@ -28,11 +29,15 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function Tabs() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      // A change of language draws the other tabs afresh, so that nothing memoised keeps the old words.
+      screenLayout={({ route, children }) => (
+        <Fragment key={route.name === 'settings' ? route.name : i18n.language}>{children}</Fragment>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),
@@ -69,6 +74,7 @@ export function Navigation() {
         ...base,
         colors: { ...base.colors, background: ground, card: page, primary: accent, text: ink, border: rule },
       }}
+      direction={useDirection()}
       linking={browserHistory}
       documentTitle={{ formatter: () => t('appName') }}
     >

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { countAyahs, getSurah, type AyahRef, type Passage } from '../quran';
 import { currentLanguage, i18n } from '.';
+import { codeOf, WRITING } from './languages';
 import { inDigitsOf, numberIn } from './numbers';
 
 const { t } = i18n;
@@ -8,16 +9,17 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The device's region decides the order of dates and the clock, as long as it speaks the app's language. */
 function locale(): string {
-  return getLocales().find(({ languageCode }) => languageCode === i18n.language)?.languageTag ?? i18n.language;
+  return getLocales().find(({ languageCode }) => codeOf(languageCode) === i18n.language)?.languageTag ?? i18n.language;
 }
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatDate(date: Date | number, options: Intl.DateTimeFormatOptions): string {
   const key = i18n.language + JSON.stringify(options);
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale(), options);
+  // Left to itself a Saudi phone counts in the Hijri calendar, and the app's years and months are Gregorian.
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale(), { ...options, calendar: 'gregory' });
   formatters.set(key, formatter);
-  return formatter.format(date);
+  return localDigits(formatter.format(date));
 }
 
 const midnight = (date: Date) => new Date(date.getFullYear(), date.getMonth(), date.getDate()).getTime();
@@ -72,7 +74,10 @@ export function timeLeft(seconds: number): string {
     : t('download.minutesLeft', { count: Math.round(seconds / 60) });
 }
 
-export const surahName = (surah: number) => getSurah(surah).nameTranslit;
+export function surahName(surah: number): string {
+  const { nameArabic, nameTranslit } = getSurah(surah);
+  return WRITING[currentLanguage()].direction === 'rtl' ? nameArabic : nameTranslit;
+}
 
 export function passageName({ start, end }: Passage): string {
   const point = ({ surah, ayah }: AyahRef) => t('passage.ayah', { surah: surahName(surah), ayah });

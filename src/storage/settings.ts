@@ -16,6 +16,7 @@ export interface Settings {
   playbackSpeed: number;
   repeatCount: RepeatCount;
   theme: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'ar' | 'ur' | 'id';
   /** The user has read that the app can be wrong and does not replace a teacher. */
   noticeAccepted: boolean;
 }
@@ -32,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   playbackSpeed: 1,
   repeatCount: 1,
   theme: 'system',
+  language: 'system',
   noticeAccepted: false,
 };
 

@@ -11,6 +11,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -34,6 +35,8 @@ import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useDirection } from './direction';
 import type { ColourName } from './theme';
 import { useColours } from './use-theme';
 
@@ -49,6 +52,7 @@ const ICONS = {
   hide: EyeOff,
   history: ScrollText,
   info: Info,
+  language: Languages,
   listen: Headphones,
   microphone: Mic,
   microphoneOff: MicOff,
@@ -77,6 +81,9 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
+/** These point along the line of text. Playback controls, ticks and clocks look the same in every language. */
+const DIRECTIONAL: IconName[] = ['back', 'history', 'next', 'previous', 'sound'];
+
 interface Props {
   name: IconName;
   colour?: ColourName;
@@ -88,5 +95,7 @@ interface Props {
 export function Icon({ name, colour = 'ink', size = 22, filled, strokeWidth = 1.75 }: Props) {
   const tint = useColours()[colour];
   const Drawing = ICONS[name];
-  return <Drawing aria-hidden color={tint} fill={filled ? tint : 'none'} size={size} strokeWidth={strokeWidth} />;
+  const mirrored = useDirection() === 'rtl' && DIRECTIONAL.includes(name);
+  const icon = <Drawing aria-hidden color={tint} fill={filled ? tint : 'none'} size={size} strokeWidth={strokeWidth} />;
+  return mirrored ? <View style={{ transform: [{ scaleX: -1 }] }}>{icon}</View> : icon;
 }

@@ -63,6 +63,7 @@ export const fonts = {
   display: 'MarkaziText',
   regular: 'PlexArabic',
   strong: 'PlexArabicSemiBold',
+  urduDisplay: 'NastaliqUrdu',
   quran: 'UthmanicHafs',
 } as const;
 
@@ -76,6 +77,13 @@ export const typeScale = {
   label: { fontFamily: fonts.strong, fontSize: 14, lineHeight: 21 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   quran: { fontFamily: fonts.quran, fontSize: 22, lineHeight: 44 },
+} as const;
+
+/** Urdu's titles are in Nastaliq, whose words slope and so need tall lines. */
+export const urduTypeScale = {
+  ...typeScale,
+  title: { fontFamily: fonts.urduDisplay, fontSize: 24, lineHeight: 56 },
+  heading: { fontFamily: fonts.urduDisplay, fontSize: 18, lineHeight: 42 },
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, gutter: 20, lg: 16, xl: 24, xxl: 32 } as const;

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { CheckingSettings } from './CheckingSettings';
 import { DataSettings } from './DataSettings';
+import { LanguageRow } from './LanguageRow';
 import { ModelRow } from './ModelRow';
 import { ReminderSettings } from './ReminderSettings';
 
@@ -38,6 +39,7 @@ export function SettingsScreen() {
         <CheckingSettings endingsExist={endingsExist} />
         <ReminderSettings />
         <SectionTitle title={t('settings.appearance')} />
+        <LanguageRow />
         <View style={styles.block}>
           <Choices
             label={t('settings.appearance')}

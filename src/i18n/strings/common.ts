@@ -29,6 +29,11 @@ export const common = translated({
       tomorrow: 'Tomorrow',
     },
     tabs: { today: 'Today', history: 'History', progress: 'Progress', listen: 'Listen', settings: 'Settings' },
+    language: {
+      title: 'Language',
+      system: 'Same as the device',
+      note: 'The translations were made by a language model. The Quran’s text is the same in every language.',
+    },
     startup: { failed: 'Hifz cannot open', crashed: 'Hifz ran into a problem' },
   },
   ar: {
@@ -64,6 +69,11 @@ export const common = translated({
       tomorrow: 'غدًا',
     },
     tabs: { today: 'اليوم', history: 'السجل', progress: 'التقدّم', listen: 'استماع', settings: 'الإعدادات' },
+    language: {
+      title: 'اللغة',
+      system: 'لغة الجهاز',
+      note: 'الترجمة من صنع نموذج لغوي. ونص القرآن واحد في كل اللغات.',
+    },
     startup: { failed: 'تعذّر فتح التطبيق', crashed: 'واجه التطبيق مشكلة' },
   },
   ur: {
@@ -94,6 +104,11 @@ export const common = translated({
       tomorrow: 'آئندہ کل',
     },
     tabs: { today: 'آج', history: 'ریکارڈ', progress: 'پیش رفت', listen: 'سنیں', settings: 'ترتیبات' },
+    language: {
+      title: 'زبان',
+      system: 'آلے کے مطابق',
+      note: 'یہ ترجمے ایک لینگویج ماڈل نے کیے ہیں۔ قرآن کا متن ہر زبان میں ایک ہی ہے۔',
+    },
     startup: { failed: 'ایپ نہیں کھل سکی', crashed: 'ایپ میں مسئلہ پیش آیا' },
   },
   id: {
@@ -124,6 +139,11 @@ export const common = translated({
       tomorrow: 'Besok',
     },
     tabs: { today: 'Hari ini', history: 'Riwayat', progress: 'Kemajuan', listen: 'Dengar', settings: 'Pengaturan' },
+    language: {
+      title: 'Bahasa',
+      system: 'Ikuti perangkat',
+      note: 'Terjemahan aplikasi dibuat oleh model bahasa. Teks Al-Qur’an sama di semua bahasa.',
+    },
     startup: { failed: 'Hifz tidak dapat dibuka', crashed: 'Hifz mengalami masalah' },
   },
 });

@@ -1,0 +1,38 @@
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { i18n } from '../i18n';
+import { passageName } from '../i18n/format';
+import { chooseLanguage, WRITING, type Language, type LanguageSetting } from '../i18n/languages';
+import type { ReminderWording, Services } from '../services';
+import { loadFonts } from './load-fonts';
+
+let wanted: Language | undefined;
+
+export async function speak(setting: LanguageSetting): Promise<void> {
+  const deviceCodes = getLocales().map(({ languageCode }) => languageCode);
+  const language = (wanted = chooseLanguage(setting, deviceCodes));
+  await loadFonts(language);
+  // A later choice can overtake one whose typeface was still loading.
+  if (language !== wanted || language === i18n.language) return;
+  if (Platform.OS === 'web')
+    Object.assign(document.documentElement, { lang: language, dir: WRITING[language].direction });
+  await i18n.changeLanguage(language);
+}
+
+const reminderWording: ReminderWording = (passage) => ({
+  title: i18n.t('reminder.title'),
+  body: passage ? i18n.t('reminder.due', { passage: passageName(passage) }) : i18n.t('reminder.nothingDue'),
+});
+
+/** Keeps the screens and the scheduled reminders in the language of the setting, or else of the device. */
+export async function followLanguage({ library, device, reminders }: Services): Promise<void> {
+  await speak(library.settings.language);
+  // If a typeface cannot be fetched the language stays, and the next change tries again.
+  const follow = () => void speak(library.settings.language).catch(() => undefined);
+  library.subscribe(follow);
+  device.onForeground(follow);
+
+  const reword = () => reminders.keepScheduled(reminderWording);
+  reword();
+  i18n.on('languageChanged', reword);
+}
