@@ -4,6 +4,17 @@ const config = getDefaultConfig(__dirname);
 
 module.exports = {
   ...config,
+  transformer: {
+    ...config.transformer,
+    // A module is run when it is first used, as in React Native's own template. Start-up then skips the Quran's text,
+    // the charts and every screen but the first.
+    getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+    // Escaped, each Arabic letter would take six bytes.
+    minifierConfig: {
+      ...config.transformer?.minifierConfig,
+      output: { ...config.transformer?.minifierConfig?.output, ascii_only: false },
+    },
+  },
   resolver: {
     ...config.resolver,
     // SQLite for the browser.

@@ -21,8 +21,8 @@ import { Toast } from './Toast';
 
 async function start() {
   // In the device's language until the settings are read, so that a failure to read them can be explained.
-  await speak('system');
-  const services = await openServices();
+  const spoken = speak('system').catch(() => undefined);
+  const services = await openServices().finally(() => spoken);
   await followLanguage(services);
   return { services, store: createStore(services) };
 }

@@ -25,6 +25,7 @@ import { browserHistory } from './browser-history';
 import type { StackRoutes, TabRoutes } from './routes';
 import { useServices } from './state/hooks';
 
+// Screens are given by `getComponent`, so that each one's code runs only when it is first opened.
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -52,11 +53,11 @@ function Tabs() {
         tabBarStyle: { height: 60 + bottom, paddingTop: 2, elevation: 0 },
       })}
     >
-      <Tab.Screen name="today" component={HomeScreen} />
-      <Tab.Screen name="history" component={HistoryScreen} />
-      <Tab.Screen name="progress" component={ProgressScreen} />
-      <Tab.Screen name="listen" component={ListenScreen} />
-      <Tab.Screen name="settings" component={SettingsScreen} />
+      <Tab.Screen name="today" getComponent={() => HomeScreen} />
+      <Tab.Screen name="history" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="listen" getComponent={() => ListenScreen} />
+      <Tab.Screen name="settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -80,15 +81,15 @@ export function Navigation() {
     >
       <Stack.Navigator initialRouteName={firstRun ? 'Download' : 'Tabs'} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Download" component={DownloadScreen} />
-        <Stack.Screen name="Picker" component={PickerScreen} />
-        <Stack.Screen name="Range" component={RangeScreen} />
-        <Stack.Screen name="ChooseAyahs" component={ChooseAyahsScreen} />
-        <Stack.Screen name="Listen" component={ListenScreen} />
-        <Stack.Screen name="Recite" component={ReciteScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="Surah" component={SurahScreen} />
-        <Stack.Screen name="SelfCheck" component={SelfCheckScreen} />
+        <Stack.Screen name="Download" getComponent={() => DownloadScreen} />
+        <Stack.Screen name="Picker" getComponent={() => PickerScreen} />
+        <Stack.Screen name="Range" getComponent={() => RangeScreen} />
+        <Stack.Screen name="ChooseAyahs" getComponent={() => ChooseAyahsScreen} />
+        <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
+        <Stack.Screen name="Recite" getComponent={() => ReciteScreen} />
+        <Stack.Screen name="Result" getComponent={() => ResultScreen} />
+        <Stack.Screen name="Surah" getComponent={() => SurahScreen} />
+        <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
