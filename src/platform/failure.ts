@@ -14,6 +14,12 @@ export type FailureCode =
   | 'already-open'
   | 'newer-data'
   | 'storage-failed'
+  | 'too-many-profiles'
+  | 'not-a-backup'
+  | 'backup-cut-off'
+  | 'backup-damaged'
+  | 'backup-newer'
+  | 'backup-too-large'
   | 'unknown';
 
 export class Failure extends Error {

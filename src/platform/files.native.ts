@@ -5,7 +5,7 @@ import { FOLDERS, type FileName, type FileStore } from './types';
 
 const DATABASE_FOLDER = 'SQLite';
 
-const fileAt = (name: FileName) => new File(Paths.document, name);
+export const fileAt = (name: FileName) => new File(Paths.document, name);
 const withoutScheme = (uri: string) => uri.replace(/^file:\/\//, '');
 
 /** expo-file-system speaks in URIs, but blob-util and ONNX Runtime take bare, unescaped paths. */
@@ -34,6 +34,14 @@ function withHandle<T>(file: File, mode: FileMode, use: (handle: FileHandle) => 
 /** expo-file-system is synchronous: this turns what it throws into a rejection. */
 const settle = <T>(work: () => T) => new Promise<T>((resolve) => resolve(work()));
 
+export const readFrom = (file: File, offset: number, length: number) =>
+  settle(() =>
+    withHandle(file, FileMode.ReadOnly, (handle) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
+  );
+
 export const files: FileStore = {
   size: (name) =>
     settle(() => {
@@ -41,13 +49,7 @@ export const files: FileStore = {
       return file.exists ? file.size : null;
     }),
 
-  read: (name, offset, length) =>
-    settle(() =>
-      withHandle(fileAt(name), FileMode.ReadOnly, (handle) => {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      }),
-    ),
+  read: (name, offset, length) => readFrom(fileAt(name), offset, length),
 
   append: (name, bytes) =>
     settle(() => {

@@ -1,9 +1,11 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { enterPlaybackMode } from './audio-mode.native';
-import { openDatabase } from './database';
+import { deleteDatabase, openDatabase } from './database';
 import { device } from './device.native';
+import { exchange } from './exchange.native';
 import { fetchRange } from './fetch-range.native';
 import { files, prepareFolders } from './files.native';
+import { toHex } from './hex';
 import { nativeMediaUrl } from './media-url';
 import { microphone } from './microphone.native';
 import { openModel } from './model.native';
@@ -21,7 +23,10 @@ export async function openPlatform(): Promise<Platform> {
     player: createPlayer(),
     notifier: createNotifier(),
     device,
+    exchange,
     openDatabase,
+    deleteDatabase,
+    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource).then(toHex),
     openModel,
     newId: randomUUID,
   };

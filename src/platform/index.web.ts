@@ -1,7 +1,9 @@
-import { openDatabase } from './database';
+import { deleteDatabase, openDatabase } from './database';
 import { device } from './device.web';
+import { exchange } from './exchange.web';
 import { rangeFetcher } from './fetch-range.web';
 import { openFiles } from './files.web';
+import { toHex } from './hex';
 import { microphone } from './microphone.web';
 import { openModel } from './model.web';
 import { createNotifier } from './notifier.web';
@@ -21,7 +23,10 @@ export async function openPlatform(): Promise<Platform> {
     player: createPlayer(),
     notifier: createNotifier(),
     device,
+    exchange,
     openDatabase,
+    deleteDatabase,
+    sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes as BufferSource).then(toHex),
     openModel,
     newId: () => crypto.randomUUID(),
   };

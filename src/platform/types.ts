@@ -1,7 +1,7 @@
 import type { ModelSession } from '../recognition';
 import type { Unsubscribe } from './emitter';
 
-export const FOLDERS = ['models', 'recordings'] as const;
+export const FOLDERS = ['models', 'recordings', 'outbox'] as const;
 export type Folder = (typeof FOLDERS)[number];
 /** Relative, because iOS moves an app's container when the app is updated. */
 export type FileName = `${Folder}/${string}`;
@@ -98,6 +98,29 @@ export interface Device {
   keepAwake(): () => void;
 }
 
+export interface ReadableFile {
+  size: number;
+  /** Gives fewer bytes than asked for at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface PickedFile extends ReadableFile {
+  /** Deletes the app's copy, if it was given one. */
+  release(): void;
+}
+
+/** The ways in and out of the app. The user sees each one, and none says whether they went through with it. */
+export interface Exchange {
+  share(file: FileName, mimeType: string): Promise<void>;
+  /** As a PDF from a phone, and as HTML from a browser. */
+  sharePage(html: string, baseName: string): Promise<void>;
+  printPage(html: string): Promise<void>;
+  /** Null if the user chose none. */
+  pick(): Promise<PickedFile | null>;
+  /** A page that leaves the app has to carry its fonts. Takes what importing the font gives. */
+  fontAsDataUrl(font: number | string): Promise<string>;
+}
+
 export interface Platform {
   mediaUrl: string;
   files: FileStore;
@@ -106,7 +129,13 @@ export interface Platform {
   player: Player;
   notifier: Notifier;
   device: Device;
-  openDatabase(): Promise<SqlConnection>;
+  exchange: Exchange;
+  /** Creates it if it must. */
+  openDatabase(name: string): Promise<SqlConnection>;
+  /** It must be closed. Does nothing if there is no such database. */
+  deleteDatabase(name: string): Promise<void>;
+  /** In lower-case hex. */
+  sha256(bytes: Uint8Array): Promise<string>;
   openModel(file: FileName): Promise<ModelSession>;
   newId(): string;
 }

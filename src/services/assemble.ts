@@ -1,16 +1,21 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, PATIENCE, type ModelRecord } from '../media';
-import type { Device, Platform } from '../platform/types';
+import type { Device, Exchange, Platform } from '../platform/types';
 import { ListenQueue, Speaker, WordPlayer } from '../playback';
 import { Recorder } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
-import { Library } from '../storage';
+import { Household, type Library } from '../storage';
+import { Outbox } from './outbox';
 import { Reminders } from './reminders';
 import { runSelfCheck, type SelfCheckRequest } from './self-check';
 
 /** All that the screens need, free of React. */
 export interface Services {
+  household: Household;
+  /** The current profile's, whichever that is. */
   library: Library;
+  outbox: Outbox;
+  exchange: Exchange;
   models: Models;
   recorder: Recorder;
   wordPlayer: WordPlayer;
@@ -25,7 +30,11 @@ export async function assembleServices(platform: Platform): Promise<Services> {
   const now = () => Date.now();
   const source = httpMediaSource(platform.mediaUrl);
   const speaker = new Speaker(platform.player);
-  const library = await Library.open(await platform.openDatabase(), { files, grade, now, newId });
+  const household = await Household.open({ ...platform, grade, now });
+  const { library } = household;
+  const outbox = new Outbox(household, files, platform.exchange, now);
+  // Only space is lost if this fails.
+  await outbox.empty().catch(() => undefined);
 
   const models = await Models.open({
     source,
@@ -35,8 +44,8 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     newId,
     patience: PATIENCE,
     records: {
-      load: async (kind) => (await library.readState<ModelRecord>(`${kind}-model`)) ?? {},
-      save: (kind, record) => library.writeState(`${kind}-model`, record),
+      load: async (kind) => (await household.readState<ModelRecord>(`${kind}-model`)) ?? {},
+      save: (kind, record) => household.writeState(`${kind}-model`, record),
     },
     async tryModel(kind, file) {
       const session = kind === 'words' ? (await loadWordsModel(openModel, file)).session : await openModel(file);
@@ -46,7 +55,10 @@ export async function assembleServices(platform: Platform): Promise<Services> {
 
   const reminders = new Reminders(library, platform.notifier, device, now);
   return {
+    household,
     library,
+    outbox,
+    exchange: platform.exchange,
     models,
     recorder: new Recorder({
       engine: createEngine(models, openModel),
@@ -60,6 +72,6 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     listenQueue: new ListenQueue(speaker, source, device),
     reminders,
     device,
-    selfCheck: (request) => runSelfCheck({ platform, library, models, reminders, source, speaker }, request),
+    selfCheck: (request) => runSelfCheck({ platform, household, models, reminders, source, speaker }, request),
   };
 }

@@ -8,7 +8,7 @@ import { SAMPLE_RATE, type Recogniser } from '../recognition';
 import { meterLevel, startCapture } from '../recording/capture';
 import { loadWordsModel } from '../recording/engine';
 import { pcmWav } from '../recording/wav';
-import type { Library } from '../storage';
+import type { Household } from '../storage';
 import type { Reminders } from './reminders';
 
 /** Playback follows the microphone, since on iOS recording is what can leave the app silent. */
@@ -39,7 +39,7 @@ const causeOf = (error: unknown): string =>
 
 export interface SelfCheckTools {
   platform: Platform;
-  library: Library;
+  household: Household;
   models: Models;
   reminders: Reminders;
   source: MediaSource;
@@ -146,7 +146,7 @@ class Trial {
   }
 
   async storage(): Promise<Finding> {
-    const { library, platform } = this.tools;
+    const { household, platform } = this.tools;
     const { files } = platform;
     try {
       await files.remove(TRIAL_FILE);
@@ -157,8 +157,8 @@ class Trial {
         throw new Error('A file did not read back as it was written.');
       }
       const id = platform.newId();
-      await library.writeState('self-check', id);
-      if ((await library.readState('self-check')) !== id) throw new Error('The database lost what was written.');
+      await household.writeState('self-check', id);
+      if ((await household.readState('self-check')) !== id) throw new Error('The database lost what was written.');
       return { passed: true, note: 'storage', figures: { freeBytes: await files.freeBytes() } };
     } catch (error) {
       throw storageFailure(error);

@@ -1,14 +1,11 @@
-import type { Db } from './schema';
+import { sql, type QueryExecutorProvider } from 'kysely';
 
-/** Small things that the app, not the user, needs to remember. */
-export async function readState<T>(db: Db, name: string): Promise<T | null> {
-  const row = await db.selectFrom('appState').select('json').where('name', '=', name).executeTakeFirst();
-  return row ? (JSON.parse(row.json) as T) : null;
+/** Small things that the app, not the user, needs to remember. The register and each profile have their own. */
+export async function readState<T>(db: QueryExecutorProvider, name: string): Promise<T | null> {
+  const { rows } = await sql<{ json: string }>`select json from appState where name = ${name}`.execute(db);
+  return rows[0] ? (JSON.parse(rows[0].json) as T) : null;
 }
 
-export async function writeState(db: Db, name: string, value: unknown): Promise<void> {
-  await db
-    .replaceInto('appState')
-    .values({ name, json: JSON.stringify(value) })
-    .execute();
+export async function writeState(db: QueryExecutorProvider, name: string, value: unknown): Promise<void> {
+  await sql`replace into appState values (${name}, ${JSON.stringify(value)})`.execute(db);
 }

@@ -9,7 +9,7 @@ import {
 } from 'kysely';
 import { storageFailure } from '../platform/failure';
 import type { SqlConnection } from '../platform/types';
-import type { Db, Schema } from './schema';
+import type { Schema } from './schema';
 
 /** Kysely's own SQLite driver is synchronous. This one awaits, and lends the one connection to one caller at a time. */
 function driverFor(sqlite: SqlConnection): Driver {
@@ -52,8 +52,8 @@ function driverFor(sqlite: SqlConnection): Driver {
   };
 }
 
-export function connect(sqlite: SqlConnection): Db {
-  return new Kysely<Schema>({
+export function connect<Tables = Schema>(sqlite: SqlConnection): Kysely<Tables> {
+  return new Kysely<Tables>({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
       createDriver: () => driverFor(sqlite),

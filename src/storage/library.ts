@@ -1,11 +1,9 @@
-import { sql } from 'kysely';
 import type { Choices } from '../grading/types';
 import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
-import type { SqlConnection } from '../platform/types';
-import type { Card } from '../revision';
-import { readState, writeState } from './app-state';
+import type { AyahRef } from '../quran';
+import { levelsOf, type Card, type Levels } from '../revision';
 import {
   audioFileOf,
   discardAudioBefore,
@@ -14,8 +12,7 @@ import {
   spaceUsed,
   type SpaceUsed,
 } from './audio-files';
-import { cardsOf, mastery, replayPassage, type SurahMastery } from './cards';
-import { connect } from './connect';
+import { cardsOf, mastery, replayPassage, schedule, type SurahMastery } from './cards';
 import { derive } from './derive';
 import {
   history,
@@ -26,7 +23,7 @@ import {
   type RecitationSummary,
   type ScorePoint,
 } from './history';
-import { migrate } from './migrations';
+import { setKnown } from './known';
 import { milestones, type Milestone } from './milestones';
 import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
 import { gradeRecord, loadRecords } from './results';
@@ -38,9 +35,8 @@ import { dueForecast, today, type Today } from './today';
 import { weakSpots } from './weak-spots';
 
 const DAY_MS = 86_400_000;
-const USER_TABLES = ['take', 'recitation', 'card', 'activeDay', 'milestone', 'setting'] as const;
 
-/** Everything that the app keeps about its user. */
+/** Everything that the app keeps about the current profile. */
 export class Library {
   private readonly changes = new Emitter();
   private readonly regradeChanges = new Emitter<[RegradeProgress | null]>();
@@ -60,12 +56,17 @@ export class Library {
     this.takes = new Takes({ ...tools, db, change: (work) => this.change(work) });
   }
 
-  static async open(sqlite: SqlConnection, tools: StoreTools): Promise<Library> {
-    const library = new Library(connect(sqlite), tools);
-    await migrate(library.db);
-    library.currentSettings = await readSettings(library.db);
-    await library.tidyUp();
+  static async open(db: Db, tools: StoreTools): Promise<Library> {
+    const library = new Library(db, tools);
+    await library.refresh(await readSettings(db));
     return library;
+  }
+
+  /** After a change, or once the household has put another database behind this library. */
+  async refresh(settings: Settings): Promise<void> {
+    this.currentSettings = settings;
+    await this.tidyUp();
+    this.changes.emit();
   }
 
   get settings(): Settings {
@@ -118,13 +119,27 @@ export class Library {
     return today(this.db, localDay(this.tools.now()));
   }
 
-  /** The passage that will head the due list on each day from today on. */
+  /** The passage that will have waited longest on each day from today on. */
   forecast(days: number): ReturnType<typeof dueForecast> {
     return dueForecast(this.db, localDay(this.tools.now()), days);
   }
 
   mastery(): Promise<SurahMastery[]> {
     return mastery(this.db);
+  }
+
+  async levels(): Promise<Levels> {
+    return levelsOf(await schedule(this.db));
+  }
+
+  /** Every ayah that has been recited or marked as known, in the order of the mushaf. */
+  async memorisedAyahs(): Promise<AyahRef[]> {
+    return (await schedule(this.db)).map(({ surah, ayah }) => ({ surah, ayah }));
+  }
+
+  /** "I already know this." It replaces the last choice, by the ayahs' indexes. */
+  setKnown(indexes: readonly number[]): Promise<void> {
+    return this.change((trx) => setKnown(trx, indexes, localDay(this.tools.now())));
   }
 
   cards(surah: number): Promise<Card[]> {
@@ -150,25 +165,6 @@ export class Library {
   /** Keeps the results. Resolves with the number of bytes freed. */
   removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
     return this.change((trx) => discardAudioBefore(trx, this.tools.now() - olderThanDays * DAY_MS));
-  }
-
-  /** The models stay: they say nothing about the user. */
-  async eraseAll(): Promise<void> {
-    const recordings = await this.tools.files.list('recordings');
-    await this.change(async (trx) => {
-      for (const table of USER_TABLES) await trx.deleteFrom(table).execute();
-      await discardFiles(trx, recordings);
-    });
-    // The data has been overwritten already. This only gives its space back, and needs some to do so.
-    await sql`vacuum`.execute(this.db).catch(() => undefined);
-  }
-
-  readState<T>(name: string): Promise<T | null> {
-    return readState<T>(this.db, name);
-  }
-
-  writeState(name: string, value: unknown): Promise<void> {
-    return writeState(this.db, name, value);
   }
 
   /** Resolves once no re-grade is running. */
@@ -198,9 +194,7 @@ export class Library {
     const [result, settings] = await this.db
       .transaction()
       .execute(async (trx) => [await work(trx), await readSettings(trx)] as const);
-    this.currentSettings = settings;
-    await this.tidyUp();
-    this.changes.emit();
+    await this.refresh(settings);
     return result;
   }
 

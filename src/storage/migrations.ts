@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { Failure } from '../platform/failure';
-import type { Db } from './schema';
 
 export type Migration = readonly string[];
 
@@ -31,9 +30,10 @@ export const MIGRATIONS: readonly Migration[] = [
     ) strict, without rowid`,
     `create table card (
       surah integer not null, ayah integer not null, step integer not null,
-      dueDate text not null, lastReviewed text not null, perfectCount integer not null,
+      dueDate text not null, lastReviewed text, learntOn text, perfectCount integer not null,
       primary key (surah, ayah)
     ) strict, without rowid`,
+    'create table known (ayahIndex integer primary key, dueDate text not null) strict',
     'create table activeDay (day text primary key, recitationCount integer not null) strict',
     `create table milestone (
       code text not null, mode text not null, achievedAt integer not null, primary key (code, mode)
@@ -44,7 +44,7 @@ export const MIGRATIONS: readonly Migration[] = [
   ],
 ];
 
-export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
+export async function migrate<Tables>(db: Kysely<Tables>, migrations = MIGRATIONS): Promise<void> {
   await db.transaction().execute(async (trx) => {
     const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(trx);
     const version = rows[0]?.user_version ?? 0;

@@ -22,12 +22,13 @@ export async function isRegradeOwed(db: Db): Promise<boolean> {
   return (await readState<boolean>(db, OWED)) ?? false;
 }
 
+/** Or not at all, as after a restore. */
 const gradedInAnotherMode = (db: Db, mode: Mode) =>
   db
     .selectFrom('recitation')
-    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .leftJoin('result', 'result.recitationId', 'recitation.id')
     .select('id')
-    .where('mode', '!=', mode);
+    .where('mode', 'is not', mode);
 
 /** In short transactions, newest first, so the app stays usable and the top of History is right at once. */
 export async function regrade(db: Db, grade: Grader, onProgress: (progress: RegradeProgress) => void): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Mode } from '../grading/types';
+import type { Goal } from '../revision';
 import type { Db } from './schema';
 
 export type RepeatCount = number | 'forever';
@@ -15,6 +16,11 @@ export interface Settings {
   reminderTime: string;
   playbackSpeed: number;
   repeatCount: RepeatCount;
+  ayahRepeats: number;
+  /** Listen leaves a silence after each ayah, to recite it in. */
+  listenGap: boolean;
+  planMinutes: number;
+  goal: Goal | null;
   theme: 'system' | 'light' | 'dark';
   language: 'system' | 'en' | 'ar' | 'ur' | 'id';
   /** The user has read that the app can be wrong and does not replace a teacher. */
@@ -32,6 +38,10 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTime: '19:00',
   playbackSpeed: 1,
   repeatCount: 1,
+  ayahRepeats: 1,
+  listenGap: false,
+  planMinutes: 20,
+  goal: null,
   theme: 'system',
   language: 'system',
   noticeAccepted: false,
@@ -47,4 +57,12 @@ export async function writeSettings(db: Db, change: Partial<Settings>): Promise<
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ({ name, json: JSON.stringify(value) }));
   if (rows.length > 0) await db.replaceInto('setting').values(rows).execute();
+}
+
+/** These belong to the phone: they go with the user from one profile to the next. */
+export const PHONE_SETTINGS = ['language', 'theme', 'reminderOn', 'reminderTime', 'noticeAccepted'] as const;
+
+export async function copySettings(from: Db, to: Db, names: readonly string[]): Promise<void> {
+  const rows = await from.selectFrom('setting').selectAll().where('name', 'in', names).execute();
+  if (rows.length > 0) await to.replaceInto('setting').values(rows).execute();
 }

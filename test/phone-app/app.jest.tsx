@@ -66,8 +66,8 @@ async function save(evidence: Evidence) {
   });
   afterEach(async () => {
     screen.unmount();
-    await mockServices.library.eraseAll();
-    await mockServices.library.close();
+    await mockServices.household.eraseAll();
+    await mockServices.household.close();
   });
 
   test('goes from Recite to a marked page, and draws every tab', async () => {

@@ -18,7 +18,7 @@ describe(
       const microphone = new FakeMicrophone();
       const phone = await openPhone('ios');
       const platform = { ...phone.platform, microphone, mediaUrl: server.url };
-      const { models, recorder, library, wordPlayer } = await assembleServices(platform);
+      const { models, recorder, household, library, wordPlayer } = await assembleServices(platform);
 
       await assert.rejects(recorder.prepare(), { code: 'model-missing' });
       await models.download('words');
@@ -48,7 +48,7 @@ describe(
         phone.pathOf(models.installedFile('words')!),
         Buffer.alloc(models.status('words').installed!.sizeBytes),
       );
-      await library.close();
+      await household.close();
       const restarted = await assembleServices(platform);
       await assert.rejects(restarted.recorder.prepare(), { code: 'model-damaged' });
       assert.deepEqual(

@@ -42,6 +42,7 @@ export const queries = createApi({
       }),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       space: query(({ library }) => library.space()),
+      totals: query(({ household }) => household.totals()),
       history: build.infiniteQuery<RecitationSummary[], { surah?: number }, RecitationSummary | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -73,5 +74,6 @@ export const {
   useScoresQuery,
   useSpaceQuery,
   useTodayQuery,
+  useTotalsQuery,
   useUnfinishedTakesQuery,
 } = queries;

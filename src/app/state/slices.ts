@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ModelKind, ModelStatus } from '../../media';
 import type { ListenState } from '../../playback';
-import { DEFAULT_SETTINGS, type Settings } from '../../storage';
+import { DEFAULT_SETTINGS, type Profile, type Settings } from '../../storage';
 
 export const settings = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
   reducers: { changed: (_, { payload }: PayloadAction<Settings>) => payload },
+});
+
+export const household = createSlice({
+  name: 'household',
+  initialState: { profiles: [] as Profile[], current: { id: '', name: '' } },
+  reducers: { changed: (_, { payload }: PayloadAction<{ profiles: Profile[]; current: Profile }>) => payload },
 });
 
 const absent: ModelStatus = {

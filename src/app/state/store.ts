@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { i18n } from '../../i18n';
 import type { Services } from '../../services';
 import { queries, refreshQueries } from './queries';
-import { downloads, player, settings, toast } from './slices';
+import { downloads, household, player, settings, toast } from './slices';
 
 /** The services own the state. The store mirrors it for React, for as long as the app runs. */
 export function createStore(services: Services) {
@@ -10,6 +10,7 @@ export function createStore(services: Services) {
   const store = configureStore({
     reducer: {
       settings: settings.reducer,
+      household: household.reducer,
       downloads: downloads.reducer,
       player: player.reducer,
       toast: toast.reducer,
@@ -25,6 +26,13 @@ export function createStore(services: Services) {
     dispatch(refreshQueries());
   });
   device.onForeground(() => dispatch(refreshQueries()));
+
+  function showHousehold() {
+    const { profiles, current } = services.household;
+    dispatch(household.actions.changed({ profiles, current }));
+  }
+  showHousehold();
+  services.household.subscribe(showHousehold);
 
   function showRegrading() {
     const { regrading, regradeFailure } = library;

@@ -45,7 +45,7 @@ function RemoveAudio({ onClose }: { onClose: () => void }) {
 
 export function DataSettings() {
   const { t } = useTranslation();
-  const { library } = useServices();
+  const { household } = useServices();
   const attempt = useAttempt();
   const show = useToast();
   const { data: used } = useSpaceQuery();
@@ -79,7 +79,7 @@ export function DataSettings() {
           title={t('settings.eraseTitle')}
           message={t('settings.eraseMessage')}
           confirmLabel={t('settings.eraseConfirm')}
-          onConfirm={() => attempt(library.eraseAll().then(() => show(t('settings.erased'))))}
+          onConfirm={() => attempt(household.eraseAll().then(() => show(t('settings.erased'))))}
           onClose={close}
         />
       )}

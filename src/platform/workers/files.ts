@@ -1,5 +1,6 @@
 // Only a worker may append in place. On the page, every write would copy the whole file first.
 import { expose } from 'comlink';
+import { toHex } from '../hex';
 import type { FileName, FileStore } from '../types';
 import { folderHandle, locate, openFile } from './private-files';
 
@@ -58,8 +59,7 @@ const files: FileStore = {
 
   async sha256(name) {
     const bytes = await inTurn(async () => (await openFile(name)).arrayBuffer());
-    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    return toHex(await crypto.subtle.digest('SHA-256', bytes));
   },
 
   async freeBytes() {

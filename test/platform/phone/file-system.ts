@@ -8,10 +8,10 @@ import { tempFolder } from '../../support';
 export function fakeFileSystem() {
   class Entry {
     readonly uri: string;
-    protected readonly path: string;
+    readonly path: string;
 
-    constructor(parent: { uri: string }, name: string) {
-      this.path = join(fileURLToPath(parent.uri), name);
+    constructor(parent: { uri: string } | string, name = '') {
+      this.path = join(fileURLToPath(typeof parent === 'string' ? parent : parent.uri), name);
       this.uri = pathToFileURL(this.path).href;
     }
 
@@ -30,6 +30,8 @@ export function fakeFileSystem() {
     }
 
     create = () => fs.writeFileSync(this.path, '', { flag: 'wx' });
+    base64 = async () => fs.readFileSync(this.path, 'base64');
+    move = async (to: File) => fs.copyFileSync(this.path, to.path, fs.constants.COPYFILE_EXCL) ?? this.delete();
     delete = () => fs.unlinkSync(this.path);
     write = (bytes: Uint8Array) => fs.writeFileSync(this.path, bytes);
 

@@ -1,11 +1,13 @@
-import { randomUUID } from 'node:crypto';
+import { randomUUID, webcrypto } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { unlink } from 'node:fs/promises';
 import Module, { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import type { Platform } from '../../../src/platform/types';
 import { openSqlite, type TestConnection } from '../support/disk';
 import { fakeAudio } from './audio';
 import { fakeBlobUtil } from './blob-util';
+import { fakeExchange } from './exchange';
 import { fakeFileSystem } from './file-system';
 import { fakeNotifications } from './notifications';
 import { fakeOnnxRuntime } from './onnx-runtime';
@@ -16,11 +18,18 @@ export function phoneLibraries(os: 'android' | 'ios') {
   const audio = fakeAudio(os);
   const blobUtil = fakeBlobUtil(os);
   const fileSystem = fakeFileSystem();
+  const exchange = fakeExchange(os, fileSystem);
   const notifications = fakeNotifications(os);
   const pathOf = (name: string) => fileURLToPath(`${fileSystem.Paths.document!.uri}/${name}`);
   const libraries: Record<string, object> = {
     'expo-audio': audio,
-    'expo-crypto': { randomUUID },
+    'expo-crypto': {
+      randomUUID,
+      CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+      digest: (algorithm: string, bytes: Uint8Array) => webcrypto.subtle.digest(algorithm, Buffer.from(bytes)),
+    },
+    'expo-print': exchange.print,
+    'expo-sharing': exchange.sharing,
     'expo-file-system': fileSystem,
     'expo-keep-awake': { activateKeepAwakeAsync: async () => undefined, deactivateKeepAwake: async () => undefined },
     'expo-network': {
@@ -34,11 +43,12 @@ export function phoneLibraries(os: 'android' | 'ios') {
         sqlite.beforeQuery = (sql) => database.beforeQuery?.(sql);
         return { getAllAsync: sqlite.query, closeAsync: sqlite.close };
       },
+      deleteDatabaseAsync: (name: string) => unlink(pathOf(`SQLite/${name}`)),
     },
     'onnxruntime-react-native': fakeOnnxRuntime(),
     'react-native-blob-util': blobUtil,
   };
-  return { libraries, pathOf, audio, blobUtil, database, notifications };
+  return { libraries, pathOf, audio, blobUtil, database, notifications, exchange };
 }
 
 /**
@@ -47,9 +57,10 @@ export function phoneLibraries(os: 'android' | 'ios') {
  */
 export async function openPhone(os: 'android' | 'ios') {
   const appState = new EventEmitter();
-  const { pathOf, audio, blobUtil, notifications, ...phone } = phoneLibraries(os);
+  const { pathOf, audio, blobUtil, notifications, exchange, ...phone } = phoneLibraries(os);
   const libraries: Record<string, object> = {
     ...phone.libraries,
+    'expo-asset': { Asset: { fromModule: (localUri: string) => ({ downloadAsync: async () => ({ localUri }) }) } },
     'react-native': {
       Platform: { OS: os },
       Linking: { openSettings: async () => undefined },
@@ -68,5 +79,5 @@ export async function openPhone(os: 'android' | 'ios') {
   } as typeof load;
   Object.assign(globalThis, { __DEV__: true });
   const platform: Platform = await createRequire(__filename)('../../../src/platform/index.native').openPlatform();
-  return { platform, pathOf, appState, audio: audio.phone, blobUtil, notifications };
+  return { platform, pathOf, appState, audio: audio.phone, blobUtil, notifications, exchange };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { FOLDERS } from '../../../src/platform/types';
 import { listen } from '../../support/server';
 import { contracts } from '../contracts';
 import { contractRoutes } from '../support/contract-routes';
@@ -23,7 +24,7 @@ export function describePhone(os: 'android' | 'ios') {
 
     test('recordings, models and the database are kept out of backups', () => {
       const excluded = phone.blobUtil.excludedFromBackup.map((path) => basename(path));
-      assert.deepEqual(excluded, os === 'ios' ? ['models', 'recordings', 'SQLite'] : []);
+      assert.deepEqual(excluded, os === 'ios' ? [...FOLDERS, 'SQLite'] : []);
     });
 
     test('leaving the app interrupts the microphone, and a glance at a notification does not', async () => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import type { Choices, ClarityLevel, Grade, Mode } from '../../../src/grading/types';
 import { localMoment } from '../../../src/platform/local-time';
 import { ayahWords, parsePassage, passageAyahs, passageBetween, type Passage } from '../../../src/quran';
-import { audioFileOf, Library } from '../../../src/storage';
-import { Disk, openSqlite, type TestConnection } from './disk';
+import { audioFileOf, Household, type Library, type RestoreMode } from '../../../src/storage';
+import type { Grader } from '../../../src/storage/results';
+import { asFile, Disk, openSqlite, sha256, type TestConnection } from './disk';
 
 /** Stands in for evidence where the subject is what happens to a result, not how it is reached. */
 export interface Script {
@@ -39,26 +41,76 @@ export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Gr
   return { status: 'graded', passage, score, clarityLevel, otherPassage, marks } as Grade;
 }
 
-/** A library on real SQLite and real files, with a clock that the test sets. */
+/** A phone's storage on real SQLite and real files, with a clock that the test sets. */
 export class TestLibrary {
   readonly disk = new Disk();
-  sqlite!: TestConnection;
+  household!: Household;
   library!: Library;
   now = localMoment('2027-03-01', '12:00');
+  /** Called before each statement and each change to a file. Throwing from it fails that step. */
+  beforeStep?: (step: string) => void;
+  private run = { isKilled: false, connections: new Map<string, TestConnection>() };
 
-  static open = () => new TestLibrary().restart();
+  constructor(private readonly grade: Grader = gradeScript) {}
+
+  static open = (grade?: Grader) => new TestLibrary(grade).restart();
+
+  /** The current profile's connection. */
+  get sqlite(): TestConnection {
+    return [...this.run.connections].findLast(([name]) => name !== 'hifz.db')![1];
+  }
+
+  get databases(): string[] {
+    return readdirSync(this.disk.folder).filter((name) => /\.db(-journal)?$/.test(name));
+  }
+
+  /** An open transaction is lost, and nothing more is run or written. */
+  kill(): void {
+    this.run.isKilled = true;
+    for (const connection of this.run.connections.values()) connection.kill();
+  }
 
   /** Kills the app and starts it again. */
   async restart(): Promise<this> {
-    this.sqlite?.kill();
-    this.sqlite = openSqlite(this.disk.path('hifz.db'));
-    this.library = await Library.open(this.sqlite, {
+    this.kill();
+    this.beforeStep = undefined;
+    const run = (this.run = { isKilled: false, connections: new Map() });
+    const step = (name: string) => {
+      if (!run.isKilled) this.beforeStep?.(name);
+      if (run.isKilled) throw new Error('The app has been killed.');
+    };
+    this.disk.beforeChange = step;
+    this.household = await Household.open({
       files: this.disk,
-      grade: gradeScript,
+      grade: this.grade,
       now: () => this.now,
       newId: randomUUID,
+      sha256: async (bytes) => sha256(bytes),
+      openDatabase: async (name) => {
+        step(`open ${name}`);
+        const connection = openSqlite(this.disk.path(name));
+        run.connections.set(name, connection);
+        return {
+          query: async (sql, parameters) => (step(sql), connection.query(sql, parameters)),
+          close: () => (run.connections.delete(name), connection.close()),
+        };
+      },
+      deleteDatabase: async (name) => {
+        step(`delete ${name}`);
+        rmSync(this.disk.path(name), { force: true });
+      },
     });
+    this.library = this.household.library;
     return this;
+  }
+
+  async backUp(withRecordings = true): Promise<Buffer> {
+    await this.household.backUp('outbox/backup.tar', { withRecordings });
+    return readFileSync(this.disk.path('outbox/backup.tar'));
+  }
+
+  async restore(bytes: Uint8Array, mode: RestoreMode = 'add'): Promise<void> {
+    await this.household.restore(await this.household.readBackup(asFile(bytes)), mode);
   }
 
   on(day: string, time = '12:00'): this {

@@ -1,1 +1,2 @@
 export const openDatabaseAsync = () => Promise.reject(new Error('This page has no SQLite.'));
+export const deleteDatabaseAsync = openDatabaseAsync;

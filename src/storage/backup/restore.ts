@@ -1,0 +1,110 @@
+import { Failure } from '../../platform/failure';
+import { localDay } from '../../platform/local-time';
+import type { FileName, FileStore } from '../../platform/types';
+import { audioFileOf, ownedRecordings } from '../audio-files';
+import type { Databases } from '../household/databases';
+import type { Lineup } from '../household/register';
+import { oweRegrade, regrade } from '../regrade';
+import type { Db } from '../schema';
+import type { StoreTools } from '../store';
+import { today } from '../today';
+import { damaged, type Entry, type OnProgress } from './archive';
+import { combine } from './combine';
+import type { Backup } from './read';
+import { unpack } from './unpack';
+
+/** `add` keeps all that is on the phone, and where both have something, the phone's. `replace` keeps only the backup. */
+export type RestoreMode = 'add' | 'replace';
+
+interface RestoreTools extends StoreTools {
+  databases: Databases;
+  newDatabase(): Promise<string>;
+}
+
+/** A database is larger than its rows, and needs room for a journal. */
+const ROOM_PER_ROW_BYTE = 2;
+const IDS_AT_ONCE = 500;
+
+const bytesIn = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
+
+/** A file that nobody owns may be what is left of a restore that failed. */
+async function wholeRecordings({ profiles }: Lineup, databases: Databases, files: FileStore): Promise<Set<string>> {
+  const listed = new Set(await files.list('recordings'));
+  const owned: FileName[][] = [];
+  for (const { database } of profiles) owned.push(await databases.use(database, ownedRecordings));
+  return new Set(owned.flat().filter((name) => listed.has(name)));
+}
+
+/** Makes the rows say which recordings are really there. */
+async function matchRecordings(db: Db, present: ReadonlySet<string>, files: FileStore): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('take').where('id', 'in', trx.selectFrom('recitation').select('id')).execute();
+    for (const { id } of await trx.selectFrom('take').select('id').execute()) {
+      if (!present.has(audioFileOf(id))) await trx.deleteFrom('take').where('id', '=', id).execute();
+    }
+    const setAudio = (ids: string[], audioBytes: number | null) =>
+      trx.updateTable('recitation').set({ audioBytes }).where('id', 'in', ids).execute();
+    const gone: string[] = [];
+    for (const { id, audioBytes } of await trx.selectFrom('recitation').select(['id', 'audioBytes']).execute()) {
+      if (!present.has(audioFileOf(id))) gone.push(id);
+      else if (audioBytes === null) await setAudio([id], await files.size(audioFileOf(id)));
+    }
+    for (let i = 0; i < gone.length; i += IDS_AT_ONCE) await setAudio(gone.slice(i, i + IDS_AT_ONCE), null);
+  });
+}
+
+/** Checksums catch accidents. Rows that were altered along with them show when the app tries to use them. */
+function blameBackup(error: unknown): never {
+  if (error instanceof Failure && !(error.code === 'storage-failed' && /constraint/i.test(error.message))) throw error;
+  throw damaged('The backup holds records that the app cannot use.', error);
+}
+
+/**
+ * Builds new databases beside those in use, and grades and replays them. Nothing on the phone has changed until the
+ * lineup that this gives is adopted, and until then the recordings that it adds belong to nobody and would be swept.
+ */
+export async function prepareRestore(
+  backup: Backup,
+  mode: RestoreMode,
+  phone: Lineup,
+  { databases, newDatabase, files, grade, now }: RestoreTools,
+  onProgress: OnProgress = () => undefined,
+): Promise<Lineup> {
+  const onPhone = await wholeRecordings(phone, databases, files);
+  const recordings = backup.recordings.filter(({ name }) => !onPhone.has(name));
+  const [rowBytes, audioBytes] = [bytesIn(backup.rows), bytesIn(recordings)];
+  if ((await files.freeBytes()) < rowBytes * ROOM_PER_ROW_BYTE + audioBytes) {
+    throw new Failure('low-storage', 'There is no room for what the backup holds.');
+  }
+  // Rows count twice: once as they are read, and once as they are graded.
+  let done = 0;
+  const advance = (bytes: number) => onProgress((done += bytes) / Math.max(1, 2 * rowBytes + audioBytes));
+
+  const restored: Lineup = { profiles: [], currentId: backup.currentId };
+  for (const [index, { id, name }] of backup.profiles.entries()) {
+    const database = await newDatabase();
+    const fill = (db: Db) => unpack(db, backup, index, ({ size }) => advance(size)).catch(blameBackup);
+    await databases.use(database, fill, backup.schemaVersion);
+    restored.profiles.push({ id, name, database });
+  }
+  const lineup = mode === 'add' ? await combine(restored, phone, databases) : restored;
+
+  for (const entry of recordings) {
+    const name = entry.name as FileName;
+    await files.remove(name);
+    await files.append(name, await backup.archive.read(entry));
+    advance(entry.size);
+  }
+  const present = new Set([...onPhone, ...recordings.map(({ name }) => name)]);
+  for (const [index, { database }] of restored.profiles.entries()) {
+    const [start, share] = [done, bytesIn(backup.rows.filter(({ profile }) => profile === index))];
+    await databases.use(database, async (db) => {
+      await matchRecordings(db, present, files);
+      await oweRegrade(db);
+      await regrade(db, grade, (graded) => advance(start + (share * graded.done) / graded.total - done))
+        .then(() => today(db, localDay(now())))
+        .catch(blameBackup);
+    });
+  }
+  return lineup;
+}
