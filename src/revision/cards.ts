@@ -1,8 +1,10 @@
 import { ayahAt, type AyahRef } from '../quran';
-import { dayNumber, dayOfNumber, type Day } from './days';
+import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
 export const MASTERED_STEP = 3;
+/** Where an ayah that the user already knew goes with its first perfect recitation: one more masters it. */
+export const KNOWN_STEP = MASTERED_STEP - 1;
 const TOP_STEP = INTERVAL_DAYS.length - 1;
 
 /** One character an ayah, so that a recitation's outcomes are a short string. */
@@ -17,10 +19,19 @@ export interface Review {
   outcomes: string;
 }
 
+/** An ayah that the user says they know, and when it is first asked for. */
+export interface KnownAyah {
+  ayahIndex: number;
+  dueDate: Day;
+}
+
 export interface Card extends AyahRef {
   step: number;
   dueDate: Day;
-  lastReviewed: Day;
+  /** Null while it is known but untested. */
+  lastReviewed: Day | null;
+  /** The day of its first recitation. Null if the user knew it already. */
+  learntOn: Day | null;
   perfectCount: number;
 }
 
@@ -28,7 +39,10 @@ export interface Card extends AyahRef {
 interface CardState extends AyahRef {
   step: number;
   due: number;
-  reviewed: number;
+  reviewed: Day | null;
+  learntOn: Day | null;
+  /** Known, with neither a mistake nor a perfect recitation so far. */
+  claimed: boolean;
   /** When it was last created, reset or raised. */
   moved: number;
   perfectCount: number;
@@ -40,15 +54,22 @@ export class Deck {
   private readonly masteredIn = new Map<number, number>();
   private masteredTotal = 0;
 
+  constructor(known: Iterable<KnownAyah> = []) {
+    for (const { ayahIndex, dueDate } of known) {
+      this.states.set(ayahIndex, { ...newCard(ayahIndex, dayNumber(dueDate)), claimed: true });
+    }
+  }
+
   review({ startIndex, day, outcomes }: Review): void {
     const today = dayNumber(day);
     for (let i = 0; i < outcomes.length; i++) {
       let card = this.states.get(startIndex + i);
       if (!card) {
-        card = { ...ayahAt(startIndex + i), step: 0, due: today + 1, reviewed: today, moved: today, perfectCount: 0 };
+        card = { ...newCard(startIndex + i, today + 1), learntOn: day, moved: today };
         this.states.set(startIndex + i, card);
       }
       const wasMastered = card.step >= MASTERED_STEP;
+      card.reviewed = day;
       reviewCard(card, outcomes.charAt(i), today);
       const gained = Number(card.step >= MASTERED_STEP) - Number(wasMastered);
       if (gained === 0) continue;
@@ -64,27 +85,43 @@ export class Deck {
 
   /** In the order of the mushaf. */
   cards(): Card[] {
+    const dayOf = remembering(dayOfNumber);
     return [...this.states]
       .sort(([a], [b]) => a - b)
-      .map(([, { surah, ayah, step, due, reviewed, perfectCount }]) => ({
+      .map(([, { surah, ayah, step, due, reviewed, learntOn, perfectCount }]) => ({
         surah,
         ayah,
         step,
-        dueDate: dayOfNumber(due),
-        lastReviewed: dayOfNumber(reviewed),
+        dueDate: dayOf(due),
+        lastReviewed: reviewed,
+        learntOn,
         perfectCount,
       }));
   }
 }
 
+function newCard(index: number, due: number): CardState {
+  const { surah, ayah } = ayahAt(index);
+  return {
+    surah,
+    ayah,
+    step: 0,
+    due,
+    reviewed: null,
+    learntOn: null,
+    claimed: false,
+    moved: -Infinity,
+    perfectCount: 0,
+  };
+}
+
 function reviewCard(card: CardState, outcome: string, today: number): void {
-  card.reviewed = today;
   if (outcome === OUTCOME.mistake) {
     moveTo(card, 0, today);
   } else if (outcome === OUTCOME.perfect) {
     card.perfectCount++;
     // One move a day, so that repeating an ayah in one sitting neither masters it nor undoes a mistake.
-    if (today > card.moved) moveTo(card, Math.min(card.step + 1, TOP_STEP), today);
+    if (today > card.moved) moveTo(card, card.claimed ? KNOWN_STEP : Math.min(card.step + 1, TOP_STEP), today);
   } else {
     // A peek, or half an ayah, proves nothing either way. It is done for today, and is asked again tomorrow.
     card.due = Math.max(card.due, today + 1);
@@ -93,13 +130,14 @@ function reviewCard(card: CardState, outcome: string, today: number): void {
 
 function moveTo(card: CardState, step: number, today: number): void {
   card.step = step;
+  card.claimed = false;
   card.due = today + (INTERVAL_DAYS[step] ?? 1);
   // Flying west can bring a date round again.
   card.moved = Math.max(card.moved, today);
 }
 
-export function replay(reviews: Iterable<Review>): Card[] {
-  const deck = new Deck();
+export function replay(reviews: Iterable<Review>, known?: Iterable<KnownAyah>): Card[] {
+  const deck = new Deck(known);
   for (const review of reviews) deck.review(review);
   return deck.cards();
 }

@@ -15,3 +15,13 @@ export function dayOfNumber(number: number): Day {
 export function addDays(day: Day, days: number): Day {
   return dayOfNumber(dayNumber(day) + days);
 }
+
+/** Thousands of cards share a few dates, and converting one is slow on a phone. */
+export function remembering<From, To>(convert: (from: From) => To): (from: From) => To {
+  const converted = new Map<From, To>();
+  return (from) => {
+    let to = converted.get(from);
+    if (to === undefined) converted.set(from, (to = convert(from)));
+    return to;
+  };
+}

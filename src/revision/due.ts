@@ -1,45 +1,83 @@
-import { ayahWords, compareAyahs, MAX_PASSAGE_AYAHS, MAX_RECORDING_SECONDS, passageIn, type Passage } from '../quran';
+import { indexOfAyah, passageAt, splitRange, wordsIn, type IndexRange, type Passage } from '../quran';
 import type { Card } from './cards';
-import { addDays, type Day } from './days';
+import { addDays, dayNumber, remembering, type Day } from './days';
 
-/** The pace of a slow, measured recitation: the whole Quran in about 43 hours. */
-const SLOW_SECONDS_A_WORD = 2;
-export const MAX_PASSAGE_WORDS = MAX_RECORDING_SECONDS / SLOW_SECONDS_A_WORD;
+/** A lesson stays recent for as long as it takes to climb the first steps. */
+const RECENT_DAYS = 21;
+/** In days overdue, by step. A weak ayah jumps the queue by so much and no more, so that nothing waits for ever. */
+const HEAD_START = [14, 10, 5];
+/** Reciting through a gap this short is quicker than stopping and starting again. */
+const BRIDGE_WORDS = 40;
+
+export type ScheduledAyah = Omit<Card, 'perfectCount'>;
 
 export interface DuePassage extends Passage {
   /** Of its longest-waiting ayah. */
   dueDate: Day;
+  part: 'recent' | 'older';
+  /** It holds an ayah that is known but has never been recited. */
+  untested: boolean;
 }
 
-type Schedule = readonly Pick<Card, 'surah' | 'ayah' | 'dueDate'>[];
+type Run = IndexRange & Pick<DuePassage, 'part'>;
 
-/** Runs of due ayahs, cut to fit one recording. The longest-waiting comes first. */
-export function duePassages(cards: Schedule, day: Day): DuePassage[] {
-  const due = cards.filter(({ dueDate }) => dueDate <= day).sort(compareAyahs);
-  const passages: DuePassage[] = [];
-  let wordsInLast = 0;
-  for (const { surah, ayah, dueDate } of due) {
-    const words = ayahWords(surah, ayah).length;
-    const last = passages.at(-1);
-    const follows = last?.end.surah === surah && last.end.ayah === ayah - 1;
-    if (follows && ayah - last.start.ayah < MAX_PASSAGE_AYAHS && wordsInLast + words <= MAX_PASSAGE_WORDS) {
-      last.end.ayah = ayah;
-      if (dueDate < last.dueDate) last.dueDate = dueDate;
-      wordsInLast += words;
-    } else {
-      passages.push({ ...passageIn(surah, ayah), dueDate });
-      wordsInLast = words;
+/** Runs of due ayahs within a surah, cut to fit one recording, the weakest and most overdue first. Give the cards in order. */
+export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassage[] {
+  const recentSince = addDays(day, -RECENT_DAYS);
+  const due = new Map<number, ScheduledAyah>();
+  const runs: Run[] = [];
+  let open: Run | undefined;
+  let previous: ScheduledAyah | undefined;
+  for (const card of cards) {
+    if (card.surah !== previous?.surah || card.ayah !== previous.ayah + 1) open = undefined;
+    previous = card;
+    const part = card.learntOn !== null && card.learntOn >= recentSince ? 'recent' : 'older';
+    if (part !== open?.part) open = undefined;
+    if (card.dueDate > day) {
+      if (part === 'recent' || card.lastReviewed === day) open = undefined;
+      continue;
     }
+    const index = indexOfAyah(card);
+    due.set(index, card);
+    if (open && wordsIn({ startIndex: open.endIndex + 1, endIndex: index - 1 }) <= BRIDGE_WORDS) open.endIndex = index;
+    else runs.push((open = { startIndex: index, endIndex: index, part }));
   }
-  // Ties are spelled out because Hermes does not promise a stable sort.
-  const byDate = (a: DuePassage, b: DuePassage) => Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate);
-  return passages.sort((a, b) => byDate(a, b) || compareAyahs(a.start, b.start));
+
+  const daysOverdue = remembering((dueDate: Day) => dayNumber(day) - dayNumber(dueDate));
+  function weigh({ startIndex, endIndex }: IndexRange, part: Run['part']) {
+    const found = { urgency: 0, startIndex: Infinity, endIndex, dueDate: day, part, untested: false };
+    for (let index = startIndex; index <= endIndex; index++) {
+      const card = due.get(index);
+      if (!card) continue;
+      const untested = card.lastReviewed === null;
+      const headStart = (untested ? HEAD_START.at(-1) : HEAD_START[card.step]) ?? 0;
+      found.urgency = Math.max(found.urgency, daysOverdue(card.dueDate) + headStart);
+      found.startIndex = Math.min(found.startIndex, index);
+      found.endIndex = index;
+      found.untested ||= untested;
+      if (card.dueDate < found.dueDate) found.dueDate = card.dueDate;
+    }
+    return found;
+  }
+
+  return runs
+    .flatMap((run) => splitRange(run).map((range) => weigh(range, run.part)))
+    .filter(({ startIndex }) => startIndex !== Infinity)
+    .sort((a, b) => b.urgency - a.urgency || a.startIndex - b.startIndex)
+    .map(({ dueDate, part, untested, ...range }) => ({ ...passageAt(range), dueDate, part, untested }));
 }
 
-/** What will be first on the list on each of the coming days, if nothing is recited meanwhile. */
-export function forecast(cards: Schedule, from: Day, days: number): { day: Day; passage: DuePassage | null }[] {
+/** What will have waited longest on each of the coming days, if nothing is recited meanwhile. */
+export function forecast(
+  cards: readonly ScheduledAyah[],
+  from: Day,
+  days: number,
+): { day: Day; passage: DuePassage | null }[] {
   return Array.from({ length: days }, (_, offset) => {
     const day = addDays(from, offset);
-    return { day, passage: duePassages(cards, day)[0] ?? null };
+    const [first = null] = duePassages(cards, day).sort(
+      (a, b) => dayNumber(a.dueDate) - dayNumber(b.dueDate) || indexOfAyah(a.start) - indexOfAyah(b.start),
+    );
+    return { day, passage: first };
   });
 }

@@ -1,7 +1,12 @@
-export { Deck, INTERVAL_DAYS, MASTERED_STEP, OUTCOME, replay, type Card, type Review } from './cards';
+export { Deck, INTERVAL_DAYS, MASTERED_STEP, OUTCOME, replay, type Card, type KnownAyah, type Review } from './cards';
 export { addDays, type Day } from './days';
-export { duePassages, forecast, type DuePassage } from './due';
+export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './due';
+export { goalProgress, type Goal, type GoalProgress } from './goal';
+export { spreadKnown } from './known';
+export { LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
 export { activityMilestones, masteryMilestones, MILESTONES, type MilestoneCode } from './milestones';
 export { ayahOutcomes } from './outcomes';
+export { paceOf } from './pace';
+export { planDay, type DailyPlan, type Lesson, type PlanRequest } from './plan';
 export { currentStreak } from './streak';
 export { SlipTally, type WeakSpot } from './weak-spots';

@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { ayahIndex, ayahWords, passageAyahs, passageIn, passageProblem, SURAHS, wholeSurah } from '../quran';
-import { MAX_PASSAGE_WORDS } from './due';
+import {
+  ayahIndex,
+  ayahWords,
+  formatPassage,
+  MAX_PASSAGE_WORDS,
+  passageAyahs,
+  passageIn,
+  passageProblem,
+  SURAHS,
+  wholeSurah,
+} from '../quran';
 import {
   activityMilestones,
   addDays,
@@ -70,6 +79,18 @@ describe('cards', () => {
     assert.deepEqual(after('0p 2p 1p 2p'), [1, day(5)]);
   });
 
+  test('a known ayah is untested until it is recited, and two perfect days master it', () => {
+    const known = (...reviews: Review[]) => {
+      const [{ step, dueDate, lastReviewed }] = replay(reviews, [{ ayahIndex: ayahIndex(112, 1), dueDate: day(9) }]);
+      return [step, dueDate, lastReviewed];
+    };
+    assert.deepEqual(known(), [0, day(9), null]);
+    assert.deepEqual(known(review(0, 'p'), review(0, 'p')), [2, day(7), day(0)]);
+    assert.deepEqual(known(review(0, 'p'), review(7, 'p')), [3, day(21), day(7)]);
+    assert.deepEqual(known(review(0, 'm'), review(1, 'p')), [1, day(4), day(1)]);
+    assert.deepEqual(known(review(9, 'u'), review(10, 'p')), [2, day(17), day(10)]);
+  });
+
   test('only the type of a mark counts, and a mistake outweighs a peek', () => {
     const marks = [
       { surah: 112, ayah: 1, wordIndex: 1, type: 'ok', endingWrong: true },
@@ -130,15 +151,40 @@ describe('cards', () => {
 });
 
 describe('due passages', () => {
-  const card = (surah: number, ayah: number, due: number) => ({ surah, ayah, dueDate: day(due) });
+  const card = (surah: number, ayah: number, due: number, more = {}) => ({
+    surah,
+    ayah,
+    dueDate: day(due),
+    step: 0,
+    lastReviewed: day(-1),
+    learntOn: day(-1),
+    ...more,
+  });
+  const listed = (...cards) => duePassages(cards, day(0)).map(formatPassage);
   const cards = [card(112, 1, 2), card(112, 2, 1), card(112, 3, 9), card(112, 4, 2), card(113, 5, 0)];
 
   test('are runs within a surah, the longest-waiting first', () => {
-    assert.deepEqual(duePassages(cards, day(2)), [
-      { ...passageIn(113, 5), dueDate: day(0) },
-      { ...passageIn(112, 1, 2), dueDate: day(1) },
-      { ...passageIn(112, 4), dueDate: day(2) },
-    ]);
+    assert.deepEqual(
+      duePassages(cards, day(2)).map(({ start, end, dueDate }) => ({ start, end, dueDate })),
+      [
+        { ...passageIn(113, 5), dueDate: day(0) },
+        { ...passageIn(112, 1, 2), dueDate: day(1) },
+        { ...passageIn(112, 4), dueDate: day(2) },
+      ],
+    );
+  });
+
+  test('a weak ayah goes before a strong one, until the strong one has waited two weeks longer', () => {
+    const weak = card(113, 1, 0);
+    assert.deepEqual(listed(card(112, 1, -13, { step: 5 }), weak), ['113:1', '112:1']);
+    assert.deepEqual(listed(card(112, 1, -15, { step: 5 }), weak), ['112:1', '113:1']);
+  });
+
+  test('older revision runs through a short gap, unless that is unlearnt or was recited today', () => {
+    const old = (ayah: number, due: number, more = {}) => card(112, ayah, due, { learntOn: null, ...more });
+    assert.deepEqual(listed(old(1, 0), old(2, 5), old(3, 0), old(4, 5)), ['112:1-3']);
+    assert.deepEqual(listed(old(1, 0), old(3, 0)), ['112:1', '112:3']);
+    assert.deepEqual(listed(old(1, 0), old(2, 5, { lastReviewed: day(0) }), old(3, 0)), ['112:1', '112:3']);
   });
 
   test('cover the whole Quran once, each within 50 ayahs and 15 slow minutes', () => {

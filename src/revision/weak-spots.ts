@@ -33,6 +33,8 @@ export class SlipTally {
       }
     }
     for (const [key, index] of slipped) {
+      // A prompt can lie past the place where the reciter chose to stop.
+      if (index >= startIndex + outcomes.length) continue;
       const words = this.byAyah.get(index) ?? new Map<number, { slips: number; clean: number }>();
       this.byAyah.set(index, words.set(key, { slips: (words.get(key)?.slips ?? 0) + 1, clean: 0 }));
     }

@@ -1,10 +1,20 @@
+import { sql } from 'kysely';
 import type { Mode } from '../grading/types';
 import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange } from '../quran';
-import { Deck, MASTERED_STEP, masteryMilestones, replay, type Card, type MilestoneCode } from '../revision';
+import {
+  Deck,
+  MASTERED_STEP,
+  masteryMilestones,
+  replay,
+  type Card,
+  type Day,
+  type MilestoneCode,
+  type ScheduledAyah,
+} from '../revision';
 import { award } from './milestones';
 import type { Db } from './schema';
 
-const CARDS_AT_ONCE = 500;
+export const ROWS_AT_ONCE = 500;
 const REVIEWS_AT_ONCE = 1000;
 
 export interface SurahMastery {
@@ -24,11 +34,11 @@ const reviews = (db: Db) =>
     .orderBy('createdAt')
     .orderBy('seq');
 
-async function insertCards(trx: Db, cards: Card[]): Promise<void> {
-  for (let i = 0; i < cards.length; i += CARDS_AT_ONCE) {
+export async function insertCards(trx: Db, cards: Card[]): Promise<void> {
+  for (let i = 0; i < cards.length; i += ROWS_AT_ONCE) {
     await trx
       .insertInto('card')
-      .values(cards.slice(i, i + CARDS_AT_ONCE))
+      .values(cards.slice(i, i + ROWS_AT_ONCE))
       .execute();
   }
 }
@@ -41,6 +51,11 @@ export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
     .where('startIndex', '<=', range.endIndex)
     .where('endIndex', '>=', range.startIndex)
     .execute();
+  const known = await trx
+    .selectFrom('known')
+    .selectAll()
+    .where((eb) => eb.between('ayahIndex', range.startIndex, range.endIndex))
+    .execute();
   await trx
     .deleteFrom('card')
     .where((eb) => eb(eb.refTuple('surah', 'ayah'), '>=', eb.tuple(start.surah, start.ayah)))
@@ -48,13 +63,13 @@ export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
     .execute();
   await insertCards(
     trx,
-    replay(overlapping).filter((card) => inPassage(passage, card)),
+    replay(overlapping, known).filter((card) => inPassage(passage, card)),
   );
 }
 
 /** Rebuilds every card, and finds when the mastery milestones were reached in this mode. */
 export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
-  const deck = new Deck();
+  const deck = new Deck(await trx.selectFrom('known').selectAll().execute());
   const reached = new Map<MilestoneCode, number>();
   // In pages, so that the interface gets a turn in between.
   for (let offset = 0, more = true; more; offset += REVIEWS_AT_ONCE) {
@@ -96,4 +111,25 @@ export async function mastery(db: Db): Promise<SurahMastery[]> {
 
 export function cardsOf(db: Db, surah: number): Promise<Card[]> {
   return db.selectFrom('card').selectAll().where('surah', '=', surah).orderBy('ayah').execute();
+}
+
+/** Every card, in the order of the mushaf. As one value, since handing over thousands of rows costs more than finding them. */
+export async function schedule(db: Db): Promise<ScheduledAyah[]> {
+  const { json } = await db
+    .selectFrom('card')
+    .select(
+      sql<string>`json_group_array(json_array(surah, ayah, step, dueDate, lastReviewed, learntOn) order by surah, ayah)`.as(
+        'json',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  const rows = JSON.parse(json) as [number, number, number, Day, Day | null, Day | null][];
+  return rows.map((row) => ({
+    surah: row[0],
+    ayah: row[1],
+    step: row[2],
+    dueDate: row[3],
+    lastReviewed: row[4],
+    learntOn: row[5],
+  }));
 }

@@ -2,7 +2,7 @@ import type { Generated, Kysely } from 'kysely';
 import type { ClarityLevel, Mode } from '../grading/types';
 import type { FileName } from '../platform/types';
 import type { IndexRange } from '../quran';
-import type { Card, Day, MilestoneCode } from '../revision';
+import type { Card, Day, KnownAyah, MilestoneCode } from '../revision';
 
 type Flag = 0 | 1;
 type Json = string;
@@ -49,6 +49,7 @@ export interface Schema {
   take: TakeTable;
   recitation: RecitationTable;
   evidence: { recitationId: string; json: Json };
+  known: KnownAyah;
   setting: { name: string; json: Json };
   // These outlive the recitations that earned them.
   activeDay: { day: Day; recitationCount: number };

@@ -1,6 +1,24 @@
-import { currentStreak, duePassages, forecast, type Day, type DuePassage } from '../revision';
-import { cardsOf } from './cards';
+import { sql } from 'kysely';
+import {
+  currentStreak,
+  duePassages,
+  forecast,
+  paceOf,
+  planDay,
+  type DailyPlan,
+  type Day,
+  type DuePassage,
+  type ScheduledAyah,
+} from '../revision';
+import { cardsOf, schedule } from './cards';
 import type { Db } from './schema';
+import { readSettings } from './settings';
+
+const TAKES_FOR_PACE = 50;
+/** Below this, words may have been left out, which would make the reciter seem quick. */
+const FLUENT_SCORE = 80;
+/** More than anyone makes in a day. */
+const TAKES_IN_A_DAY = 300;
 
 export interface Today {
   day: Day;
@@ -8,9 +26,12 @@ export interface Today {
   recitedToday: boolean;
   /** The last seven dates with a recitation, oldest first. */
   recentDays: Day[];
+  plan: DailyPlan;
+  /** Whether it fits today's plan or not. */
   due: DuePassage[];
-  /** The first passage that is not due yet. */
+  /** When nothing is due, the first passage that will be. */
   next: DuePassage | null;
+  hasCards: boolean;
 }
 
 export async function activeDays(db: Db): Promise<Day[]> {
@@ -18,28 +39,58 @@ export async function activeDays(db: Db): Promise<Day[]> {
   return rows.map(({ day }) => day);
 }
 
-const schedule = (db: Db) => db.selectFrom('card').select(['surah', 'ayah', 'dueDate']);
-const soonestFirst = (db: Db) => schedule(db).orderBy('dueDate').orderBy('surah').limit(1);
+const latestCounted = (db: Db) =>
+  db
+    .selectFrom('recitation')
+    .innerJoin('result', 'result.recitationId', 'recitation.id')
+    .select(['day', 'durationMs', 'startIndex', sql<number>`startIndex + length(outcomes) - 1`.as('endIndex')])
+    .where('counts', '=', 1)
+    .orderBy('createdAt', 'desc');
+
+/** From earlier days only, so that the plan holds still while it is being followed. */
+export async function usualPace(db: Db, day: Day): Promise<number> {
+  return paceOf(
+    await latestCounted(db).where('day', '<', day).where('score', '>=', FLUENT_SCORE).limit(TAKES_FOR_PACE).execute(),
+  );
+}
+
+function soonest(cards: readonly ScheduledAyah[]): DuePassage | null {
+  if (cards.length === 0) return null;
+  const first = cards.reduce((one, other) => (other.dueDate < one.dueDate ? other : one));
+  return (
+    duePassages(
+      cards.filter(({ surah }) => surah === first.surah),
+      first.dueDate,
+    )[0] ?? null
+  );
+}
 
 export async function today(db: Db, day: Day): Promise<Today> {
   const days = await activeDays(db);
-  const due = await schedule(db).where('dueDate', '<=', day).execute();
-  const soonest = await soonestFirst(db).where('dueDate', '>', day).executeTakeFirst();
-  const coming = soonest
-    ? await schedule(db).where('surah', '=', soonest.surah).where('dueDate', '=', soonest.dueDate).execute()
-    : [];
+  const cards = await schedule(db);
+  const { planMinutes: minutes, goal } = await readSettings(db);
+  const recitedToday = (await latestCounted(db).limit(TAKES_IN_A_DAY).execute()).filter((take) => take.day === day);
+  const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, pace: await usualPace(db, day) });
   return {
     day,
     streak: currentStreak(days, day),
     recitedToday: days.includes(day),
     recentDays: days.slice(-7),
-    due: duePassages(due, day),
-    next: duePassages(coming, soonest?.dueDate ?? day)[0] ?? null,
+    plan,
+    due,
+    next: due.length === 0 ? soonest(cards) : null,
+    hasCards: cards.length > 0,
   };
 }
 
 export async function dueForecast(db: Db, from: Day, days: number): Promise<ReturnType<typeof forecast>> {
-  // The longest-waiting card heads the list on every day, so no other surah matters.
-  const soonest = await soonestFirst(db).executeTakeFirst();
-  return forecast(soonest ? await cardsOf(db, soonest.surah) : [], from, days);
+  // The longest-waiting card is named on every day, so no other surah matters.
+  const first = await db
+    .selectFrom('card')
+    .select('surah')
+    .orderBy('dueDate')
+    .orderBy('surah')
+    .limit(1)
+    .executeTakeFirst();
+  return forecast(first ? await cardsOf(db, first.surah) : [], from, days);
 }

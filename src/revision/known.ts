@@ -1,0 +1,23 @@
+import { runsOf, splitRange, wordsIn, type AyahRef } from '../quran';
+import type { KnownAyah } from './cards';
+import { addDays, type Day } from './days';
+
+const LONGEST_SPREAD_DAYS = 35;
+/** Of a day's minutes. The rest is for lessons, and for these ayahs as they come round again. */
+const FIRST_TESTS_SHARE = 0.4;
+
+/** Gives each ayah the day of its first test: whole passages in the order of the mushaf, from today on. */
+export function spreadKnown(ayahs: readonly AyahRef[], today: Day, minutes: number, pace: number): KnownAyah[] {
+  const passages = runsOf(ayahs).flatMap(splitRange);
+  const allWords = passages.reduce((sum, passage) => sum + wordsIn(passage), 0);
+  const wordsADay = Math.max((minutes * 60 * FIRST_TESTS_SHARE) / pace, allWords / LONGEST_SPREAD_DAYS);
+  const known: KnownAyah[] = [];
+  let words = 0;
+  for (const passage of passages) {
+    const dueDate = addDays(today, Math.floor(words / wordsADay));
+    for (let ayahIndex = passage.startIndex; ayahIndex <= passage.endIndex; ayahIndex++)
+      known.push({ ayahIndex, dueDate });
+    words += wordsIn(passage);
+  }
+  return known;
+}

@@ -1,0 +1,37 @@
+import { indexOfAyah, rangeOf, TOTAL_AYAHS, type Passage } from '../quran';
+import { MASTERED_STEP } from './cards';
+import type { ScheduledAyah } from './due';
+
+export const LEVEL = { none: '-', untested: 'u', revising: 'r', mastered: 'm' } as const;
+
+/** A LEVEL for each ayah of the Quran. Any map can be drawn from it. */
+export type Levels = string;
+
+export function levelsOf(cards: readonly ScheduledAyah[]): Levels {
+  const levels = Array<string>(TOTAL_AYAHS).fill(LEVEL.none);
+  for (const card of cards) {
+    const tested = card.step >= MASTERED_STEP ? LEVEL.mastered : LEVEL.revising;
+    levels[indexOfAyah(card)] = card.lastReviewed === null ? LEVEL.untested : tested;
+  }
+  return levels.join('');
+}
+
+/** Counts of ayahs. */
+export interface Tally {
+  ayahs: number;
+  mastered: number;
+  revising: number;
+  untested: number;
+}
+
+export function tally(levels: Levels, passage: Passage): Tally {
+  const { startIndex, endIndex } = rangeOf(passage);
+  const counts = { ayahs: endIndex - startIndex + 1, mastered: 0, revising: 0, untested: 0 };
+  for (let index = startIndex; index <= endIndex; index++) {
+    const level = levels[index];
+    if (level === LEVEL.mastered) counts.mastered++;
+    else if (level === LEVEL.revising) counts.revising++;
+    else if (level === LEVEL.untested) counts.untested++;
+  }
+  return counts;
+}
