@@ -11,9 +11,10 @@ import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
 import { ListenScreen } from '../features/listen/ListenScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
+import { WeakSpotsScreen } from '../features/practise/WeakSpotsScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
-import { ReciteScreen } from '../features/recite/ReciteScreen';
+import { JustReciteScreen, ReciteScreen } from '../features/recite/ReciteScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
 import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -87,6 +88,8 @@ export function Navigation() {
         <Stack.Screen name="ChooseAyahs" getComponent={() => ChooseAyahsScreen} />
         <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
         <Stack.Screen name="Recite" getComponent={() => ReciteScreen} />
+        <Stack.Screen name="JustRecite" getComponent={() => JustReciteScreen} />
+        <Stack.Screen name="WeakSpots" getComponent={() => WeakSpotsScreen} />
         <Stack.Screen name="Result" getComponent={() => ResultScreen} />
         <Stack.Screen name="Surah" getComponent={() => SurahScreen} />
         <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />

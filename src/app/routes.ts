@@ -28,6 +28,8 @@ export type StackRoutes = {
   /** Listen outside its tab: during the download, or before a test. */
   Listen: undefined;
   Recite: Turns;
+  JustRecite: undefined;
+  WeakSpots: undefined;
   /** With the milestones that the take has just earned. */
   Result: { id: string; newMilestones?: MilestoneCode[]; queue?: Turn[] };
   Surah: { surah: number };

@@ -8,6 +8,7 @@ export type FailureCode =
   | 'not-offered'
   | 'model-missing'
   | 'model-damaged'
+  | 'endings-unusable'
   | 'microphone-denied'
   | 'microphone-unavailable'
   | 'audio-missing'

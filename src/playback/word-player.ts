@@ -48,6 +48,16 @@ export class WordPlayer {
     return this.endTurn(turn, await this.stream(turn, 'ayah', this.source.ayahAudioUrl(ayah)));
   }
 
+  /** An ayah's first words, and no more of it. */
+  async playOpening(ayah: AyahRef, words: number): Promise<'played' | 'unavailable' | null> {
+    const turn = this.beginTurn();
+    let played: 'played' | 'unavailable' = 'played';
+    for (let index = 1; index <= words && played === 'played'; index++) {
+      played = await this.stream(turn, 'reference', this.source.wordAudioUrl(ayah, index));
+    }
+    return this.endTurn(turn, played);
+  }
+
   stop(): void {
     this.beginTurn();
     this.changes.emit(null);

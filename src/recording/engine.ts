@@ -1,8 +1,9 @@
-import { Take } from '../grading';
+import { OpenTake, Take } from '../grading';
 import type { Models } from '../media';
 import { Failure } from '../platform/failure';
 import type { FileName, Platform } from '../platform/types';
 import { loadRecogniser, type ModelSession, type Recogniser } from '../recognition';
+import type { Settings } from '../storage';
 import type { Engine } from './hearing';
 
 interface Loaded {
@@ -10,40 +11,71 @@ interface Loaded {
   recogniser: Recogniser;
 }
 
-export async function loadWordsModel(openModel: Platform['openModel'], file: FileName): Promise<Loaded> {
+export async function loadWordsModel(
+  openModel: Platform['openModel'],
+  file: FileName,
+  endingsFile?: FileName | null,
+): Promise<Loaded> {
   const session = await openModel(file);
+  let endings: ModelSession | undefined;
   try {
-    return { session, recogniser: await loadRecogniser(session) };
+    if (endingsFile) endings = await openModel(endingsFile);
+    return { session, recogniser: await loadRecogniser(session, endings) };
   } catch (error) {
-    await session.release();
+    await release({ session, endings });
     throw error;
   }
 }
 
-/** Keeps the installed words model loaded, and swaps it between takes when an update has arrived. */
-export function createEngine(models: Models, openModel: Platform['openModel']): Engine {
-  let current: { file: FileName; loading: Promise<Loaded> } | null = null;
+const release = ({ session, endings }: Pick<Recogniser, 'session' | 'endings'>) =>
+  Promise.all([session.release(), endings?.release()]);
 
-  async function load(file: FileName): Promise<Loaded> {
+/** Keeps the models loaded, and swaps them between takes when an update arrives or the endings check is switched. */
+export function createEngine(
+  models: Models,
+  openModel: Platform['openModel'],
+  settings: () => Pick<Settings, 'mode' | 'checkEndings'>,
+): Engine {
+  let current: { words: FileName; endings: FileName | null; loading: Promise<Loaded> } | null = null;
+
+  async function load(words: FileName, endings: FileName | null): Promise<Loaded> {
     try {
-      return await loadWordsModel(openModel, file);
+      return await loadWordsModel(openModel, words, endings);
     } catch (error) {
-      if (current?.file === file) current = null;
-      const isDamaged = await models.removeIfDamaged('words');
-      throw new Failure(isDamaged ? 'model-damaged' : 'unknown', 'The recognition model could not be loaded.', error);
+      if (current?.words === words && current.endings === endings) current = null;
+      if (await models.removeIfDamaged('words'))
+        throw new Failure('model-damaged', 'The words model is damaged.', error);
+      if (!endings) throw new Failure('unknown', 'The recognition model could not be loaded.', error);
+      await models.removeIfDamaged('endings');
+      throw new Failure('endings-unusable', 'The endings model could not be loaded.', error);
     }
   }
 
   async function prepare(): Promise<Recogniser> {
-    const file = models.installedFile('words');
-    if (current && current.file !== file) {
-      void current.loading.then(({ session }) => session.release()).catch(() => undefined);
+    const words = models.installedFile('words');
+    const endings = settings().checkEndings ? models.installedFile('endings') : null;
+    if (current && (current.words !== words || current.endings !== endings)) {
+      void current.loading.then(({ recogniser }) => release(recogniser)).catch(() => undefined);
       current = null;
     }
-    if (!file) throw new Failure('model-missing', 'The recognition model has not been downloaded.');
-    current ??= { file, loading: load(file) };
+    if (!words) throw new Failure('model-missing', 'The recognition model has not been downloaded.');
+    current ??= { words, endings, loading: load(words, endings) };
     return (await current.loading).recogniser;
   }
 
-  return { prepare, follow: async (passage) => new Take(await prepare(), passage) };
+  return {
+    prepare,
+    async follow(passage, { ask, ...reports } = {}) {
+      const recogniser = await prepare();
+      const { mode } = settings();
+      const { onProgress } = reports;
+      if (passage) return new Take(recogniser, passage, onProgress && { mode, onProgress });
+      const take = new OpenTake(recogniser, { mode, ...reports });
+      return {
+        hear: (samples) => take.hear(samples),
+        choose: (ayah) => take.choose(ayah),
+        finish: () => take.finish(ask),
+      };
+    },
+  };
 }

@@ -1,4 +1,4 @@
 export type { TakeOutcome } from '../storage';
-export { MAX_TAKE_MS } from './hearing';
+export { MAX_TAKE_MS, type Following } from './hearing';
 export { Recorder, type UnfinishedTake } from './recorder';
-export type { EndReason, Recording, RecordingListener } from './recording';
+export type { EndReason, Reading, Recording } from './recording';

@@ -31,7 +31,7 @@ async function setUp(script: Script = {}) {
   const recorder = newRecorder();
   const start = () =>
     recorder.start(wholeSurah(112), {
-      onProgress: (progress) => Object.assign(seen, progress),
+      onReading: (reading) => Object.assign(seen, reading),
       onEnded: (reason) => seen.ends.push(reason),
     });
   return { app, microphone, device, seen, recorder, newRecorder, start };

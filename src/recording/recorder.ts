@@ -1,8 +1,9 @@
+import type { Choices } from '../grading/types';
 import { Failure } from '../platform/failure';
 import type { Passage } from '../quran';
 import { audioFileOf, type StoredTake, type TakeOutcome } from '../storage';
 import { countSamples, samplesToMs } from './audio-file';
-import { hearFile, saveHeard } from './hearing';
+import { hearFile, saveHeard, type Following } from './hearing';
 import { Recording, type RecordingListener, type RecordingTools } from './recording';
 
 /** Room for a full-length recording and its result. */
@@ -10,6 +11,11 @@ const NEEDED_BYTES = 10e6;
 
 export interface UnfinishedTake extends StoredTake {
   durationMs: number;
+}
+
+interface StartOptions extends RecordingListener {
+  following?: Following;
+  choices?: Choices;
 }
 
 export class Recorder {
@@ -28,16 +34,30 @@ export class Recorder {
     return this.tools.microphone.requestPermission();
   }
 
-  async start(passage: Passage, listener: RecordingListener = {}): Promise<Recording> {
+  /** With no passage, the engine finds the place. */
+  async start(passage: Passage | null, { following, choices, ...listener }: StartOptions = {}): Promise<Recording> {
     const { engine, takes, files } = this.tools;
     this.tools.stopPlayback();
     await this.active?.suspend();
-    const hearing = await engine.follow(passage);
+    const hearing = await engine.follow(
+      passage,
+      following && {
+        ...following,
+        // A slow device may still be working through a take that has been given up.
+        onProgress: (progress) => this.active === recording && following.onProgress?.(progress),
+      },
+    );
     if ((await files.freeBytes()) < NEEDED_BYTES) throw new Failure('low-storage', 'There is no room for a recording.');
 
-    const recording: Recording = new Recording(this.tools, await takes.begin(passage), hearing, listener, () => {
-      if (this.active === recording) this.active = null;
-    });
+    const recording: Recording = new Recording(
+      this.tools,
+      await takes.begin(passage, choices),
+      hearing,
+      listener,
+      () => {
+        if (this.active === recording) this.active = null;
+      },
+    );
     this.active = recording;
     try {
       await recording.begin();

@@ -1,5 +1,6 @@
+import { grade, type Mode } from '../grading';
 import type { Device, FileStore, Microphone } from '../platform/types';
-import { ayahAt, indexOfAyah, passageAyahs, type AyahRef } from '../quran';
+import { ayahAt, indexOfAyah, type AyahRef, type WordRef } from '../quran';
 import { audioFileOf, type StoredTake, type TakeOutcome, type Takes } from '../storage';
 import { AudioFileWriter, samplesToMs } from './audio-file';
 import { meterLevel, startCapture, type Capture } from './capture';
@@ -7,8 +8,14 @@ import { hearFile, MAX_TAKE_SAMPLES, saveHeard, type Engine, type Heard, type He
 
 export type EndReason = 'limit' | 'interrupted' | 'low-storage';
 
+export interface Reading {
+  elapsedMs: number;
+  /** From 0 to 1. */
+  level: number;
+}
+
 export interface RecordingListener {
-  onProgress?(progress: { elapsedMs: number; level: number }): void;
+  onReading?(reading: Reading): void;
   /** The microphone has stopped by itself. The take can still be finished or discarded. */
   onEnded?(reason: EndReason): void;
 }
@@ -25,6 +32,8 @@ export interface RecordingTools {
 export class Recording {
   private readonly writer: AudioFileWriter;
   private readonly assisted = new Set<number>();
+  private readonly prompts: WordRef[] = [];
+  private revealedIn: Mode | null = null;
   private capture: Promise<Capture> | null = null;
   private letSleep: (() => void) | null = null;
   private samples = 0;
@@ -56,10 +65,24 @@ export class Recording {
   }
 
   /** The user looked at the text, so these ayahs will not rise. */
-  markAssisted(ayahs: readonly AyahRef[] = passageAyahs(this.take.passage)): void {
+  markAssisted(ayahs: readonly AyahRef[]): void {
     for (const ayah of ayahs) this.assisted.add(indexOfAyah(ayah));
     // Written now in case of a crash, and again at Stop, where a failure can be shown.
-    this.saveAssisted().catch(() => undefined);
+    this.saveHelp().catch(() => undefined);
+  }
+
+  markPrompted(word: WordRef): void {
+    this.prompts.push(word);
+    this.markAssisted([word]);
+  }
+
+  /** Words show as they are passed, so one that is then put right may have been read. Its ayah will not rise. */
+  markRevealed(mode: Mode): void {
+    this.revealedIn = mode;
+  }
+
+  choose(ayah: AyahRef): void {
+    this.hearing.choose?.(ayah);
   }
 
   /** Stops, grades and saves. After a rejection nothing is lost, and it can be called again. */
@@ -91,7 +114,7 @@ export class Recording {
     const samples = incoming.slice(0, MAX_TAKE_SAMPLES - this.samples);
     this.samples += samples.length;
     this.writer.write(samples);
-    this.listener.onProgress?.({ elapsedMs: samplesToMs(this.samples), level: meterLevel(samples) });
+    this.listener.onReading?.({ elapsedMs: samplesToMs(this.samples), level: meterLevel(samples) });
     // The engine reports the same fault again when it is asked to finish.
     this.hearing.hear(samples).catch(() => undefined);
     if (this.samples === MAX_TAKE_SAMPLES) this.end('limit');
@@ -117,7 +140,11 @@ export class Recording {
     if (!this.closing) await (await this.capture)?.drain();
     const [heard] = await Promise.all([this.heard ?? this.hearRest(), this.close()]);
     this.heard = heard;
-    if (this.assisted.size > 0) await this.saveAssisted();
+    const graded = this.revealedIn && heard.evidence && grade(heard.evidence, this.revealedIn);
+    if (graded?.status === 'graded') {
+      for (const mark of graded.marks) if (mark.corrected) this.assisted.add(indexOfAyah(mark));
+    }
+    if (this.assisted.size > 0) await this.saveHelp();
     const outcome = await saveHeard(this.tools.takes, this.id, heard);
     this.onReleased();
     return outcome;
@@ -134,7 +161,7 @@ export class Recording {
     return { evidence: await this.hearing.finish(), samples: this.samples };
   }
 
-  private saveAssisted(): Promise<void> {
-    return this.tools.takes.setHelp(this.id, { assistedAyahs: [...this.assisted].map(ayahAt), prompts: [] });
+  private saveHelp(): Promise<void> {
+    return this.tools.takes.setHelp(this.id, { assistedAyahs: [...this.assisted].map(ayahAt), prompts: this.prompts });
   }
 }

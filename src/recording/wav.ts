@@ -44,11 +44,18 @@ export const ADPCM_HEADER = header(
 );
 
 /** 16-bit PCM, which every player takes. */
-export function pcmWav(samples: Float32Array): Uint8Array<ArrayBuffer> {
-  const head = header({ code: 1, bits: 16, blockBytes: 2, blockSamples: 1, extension: [] }, samples.length * 2);
-  const wav = new Uint8Array(head.length + samples.length * 2);
+function blankWav(samples: number): Uint8Array<ArrayBuffer> {
+  const head = header({ code: 1, bits: 16, blockBytes: 2, blockSamples: 1, extension: [] }, samples * 2);
+  const wav = new Uint8Array(head.length + samples * 2);
   wav.set(head);
-  const data = new DataView(wav.buffer, head.length);
+  return wav;
+}
+
+export const silentWav = (ms: number): Uint8Array<ArrayBuffer> => blankWav(Math.round((ms * SAMPLE_RATE) / 1000));
+
+export function pcmWav(samples: Float32Array): Uint8Array<ArrayBuffer> {
+  const wav = blankWav(samples.length);
+  const data = new DataView(wav.buffer, wav.length - samples.length * 2);
   samples.forEach((sample, i) => data.setInt16(i * 2, toInt16(sample), true));
   return wav;
 }

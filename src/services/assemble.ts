@@ -1,7 +1,7 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, PATIENCE, type ModelRecord } from '../media';
 import type { Device, Exchange, Platform } from '../platform/types';
-import { ListenQueue, Speaker, WordPlayer } from '../playback';
+import { KeptAudio, ListenQueue, Speaker, WordPlayer } from '../playback';
 import { Recorder } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
@@ -20,6 +20,7 @@ export interface Services {
   recorder: Recorder;
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
+  keptAudio: KeptAudio;
   reminders: Reminders;
   device: Device;
   selfCheck(request: SelfCheckRequest): Promise<void>;
@@ -53,6 +54,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     },
   });
 
+  const keptAudio = await KeptAudio.open({ source, files, fetchRange, device, newId });
   const reminders = new Reminders(library, platform.notifier, device, now);
   return {
     household,
@@ -61,7 +63,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     exchange: platform.exchange,
     models,
     recorder: new Recorder({
-      engine: createEngine(models, openModel),
+      engine: createEngine(models, openModel, () => library.settings),
       takes: library.takes,
       files,
       microphone,
@@ -69,7 +71,8 @@ export async function assembleServices(platform: Platform): Promise<Services> {
       stopPlayback: () => speaker.silence(),
     }),
     wordPlayer: new WordPlayer(speaker, source, files, device),
-    listenQueue: new ListenQueue(speaker, source, device),
+    listenQueue: new ListenQueue({ speaker, source, kept: keptAudio, device, now }),
+    keptAudio,
     reminders,
     device,
     selfCheck: (request) => runSelfCheck({ platform, household, models, reminders, source, speaker }, request),

@@ -1,17 +1,21 @@
 // One import an icon: Metro would bundle the whole set from the package's index.
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flame from 'lucide-react-native/icons/flame';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -23,6 +27,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -46,9 +51,11 @@ const ICONS = {
   book: BookOpen,
   check: Check,
   close: X,
+  compare: Columns2,
   delete: Trash,
   down: ChevronDown,
   download: Download,
+  heat: Flame,
   hide: EyeOff,
   history: ScrollText,
   info: Info,
@@ -65,17 +72,20 @@ const ICONS = {
   previous: ChevronLeft,
   private: Lock,
   progress: Sprout,
+  prompt: Lightbulb,
   repeat: Repeat,
   retry: RotateCcw,
   search: Search,
   settings: SlidersHorizontal,
   show: Eye,
+  shuffle: Shuffle,
   skipBack: SkipBack,
   skipForward: SkipForward,
   sound: Volume2,
   stop: Square,
   teacher: Users,
   today: Sunrise,
+  voice: AudioLines,
   warning: TriangleAlert,
 };
 

@@ -46,7 +46,7 @@ describe('Recite', inChromium, () => {
     await app.page.evaluate('interrupt()');
     await app.button('Check what I recited').click();
     assert.equal(await app.score(), 100);
-    await app.text(/You had the text showing/).waitFor();
+    await app.text(/recited with text showing/).waitFor();
     await app.button('Done').click();
     await app.text('Coming up').waitFor();
     assert.equal(await app.text(/was not checked/).count(), 0);

@@ -41,6 +41,7 @@ export const queries = createApi({
         return { mastery, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
       }),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
+      weakSpots: query(({ library }) => library.weakSpots()),
       space: query(({ library }) => library.space()),
       totals: query(({ household }) => household.totals()),
       history: build.infiniteQuery<RecitationSummary[], { surah?: number }, RecitationSummary | null>({
@@ -76,4 +77,5 @@ export const {
   useTodayQuery,
   useTotalsQuery,
   useUnfinishedTakesQuery,
+  useWeakSpotsQuery,
 } = queries;

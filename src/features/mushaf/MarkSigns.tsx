@@ -9,6 +9,7 @@ export const SIGNS: Record<MarkLook | 'extra', { icon: IconName; colour: ColourN
   wrong: { icon: 'close', colour: 'wrong' },
   missed: { icon: 'minus', colour: 'missed' },
   extra: { icon: 'plus', colour: 'wrong' },
+  prompted: { icon: 'prompt', colour: 'giltInk' },
   corrected: { icon: 'check', colour: 'accent' },
 };
 
@@ -18,7 +19,7 @@ export function Sign({ mark, size }: { mark: keyof typeof SIGNS; size: number })
     <View
       style={[styles.centre, { width: size, height: size, borderRadius: size, backgroundColor: useColours()[colour] }]}
     >
-      <Icon name={icon} colour="page" size={size * 0.75} strokeWidth={4} />
+      <Icon name={icon} colour="page" size={size * 0.75} strokeWidth={mark === 'prompted' ? 3 : 4} />
     </View>
   );
 }
@@ -26,7 +27,7 @@ export function Sign({ mark, size }: { mark: keyof typeof SIGNS; size: number })
 /** Everything that is drawn around a word. None of it takes up room on the line. */
 export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: number; width: number }) {
   const colours = useColours();
-  const { mark, selected, endingWrong } = look;
+  const { mark, selected, endingWrong, heat } = look;
   const stroke = Math.max(1.5, fontSize / 12);
   const sign = fontSize * 0.62;
   return (
@@ -43,6 +44,27 @@ export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: num
         <>
           <View style={[styles.box, { backgroundColor: colours.sunken }]} />
           <View style={[styles.strike, { height: stroke * 0.7, backgroundColor: colours.missed }]} />
+        </>
+      )}
+      {mark === 'prompted' && (
+        <View style={[styles.box, { backgroundColor: colours.giltWash, borderColor: colours.gilt, borderWidth: 1 }]} />
+      )}
+      {heat && (
+        <>
+          <View style={[styles.box, { backgroundColor: colours.wrong, opacity: 0.12 * heat }]} />
+          <View style={[styles.centre, styles.pips, { width, gap: stroke }]}>
+            {Array.from({ length: heat }, (_, pip) => (
+              <View
+                key={pip}
+                style={{
+                  width: stroke * 3,
+                  height: stroke * 3,
+                  borderRadius: fontSize,
+                  backgroundColor: colours.wrong,
+                }}
+              />
+            ))}
+          </View>
         </>
       )}
       {selected && <View style={[styles.box, { borderColor: colours.accent, borderWidth: stroke }]} />}
@@ -88,7 +110,8 @@ export function ExtraChip({ extra, fontSize, height, x }: ChipProps) {
     <>
       <View style={[styles.stem, { left: x - 0.75, height: height * 0.75, backgroundColor }]} />
       <Pressable
-        role="button"
+        role={extra.onPress && 'button'}
+        disabled={!extra.onPress}
         aria-label={extra.label}
         onPress={extra.onPress}
         hitSlop={8}
@@ -118,6 +141,7 @@ const styles = StyleSheet.create({
   box: { position: 'absolute', top: 1, bottom: 1, left: -2, right: -2, borderRadius: 3 },
   strike: { position: 'absolute', top: '47%', left: -2, right: -2, zIndex: 1 },
   dots: { position: 'absolute', bottom: 0 },
+  pips: { position: 'absolute', bottom: -1, zIndex: 1 },
   sign: { position: 'absolute', zIndex: 1 },
   stem: { position: 'absolute', top: 0, width: 1.5, borderRadius: 1, pointerEvents: 'none' },
   chip: { position: 'absolute', zIndex: 1, borderRadius: 4 },

@@ -1,9 +1,9 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { getPage, pageOf, type AyahRef } from '../../quran';
+import { getPage, pageOf, type AyahRef, type Page } from '../../quran';
 import { size } from '../../ui/theme';
 import { pageGeometry } from './geometry';
-import type { LookOf } from './looks';
+import type { LiveLooks, LookOf } from './looks';
 import { MushafPage } from './MushafPage';
 import { useFollow, type Focus } from './use-follow';
 
@@ -14,6 +14,7 @@ interface Props {
   focus: Focus;
   basmalaHighlighted?: boolean;
   lookOf: LookOf;
+  live?: LiveLooks;
 }
 
 const MARGIN = 6;
@@ -22,6 +23,8 @@ const FOUR_LINES = 140;
 const CHROME_HEIGHT = 280;
 const PAGE_ASPECT = 1.6;
 const LARGE_PHONE = 430;
+
+const keyOf = ({ number }: Page) => String(number);
 
 export const Mushaf = memo(function Mushaf(props: Props) {
   const [frame, setFrame] = useState<LayoutRectangle>();
@@ -36,7 +39,7 @@ export const Mushaf = memo(function Mushaf(props: Props) {
   );
 });
 
-function Pages({ ayahs, focus, basmalaHighlighted, lookOf, frame }: Props & { frame: LayoutRectangle }) {
+function Pages({ ayahs, focus, basmalaHighlighted, lookOf, live, frame }: Props & { frame: LayoutRectangle }) {
   const screen = useWindowDimensions();
   const wholePageFits = Math.max(LARGE_PHONE, (screen.height - CHROME_HEIGHT) / PAGE_ASPECT);
   const width = Math.floor(Math.min(frame.width - 2 * MARGIN, size.content, wholePageFits));
@@ -46,27 +49,39 @@ function Pages({ ayahs, focus, basmalaHighlighted, lookOf, frame }: Props & { fr
 
   const { list, onScroll } = useFollow(pages, focus, geometry, frame.height);
   const { height } = geometry;
+  const highlightedBasmala = basmalaHighlighted ? focus.surah : undefined;
+
+  // The focus moves with every word that is recited. With these unchanged, the list is not drawn again for that.
+  const getItemLayout = useCallback(
+    (_: unknown, index: number) => ({ index, length: height, offset: index * height }),
+    [height],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Page }) => (
+      <MushafPage
+        page={item}
+        geometry={geometry}
+        surahs={surahs}
+        highlightedBasmala={highlightedBasmala}
+        lookOf={lookOf}
+        live={live}
+      />
+    ),
+    [geometry, surahs, highlightedBasmala, lookOf, live],
+  );
 
   return (
     <FlatList
       ref={list}
       data={pages}
-      keyExtractor={({ number }) => String(number)}
-      getItemLayout={(_, at) => ({ index: at, length: height, offset: at * height })}
+      keyExtractor={keyOf}
+      getItemLayout={getItemLayout}
       initialNumToRender={2}
       maxToRenderPerBatch={1}
       windowSize={5}
       onScroll={onScroll}
       scrollEventThrottle={100}
-      renderItem={({ item }) => (
-        <MushafPage
-          page={item}
-          geometry={geometry}
-          surahs={surahs}
-          highlightedBasmala={basmalaHighlighted ? focus.surah : undefined}
-          lookOf={lookOf}
-        />
-      )}
+      renderItem={renderItem}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { fonts, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { isOpening, openingGeometry, setLine, type Geometry } from './geometry';
-import type { LookOf } from './looks';
+import type { LiveLooks, LookOf } from './looks';
 import { SurahHeader } from './SurahHeader';
 import { Word } from './Word';
 
@@ -20,12 +20,13 @@ interface Props {
   /** The surah whose basmala is playing. */
   highlightedBasmala?: number;
   lookOf: LookOf;
+  live?: LiveLooks;
 }
 
 /** The outer words of a line reach this far into the margin. */
 const EDGE = 2;
 
-function Line({ line, geometry, lookOf }: { line: TextLine; geometry: Geometry; lookOf: LookOf }) {
+function Line({ line, geometry, lookOf, live }: { line: TextLine } & Pick<Props, 'geometry' | 'lookOf' | 'live'>) {
   const { fontSize, gap } = setLine(line, geometry);
   return (
     <View style={styles.line}>
@@ -34,6 +35,7 @@ function Line({ line, geometry, lookOf }: { line: TextLine; geometry: Geometry; 
           key={index}
           item={item}
           look={lookOf(item)}
+          live={live}
           fontSize={fontSize}
           height={geometry.lineHeight}
           before={index === 0 ? EDGE : gap / 2}
@@ -50,6 +52,7 @@ export const MushafPage = memo(function MushafPage({
   surahs,
   highlightedBasmala,
   lookOf,
+  live,
 }: Props) {
   const { t } = useTranslation();
   const colours = useColours();
@@ -60,7 +63,7 @@ export const MushafPage = memo(function MushafPage({
   const surah = surahs.find((each) => each >= page.surah) ?? page.surah;
 
   const lines = page.lines.map((line, index) => {
-    if (line.kind === 'text') return <Line key={index} line={line} geometry={geometry} lookOf={lookOf} />;
+    if (line.kind === 'text') return <Line key={index} line={line} geometry={geometry} lookOf={lookOf} live={live} />;
     const dimmed = !surahs.includes(line.surah);
     if (line.kind === 'header')
       return <SurahHeader key={index} surah={line.surah} dimmed={dimmed} geometry={geometry} />;

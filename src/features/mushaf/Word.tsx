@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import type { LineItem } from '../../quran';
+import { wordKey, type LineItem } from '../../quran';
 import { fonts, type ColourName } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import type { Look } from './looks';
+import { neverChanges, type LiveLooks, type Look } from './looks';
 import { ExtraChip, MarkSigns } from './MarkSigns';
 
 interface Props {
@@ -30,10 +30,20 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
   const box = { position: 'absolute', left: after, width, height } as const;
 
   if (look.hidden && item.kind === 'word') {
-    const blank = { top: height * 0.58, height: Math.max(2, fontSize / 6), borderRadius: fontSize };
+    const blank = {
+      top: height * 0.58,
+      height: Math.max(2, fontSize / (look.passed ? 3.5 : 6)),
+      borderRadius: fontSize,
+    };
     return (
       <View style={slot}>
-        <View style={[box, blank, { backgroundColor: colours[look.dimmed ? 'sunken' : 'accentSoft'] }]} />
+        <View
+          style={[
+            box,
+            blank,
+            { backgroundColor: colours[look.dimmed ? 'sunken' : look.passed ? 'accent' : 'accentSoft'] },
+          ]}
+        />
       </View>
     );
   }
@@ -59,16 +69,23 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
     </>
   );
 
+  const raised = (look.extraBefore ?? look.extraAfter) && styles.raised;
+  const chipBefore = look.extraBefore && (
+    <ExtraChip extra={look.extraBefore} fontSize={fontSize} height={height} x={slot.width} />
+  );
+  const chipAfter = look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />;
   if (!look.onPress) {
     return (
-      <View aria-hidden={look.dimmed} style={[slot, styles.inert]}>
+      <View aria-hidden={look.dimmed} style={[slot, styles.inert, raised]}>
+        {chipBefore}
         {drawing}
+        {chipAfter}
       </View>
     );
   }
   return (
-    <View style={[slot, (look.extraBefore ?? look.extraAfter) && styles.raised]}>
-      {look.extraBefore && <ExtraChip extra={look.extraBefore} fontSize={fontSize} height={height} x={slot.width} />}
+    <View style={[slot, raised]}>
+      {chipBefore}
       <Pressable
         role="button"
         aria-label={look.label ?? item.text}
@@ -78,15 +95,22 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
       >
         {drawing}
       </Pressable>
-      {look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />}
+      {chipAfter}
     </View>
   );
 }
 
-export const Word = memo(
+const MemoWord = memo(
   DrawnWord,
   ({ look: was, ...old }, { look, ...now }) => shallowEqual(was, look) && shallowEqual(old, now),
 );
+
+/** It redraws itself, and nothing around it, when its live look changes. */
+export function Word({ live, item, look, ...place }: Props & { live: LiveLooks | undefined }) {
+  const key = item.kind === 'word' ? wordKey(item) : -1;
+  const change = useSyncExternalStore(live?.subscribe ?? neverChanges, () => live?.lookAt(key));
+  return <MemoWord {...place} item={item} look={change ? { ...look, ...change } : look} />;
+}
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', fontFamily: fonts.quran, textAlign: 'center', writingDirection: 'rtl' },

@@ -1,12 +1,18 @@
 import type { LineItem } from '../../quran';
 
-export type MarkLook = 'wrong' | 'missed' | 'corrected';
+export type MarkLook = 'wrong' | 'missed' | 'corrected' | 'prompted';
+
+export const HOTTEST = 3;
 
 /** How a screen wants one word, or one ayah number, drawn. */
 export interface Look {
   /** Outside the passage. */
   dimmed?: boolean;
   hidden?: boolean;
+  /** The reciter has been past it. This shows only while it is hidden. */
+  passed?: boolean;
+  /** From 1 to HOTTEST. */
+  heat?: number;
   highlighted?: boolean;
   selected?: boolean;
   mark?: MarkLook;
@@ -22,11 +28,21 @@ export interface Look {
 
 export interface ExtraLook {
   count: number;
-  label: string;
+  label?: string;
   /** The user said that nothing was added here. */
-  dismissed: boolean;
-  selected: boolean;
-  onPress: () => void;
+  dismissed?: boolean;
+  selected?: boolean;
+  onPress?: () => void;
 }
 
 export type LookOf = (item: LineItem) => Look;
+
+/** Changes laid over a page's looks, for when they come too often to redraw the page. */
+export interface LiveLooks {
+  subscribe(onChange: () => void): () => void;
+  /** By `wordKey`. The same object until it changes. */
+  lookAt(key: number): Look | undefined;
+}
+
+/** Stands in for `subscribe` where nothing is live. */
+export const neverChanges = () => () => undefined;

@@ -1,7 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { inPassage, type AyahRef, type Page } from '../../quran';
+import { inPassage, pageOf, type AyahRef, type Page } from '../../quran';
 import { lineSpan, type Geometry } from './geometry';
 
 /** One word, one ayah, or the ayahs up to `last`. */
@@ -17,17 +17,20 @@ const LINES_ABOVE = 3.2;
 function extentOf(pages: Page[], focus: Focus, geometry: Geometry) {
   const { wordIndex, last = focus } = focus;
   const passage = { start: focus, end: last };
+  const [firstPage, lastPage] = [pageOf(focus.surah, focus.ayah), pageOf(last.surah, last.ayah)];
   const edges = pages.flatMap((page, index) =>
-    page.lines.flatMap((line, number) => {
-      const held =
-        line.kind === 'text' &&
-        line.items.some(
-          (item) =>
-            inPassage(passage, item) &&
-            (wordIndex === undefined || (item.kind === 'word' && item.wordIndex === Math.max(1, wordIndex))),
-        );
-      return held ? lineSpan(page, number, geometry).map((y) => index * geometry.height + y) : [];
-    }),
+    page.number < firstPage || page.number > lastPage
+      ? []
+      : page.lines.flatMap((line, number) => {
+          const held =
+            line.kind === 'text' &&
+            line.items.some(
+              (item) =>
+                inPassage(passage, item) &&
+                (wordIndex === undefined || (item.kind === 'word' && item.wordIndex === Math.max(1, wordIndex))),
+            );
+          return held ? lineSpan(page, number, geometry).map((y) => index * geometry.height + y) : [];
+        }),
   );
   return { top: edges[0] ?? 0, bottom: edges.at(-1) ?? 0 };
 }
@@ -52,8 +55,8 @@ export function useFollow(pages: Page[], focus: Focus, geometry: Geometry, heigh
     requestAnimationFrame(() => list.current?.scrollToOffset({ offset, animated: animated && samePages }));
   }, [top, bottom, height, pages, lineHeight, animated]);
 
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     scrolled.current = nativeEvent.contentOffset.y;
-  };
+  }, []);
   return { list, onScroll };
 }

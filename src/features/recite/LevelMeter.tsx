@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColours } from '../../ui/use-theme';
 
-const HEIGHT = 28;
+const HEIGHT = 24;
 
 export function LevelMeter({ levels }: { levels: number[] }) {
   const { t } = useTranslation();

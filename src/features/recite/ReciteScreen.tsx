@@ -1,36 +1,48 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
+import type { ScreenProps, Turns } from '../../app/routes';
 import { useAttempt, useServices, useSettings, useToast } from '../../app/state/hooks';
-import { passageLength, passageName } from '../../i18n/format';
+import { pair, passageLength, passageName } from '../../i18n/format';
 import { failureCode } from '../../platform/failure';
-import { inPassage, passageAyahs, type LineItem } from '../../quran';
+import { passageBetween } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Dock, Header, Screen } from '../../ui/Screen';
-import { Mushaf } from '../mushaf/Mushaf';
 import { Countdown } from './Countdown';
+import { HiddenPassage } from './HiddenPassage';
+import { Opening } from './Opening';
+import { PlaceFinder } from './PlaceFinder';
 import { TakeControls } from './TakeControls';
+import { useFollowing } from './use-following';
 import { useTake } from './use-take';
 
-export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
+export const ReciteScreen = ({ route }: ScreenProps<'Recite'>) => <Recite turns={route.params} />;
+
+export const JustReciteScreen = () => <Recite turns={null} />;
+
+/** With no turns, the app finds the place. */
+function Recite({ turns }: { turns: Turns | null }) {
   const { t } = useTranslation();
-  const { passage } = route.params;
+  const navigation = useNavigation<ScreenProps<'Recite'>['navigation']>();
   const { recorder } = useServices();
   const [{ noticeAccepted }, updateSettings] = useSettings();
   const attempt = useAttempt();
   const show = useToast();
   const [peeking, setPeeking] = useState(false);
+  const queue = turns?.queue ?? [];
 
   const take = useTake({
-    passage,
-    peeking,
+    passage: turns?.passage ?? null,
+    // Someone who picked no passage has no end to fall short of.
+    choices: turns ? { givenWords: turns.opening } : { stoppedOnPurpose: true },
     onSaved({ id, newMilestones }, atLimit) {
       if (atLimit) show(t('recite.limitReached'));
-      navigation.replace('Result', { id, newMilestones });
+      navigation.replace('Result', { id, newMilestones, queue });
     },
   });
+  const { turn, teacher, candidates, choose, ...following } = useFollowing(take, turns, peeking);
   const { stage } = take;
 
   useEffect(() => {
@@ -38,47 +50,61 @@ export function ReciteScreen({ navigation, route }: ScreenProps<'Recite'>) {
       const code = failureCode(error);
       if (code !== 'model-missing' && code !== 'model-damaged') throw error;
       if (code === 'model-damaged') show(t('failure.model-damaged'), true);
-      if (navigation.isFocused()) navigation.replace('Download', { passage });
+      if (navigation.isFocused()) navigation.replace('Download', turns ?? undefined);
     }
     attempt(recorder.prepare().catch(fetchModelIfNeeded));
-  }, [recorder, navigation, passage, attempt, show, t]);
+  }, [recorder, navigation, turns, attempt, show, t]);
 
   // On iOS a stray swipe across the page would otherwise end the take.
   useEffect(() => navigation.setOptions({ gestureEnabled: stage.name === 'ready' }), [navigation, stage.name]);
 
   function begin() {
     if (!noticeAccepted) updateSettings({ noticeAccepted: true });
-    take.begin();
+    following.begin();
   }
 
-  const ayahs = useMemo(() => passageAyahs(passage), [passage]);
-  const focus = useMemo(() => ({ ...passage.start, last: passage.end }), [passage]);
-  const lookOf = useCallback(
-    (item: LineItem) => ({ hidden: !peeking, dimmed: !inPassage(passage, item) }),
-    [peeking, passage],
-  );
+  function heading() {
+    if (!turns) {
+      const from = turn && t('justRecite.from', { place: passageName(passageBetween(turn.passage.start)) });
+      return { title: t('justRecite.title'), subtitle: from };
+    }
+    const toCome = queue.length > 0 ? t('recite.toCome', { number: queue.length }) : undefined;
+    if (turns.opening) return { title: t('startAnywhere.title'), subtitle: toCome };
+    const length = passageLength(turns.passage);
+    return { title: passageName(turns.passage), subtitle: toCome ? pair(length, toCome) : length };
+  }
 
+  const pageShows = turn && (teacher !== undefined || !turn.opening);
+  const readyHint = peeking ? 'recite.peeking' : turns?.firstWords ? 'recite.firstWords' : 'recite.ready';
   return (
     <Screen>
       <Header
-        title={passageName(passage)}
-        subtitle={passageLength(passage)}
+        {...heading()}
         onBack={() => navigation.goBack()}
         trailing={
-          <TextButton
-            icon={peeking ? 'hide' : 'show'}
-            label={t(peeking ? 'recite.hide' : 'recite.peek')}
-            onPress={() => setPeeking(!peeking)}
-          />
+          pageShows && (
+            <TextButton
+              icon={peeking ? 'hide' : 'show'}
+              label={t(peeking ? 'recite.hide' : 'recite.peek')}
+              onPress={() => setPeeking(!peeking)}
+            />
+          )
         }
       />
       <View style={{ flex: 1 }}>
-        <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} />
+        {pageShows && <HiddenPassage turn={turn} peeking={peeking} live={teacher?.page} />}
+        {!pageShows &&
+          stage.name !== 'countdown' &&
+          (turn?.opening ? (
+            <Opening ayah={turn.passage.start} words={turn.opening} />
+          ) : (
+            <PlaceFinder listening={stage.name === 'recording'} candidates={candidates} onChoose={choose} />
+          ))}
         {stage.name === 'countdown' && <Countdown count={stage.count} />}
       </View>
       <Dock>
         {!noticeAccepted && <Notice icon="teacher" message={t('common.caution')} />}
-        <TakeControls take={{ ...take, begin }} peeking={peeking} />
+        <TakeControls take={take} teacher={teacher} readyHint={t(readyHint)} onBegin={begin} />
       </Dock>
     </Screen>
   );

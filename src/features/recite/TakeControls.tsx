@@ -1,27 +1,56 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { stopwatch } from '../../i18n/format';
 import { MAX_RECORDING_SECONDS } from '../../quran';
-import { Button } from '../../ui/Button';
+import { Button, type Action } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { PermissionNotice } from '../common/PermissionNotice';
-import { LevelMeter } from './LevelMeter';
+import { Meter } from './Meter';
+import { RecitingSettings } from './RecitingSettings';
 import { RecordButton } from './RecordButton';
-import type { useTake } from './use-take';
+import type { Teacher } from './teacher';
+import { useLive } from './use-live';
+import type { TakeControl } from './use-take';
 
 const LAST_MINUTE_MS = (MAX_RECORDING_SECONDS - 60) * 1000;
 
-export function TakeControls({ take, peeking }: { take: ReturnType<typeof useTake>; peeking: boolean }) {
+/** As tall as the record button, so that it can be found without a look. */
+function SideButton({ icon, label, onPress }: Required<Action>) {
+  return (
+    <Touchable onPress={onPress} style={styles.sideButton}>
+      <Icon name={icon} colour="accent" size={26} />
+      <Text variant="label" colour="accent" centred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  take: TakeControl;
+  teacher: Teacher | undefined;
+  readyHint: string;
+  onBegin: () => void;
+}
+
+export function TakeControls({ take, teacher, readyHint, onBegin }: Props) {
   const { t } = useTranslation();
-  const { stage, meter } = take;
+  const { stage, readings } = take;
+  const ended = useLive(teacher?.page, (page) => page.ended);
+  const [nearLimit, setNearLimit] = useState(false);
+  const [optionsOpen, setOptionsOpen] = useState(false);
+  useEffect(() => readings.subscribe(({ elapsedMs }) => setNearLimit(elapsedMs >= LAST_MINUTE_MS)), [readings]);
 
   if (stage.name === 'halted') {
     return (
       <>
         <Notice problem message={t(stage.reason === 'interrupted' ? 'recite.interrupted' : 'recite.outOfSpace')} />
-        <Button icon="retry" label={t('recite.retry')} onPress={take.begin} />
+        <Button icon="retry" label={t('recite.retry')} onPress={onBegin} />
         <Button kind="secondary" label={t('recite.checkSoFar')} onPress={take.finish} />
       </>
     );
@@ -37,14 +66,13 @@ export function TakeControls({ take, peeking }: { take: ReturnType<typeof useTak
 
   const problem = stage.name === 'ready' ? stage.problem : undefined;
   const recording = stage.name === 'recording';
-  const press = { ready: take.begin, countdown: take.cancelCountdown, recording: take.finish, checking: take.finish };
+  const press = { ready: onBegin, countdown: take.cancelCountdown, recording: take.finish, checking: take.finish };
 
   function hint() {
     if (stage.name === 'checking') return t('recite.checking');
-    if (recording && meter.elapsedMs >= LAST_MINUTE_MS) return t('recite.nearLimit');
-    if (recording) return t('recite.recording');
-    if (stage.name === 'countdown') return t('recite.starting');
-    return t(peeking ? 'recite.peeking' : 'recite.ready');
+    if (recording && ended) return t('recite.ended');
+    if (recording) return t(nearLimit ? 'recite.nearLimit' : 'recite.recording');
+    return stage.name === 'countdown' ? t('recite.starting') : readyHint;
   }
 
   return (
@@ -59,25 +87,31 @@ export function TakeControls({ take, peeking }: { take: ReturnType<typeof useTak
         problem && <Notice problem message={t(problem === 'unclear' ? 'recite.unclear' : `failure.${problem}`)} />
       )}
       <View style={styles.row}>
+        <View style={styles.side}>{recording && <Meter readings={readings} />}</View>
+        <RecordButton face={stage.name} onPress={press[stage.name]} />
         <View style={styles.side}>
-          {recording && (
-            <Text role="timer" variant="title" style={styles.timer}>
-              {stopwatch(meter.elapsedMs)}
-            </Text>
+          {stage.name === 'ready' && (
+            <SideButton icon="settings" label={t('following.options')} onPress={() => setOptionsOpen(true)} />
+          )}
+          {recording && teacher && !ended && (
+            <SideButton icon="prompt" label={t('following.prompt')} onPress={() => teacher.prompt()} />
           )}
         </View>
-        <RecordButton face={stage.name} onPress={press[stage.name]} />
-        <View style={styles.side}>{recording && <LevelMeter levels={meter.levels} />}</View>
       </View>
       <Text variant={recording ? 'label' : 'detail'} colour={recording ? 'wrong' : 'muted'} centred>
         {hint()}
       </Text>
+      {optionsOpen && (
+        <Sheet title={t('following.title')} onClose={() => setOptionsOpen(false)}>
+          <RecitingSettings />
+        </Sheet>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingTop: space.xs },
-  side: { flex: 1, alignItems: 'center' },
-  timer: { fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', alignItems: 'stretch', gap: space.lg, paddingTop: space.xs },
+  side: { flex: 1, justifyContent: 'center' },
+  sideButton: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

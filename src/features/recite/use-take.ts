@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAppDispatch, useAttempt, useServices } from '../../app/state/hooks';
 import { refreshQueries } from '../../app/state/queries';
+import type { Choices } from '../../grading/types';
+import { Emitter } from '../../platform/emitter';
 import { failureCode, type FailureCode } from '../../platform/failure';
 import type { Passage } from '../../quran';
-import type { Recording, TakeOutcome } from '../../recording';
+import type { Following, Reading, Recording, TakeOutcome } from '../../recording';
 import { knock } from '../../ui/haptics';
 
 export type Stage =
@@ -14,30 +16,22 @@ export type Stage =
   | { name: 'checking' }
   | { name: 'unsaved'; problem: FailureCode };
 
-export interface Meter {
-  elapsedMs: number;
-  /** The latest few seconds, oldest first, each from 0 to 1. */
-  levels: number[];
-}
-
-export const METER_BARS = 24;
-const SILENT: Meter = { elapsedMs: 0, levels: Array<number>(METER_BARS).fill(0) };
-
 const second = () => new Promise((resolve) => setTimeout(resolve, 1000));
 
 interface Options {
-  passage: Passage;
-  peeking: boolean;
+  /** Null to have the place found. */
+  passage: Passage | null;
+  choices: Choices;
   onSaved: (saved: Extract<TakeOutcome, { status: 'saved' }>, atLimit: boolean) => void;
 }
 
 /** One recitation, from the tap on Record to its saved result. */
-export function useTake({ passage, peeking, onSaved }: Options) {
+export function useTake({ passage, choices, onSaved }: Options) {
   const { recorder } = useServices();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const [stage, setStage] = useState<Stage>({ name: 'ready' });
-  const [meter, setMeter] = useState(SILENT);
+  const [readings] = useState(() => new Emitter<[Reading]>());
   const recording = useRef<Recording>(null);
   /** Raised by a new try, by cancelling and by leaving, so that the work of an older try stops. */
   const run = useRef(0);
@@ -56,9 +50,7 @@ export function useTake({ passage, peeking, onSaved }: Options) {
     [keepForLater],
   );
 
-  useEffect(() => {
-    if (peeking && stage.name === 'recording') recording.current?.markAssisted();
-  }, [peeking, stage.name]);
+  const current = useCallback(() => recording.current, []);
 
   async function finish(atLimit = false) {
     const take = recording.current;
@@ -78,7 +70,7 @@ export function useTake({ passage, peeking, onSaved }: Options) {
     }
   }
 
-  async function begin() {
+  async function begin(following: Following) {
     const mine = ++run.current;
     const abandoned = () => run.current !== mine;
     try {
@@ -90,10 +82,10 @@ export function useTake({ passage, peeking, onSaved }: Options) {
         await second();
       }
       if (abandoned()) return;
-      setMeter(SILENT);
       const take = await recorder.start(passage, {
-        onProgress: ({ elapsedMs, level }) =>
-          setMeter(({ levels }) => ({ elapsedMs, levels: [...levels.slice(1), level] })),
+        choices,
+        following,
+        onReading: (reading) => readings.emit(reading),
         onEnded: (reason) => (reason === 'limit' ? void finish(true) : setStage({ name: 'halted', reason })),
       });
       if (abandoned()) return await take.discard();
@@ -110,5 +102,14 @@ export function useTake({ passage, peeking, onSaved }: Options) {
     setStage({ name: 'ready' });
   }
 
-  return { stage, meter, begin: (): void => void begin(), finish: () => void finish(), cancelCountdown };
+  return {
+    stage,
+    readings,
+    current,
+    begin: (following: Following): void => void begin(following),
+    finish: () => void finish(),
+    cancelCountdown,
+  };
 }
+
+export type TakeControl = ReturnType<typeof useTake>;

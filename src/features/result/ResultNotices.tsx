@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useAttempt, useServices } from '../../app/state/hooks';
-import { ayahName } from '../../i18n/format';
+import { ayahAt, indexOfAyah, inPassage, sameAyah } from '../../quran';
 import type { MilestoneCode } from '../../revision';
 import type { Recitation } from '../../storage';
 import { Notice } from '../../ui/Notice';
 import { column, space } from '../../ui/theme';
+import { DriftNotice } from './DriftNotice';
 
 interface Props {
   recitation: Recitation;
@@ -18,7 +19,11 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
   const { library } = useServices();
   const attempt = useAttempt();
   const { height } = useWindowDimensions();
-  const { id, grade, choices, counts, assistedAyahs } = recitation;
+  const { id, grade, choices, counts, assistedAyahs, prompts } = recitation;
+  const prompted = prompts.filter((word) => inPassage(grade.passage, word));
+  const sawText = assistedAyahs.some(
+    (ayah) => inPassage(grade.passage, ayah) && !prompted.some((word) => sameAyah(word, ayah)),
+  );
   const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { ...choices, stoppedOnPurpose }));
 
   const notices = [
@@ -29,7 +34,7 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
         actions={[{ label: t('result.count'), onPress: () => attempt(library.confirm(id)) }]}
       />
     ),
-    choices.stoppedOnPurpose ? (
+    choices.stoppedOnPurpose && grade.stoppedEarly ? (
       <Notice
         key="shortened"
         message={t('result.shortened')}
@@ -45,14 +50,14 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
         />
       )
     ),
-    ...grade.drifts.map(({ from, into }) => (
-      <Notice
-        key={ayahName(from) + ayahName(into)}
-        icon="book"
-        message={t('result.drift', { ayah: from.ayah, other: ayahName(into) })}
-      />
+    ...[...new Set(grade.drifts.map(({ from }) => indexOfAyah(from)))].map((index) => (
+      <DriftNotice key={index} from={ayahAt(index)} drifts={grade.drifts} />
     )),
-    assistedAyahs.length > 0 && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
+    prompted.length > 0 && (
+      <Notice key="prompted" icon="prompt" message={t('result.prompted', { number: prompted.length })} />
+    ),
+    sawText && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
+    grade.marks.some(({ endingWrong }) => endingWrong) && <Notice key="endings" message={t('result.endings')} />,
     ...newMilestones.map((code) => (
       <Notice key={code} icon="progress" message={t('progress.newMilestone', { name: t(`milestones.${code}`) })} />
     )),

@@ -1,17 +1,15 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useRecitationQuery } from '../../app/state/queries';
 import { passageAyahs } from '../../quran';
 import type { Recitation } from '../../storage';
-import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
-import { space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
 import { Mushaf } from '../mushaf/Mushaf';
 import { MistakeStepper } from './MistakeStepper';
+import { ResultActions } from './ResultActions';
 import { ResultNotices } from './ResultNotices';
 import { review, type Entry } from './review';
 import { ScoreCover } from './ScoreCover';
@@ -32,10 +30,9 @@ export function ResultScreen(props: ScreenProps<'Result'>) {
 }
 
 function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { recitation: Recitation }) {
-  const { t } = useTranslation();
-  const { grade } = recitation;
+  const { grade, prompts } = recitation;
   const { passage } = grade;
-  const marks = useMemo(() => review(grade.marks), [grade.marks]);
+  const marks = useMemo(() => review(grade.marks, prompts), [grade.marks, prompts]);
   const ayahs = useMemo(() => passageAyahs(passage), [passage]);
   const { playWord, playAyah } = useWordPlayback(recitation.id);
 
@@ -74,22 +71,8 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
           />
         )}
         <MistakeStepper marks={marks} selected={selected} onSelect={select} />
-        <View style={styles.buttons}>
-          <Button
-            kind="secondary"
-            label={t('result.again')}
-            style={styles.button}
-            onPress={() => navigation.replace('Recite', { passage })}
-          />
-          <Button
-            label={t('common.done')}
-            style={styles.button}
-            onPress={() => navigation.popTo('Tabs', { screen: 'today' })}
-          />
-        </View>
+        <ResultActions grade={grade} queue={route.params.queue ?? []} compact={selected !== undefined} />
       </Dock>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: space.sm }, button: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
@@ -7,6 +8,7 @@ import { IconButton, TextButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import { Sign } from '../mushaf/MarkSigns';
 import { verdictOf, type Entry } from './review';
 import { MARK_LOOKS } from './use-marked-looks';
@@ -24,8 +26,9 @@ export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPl
   const { library } = useServices();
   const attempt = useAttempt();
   const playing = useAppSelector(({ player }) => player.word);
+  const [comparing, setComparing] = useState(false);
   const { mark, added } = entry;
-  const verdict = verdictOf(mark);
+  const verdict = verdictOf(entry);
   const sign = verdict === 'extra' ? verdict : MARK_LOOKS[verdict];
   const mistake = mark.type !== 'ok' || mark.endingWrong;
 
@@ -46,6 +49,7 @@ export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPl
     if (playing) return t(`result.playing.${playing}`);
     if (mark.heard && (added || (mark.type === 'wrong' && !mark.overruled)))
       return t('result.heard', { word: mark.heard });
+    if (verdict === 'ending') return t('result.endingDetail');
     return t('mushaf.ayah', { ayah: mark.ayah });
   }
 
@@ -69,13 +73,17 @@ export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPl
             {ayahWords(mark.surah, mark.ayah)[mark.wordIndex - 1]}
           </Text>
         )}
-        <IconButton icon="down" colour="muted" label={t('result.closeWord')} onPress={onClose} />
+        <View style={styles.icons}>
+          <IconButton icon="compare" label={t('lookAlikes.title')} onPress={() => setComparing(true)} />
+          <IconButton icon="down" colour="muted" label={t('result.closeWord')} onPress={onClose} />
+        </View>
       </View>
       <View style={[styles.row, styles.actions]}>
         <TextButton icon="sound" label={t('result.word')} spokenLabel={t('result.playWord')} onPress={onPlayWord} />
         <TextButton icon="play" label={t('result.ayah')} spokenLabel={t('result.playAyah')} onPress={onPlayAyah} />
         <TextButton label={overruleLabel()} onPress={overrule} />
       </View>
+      {comparing && <LookAlikesSheet ayah={mark} onClose={() => setComparing(false)} />}
     </View>
   );
 }
@@ -84,6 +92,7 @@ const styles = StyleSheet.create({
   panel: { borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.md },
   text: { flex: 1 },
+  icons: { flexDirection: 'row' },
   word: { fontSize: 26, lineHeight: 52, paddingHorizontal: space.xs },
   actions: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -11,10 +11,7 @@ test('an extra is told apart from the word before it, even once it is overruled'
   assert.equal(word(ayah, 0), undefined);
   assert.equal(addedAfter(ayah, 0).length, 1);
   assert.equal(word(ayah, 1).mark.markKey, '1');
-  assert.deepEqual(
-    addedAfter(ayah, 1).map(({ mark }) => verdictOf(mark)),
-    ['accepted', 'extra'],
-  );
+  assert.deepEqual(addedAfter(ayah, 1).map(verdictOf), ['accepted', 'extra']);
 });
 
 test('stepping visits mistakes and wrong endings in order, from any word, and goes round', () => {

@@ -1,19 +1,22 @@
 import type { JudgedMark } from '../../grading/types';
-import type { AyahRef } from '../../quran';
+import { wordKey, type AyahRef, type WordRef } from '../../quran';
 
 /** A mark, and whether it is about something added. An overruled Extra has the type `ok`, so its type cannot say. */
 export interface Entry {
   mark: JudgedMark;
   added: boolean;
+  /** The reciter was shown this word. */
+  prompted: boolean;
   /** Its place among all the marks. */
   order: number;
 }
 
-export type Verdict = 'ok' | 'wrong' | 'missed' | 'extra' | 'ending' | 'corrected' | 'accepted';
+export type Verdict = 'ok' | 'wrong' | 'missed' | 'extra' | 'ending' | 'prompted' | 'corrected' | 'accepted';
 
-export function verdictOf({ type, endingWrong, overruled, corrected }: JudgedMark): Verdict {
+export function verdictOf({ mark: { type, endingWrong, overruled, corrected }, prompted }: Entry): Verdict {
   if (type !== 'ok') return type;
   if (endingWrong) return 'ending';
+  if (prompted) return 'prompted';
   if (overruled) return 'accepted';
   return corrected ? 'corrected' : 'ok';
 }
@@ -21,19 +24,22 @@ export function verdictOf({ type, endingWrong, overruled, corrected }: JudgedMar
 const placeOf = ({ surah, ayah }: AyahRef, wordIndex: number) => `${surah}:${ayah}:${wordIndex}`;
 
 /** Arranges a take's marks for the page, and for stepping from mistake to mistake. */
-export function review(marks: readonly JudgedMark[]) {
+export function review(marks: readonly JudgedMark[], prompts: readonly WordRef[] = []) {
+  const promptKeys = new Set(prompts.map(wordKey));
   const places = new Map<string, Entry[]>();
   const entries = marks.map((mark, order) => {
     const place = placeOf(mark, mark.wordIndex);
     const here = places.get(place) ?? [];
-    const entry = { mark, order, added: mark.wordIndex === 0 || here.length > 0 };
+    const added = mark.wordIndex === 0 || here.length > 0;
+    const entry = { mark, order, added, prompted: !added && promptKeys.has(wordKey(mark)) };
     places.set(place, [...here, entry]);
     return entry;
   });
-  const mistakes = entries.filter(({ mark }) => mark.type !== 'ok' || mark.endingWrong);
+  const mistakes = entries.filter(({ mark, prompted }) => mark.type !== 'ok' || mark.endingWrong || prompted);
   const at = (ayah: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
 
   return {
+    /** With the wrong endings and the prompts. */
     mistakes,
     find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
     word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ added }) => !added),

@@ -7,6 +7,7 @@ import { verdictOf, type Entry, type Review, type Verdict } from './review';
 export const MARK_LOOKS: Partial<Record<Verdict, MarkLook>> = {
   wrong: 'wrong',
   missed: 'missed',
+  prompted: 'prompted',
   corrected: 'corrected',
   accepted: 'corrected',
 };
@@ -46,16 +47,16 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
         const word = shown.map(({ mark }) => mark.heard).join(' ');
         return {
           count: shown.length,
-          label: t('marks.spoken', { mark: t(`marks.${verdictOf(first.mark)}`), word }),
+          label: t('marks.spoken', { mark: t(`marks.${verdictOf(first)}`), word }),
           dismissed: standing.length === 0,
           selected: current >= 0,
           onPress: () => onTap(current < 0 ? first : (added[(current + 1) % added.length] ?? first)),
         };
       }
 
-      const verdict = verdictOf(entry.mark);
+      const verdict = verdictOf(entry);
       return {
-        mark: MARK_LOOKS[verdict],
+        mark: MARK_LOOKS[verdict] ?? (entry.prompted ? 'prompted' : undefined),
         endingWrong: entry.mark.endingWrong,
         selected: entry === selected,
         label: verdict === 'ok' ? undefined : t('marks.spoken', { mark: t(`marks.${verdict}`), word: item.text }),

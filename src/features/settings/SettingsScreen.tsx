@@ -9,6 +9,7 @@ import { Row, SectionTitle } from '../../ui/Row';
 import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { RecitingSettings } from '../recite/RecitingSettings';
 import { CheckingSettings } from './CheckingSettings';
 import { DataSettings } from './DataSettings';
 import { LanguageRow } from './LanguageRow';
@@ -37,6 +38,8 @@ export function SettingsScreen() {
       <Header title={t('tabs.settings')} />
       <Body>
         <CheckingSettings endingsExist={endingsExist} />
+        <SectionTitle title={t('following.title')} />
+        <RecitingSettings />
         <ReminderSettings />
         <SectionTitle title={t('settings.appearance')} />
         <LanguageRow />

@@ -11,6 +11,8 @@ export const failures = translated({
       'not-offered': 'This model has not been published yet.',
       'model-missing': 'The recognition model is not on this device. Download it from Settings.',
       'model-damaged': 'The recognition model was damaged, so it has to be downloaded again.',
+      'endings-unusable':
+        'The endings model could not be used. In Settings, download it again or turn off Check endings.',
       'microphone-denied':
         'The app needs the microphone to hear you recite. Your voice is checked on this device and is never uploaded.',
       'microphone-unavailable': 'No microphone could be opened. Close any other app that uses it, then try again.',
@@ -38,6 +40,7 @@ export const failures = translated({
       'not-offered': 'لم يُنشر هذا النموذج بعد.',
       'model-missing': 'نموذج التعرّف غير موجود على هذا الجهاز. نزّله من الإعدادات.',
       'model-damaged': 'تلف نموذج التعرّف، فلا بدّ من تنزيله من جديد.',
+      'endings-unusable': 'تعذّر استخدام نموذج أواخر الكلمات. نزّله من جديد أو أوقف فحصها من الإعدادات.',
       'microphone-denied': 'يحتاج التطبيق إلى الميكروفون ليسمع تلاوتك. يُفحص صوتك على هذا الجهاز ولا يُرفع أبدًا.',
       'microphone-unavailable': 'تعذّر تشغيل الميكروفون. أغلق أي تطبيق آخر يستخدمه ثم أعد المحاولة.',
       'audio-missing': 'لم يعد هذا التسجيل على الجهاز.',
@@ -63,6 +66,8 @@ export const failures = translated({
       'not-offered': 'یہ ماڈل ابھی جاری نہیں ہوا۔',
       'model-missing': 'شناخت کا ماڈل اس آلے میں نہیں ہے۔ اسے ترتیبات سے ڈاؤن لوڈ کریں۔',
       'model-damaged': 'شناخت کا ماڈل خراب ہو گیا، اسے دوبارہ ڈاؤن لوڈ کرنا ہوگا۔',
+      'endings-unusable':
+        'آخری حرکات کا ماڈل استعمال نہیں ہو سکا۔ ترتیبات میں اسے دوبارہ ڈاؤن لوڈ کریں یا یہ جانچ بند کریں۔',
       'microphone-denied':
         'آپ کی تلاوت سننے کے لیے ایپ کو مائیکروفون درکار ہے۔ آواز اسی آلے پر جانچی جاتی ہے اور کبھی اپ لوڈ نہیں ہوتی۔',
       'microphone-unavailable': 'مائیکروفون نہیں کھل سکا۔ اسے استعمال کرنے والی دوسری ایپ بند کر کے دوبارہ کوشش کریں۔',
@@ -89,6 +94,8 @@ export const failures = translated({
       'not-offered': 'Model ini belum diterbitkan.',
       'model-missing': 'Model pengenalan tidak ada di perangkat ini. Unduh dari Pengaturan.',
       'model-damaged': 'Model pengenalan rusak, jadi harus diunduh ulang.',
+      'endings-unusable':
+        'Model harakat akhir tidak dapat dipakai. Di Pengaturan, unduh ulang atau matikan pemeriksaannya.',
       'microphone-denied':
         'Aplikasi memerlukan mikrofon untuk menyimak bacaan Anda. Suara Anda diperiksa di perangkat ini dan tidak pernah diunggah.',
       'microphone-unavailable': 'Mikrofon tidak dapat dibuka. Tutup aplikasi lain yang memakainya, lalu coba lagi.',

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ayahName, pair } from '../../i18n/format';
+import { indexOfAyah, juzOf, pageOf, type AyahRef } from '../../quran';
+import { Message } from '../../ui/Message';
+import { SectionTitle } from '../../ui/Row';
+import { Body } from '../../ui/Screen';
+import { SurahRow } from '../common/SurahRow';
+
+interface Props {
+  listening: boolean;
+  candidates: AyahRef[];
+  onChoose: (ayah: AyahRef) => void;
+}
+
+/** Stands where the page will be, until the place is known. It shows no text, which would be a prompt. */
+export function PlaceFinder({ listening, candidates, onChoose }: Props) {
+  const { t } = useTranslation();
+  if (candidates.length === 0) {
+    return (
+      <Body>
+        <Message
+          icon="voice"
+          title={t(listening ? 'justRecite.listening' : 'justRecite.invitation')}
+          detail={t('justRecite.how')}
+        />
+      </Body>
+    );
+  }
+  return (
+    <Body>
+      <SectionTitle title={t('justRecite.which')} detail={t(listening ? 'justRecite.carryOn' : 'justRecite.choose')} />
+      {candidates.map((ayah) => (
+        <SurahRow
+          key={indexOfAyah(ayah)}
+          surah={ayah.surah}
+          title={ayahName(ayah)}
+          detail={pair(
+            t('mushaf.juz', { juz: juzOf(ayah.surah, ayah.ayah) }),
+            t('mushaf.page', { page: pageOf(ayah.surah, ayah.ayah) }),
+          )}
+          onPress={() => onChoose(ayah)}
+        />
+      ))}
+    </Body>
+  );
+}
