@@ -16,6 +16,7 @@ export interface Moment {
   exact: Float32Array;
   likeliest: number;
   power: number;
+  vowels: Frame['vowels'];
 }
 
 const pairsWithin = (groups: string[]) =>
@@ -46,7 +47,7 @@ export function earFor(vocabulary: string): Ear {
     })),
   );
   const floor = Math.exp(-COSTS.floor);
-  return ({ logProbs, power }) => {
+  return ({ logProbs, power, vowels }) => {
     const exact = Float32Array.from(columns, (column) => logProbs[column]!);
     const heard = exact.map(Math.exp);
     heard[BLANK]! *= Math.exp(-COSTS.blank);
@@ -59,6 +60,7 @@ export function earFor(vocabulary: string): Ear {
       exact,
       likeliest: exact.indexOf(Math.max(...exact)),
       power,
+      vowels,
     };
   };
 }

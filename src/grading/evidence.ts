@@ -19,6 +19,8 @@ export interface WordEvidence extends AyahRef {
   doubts?: Doubt[];
   /** From passes before the last. */
   earlierDoubts?: Doubt[];
+  /** From the endings model, for a word that was joined to the next: the probability that its last vowel was right. */
+  endingChance?: number;
 }
 
 export interface ExtraEvidence extends Doubt, AyahRef {

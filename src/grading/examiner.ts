@@ -1,4 +1,5 @@
-import { fit, type Moments } from './acoustics';
+import { fit, freelyHeard, type Moments } from './acoustics';
+import { endingChance } from './endings';
 import type { Expectations } from './expectations';
 import type { Step } from './follower';
 import {
@@ -19,6 +20,8 @@ export interface Finding extends Extent {
   rivals: Rival[];
   /** How well the audio fits what was found, from 0 to 1. */
   confidence: number;
+  /** The probability that its last vowel was right, if that was judged. */
+  ending?: number;
 }
 
 /** Longer runs of departures are plain to hear, and are not weighed as one. */
@@ -30,18 +33,20 @@ const EDGE_FRAMES = 75;
 export class Examiner {
   private readonly expect: Expectations;
   private readonly moments: Moments;
-  private readonly onFinding: (finding: Finding) => void;
+  private readonly onFindings: (findings: Finding[]) => void;
   private previous: Step | undefined;
   private current: Step | undefined;
   private extent: Extent | undefined;
   private position: number;
+  /** Held back while their run is open, since closing it can clear them. */
+  private readonly found: Finding[] = [];
   /** The departures since the last step that was as expected. */
   private run: { after: Step | undefined; from: number; steps: Step[]; rivals: Rival[] };
 
-  constructor(expect: Expectations, moments: Moments, onFinding: (finding: Finding) => void) {
+  constructor(expect: Expectations, moments: Moments, onFindings: (findings: Finding[]) => void) {
     this.expect = expect;
     this.moments = moments;
-    this.onFinding = onFinding;
+    this.onFindings = onFindings;
     this.position = expect.script.start;
     this.run = { after: undefined, from: this.position, steps: [], rivals: [] };
   }
@@ -52,13 +57,15 @@ export class Examiner {
     if (current) this.examineStep(current, previous, next);
     const reached = next?.position ?? Math.max(this.position, this.expect.script.end);
     this.examineSkip(current, next, reached);
-    if (!next || next.kind === 'text' || next.kind === 'aside') this.closeRun(next, reached);
-    else this.run.steps.push(next);
     [this.previous, this.current] = [current, next];
-    if (next) this.position = next.kind === 'text' || next.kind === 'other' ? reached + 1 : reached;
-    if (next?.kind === 'text' || next?.kind === 'aside')
+    this.position = next?.kind === 'text' || next?.kind === 'other' ? reached + 1 : reached;
+    if (next?.kind === 'other' || next?.kind === 'extra') this.run.steps.push(next);
+    else {
+      this.closeRun(next, reached);
       this.run = { after: next, from: this.position, steps: [], rivals: [] };
+    }
     const inDoubt = this.run.steps.length <= LONGEST_DOUBTFUL_RUN;
+    if (this.run.steps.length === 0 || !inDoubt) this.onFindings(this.found.splice(0));
     if (current && (this.run.after || !inDoubt)) {
       this.moments.forgetBefore(Math.min(current.firstFrame, inDoubt ? this.run.after!.firstFrame : Infinity));
     }
@@ -77,18 +84,16 @@ export class Examiner {
   private examineStep(step: Step, before: Step | undefined, after: Step | undefined): void {
     const { expect, moments } = this;
     const { kind, position, said, firstFrame, lastFrame } = step;
-    const stretch = this.stretch(before, after, [step]);
     const sounded = moments.slice(firstFrame, lastFrame + 1);
     const rivals: Rival[] = [];
     if (kind === 'text' && expect.isGraded(position)) {
-      const exact = () => this.stretch(before, after, [step], 'exact');
-      rivals.push(
-        ...[rivalNonWord(step, sounded, stretch), rivalWithSimilarLetter(step, sounded, exact)].flatMap(
-          (rival) => rival ?? [],
-        ),
-      );
+      const heard = freelyHeard(sounded);
+      const nonWord = rivalNonWord(step, heard, () => this.stretch(before, after, [step]));
+      const similar = rivalWithSimilarLetter(step, heard, () => this.stretch(before, after, [step], 'exact'));
+      rivals.push(...[nonWord, similar].flatMap((rival) => rival ?? []));
     } else if (kind === 'other' || kind === 'extra') {
       const replaces = kind === 'other';
+      const stretch = this.stretch(before, after, [step]);
       const gain =
         stretch.fit([soundsOfStep(step)]) - stretch.fit(this.textBetween(position, position + Number(replaces)));
       rivals.push(
@@ -103,7 +108,9 @@ export class Examiner {
       ) / said.sounds.length,
     );
     this.extent = extentOf(step, this.extent, after, moments);
-    this.onFinding({ kind, position, rivals, confidence, ...this.extent });
+    const joined = kind === 'text' && after?.position === position + 1 && !this.extent.pausedAfter;
+    const ending = joined ? endingChance(step, sounded) : undefined;
+    this.found.push({ kind, position, rivals, confidence, ending, ...this.extent });
   }
 
   private examineSkip(before: Step | undefined, after: Step | undefined, to: number): void {
@@ -119,7 +126,7 @@ export class Examiner {
     const start = before?.lastFrame ?? Math.max(0, (after?.firstFrame ?? 0) - EDGE_FRAMES);
     const end = Math.max(start + 1, Math.min(after?.firstFrame ?? this.moments.length, start + EDGE_FRAMES));
     for (let position = from; position < to; position++) {
-      this.onFinding({ kind: 'skipped', position, rivals: [rival], confidence: 0, start, end, pausedAfter: false });
+      this.found.push({ kind: 'skipped', position, rivals: [rival], confidence: 0, start, end, pausedAfter: false });
     }
   }
 

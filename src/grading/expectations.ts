@@ -25,12 +25,14 @@ const likenessBonus = (likeness = 0) => COSTS.likeness * Math.min(likeness, COST
 /** What a memoriser is likely to say at each position of a script, as costs. */
 export class Expectations {
   readonly script: Script;
+  private readonly openEnded: boolean;
   private readonly quran = concordance();
   private readonly trees: SoundTree[] = [];
   private readonly positionsOfWord = new Map<number, number[]>();
 
-  constructor(script: Script) {
+  constructor(script: Script, openEnded: boolean) {
     this.script = script;
+    this.openEnded = openEnded;
     script.words.forEach(({ word }, position) => {
       if (!this.positionsOfWord.get(word)?.push(position)) this.positionsOfWord.set(word, [position]);
     });
@@ -84,8 +86,8 @@ export class Expectations {
     if (entry === undefined) return COSTS.slip;
     const word = this.quran.wordOf(entry);
     const slips = this.slips(position);
-    const near = slips.own.some((own) => own.length === letters.length && editDistance(own, letters) === 1);
-    const base = slips.letters.has(letters) ? COSTS.slip : near ? COSTS.nearWord : COSTS.wrongWord;
+    const isNear = (own: string) => own.length === letters.length && editDistance(own, letters) === 1;
+    const base = slips.letters.has(letters) ? COSTS.slip : slips.own.some(isNear) ? COSTS.nearWord : COSTS.wrongWord;
     return Math.max(
       COSTS.cheapest,
       base - this.frequencyBonus(word) - likenessBonus(this.replacements(position)[word]),
@@ -122,14 +124,18 @@ export class Expectations {
 
   aside(position: number): number {
     const { start, end, words } = this.script;
-    const atEdge = position === start || position === end || (this.startsAyah(position) && words[position]?.ayah === 1);
+    const atEdge =
+      position === start ||
+      position === end ||
+      (this.startsAyah(position) && (this.openEnded || words[position]?.ayah === 1));
     return atEdge ? COSTS.aside : COSTS.asideMidPassage;
   }
 
   /** Of ending the take here. */
   stop(position: number): number {
     const { start, end } = this.script;
-    if (position < end) return this.skip(position, end) + (position <= start ? COSTS.missPassage : 0);
+    if (position < end && !(this.openEnded && position > start))
+      return this.skip(position, end) + (position <= start ? COSTS.missPassage : 0);
     return this.startsAyah(position) ? 0 : COSTS.leavePassage;
   }
 

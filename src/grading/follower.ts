@@ -84,6 +84,17 @@ export class Follower {
     if (++this.frame % 10 === 0) this.settle();
   }
 
+  /** The best guess so far: the positions of the words that are not yet settled, and of the one that should come next. */
+  latest(): { said: number[]; next: number } {
+    const { lane, node, position, history } = this.paths[0]!;
+    const complete = lane === 'text' && node.complete.length > 0;
+    const said = complete ? [position] : [];
+    for (let step = history; step && step !== this.settled; step = step.previous) {
+      if (step.kind === 'text' || step.kind === 'other') said.unshift(step.position);
+    }
+    return { said, next: position + Number(complete) };
+  }
+
   finish(): void {
     const { expect } = this;
     // A word that Stop cut short is dropped, as a false start would be.

@@ -1,4 +1,4 @@
 export type { Evidence } from './evidence';
-export { Take } from './take';
+export { Take, type Live } from './take';
 export * from './types';
 export { grade } from './verdict';

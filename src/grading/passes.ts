@@ -1,31 +1,31 @@
 import { formsOf } from '../quran';
-import type { Finding } from './examiner';
+import type { Judged } from './caution';
 import { editDistance } from './modes';
 import type { Script } from './script';
 
 export interface Attempts {
-  last: Finding;
-  earlier: Finding[];
+  last: Judged;
+  earlier: Judged[];
 }
 
 /** Keeps what stands of a take in which the reciter goes back: the last pass over each word. */
 export class Passes {
   /** By position. */
   readonly words = new Map<number, Attempts>();
-  extras: Finding[] = [];
+  extras: Judged[] = [];
   private readonly script: Script;
   private position: number;
   private furthest = 0;
-  private skipped: Finding[] = [];
+  private skipped: Judged[] = [];
   /** Added words, until the next word shows whether they were a slip that was put right. */
-  private added: Finding[] = [];
+  private added: Judged[] = [];
 
   constructor(script: Script) {
     this.script = script;
     this.position = script.start;
   }
 
-  add(finding: Finding): void {
+  add(finding: Judged): void {
     if (finding.kind === 'skipped') this.skipped.push(finding);
     else if (finding.kind === 'extra') this.added.push(finding);
     else if (finding.kind !== 'aside') this.addWord(finding);
@@ -36,7 +36,7 @@ export class Passes {
     this.extras.push(...this.added);
   }
 
-  private addWord(finding: Finding): void {
+  private addWord(finding: Judged): void {
     const { position } = finding;
     const wentBack = position < this.position;
     // Repeating a word wipes what was added on either side of it the first time.
@@ -52,11 +52,11 @@ export class Passes {
   }
 
   /** A word, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
-  private putsRight({ kind, position }: Finding): boolean {
+  private putsRight({ kind, position }: Judged): boolean {
     const slip = this.added.at(-1);
     if (kind !== 'text' || slip?.position !== position || this.added.length > 1) return false;
     const { entry, wordIndex } = this.script.words[position]!;
-    const said = slip.rivals[0]!.letters;
+    const said = slip.doubts[0]!.letters;
     const alike = formsOf(entry).some(({ letters }) => editDistance(letters, said) <= letters.length / 3);
     return slip.pausedAfter && (alike || wordIndex > 1);
   }
@@ -69,9 +69,9 @@ export class Passes {
     this.skipped = [];
   }
 
-  private record(finding: Finding): void {
+  private record(finding: Judged): void {
     const before = this.words.get(finding.position);
-    const earlier = before ? [...before.earlier, before.last].filter(({ rivals }) => rivals.length > 0) : [];
+    const earlier = before ? [...before.earlier, before.last].filter(({ doubts }) => doubts.length > 0) : [];
     this.words.set(finding.position, { last: finding, earlier });
   }
 }

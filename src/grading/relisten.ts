@@ -1,5 +1,5 @@
 import { concordance, formsOf, lettersOf, spell } from '../quran';
-import { fit, freelyHeard, type Moment } from './acoustics';
+import { fit, type Moment } from './acoustics';
 import { COSTS } from './costs';
 import type { Step } from './follower';
 import { editDistance, mergeSimilar, SIMILAR_LETTERS } from './modes';
@@ -59,26 +59,31 @@ const strongest = (rivals: Rival[]): Rival | undefined => {
 };
 
 /** Following knows only words. This weighs a word that passed against the sounds as they were heard. */
-export function rivalNonWord(step: Step, own: Moment[], stretch: Stretch): Rival | undefined {
+export function rivalNonWord(step: Step, heard: string, around: () => Stretch): Rival | undefined {
   // The long vowel of "lahū" is not a letter.
-  const sounds = freelyHeard(own).replace(/h[UI]$/, (ending) => ending.toLowerCase());
+  const sounds = heard.replace(/h[UI]$/, (ending) => ending.toLowerCase());
   const letters = lettersOf(sounds);
   const edits = editDistance(mergeSimilar(letters), mergeSimilar(lettersOf(step.said.sounds)));
   if (letters === '' || edits === 0) return undefined;
+  const stretch = around();
   const gain = stretch.fit([[sounds]]) - stretch.fit([soundsOfStep(step)]);
   return strongest([rivalOf({ sounds, letters }, { gain, cost: COSTS.nonWord + COSTS.nonWordLetter * (edits - 1) })]);
 }
 
+function withLetter(letters: string, old: string, letter: string, occurrence: number): string {
+  let seen = 0;
+  return letters.replaceAll(old, () => (++seen === occurrence ? letter : old));
+}
+
 /** Following hears no difference within a group of similar letters. This listens for it, for Hard. */
-export function rivalWithSimilarLetter(step: Step, own: Moment[], exact: () => Stretch): Rival | undefined {
+export function rivalWithSimilarLetter(step: Step, heard: string, exact: () => Stretch): Rival | undefined {
   const { sounds, letters } = step.said;
-  const heard = freelyHeard(own);
   const swaps = [...sounds].flatMap((sound, i) =>
     [...(SIMILAR_LETTERS.find((group) => group.includes(sound)) ?? '')]
       .filter((other) => other !== sound && heard.includes(other))
       .map((other) => ({
         sounds: sounds.slice(0, i) + other + sounds.slice(i + 1),
-        letters: letters.replace(sound, other),
+        letters: withLetter(letters, sound, other, sounds.slice(0, i).split(sound).length),
       })),
   );
   if (swaps.length === 0) return undefined;
@@ -89,14 +94,8 @@ export function rivalWithSimilarLetter(step: Step, own: Moment[], exact: () => S
   );
 }
 
-/** How far a take's audio counts against the text. The murkier it is, the more the reciter gets the benefit of the doubt. */
-export function trustAt(clarity: number): number {
-  const clearness = Math.max(0, Math.min(1, (clarity - COSTS.murky) / (COSTS.clear - COSTS.murky)));
-  return COSTS.leastTrust + (1 - COSTS.leastTrust) * clearness;
-}
-
 /** The probability that the text was said, and not the rival. */
-export function textChance({ weighings }: Rival, trust: number): number {
+export function textChance(weighings: Weighing[], trust: number): number {
   const odds = Math.max(...weighings.map(({ gain, cost }) => cost - trust * gain));
   return Math.round(1000 / (1 + Math.exp(-odds))) / 1000;
 }

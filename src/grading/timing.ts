@@ -9,6 +9,8 @@ const LONGEST_DOUBLING_FRAMES = 40;
 /** 16 dB under the word's loudest frame, for longer than a doubled stop is held. */
 const QUIET = 0.025;
 const PAUSE_FRAMES = 6;
+/** How much of the voice's loudest level is remembered from one sound to the next. */
+const VOICE_MEMORY = 0.9;
 
 export interface Extent {
   start: number;
@@ -33,4 +35,18 @@ export function extentOf(step: Step, previous: Extent | undefined, next: Step | 
   const runsOn = !!next && pause < 0 && /[aiu]$/.test(step.said.sounds) && limit - sounded < LONGEST_DOUBLING_FRAMES;
   const held = runsOn ? SHORT_VOWEL_FRAMES : pause < 0 ? following.length : pause - PAUSE_FRAMES + 3;
   return { start, end: Math.max(start + 1, Math.min(sounded + held, limit)), pausedAfter: pause >= 0, runsOn };
+}
+
+/** Counts the frames since the voice stopped. A held vowel is reported once, but stays loud. */
+export class QuietClock {
+  frames = 0;
+  private voice = 0;
+  private held = 0;
+
+  tick(power: number, sounded: boolean): void {
+    if (sounded) this.voice = Math.max(power, this.voice * VOICE_MEMORY);
+    this.held = sounded ? 0 : this.held + 1;
+    const holding = this.frames < PAUSE_FRAMES && this.held < LONGEST_HOLD_FRAMES && power > QUIET * this.voice;
+    this.frames = sounded || (holding && this.voice > 0) ? 0 : this.frames + 1;
+  }
 }

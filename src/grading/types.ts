@@ -1,4 +1,4 @@
-import type { AyahRef, Passage } from '../quran';
+import type { AyahRef, Passage, WordRef } from '../quran';
 
 export const MODES = ['easy', 'medium', 'hard'] as const;
 export type Mode = (typeof MODES)[number];
@@ -25,6 +25,8 @@ export interface Choices {
   stoppedOnPurpose?: boolean;
   /** By `markKey`. True: this was right (an extra mark then reads `ok` and is not counted). False: it was a mistake. */
   overrules?: Readonly<Record<string, boolean>>;
+  /** This many of the first words were given as a cue. Any that the reciter left out get no mark. */
+  givenWords?: number;
 }
 
 export interface JudgedMark extends Mark {
@@ -51,3 +53,15 @@ export interface Graded {
 }
 
 export type Grade = Graded | { status: 'unclear' };
+
+/** Where a take has got to. */
+export interface Progress {
+  /** The passage's words that were first reached since the last report. */
+  heard: WordRef[];
+  /** Null after the passage's last word. */
+  next: WordRef | null;
+  /** Every settled mistake so far. It is the same array until one changes. */
+  mistakes: Mark[];
+  /** Since the voice was last heard. */
+  quietMs: number;
+}

@@ -7,6 +7,9 @@ const FEWEST_WORDS = 2;
 /** With less than this share of what was said in the text, it was some other passage. */
 const OWN_PASSAGE_SHARE = 0.4;
 
+/** An ending is underlined only when the text's vowel is less likely than this. */
+const ENDING_ACCEPTS = 0.05;
+
 const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
 
 function wordMark(word: WordEvidence, spelling: string, mode: Mode): Mark {
@@ -17,8 +20,9 @@ function wordMark(word: WordEvidence, spelling: string, mode: Mode): Mark {
   const type = !span || said?.letters === '' ? 'missed' : said && isMistake(said) ? 'wrong' : 'ok';
   const [segStartMs = null, segEndMs = null] = type === 'missed' ? [] : (span ?? []);
   const corrected = type === 'ok' && !!word.earlierDoubts?.some((doubt) => stands(doubt) && isMistake(doubt));
+  const endingWrong = type === 'ok' && (word.endingChance ?? 1) < ENDING_ACCEPTS;
   const heard = type === 'missed' ? null : (said?.spelling ?? spelling);
-  return { surah, ayah, wordIndex, type, heard, corrected, endingWrong: false, segStartMs, segEndMs };
+  return { surah, ayah, wordIndex, type, heard, corrected, endingWrong, segStartMs, segEndMs };
 }
 
 function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEndMs] }: ExtraEvidence): Mark {
@@ -37,8 +41,17 @@ function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEnd
 
 function overrule(mark: Mark, markKey: string, { overrules }: Choices): JudgedMark {
   const wasRight = overrules?.[markKey];
-  const overruled = wasRight !== undefined && wasRight !== (mark.type === 'ok');
-  return { ...mark, markKey, overruled, type: !overruled ? mark.type : wasRight ? 'ok' : 'wrong' };
+  const overruled = wasRight !== undefined && (wasRight ? mark.type !== 'ok' || mark.endingWrong : mark.type === 'ok');
+  if (!overruled) return { ...mark, markKey, overruled };
+  return { ...mark, markKey, overruled, type: wasRight ? 'ok' : 'wrong', endingWrong: false };
+}
+
+const inOrder = (a: Mark, b: Mark) => compareAyahs(a, b) || a.wordIndex - b.wordIndex;
+
+/** The marks other than ok that `grade` gives to these words. */
+export function mistakesIn(words: WordEvidence[], extras: ExtraEvidence[], mode: Mode): Mark[] {
+  const marks = words.map((word) => wordMark(word, '', mode)).filter(({ type }) => type !== 'ok');
+  return [...marks, ...extras.filter(stands).map(extraMark)].sort(inOrder);
 }
 
 /** Applies a mode and the user's choices to stored evidence. */
@@ -46,13 +59,15 @@ export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Gr
   const { passage, clarity, words } = evidence;
   if (evidence.wordsHeard < Math.min(FEWEST_WORDS, words.length)) return { status: 'unclear' };
   const spellings = passageAyahs(passage).flatMap(({ surah, ayah }) => everydayWords(surah, ayah));
-  const heard = words.map((word, i) => wordMark(word, spellings[i]!, mode));
+  const given = Math.min(choices.givenWords ?? 0, words.length - 1);
+  const heard = words
+    .map((word, i) => wordMark(word, spellings[i]!, mode))
+    .filter(({ type }, i) => i >= given || type !== 'missed');
 
   const recited = heard.findLastIndex((mark) => mark.type !== 'missed') + 1;
   const kept = choices.stoppedOnPurpose && recited > 0 ? heard.slice(0, recited) : heard;
   const last = kept.at(-1)!;
-  const extras = evidence.extras.filter(stands).map((extra) => extraMark(extra));
-  const inOrder = (a: Mark, b: Mark) => compareAyahs(a, b) || a.wordIndex - b.wordIndex;
+  const extras = evidence.extras.filter(stands).map(extraMark);
   const marks = [
     ...kept.map((mark) => overrule(mark, `${mark.surah}:${mark.ayah}:${mark.wordIndex}`, choices)),
     ...extras.map((mark, i) => overrule(mark, `extra ${i + 1}`, choices)).filter((mark) => inOrder(mark, last) <= 0),

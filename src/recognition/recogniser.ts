@@ -1,6 +1,8 @@
 import type { ModelSession, Tensor } from './session';
 
 export const SAMPLE_RATE = 16000;
+/** The columns of the endings model's output. */
+export const VOWELS = 'aiu';
 
 export class ModelError extends Error {
   override name = 'ModelError';
@@ -9,6 +11,7 @@ export class ModelError extends Error {
 /** A words model. It holds no state of its own, so any number of takes can share it. */
 export interface Recogniser {
   session: ModelSession;
+  endings?: ModelSession;
   /** One character for each column of the model's output: `_` for CTC's blank, and the pronunciation table's sounds. */
   vocabulary: string;
   frameMs: number;
@@ -25,12 +28,16 @@ export function startingInputs(session: ModelSession): Record<string, Tensor> {
   return Object.fromEntries(shapes.map(([name, dims]) => [name, { data: new Float32Array(sizeOf(dims)), dims }]));
 }
 
-export async function loadRecogniser(session: ModelSession): Promise<Recogniser> {
+async function describe(session: ModelSession): Promise<Record<string, unknown> & { chunkSamples: number }> {
   const chunkSamples = sizeOf(session.inputShapes.audio ?? [0]);
   if (!(chunkSamples > 0)) throw new ModelError('It takes no chunk of audio.');
   const { metadata } = await session.run(startingInputs(session));
-  const described: Record<string, unknown> = metadata ? JSON.parse(String.fromCharCode(...metadata.data)) : {};
-  const { kind, sampleRate, vocabulary, frameMs, delayMs } = described;
+  return { ...(metadata && JSON.parse(String.fromCharCode(...metadata.data))), chunkSamples };
+}
+
+/** With an endings model, each frame also says which vowel it is. */
+export async function loadRecogniser(session: ModelSession, endings?: ModelSession): Promise<Recogniser> {
+  const { kind, sampleRate, vocabulary, frameMs, delayMs, chunkSamples } = await describe(session);
   if (
     kind !== 'words' ||
     typeof vocabulary !== 'string' ||
@@ -40,5 +47,11 @@ export async function loadRecogniser(session: ModelSession): Promise<Recogniser>
     throw new ModelError('Its metadata does not describe a words model.');
   }
   if (sampleRate !== SAMPLE_RATE) throw new ModelError(`It listens at ${sampleRate} Hz, not ${SAMPLE_RATE}.`);
-  return { session, vocabulary, frameMs, delayMs, chunkSamples };
+  if (endings) {
+    const inStep = { kind: 'endings', vocabulary: VOWELS, sampleRate, frameMs, delayMs, chunkSamples };
+    const described = await describe(endings);
+    if (Object.entries(inStep).some(([key, value]) => described[key] !== value))
+      throw new ModelError('The second model is not an endings model for this words model.');
+  }
+  return { session, endings, vocabulary, frameMs, delayMs, chunkSamples };
 }

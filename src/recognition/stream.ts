@@ -1,11 +1,25 @@
-import { ModelError, SAMPLE_RATE, startingInputs, type Recogniser } from './recogniser';
-import type { Tensor } from './session';
+import { ModelError, SAMPLE_RATE, startingInputs, VOWELS, type Recogniser } from './recogniser';
+import type { ModelSession } from './session';
 
 export interface Frame {
   /** Natural logarithms of probabilities, in the order of the vocabulary. */
   logProbs: Float32Array;
   /** The audio's mean square over the frame. */
   power: number;
+  /** From the endings model: if a short vowel is reported here, the log probability that it is each of `VOWELS`. */
+  vowels?: Float32Array;
+}
+
+/** Runs a model on one chunk after another, keeping its state between them. */
+function chunkByChunk(session: ModelSession): (audio: Float32Array) => Promise<Float32Array> {
+  const state = startingInputs(session);
+  return async (audio) => {
+    const outputs = await session.run({ ...state, audio: { data: audio, dims: [1, audio.length] } });
+    for (const name in state) state[name] = outputs[`next_${name}`] ?? state[name]!;
+    const logProbs = outputs.log_probs?.data;
+    if (!logProbs?.every(Number.isFinite)) throw new ModelError('The model is damaged: it gave no probabilities.');
+    return logProbs;
+  };
 }
 
 /** Silence after the end, so that a word that Stop came right after is still heard out. */
@@ -15,16 +29,20 @@ const FLUSH_MS = 240;
 export class FrameStream {
   private readonly recogniser: Recogniser;
   private readonly onFrame: (frame: Frame) => void;
-  private readonly state: Record<string, Tensor>;
+  private readonly words: ReturnType<typeof chunkByChunk>;
+  private readonly endings: ReturnType<typeof chunkByChunk> | undefined;
+  private readonly onChunk: (() => void) | undefined;
   private chunk: Float32Array;
   private filled = 0;
   /** Powers of the frames that the model has been given but has not yet answered for. Null is before the audio. */
   private readonly awaited: (number | null)[];
 
-  constructor(recogniser: Recogniser, onFrame: (frame: Frame) => void) {
+  constructor(recogniser: Recogniser, onFrame: (frame: Frame) => void, onChunk?: () => void) {
     this.recogniser = recogniser;
     this.onFrame = onFrame;
-    this.state = startingInputs(recogniser.session);
+    this.onChunk = onChunk;
+    this.words = chunkByChunk(recogniser.session);
+    this.endings = recogniser.endings && chunkByChunk(recogniser.endings);
     this.chunk = new Float32Array(recogniser.chunkSamples);
     this.awaited = Array<null>(Math.round(recogniser.delayMs / recogniser.frameMs)).fill(null);
   }
@@ -46,7 +64,7 @@ export class FrameStream {
   }
 
   private async runChunk(): Promise<void> {
-    const { session, vocabulary, frameMs, chunkSamples } = this.recogniser;
+    const { vocabulary, frameMs, chunkSamples } = this.recogniser;
     const audio = this.chunk;
     this.chunk = new Float32Array(chunkSamples);
     this.filled = 0;
@@ -61,14 +79,18 @@ export class FrameStream {
       this.awaited.push(energy / frameSamples);
     }
 
-    const outputs = await session.run({ ...this.state, audio: { data: audio, dims: [1, chunkSamples] } });
-    for (const name in this.state) this.state[name] = outputs[`next_${name}`] ?? this.state[name]!;
-    const logProbs = outputs.log_probs?.data;
-    if (!logProbs?.every(Number.isFinite)) throw new ModelError('The model is damaged: it gave no probabilities.');
-    for (let start = 0; start < logProbs.length; start += vocabulary.length) {
+    const vowels = await this.endings?.(audio.slice());
+    const logProbs = await this.words(audio);
+    const row = (table: Float32Array, i: number, width: number) => table.slice(i * width, (i + 1) * width);
+    for (let i = 0; i < chunkSamples / frameSamples; i++) {
       const power = this.awaited.shift();
-      if (typeof power === 'number')
-        this.onFrame({ logProbs: logProbs.slice(start, start + vocabulary.length), power });
+      if (typeof power !== 'number') continue;
+      this.onFrame({
+        logProbs: row(logProbs, i, vocabulary.length),
+        power,
+        vowels: vowels && row(vowels, i, VOWELS.length),
+      });
     }
+    this.onChunk?.();
   }
 }
