@@ -13,6 +13,7 @@ import { Dock, listContent, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { SurahRow } from '../common/SurahRow';
 import { Unloaded } from '../common/Unloaded';
+import { PractiseRows } from '../practise/PractiseRows';
 import { TodayCover } from './TodayCover';
 import { UnfinishedTakeNotice } from './UnfinishedTakeNotice';
 
@@ -87,12 +88,15 @@ export function HomeScreen() {
         }
         ListEmptyComponent={<Message icon="book" title={t('home.nothingDue')} />}
         ListFooterComponent={
-          next && (
-            <>
-              <SectionTitle title={t('home.next')} />
-              {passageRow(next, dayName(next.dueDate))}
-            </>
-          )
+          <>
+            {next && (
+              <>
+                <SectionTitle title={t('home.next')} />
+                {passageRow(next, dayName(next.dueDate))}
+              </>
+            )}
+            <PractiseRows hasCards={due.length > 0 || Boolean(next)} />
+          </>
         }
       />
       <Dock aboveTabs>
