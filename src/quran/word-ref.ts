@@ -1,3 +1,4 @@
+import { at } from './at';
 import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
 import { ayahWords } from './text';
 
@@ -16,6 +17,8 @@ export const wordOfKey = (key: number): WordRef => ({
   ...ayahAt(Math.floor(key / WORD_SLOTS)),
   wordIndex: key % WORD_SLOTS,
 });
+
+export const wordText = ({ surah, ayah, wordIndex }: WordRef): string => at(ayahWords(surah, ayah), wordIndex - 1);
 
 /** Null after the Quran's last word. */
 export function wordAfter({ surah, ayah, wordIndex }: WordRef): WordRef | null {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FakeDevice, FakeMicrophone, until } from '../../test/platform/support/device';
 import { TestLibrary, type Script } from '../../test/platform/support/library';
+import { Take } from '../grading';
+import { loadWordsModel } from '../node/model';
 import { Failure } from '../platform/failure';
 import { wholeSurah } from '../quran';
 import { audioFileOf } from '../storage';
@@ -22,7 +24,7 @@ async function setUp(script: Script = {}) {
       seen.samples = 0;
       return {
         hear: async (samples) => void (seen.samples += samples.length),
-        finish: async () => (assert.ok(!seen.engineFails), { passage, ...script } as never),
+        finish: async () => (assert.ok(!seen.engineFails), passage && ({ passage, ...script } as never)),
       };
     },
   };
@@ -151,4 +153,50 @@ test('a microphone that will not open leaves nothing behind', async () => {
     [await app.library.takes.list(), await app.disk.list('recordings'), device.isAwake],
     [[], [], false],
   );
+});
+
+test('a slow engine is given every sample, in order, and Stop waits for it', async (t) => {
+  const { app, microphone, device } = await setUp();
+  const recogniser = await loadWordsModel();
+  const { session } = recogniser;
+  const given: number[] = [];
+  let wake: () => void;
+  const asleep = new Promise<void>((resolve) => (wake = resolve));
+  const run = async (inputs) => (await asleep, given.push(...inputs.audio.data), session.run(inputs));
+  const slow = { ...recogniser, session: { ...session, run } };
+  const engine: Engine = { prepare: async () => undefined, follow: async (passage) => new Take(slow, passage) };
+  const recorder = new Recorder({
+    engine,
+    takes: app.library.takes,
+    files: app.disk,
+    microphone,
+    device,
+    stopPlayback() {},
+  });
+  const recording = await recorder.start(wholeSurah(112));
+  t.after(() => recording.discard());
+  const said = Float32Array.from({ length: 5 * 16000 }, (_, i) => Math.sin(i * i) / 4);
+  microphone.say(said);
+  const finishing = recording.finish();
+  await until(async () => microphone.listener === null);
+  assert.equal(given.length, 0);
+  wake();
+  await finishing;
+  assert.deepEqual(Float32Array.from(given.slice(0, said.length)), said);
+});
+
+test('a take with no passage survives a crash, and is dropped if no place is found', async (t) => {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const { app, microphone, recorder, newRecorder } = await setUp();
+  const { id } = await recorder.start(null);
+  microphone.say(voice(2));
+  await until(async () => (await countSamples(app.disk, audioFileOf(id))) > 1.9 * 16000);
+  await app.restart();
+  const restarted = newRecorder();
+  assert.deepEqual(
+    (await restarted.unfinished()).map(({ passage }) => passage),
+    [null],
+  );
+  assert.deepEqual(await restarted.gradeUnfinished(id), { status: 'unclear' });
+  assert.deepEqual(await app.disk.list('recordings'), []);
 });

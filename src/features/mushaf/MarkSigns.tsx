@@ -110,7 +110,7 @@ export function ExtraChip({ extra, fontSize, height, x }: ChipProps) {
     <>
       <View style={[styles.stem, { left: x - 0.75, height: height * 0.75, backgroundColor }]} />
       <Pressable
-        role={extra.onPress && 'button'}
+        role={extra.onPress ? 'button' : 'img'}
         disabled={!extra.onPress}
         aria-label={extra.label}
         onPress={extra.onPress}

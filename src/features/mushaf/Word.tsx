@@ -76,7 +76,11 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
   const chipAfter = look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />;
   if (!look.onPress) {
     return (
-      <View aria-hidden={look.dimmed} style={[slot, styles.inert, raised]}>
+      <View
+        aria-hidden={look.dimmed}
+        {...(look.label && { accessible: true, role: 'img', 'aria-label': look.label })}
+        style={[slot, styles.inert, raised]}
+      >
         {chipBefore}
         {drawing}
         {chipAfter}

@@ -28,7 +28,7 @@ export interface Look {
 
 export interface ExtraLook {
   count: number;
-  label?: string;
+  label: string;
   /** The user said that nothing was added here. */
   dismissed?: boolean;
   selected?: boolean;

@@ -1,23 +1,32 @@
 import type { Mark } from '../../grading/types';
+import { i18n } from '../../i18n';
 import { Emitter } from '../../platform/emitter';
-import { wordKey, type WordRef } from '../../quran';
-import type { LiveLooks, Look, MarkLook } from '../mushaf/looks';
+import { wordKey, wordOfKey, wordText, type WordRef } from '../../quran';
+import type { LiveLooks, Look } from '../mushaf/looks';
 
-interface Faults {
-  mark?: MarkLook;
-  extrasBefore?: number;
-  extrasAfter?: number;
-}
+type Faults = Pick<Look, 'mark' | 'label' | 'extraBefore' | 'extraAfter'>;
+
+const spoken = (mark: 'wrong' | 'missed' | 'extra' | 'prompted', word: string): string =>
+  i18n.t('marks.spoken', { mark: i18n.t(`marks.${mark}`), word });
 
 function faultsByWord(mistakes: readonly Mark[]): Map<number, Faults> {
   const faults = new Map<number, Faults>();
+  const added = new Map<number, (string | null)[]>();
   for (const mark of mistakes) {
     const key = wordKey({ ...mark, wordIndex: Math.max(1, mark.wordIndex) });
     const here = faults.get(key) ?? {};
-    const side = mark.wordIndex === 0 ? 'extrasBefore' : 'extrasAfter';
-    if (mark.type === 'extra') here[side] = (here[side] ?? 0) + 1;
-    else if (mark.type !== 'ok') here.mark = mark.type;
     faults.set(key, here);
+    if (mark.type === 'extra') {
+      const words = [...(added.get(wordKey(mark)) ?? []), mark.heard];
+      added.set(wordKey(mark), words);
+      here[mark.wordIndex === 0 ? 'extraBefore' : 'extraAfter'] = {
+        count: words.length,
+        label: spoken('extra', words.join(' ')),
+      };
+    } else if (mark.type !== 'ok') {
+      here.mark = mark.type;
+      here.label = spoken(mark.type, wordText(mark));
+    }
   }
   return faults;
 }
@@ -77,15 +86,16 @@ export class LivePage implements LiveLooks {
 
   private redraw(keys: number[]): void {
     for (const key of keys) {
-      const { mark, extrasBefore, extrasAfter } = this.faults.get(key) ?? {};
-      const prompted = this.prompted.has(key);
       const passed = this.heard.has(key);
       this.looks.set(key, {
-        ...((prompted || (this.reveal && (passed || this.faults.has(key)))) && { hidden: false }),
         passed,
-        mark: mark ?? (prompted ? 'prompted' : undefined),
-        extraBefore: extrasBefore ? { count: extrasBefore } : undefined,
-        extraAfter: extrasAfter ? { count: extrasAfter } : undefined,
+        ...(this.reveal && (passed || this.faults.has(key)) && { hidden: false }),
+        ...(this.prompted.has(key) && {
+          hidden: false,
+          mark: 'prompted',
+          label: spoken('prompted', wordText(wordOfKey(key))),
+        }),
+        ...this.faults.get(key),
       });
     }
     this.changes.emit();

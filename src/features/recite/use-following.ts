@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Turn } from '../../app/routes';
 import { useSettings } from '../../app/state/hooks';
-import { ayahWords, passageAyahs, type AyahRef } from '../../quran';
+import { passageAyahs, wordText, type AyahRef } from '../../quran';
 import { knock } from '../../ui/haptics';
 import { Teacher } from './teacher';
 import { ayahsWithGivenWords } from './turns';
@@ -40,7 +40,7 @@ export function useFollowing(take: TakeControl, picked: Turn | null, peeking: bo
       teacher = new Teacher(turn, settings, {
         notePrompt(word) {
           current()?.markPrompted(word);
-          AccessibilityInfo.announceForAccessibility(ayahWords(word.surah, word.ayah)[word.wordIndex - 1] ?? '');
+          AccessibilityInfo.announceForAccessibility(wordText(word));
         },
         vibrate: knock,
         stop: take.finish,

@@ -13,7 +13,7 @@ export function DriftNotice({ from, drifts }: { from: AyahRef; drifts: Graded['d
   const { t } = useTranslation();
   const [comparing, setComparing] = useState(false);
   const others = drifts.filter((drift) => sameAyah(drift.from, from)).map(({ into }) => into);
-  const other = others.map(ayahName).reduce((first, second) => t('lookAlikes.either', { first, second }));
+  const other = others.map<string>(ayahName).reduce((first, second) => t('lookAlikes.either', { first, second }));
   return (
     <>
       <Notice
