@@ -2,6 +2,8 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { description, version } from './package.json';
+import { LANGUAGES } from './src/i18n/languages';
+import { common } from './src/i18n/strings/common';
 import { nativeMediaUrl } from './src/platform/media-url';
 
 const APP_ID = process.env.HIFZ_APP_ID ?? 'org.hifzchecker.app';
@@ -52,6 +54,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
   updates: { enabled: false },
+  // iOS asks for the microphone in the app's words. Android uses its own.
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      { ios: { NSMicrophoneUsageDescription: common[language].microphonePermission } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -85,13 +94,13 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       {
-        microphonePermission: 'Hifz listens to your recitation to check it. The recording never leaves this device.',
+        microphonePermission: common.en.microphonePermission,
         enableBackgroundPlayback: true,
         enableBackgroundRecording: false,
       },
     ],
-    // The interface is in English, and would otherwise be mirrored on a phone that is set to Arabic or Urdu.
-    ['expo-localization', { supportsRTL: false }],
+    // The app mirrors itself, by its own language and not the phone's: see src/ui/direction.tsx.
+    ['expo-localization', { supportsRTL: false, supportedLocales: { ios: [...LANGUAGES] } }],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: COVER }],
     ['expo-splash-screen', { image: './assets/icons/emblem.png', imageWidth: 240, backgroundColor: COVER }],
   ],

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { passageName } from '../../i18n/format';
 import type { RecitationSummary } from '../../storage';
+import { Directed, useDirection } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -21,6 +22,7 @@ interface Props {
 export function SwipeToDelete({ recitation, onOpen, onDelete }: Props) {
   const { t } = useTranslation();
   const colours = useColours();
+  const direction = useDirection();
   const row = useRef<SwipeableMethods>(null);
   // In a browser, the end of a drag also counts as a press.
   const swiped = useRef(false);
@@ -30,34 +32,42 @@ export function SwipeToDelete({ recitation, onOpen, onDelete }: Props) {
     onDelete();
   }
 
-  return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
-      onSwipeableClose={() => (swiped.current = false)}
-      childrenContainerStyle={{ backgroundColor: colours.ground, paddingHorizontal: space.gutter }}
-      renderRightActions={() => (
-        <Touchable
-          aria-label={t('history.deleteNamed', { passage: passageName(recitation.passage) })}
-          onPress={askToDelete}
-          style={[styles.delete, { backgroundColor: colours.wrong }]}
-        >
-          <Icon name="delete" colour="onWrong" size={20} />
-          <Text variant="caption" colour="onWrong">
-            {t('common.delete')}
-          </Text>
-        </Touchable>
-      )}
+  const action = () => (
+    <Touchable
+      aria-label={t('history.deleteNamed', { passage: passageName(recitation.passage) })}
+      onPress={askToDelete}
+      style={[styles.delete, { backgroundColor: colours.wrong }]}
     >
-      <RecitationRow
-        recitation={recitation}
-        onPress={() => !swiped.current && onOpen()}
-        onLongPress={() => !swiped.current && onDelete()}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={onDelete}
-      />
-    </Swipeable>
+      <Icon name="delete" colour="onWrong" size={20} />
+      <Text variant="caption" colour="onWrong">
+        {t('common.delete')}
+      </Text>
+    </Touchable>
+  );
+
+  // The library takes its sides from I18nManager, which is always left to right here.
+  return (
+    <Directed direction="ltr">
+      <Swipeable
+        ref={row}
+        overshootLeft={false}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => (swiped.current = true)}
+        onSwipeableClose={() => (swiped.current = false)}
+        childrenContainerStyle={{ backgroundColor: colours.ground, paddingHorizontal: space.gutter }}
+        {...(direction === 'rtl' ? { renderLeftActions: action } : { renderRightActions: action })}
+      >
+        <Directed direction={direction}>
+          <RecitationRow
+            recitation={recitation}
+            onPress={() => !swiped.current && onOpen()}
+            onLongPress={() => !swiped.current && onDelete()}
+            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+            onAccessibilityAction={onDelete}
+          />
+        </Directed>
+      </Swipeable>
+    </Directed>
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { surahName } from '../../i18n/format';
 import { BASMALA, type Page, type TextLine } from '../../quran';
+import { Directed } from '../../ui/direction';
 import { Lattice } from '../../ui/ornaments/Lattice';
 import { Text } from '../../ui/Text';
 import { fonts, space } from '../../ui/theme';
@@ -84,7 +85,8 @@ export const MushafPage = memo(function MushafPage({
   });
 
   return (
-    <View style={[styles.page, { width: outer.width, height: outer.height }]}>
+    // The page is laid out the same whatever the app's language.
+    <Directed direction="ltr" style={[styles.page, { width: outer.width, height: outer.height }]}>
       <View style={[styles.head, { height: outer.headHeight }]}>
         {[t('mushaf.juz', { juz: page.juz }), t('mushaf.page', { page: page.number }), surahName(surah)].map(
           (text, index) => (
@@ -112,13 +114,12 @@ export const MushafPage = memo(function MushafPage({
           lines
         )}
       </View>
-    </View>
+    </Directed>
   );
 });
 
 const styles = StyleSheet.create({
-  // The page reads from right to left whatever the app's language.
-  page: { alignSelf: 'center', direction: 'ltr' },
+  page: { alignSelf: 'center' },
   line: { flexDirection: 'row-reverse' },
   head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
   side: { flex: 1 },

@@ -34,6 +34,7 @@ export const common = translated({
       system: 'Same as the device',
       note: 'The translations were made by a language model. The Quran’s text is the same in every language.',
     },
+    microphonePermission: 'Hifz listens to your recitation to check it. The recording never leaves this device.',
     startup: { failed: 'Hifz cannot open', crashed: 'Hifz ran into a problem' },
   },
   ar: {
@@ -74,6 +75,7 @@ export const common = translated({
       system: 'لغة الجهاز',
       note: 'الترجمة من صنع نموذج لغوي. ونص القرآن واحد في كل اللغات.',
     },
+    microphonePermission: 'يستمع التطبيق إلى تلاوتك ليفحصها. ولا يغادر التسجيل هذا الجهاز.',
     startup: { failed: 'تعذّر فتح التطبيق', crashed: 'واجه التطبيق مشكلة' },
   },
   ur: {
@@ -109,6 +111,7 @@ export const common = translated({
       system: 'آلے کے مطابق',
       note: 'یہ ترجمے ایک لینگویج ماڈل نے کیے ہیں۔ قرآن کا متن ہر زبان میں ایک ہی ہے۔',
     },
+    microphonePermission: 'ایپ آپ کی تلاوت جانچنے کے لیے اسے سنتی ہے۔ ریکارڈنگ اس آلے سے باہر نہیں جاتی۔',
     startup: { failed: 'ایپ نہیں کھل سکی', crashed: 'ایپ میں مسئلہ پیش آیا' },
   },
   id: {
@@ -144,6 +147,8 @@ export const common = translated({
       system: 'Ikuti perangkat',
       note: 'Terjemahan aplikasi dibuat oleh model bahasa. Teks Al-Qur’an sama di semua bahasa.',
     },
+    microphonePermission:
+      'Hifz menyimak bacaan Anda untuk memeriksanya. Rekaman tidak pernah keluar dari perangkat ini.',
     startup: { failed: 'Hifz tidak dapat dibuka', crashed: 'Hifz mengalami masalah' },
   },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Directed } from '../direction';
 
 const LEFT_END = 'M20 0.5C13 0.5 10 5 10 11C10 19 5 22 0.8 26C5 30 10 33 10 41C10 47 13 51.5 20 51.5';
 const RIGHT_END = 'M0 0.5C7 0.5 10 5 10 11C10 19 15 22 19.2 26C15 30 10 33 10 41C10 47 7 51.5 0 51.5';
@@ -20,16 +21,16 @@ export function Cartouche({ fill, line, endWidth = 20 }: Props) {
     </View>
   );
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.row]}>
+    <Directed direction="ltr" aria-hidden style={[StyleSheet.absoluteFill, styles.row]}>
       {end(LEFT_END)}
       <View style={[styles.middle, { backgroundColor: fill, borderColor: line }]} />
       {end(RIGHT_END)}
-    </View>
+    </Directed>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', direction: 'ltr', pointerEvents: 'none' },
+  row: { flexDirection: 'row', pointerEvents: 'none' },
   // The overlap hides the seams at fractional pixel widths.
   middle: { flex: 1, marginHorizontal: -0.5, borderTopWidth: 1, borderBottomWidth: 1 },
 });
