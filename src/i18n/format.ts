@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
-import { countAyahs, getSurah, type AyahRef, type Passage } from '../quran';
+import { countAyahs, getSurah, inIndonesian, type AyahRef, type Passage } from '../quran';
 import { currentLanguage, i18n } from '.';
-import { codeOf, WRITING } from './languages';
+import { codeOf } from './languages';
 import { inDigitsOf, numberIn } from './numbers';
 
 const { t } = i18n;
@@ -76,8 +76,12 @@ export function timeLeft(seconds: number): string {
 
 export function surahName(surah: number): string {
   const { nameArabic, nameTranslit } = getSurah(surah);
-  return WRITING[currentLanguage()].direction === 'rtl' ? nameArabic : nameTranslit;
+  return { en: nameTranslit, ar: nameArabic, ur: nameArabic, id: inIndonesian(surah).name }[currentLanguage()];
 }
+
+/** Readers of Arabic and Urdu know a surah by its Arabic name alone. */
+export const surahMeaning = (surah: number): string | null =>
+  ({ en: getSurah(surah).meaning, ar: null, ur: null, id: inIndonesian(surah).meaning })[currentLanguage()];
 
 export function passageName({ start, end }: Passage): string {
   const point = ({ surah, ayah }: AyahRef) => t('passage.ayah', { surah: surahName(surah), ayah });

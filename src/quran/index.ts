@@ -1,4 +1,5 @@
 export * from './divisions';
+export { inIndonesian } from './indonesian-names';
 export * from './layout';
 export * from './parse-passage';
 export * from './passage';

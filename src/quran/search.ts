@@ -1,3 +1,4 @@
+import { inIndonesian } from './indonesian-names';
 import { SURAHS, type Surah } from './surahs';
 import { cleanTyped } from './typed';
 
@@ -32,7 +33,7 @@ function plain(text: string): string {
     .replace(/^(s(u|oo)ra[ht]?(ul)?|سور[هت]) /, '');
 }
 
-const withoutArticle = (name: string) => name.replace(/^(the|[aeu]([lnrstdz]|sh|dh|th)) |^ال/, '');
+const withoutArticle = (name: string) => name.replace(/^(the|[aeu]([lnrstdz]|s[hy]|dh|th)) |^ال/, '');
 
 /** Merges the usual ways to write one sound: yaseen and Ya-Sin, Kauthar and Kawthar, Baqara and Baqarah. */
 function sound(name: string): string {
@@ -49,13 +50,15 @@ function outline(name: string): string {
   return sound(name).replace(/q/g, 'k').replace(/dh|z/g, 'd').replace(/th/g, 's').replace(/[aiu]/g, '');
 }
 
-let index: { surah: Surah; names: string[]; sounds: string[]; outlines: string[]; meaning: string }[] | undefined;
+let index: { surah: Surah; names: string[]; sounds: string[]; outlines: string[]; meanings: string[] }[] | undefined;
 
 function buildIndex() {
   return SURAHS.map((surah) => {
-    const full = [surah.nameTranslit, surah.nameArabic, ...(ALIASES[surah.number] ?? [])].map(plain);
+    const indonesian = inIndonesian(surah.number);
+    const meanings = [surah.meaning, indonesian.meaning].map(plain);
+    const full = [surah.nameTranslit, surah.nameArabic, indonesian.name, ...(ALIASES[surah.number] ?? [])].map(plain);
     const names = [...full, ...full.map(withoutArticle)];
-    return { surah, names, sounds: names.map(sound), outlines: names.map(outline), meaning: plain(surah.meaning) };
+    return { surah, names, sounds: names.map(sound), outlines: names.map(outline), meanings };
   });
 }
 
@@ -74,10 +77,10 @@ function ranked(query: string): { surah: Surah; rank: number }[] {
       const rank = [
         entry.names.includes(query) || entry.names.includes(bare),
         anySound(entry.sounds, (name, typed) => name === typed),
-        withoutArticle(entry.meaning) === bare,
+        entry.meanings.some((meaning) => withoutArticle(meaning) === bare),
         entry.names.some((name) => name.startsWith(query)),
         anySound(entry.sounds, (name, typed) => name.startsWith(typed)),
-        ` ${entry.meaning}`.includes(` ${bare}`),
+        entry.meanings.some((meaning) => ` ${meaning}`.includes(` ${bare}`)),
         anySound(entry.sounds, (name, typed) => typed.length > 2 && name.includes(typed)),
         outline(bare).length > 1 && entry.outlines.includes(outline(bare)),
       ].indexOf(true);

@@ -100,7 +100,7 @@ export const picker = translated({
     picker: {
       title: 'Pilih surah',
       search: 'Cari surah',
-      searchHint: 'Nama atau nomor',
+      searchHint: 'Nama, arti, atau nomor',
       clear: 'Hapus pencarian',
       noMatch: 'Tidak ada surah yang cocok',
       noMatchDetail: 'Coba nomornya, atau beberapa huruf namanya.',
