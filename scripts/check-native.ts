@@ -75,7 +75,7 @@ function permissionsIn(manifest: string, { removed = false } = {}): string[] {
 }
 
 before(() => {
-  for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets', 'src/platform/media-url.ts']) {
+  for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets', 'src/i18n', 'src/platform/media-url.ts']) {
     cpSync(join(root, path), join(project, path), { recursive: true });
   }
   symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');

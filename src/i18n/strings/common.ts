@@ -62,7 +62,7 @@ export const common = translated({
       ayahs_other: '{{count}}\u00a0آية',
       megabytes: '{{value}} ميغابايت',
       gigabytes: '{{value}} غيغابايت',
-      percent: '{{value}}٪',
+      percent: '{{value}}%',
       // A middle dot would be read as the digit zero.
       pair: '{{first}}، {{second}}',
       today: 'اليوم',
@@ -99,7 +99,7 @@ export const common = translated({
       ayahs_other: '{{count}}\u00a0آیات',
       megabytes: '{{value}} ایم بی',
       gigabytes: '{{value}} جی بی',
-      percent: '{{value}}٪',
+      percent: '{{value}}%',
       pair: '{{first}}، {{second}}',
       today: 'آج',
       yesterday: 'گزشتہ کل',

@@ -91,8 +91,8 @@ export const selfCheck = translated({
         notifications: 'جارٍ إرسال إشعار…',
       },
       notes: {
-        microphone: 'سُمع {{seconds}} ث، بمستوى بلغ {{level}}٪.',
-        silent: 'لم يصل إلا صمت، بمستوى {{level}}٪. لا تغطِّ الميكروفون وارفع صوتك.',
+        microphone: 'سُمع {{seconds}} ث، بمستوى بلغ {{level}}%.',
+        silent: 'لم يصل إلا صمت، بمستوى {{level}}%. لا تغطِّ الميكروفون وارفع صوتك.',
         cutShort: 'توقف بعد {{seconds}} ث. أغلق أي تطبيق آخر يستخدمه.',
         playback: 'شُغّل إلى آخره، والمفترض أنك سمعته.',
         reference: 'شُغّلت آية من الخادم.',
@@ -141,8 +141,8 @@ export const selfCheck = translated({
         notifications: 'اطلاع بھیجی جا رہی ہے…',
       },
       notes: {
-        microphone: '{{seconds}} سیکنڈ سنا، سطح {{level}}٪ تک رہی۔',
-        silent: 'صرف خاموشی ملی، سطح {{level}}٪ رہی۔ مائیکروفون کھلا رکھیں اور اونچا بولیں۔',
+        microphone: '{{seconds}} سیکنڈ سنا، سطح {{level}}% تک رہی۔',
+        silent: 'صرف خاموشی ملی، سطح {{level}}% رہی۔ مائیکروفون کھلا رکھیں اور اونچا بولیں۔',
         cutShort: 'یہ {{seconds}} سیکنڈ بعد رک گیا۔ اسے استعمال کرنے والی دوسری ایپ بند کریں۔',
         playback: 'آخر تک چلا۔ آپ کو سنائی دیا ہوگا۔',
         reference: 'سرور سے ایک آیت چلائی گئی۔',
