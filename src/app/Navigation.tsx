@@ -12,6 +12,12 @@ import { ListenScreen } from '../features/listen/ListenScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
 import { WeakSpotsScreen } from '../features/practise/WeakSpotsScreen';
+import { SpanScreen } from '../features/picker/SpanScreen';
+import { GoalScreen } from '../features/plan/GoalScreen';
+import { KnownScreen } from '../features/plan/KnownScreen';
+import { LearnScreen } from '../features/plan/LearnScreen';
+import { PlanScreen } from '../features/plan/PlanScreen';
+import { JuzScreen } from '../features/progress/JuzScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
 import { JustReciteScreen, ReciteScreen } from '../features/recite/ReciteScreen';
@@ -85,6 +91,12 @@ export function Navigation() {
         <Stack.Screen name="Download" getComponent={() => DownloadScreen} />
         <Stack.Screen name="Picker" getComponent={() => PickerScreen} />
         <Stack.Screen name="Range" getComponent={() => RangeScreen} />
+        <Stack.Screen name="Span" getComponent={() => SpanScreen} />
+        <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+        <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
+        <Stack.Screen name="Known" getComponent={() => KnownScreen} />
+        <Stack.Screen name="Learn" getComponent={() => LearnScreen} />
+        <Stack.Screen name="Juz" getComponent={() => JuzScreen} />
         <Stack.Screen name="ChooseAyahs" getComponent={() => ChooseAyahsScreen} />
         <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
         <Stack.Screen name="Recite" getComponent={() => ReciteScreen} />

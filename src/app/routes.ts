@@ -1,9 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Passage } from '../quran';
+import type { AyahRef, Division, Passage } from '../quran';
 import type { MilestoneCode } from '../revision';
 
-export type Purpose = 'test' | 'listen';
+export type Purpose = 'test' | 'listen' | 'goal';
 
 /** One passage to recite, and what the page shows of it beforehand. */
 export interface Turn {
@@ -23,8 +23,15 @@ export type StackRoutes = {
   /** With a passage, it goes on to Recite once the model is there. */
   Download: Turns | undefined;
   Picker: { purpose: Purpose };
-  Range: { purpose: Purpose; surah: number };
-  ChooseAyahs: { surah: number; ayahs: number[] };
+  /** With a passage that was typed, it starts out as that. */
+  Range: { purpose: Purpose; surah: number; passage?: Passage };
+  Span: { purpose: Purpose; division: Division };
+  ChooseAyahs: { surahs: number[]; ayahs: AyahRef[] };
+  Learn: { passage: Passage };
+  Plan: undefined;
+  /** With the passage that has just been picked for it. */
+  Goal: { passage: Passage } | undefined;
+  Known: undefined;
   /** Listen outside its tab: during the download, or before a test. */
   Listen: undefined;
   Recite: Turns;
@@ -33,6 +40,7 @@ export type StackRoutes = {
   /** With the milestones that the take has just earned. */
   Result: { id: string; newMilestones?: MilestoneCode[]; queue?: Turn[] };
   Surah: { surah: number };
+  Juz: { juz: number };
   SelfCheck: undefined;
 };
 

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { countAyahs, getSurah, inIndonesian, type AyahRef, type Passage } from '../quran';
+import { countAyahs, divisionOf, getSurah, inIndonesian, type AyahRef, type Division, type Passage } from '../quran';
 import { currentLanguage, i18n } from '.';
 import { codeOf } from './languages';
 import { inDigitsOf, numberIn } from './numbers';
@@ -83,12 +83,36 @@ export function surahName(surah: number): string {
 export const surahMeaning = (surah: number): string | null =>
   ({ en: getSurah(surah).meaning, ar: null, ur: null, id: inIndonesian(surah).meaning })[currentLanguage()];
 
+export function surahDetail(surah: number): string {
+  const [meaning, length] = [surahMeaning(surah), t('units.ayahs', { count: getSurah(surah).ayahCount })];
+  return meaning ? pair(meaning, length) : length;
+}
+
 export function passageName({ start, end }: Passage): string {
   const point = ({ surah, ayah }: AyahRef) => t('passage.ayah', { surah: surahName(surah), ayah });
-  if (start.surah !== end.surah) return `${point(start)} – ${point(end)}`;
+  if (start.surah !== end.surah) {
+    const wholeSurahs = start.ayah === 1 && end.ayah === getSurah(end.surah).ayahCount;
+    const name = wholeSurahs ? ({ surah }: AyahRef) => surahName(surah) : point;
+    return t('passage.across', { from: name(start), to: name(end) });
+  }
   return start.ayah === end.ayah
     ? point(start)
     : t('passage.range', { surah: surahName(start.surah), from: start.ayah, to: end.ayah });
+}
+
+export function divisionName({ unit, first, last }: Division): string {
+  if (first !== last) return t(`passage.several.${unit}`, { first, last });
+  if (unit !== 'quarter') return t(`passage.single.${unit}`, { number: first });
+  return t('passage.single.quarter', { hizb: Math.ceil(first / 4), quarter: ((first - 1) % 4) + 1 });
+}
+
+/** As people would say it: a surah, a juz or some pages where it is exactly that. */
+export function spanName(passage: Passage): string {
+  const { surah, ayah } = passage.start;
+  if (ayah === 1 && passage.end.surah === surah && passage.end.ayah === getSurah(surah).ayahCount)
+    return surahName(surah);
+  const division = divisionOf(passage);
+  return division ? divisionName(division) : passageName(passage);
 }
 
 export const passageLength = (passage: Passage) => t('units.ayahs', { count: countAyahs(passage) });

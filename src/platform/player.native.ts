@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { fileAt } from './files.native';
 import type { Player, PlayerEvent, Sound } from './types';
 
 function eventOf(status: AudioStatus, hasStarted: boolean): PlayerEvent | null {
@@ -41,6 +42,7 @@ export function createPlayer(): Player {
   function uriOf(source: Sound['source']): string {
     removeClip();
     if ('url' in source) return source.url;
+    if ('file' in source) return fileAt(source.file).uri;
     clip.create();
     clip.write(source.wav);
     return clip.uri;

@@ -1,9 +1,12 @@
-import type { Player, PlayerEvent } from './types';
+import type { FileName, Player, PlayerEvent } from './types';
+import { openFile } from './workers/private-files';
 
 export function createPlayer(): Player {
   // One element throughout: Safari lets a page go on playing only through an element that a tap once started.
   const audio = new Audio();
   let listener: ((event: PlayerEvent) => void) | null = null;
+  /** A file that is still being opened. */
+  let opening: { paused: boolean } | null = null;
 
   audio.onwaiting = () => listener?.('waiting');
   audio.onplaying = () => listener?.('playing');
@@ -33,21 +36,38 @@ export function createPlayer(): Player {
     if ('mediaSession' in navigator) navigator.mediaSession.metadata = metadata ? new MediaMetadata(metadata) : null;
   }
 
+  function load(url: string, onEvent: (event: PlayerEvent) => void): void {
+    forgetSound();
+    opening = null;
+    listener = onEvent;
+    audio.src = url;
+  }
+
+  async function playFile(name: FileName, onEvent: (event: PlayerEvent) => void): Promise<void> {
+    const mine = { paused: false };
+    [opening, listener] = [mine, null];
+    audio.pause();
+    const file = await openFile(name).catch(() => null);
+    if (opening !== mine) return;
+    if (!file) return onEvent('failed');
+    load(URL.createObjectURL(file), onEvent);
+    if (!mine.paused) start();
+  }
+
   return {
     play({ source, speed, lockScreen }, onEvent) {
-      forgetSound();
-      listener = onEvent;
-      audio.src = 'url' in source ? source.url : URL.createObjectURL(new Blob([source.wav], { type: 'audio/wav' }));
       setSpeed(speed);
       showOnLockScreen(lockScreen);
+      if ('file' in source) return void playFile(source.file, onEvent);
+      load('url' in source ? source.url : URL.createObjectURL(new Blob([source.wav], { type: 'audio/wav' })), onEvent);
       start();
     },
-    pause: () => audio.pause(),
-    resume: start,
+    pause: () => (opening ? void (opening.paused = true) : audio.pause()),
+    resume: () => (opening ? void (opening.paused = false) : start()),
     setSpeed,
     stop() {
       forgetSound();
-      listener = null;
+      listener = opening = null;
       audio.removeAttribute('src');
       audio.load();
       showOnLockScreen();

@@ -1,7 +1,7 @@
 import type { ModelSession } from '../recognition';
 import type { Unsubscribe } from './emitter';
 
-export const FOLDERS = ['models', 'recordings', 'outbox'] as const;
+export const FOLDERS = ['models', 'recordings', 'outbox', 'reference'] as const;
 export type Folder = (typeof FOLDERS)[number];
 /** Relative, because iOS moves an app's container when the app is updated. */
 export type FileName = `${Folder}/${string}`;
@@ -55,7 +55,7 @@ export interface Microphone {
 }
 
 export interface Sound {
-  source: { url: string } | { wav: Uint8Array<ArrayBuffer> };
+  source: { url: string } | { file: FileName } | { wav: Uint8Array<ArrayBuffer> };
   speed: number;
   /** If given, the lock screen shows it with controls. */
   lockScreen?: { title: string; artist: string };

@@ -3,24 +3,39 @@ import { test, type TestContext } from 'node:test';
 import fc from 'fast-check';
 import { FakeDevice, FakePlayer, until } from '../../test/platform/support/device';
 import { httpMediaSource } from '../media';
-import { passageAyahs, wholeSurah } from '../quran';
+import { parsePassage, passageAyahs, wholeSurah } from '../quran';
 import type { RepeatCount } from '../storage';
-import { ListenQueue } from './listen-queue';
+import { ListenQueue, type ListenRequest } from './listen-queue';
 import { Speaker } from './speaker';
 
 /** Timers stand still, as they do on Android with the screen off. */
 const stopTimers = (t: TestContext) => t.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
 
 function listenTo(surah: number, ayahs: number[], repeatCount: RepeatCount = 1, device = new FakeDevice()) {
+  return listenWith({ ayahs: ayahs.map((ayah) => ({ surah, ayah })), repeatCount }, device);
+}
+
+const ayahsOf = (typed: string) => passageAyahs(parsePassage(typed));
+
+function listenWith(request: Partial<ListenRequest>, device = new FakeDevice(), keptSurah = 0) {
   const player = new FakePlayer();
   const speaker = new Speaker(player);
-  const queue = new ListenQueue(speaker, httpMediaSource('https://example.org'), device);
-  queue.play({ surah, ayahs, repeatCount, speed: 1, describe: ({ ayah }) => ({ title: `Ayah ${ayah}`, artist: '' }) });
+  const clock = { now: 0 };
+  const kept = { fileOf: ({ surah, ayah }) => (surah === keptSurah ? (`reference/${ayah}` as const) : null) };
+  const queue = new ListenQueue({
+    speaker,
+    source: httpMediaSource('https://example.org'),
+    kept,
+    device,
+    now: () => clock.now,
+  });
+  const describe = ({ ayah }) => ({ title: `Ayah ${ayah}`, artist: '' });
+  queue.play({ ayahs: [], repeatCount: 1, ayahRepeats: 1, gap: false, speed: 1, describe, ...request });
   function playOut(limit = 5000) {
     for (let i = 0; i < limit && queue.state.status !== 'idle'; i++) player.finish();
     return player.played;
   }
-  return { player, speaker, queue, device, playOut };
+  return { player, speaker, queue, device, clock, playOut };
 }
 
 test('1:1-3 played once stops after 1:3', () => {
@@ -41,10 +56,61 @@ test("a range that ends at a surah's last ayah repeats with no stray basmala", (
   assert.deepEqual(listenTo(108, [1, 2, 3], 2).playOut().slice(3), ['108003', '108001', '108002', '108003']);
 });
 
+test('a basmala comes between surahs, but not before at-Tawbah', () => {
+  assert.deepEqual(listenWith({ ayahs: ayahsOf('112:4-113:1') }).playOut(), ['112004', '001001', '113001']);
+  assert.deepEqual(listenWith({ ayahs: ayahsOf('8:75-9:1') }).playOut(), ['008075', '009001']);
+});
+
+test('each ayah repeats within each pass, and the basmala does not', () => {
+  const once = ['112001', '112001', '112002', '112002'];
+  assert.deepEqual(listenWith({ ayahs: ayahsOf('112:1-2'), ayahRepeats: 2, repeatCount: 2 }).playOut(), [
+    '001001',
+    ...once,
+    ...once,
+  ]);
+});
+
+test('the gap is a silence a second longer than the ayah was heard for, with the screen off too', (t) => {
+  stopTimers(t);
+  const { player, queue, clock, playOut } = listenWith({
+    ayahs: ayahsOf('112:2-3'),
+    ayahRepeats: 2,
+    gap: true,
+    speed: 0.5,
+  });
+  for (const [event, ms] of [
+    ['waiting', 700],
+    ['playing', 3000],
+    ['paused', 60_000],
+    ['playing', 2000],
+    ['finished', 0],
+  ] as const) {
+    player.emit(event);
+    clock.now += ms;
+  }
+  const { source, speed, lockScreen } = player.sounds[1];
+  assert.deepEqual(
+    [(source.wav.length - 44) / 32, speed, lockScreen.title, queue.state.inGap],
+    [6000, 1, 'Ayah 2', true],
+  );
+  assert.deepEqual(playOut(), ['112002', 'own', '112002', 'own', '112003', 'own', '112003', 'own']);
+});
+
+test('offline, it plays what is kept and stops at what is not', async (t) => {
+  stopTimers(t);
+  const device = new FakeDevice();
+  device.setOnline(false);
+  const { player, queue } = listenWith({ ayahs: ayahsOf('8:75-9:1') }, device, 8);
+  await new Promise(setImmediate);
+  assert.deepEqual([player.sounds[0].source, queue.state.failure], [{ file: 'reference/75' }, null]);
+  player.finish();
+  await until(() => queue.state.failure === 'offline');
+});
+
 test('changing the speed keeps the repeat count, and lasts', () => {
   const { player, queue, playOut } = listenTo(112, [2], 3);
   player.finish();
-  queue.setSpeed(1.5);
+  queue.setOptions({ speed: 1.5 });
   assert.equal(player.speed, 1.5);
   playOut();
   assert.deepEqual(
@@ -57,7 +123,7 @@ test('repeats for ever, until the count is lowered', () => {
   const { queue, playOut } = listenTo(112, [2, 3], 'forever');
   playOut(100);
   assert.equal(queue.state.pass, 51);
-  queue.setRepeatCount(2);
+  queue.setOptions({ repeatCount: 2 });
   assert.equal(playOut().length, 102);
 });
 
@@ -91,8 +157,8 @@ test('follows the lock screen, and moves by ayah', (t) => {
   assert.equal(queue.state.status, 'playing');
   queue.next();
   queue.previous();
-  queue.jumpTo(3);
-  queue.jumpTo(4);
+  queue.jumpTo({ surah: 112, ayah: 3 });
+  queue.jumpTo({ surah: 112, ayah: 4 });
   assert.deepEqual(player.played, ['112002', '112004', '112002', '112004']);
 });
 

@@ -7,7 +7,7 @@ import {
   type PassageProblem,
 } from './passage';
 import { surahNamed } from './search';
-import { divisionPassage, splitPassage, UNITS, type Unit } from './spans';
+import { divisionPassage, splitPassage, UNITS, type Division, type Unit } from './spans';
 import { getSurah, isAyah, SURAHS } from './surahs';
 import { cleanTyped, parseNumber } from './typed';
 
@@ -51,7 +51,7 @@ const plainName = (name: string) =>
 const named = <T>(names: [T, RegExp][], name: string) =>
   names.find(([, pattern]) => pattern.test(plainName(name)))?.[0];
 
-function checkedDivision(unit: Unit, first: number, last: number): Passage {
+function checkedDivision(unit: Unit, first: number, last: number): Division {
   const { count } = UNITS[unit];
   const outside = [first, last].find((number) => number < 1 || number > count);
   if (outside !== undefined) {
@@ -59,11 +59,11 @@ function checkedDivision(unit: Unit, first: number, last: number): Passage {
   }
   if (first > last)
     throw new PassageError('startAfterEnd', `The passage starts at ${unit} ${first}, after it ends at ${last}.`);
-  return divisionPassage({ unit, first, last });
+  return { unit, first, last };
 }
 
 /** `page 50`, `juz 29-30`, `page 50 - page 52`, `hizb 3 quarter 2` or `juz amma`. */
-function readDivision(text: string): Passage | undefined {
+function readDivision(text: string): Division | undefined {
   const [, name = '', first, secondName = '', second] =
     /^(\D+)(\d+)(?:(\D+)(\d+))?$/.exec(text) ?? /^(\S+) /.exec(text) ?? [];
   const unit = named(UNIT_NAMES, name);
@@ -140,20 +140,27 @@ function describe(problem: PassageProblem, passage: Passage, maxAyahs: number): 
   }
 }
 
+function tidy(typed: string): string {
+  const text = cleanTyped(typed).replace(/\s+/g, ' ').toLowerCase();
+  if (text.length > MAX_TYPED_LENGTH) return '';
+  return text
+    .replace(AYAH_WORD, ' ')
+    .replace(DASH, '-')
+    .replace(/^[([]|[)\].]$/g, '');
+}
+
+/** Undefined unless the text names pages, juz, hizbs or quarters. Throws a PassageError if they do not exist. */
+export const parseDivision = (typed: string): Division | undefined => readDivision(tidy(typed));
+
 /**
  * Reads `112:1-4`, `2:255`, `112-114`, `2:286-3:5`, `١١٢:١–٤`, `al-Mulk 1-10`, `page 50`, `juz 30` or `hizb 3 quarter 2`.
  * Throws a PassageError that says what is wrong.
  */
 export function parsePassage(typed: string, maxAyahs = MAX_PASSAGE_AYAHS): Passage {
-  const clean = cleanTyped(typed).replace(/\s+/g, ' ');
-  const text = clean
-    .toLowerCase()
-    .replace(AYAH_WORD, ' ')
-    .replace(DASH, '-')
-    .replace(/^[([]|[)\].]$/g, '');
-  const passage = text.length <= MAX_TYPED_LENGTH ? (readDivision(text) ?? readAyahs(text)) : undefined;
+  const division = parseDivision(typed);
+  const passage = division ? divisionPassage(division) : readAyahs(tidy(typed));
   if (!passage) {
-    const shown = JSON.stringify(clean.slice(0, MAX_TYPED_LENGTH));
+    const shown = JSON.stringify(typed.slice(0, MAX_TYPED_LENGTH));
     throw new PassageError(
       'unreadable',
       `${shown} is not a passage. Write it like 112:1-4, 2:255, 112-114, page 50 or juz 30.`,

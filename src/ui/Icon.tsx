@@ -3,15 +3,19 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flame from 'lucide-react-native/icons/flame';
+import Flag from 'lucide-react-native/icons/flag';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
@@ -49,16 +53,20 @@ const ICONS = {
   back: ArrowLeft,
   bell: Bell,
   book: BookOpen,
+  calendar: Calendar,
   check: Check,
+  clock: Clock,
   close: X,
   compare: Columns2,
   delete: Trash,
   down: ChevronDown,
   download: Download,
   heat: Flame,
+  goal: Flag,
   hide: EyeOff,
   history: ScrollText,
   info: Info,
+  kept: CircleCheck,
   language: Languages,
   listen: Headphones,
   microphone: Mic,

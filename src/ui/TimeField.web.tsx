@@ -1,9 +1,7 @@
-import { fonts, size, space } from './theme';
+import { useInputStyle } from './browser-input';
 import type { TimeFieldProps } from './TimeField';
-import { useColours, useScheme } from './use-theme';
 
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
-  const colours = useColours();
   return (
     <input
       type="time"
@@ -12,17 +10,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
       defaultValue={value}
       onChange={({ target }) => target.value && onChange(target.value)}
       onBlur={({ target }) => (target.value ||= value)}
-      style={{
-        height: size.touch,
-        boxSizing: 'border-box',
-        paddingInline: space.md,
-        font: `16px ${fonts.strong}`,
-        color: colours.ink,
-        colorScheme: useScheme(),
-        background: colours.page,
-        border: `1px solid ${colours.gilt}`,
-        borderRadius: size.radius,
-      }}
+      style={useInputStyle()}
     />
   );
 }

@@ -33,12 +33,12 @@ export const queries = createApi({
       unfinishedTakes: query(({ recorder }) => recorder.unfinished()),
       recitation: queryBy(({ library }, id: string) => library.recitation(id)),
       progress: query(async ({ library }) => {
-        const [mastery, milestones, recent] = await Promise.all([
-          library.mastery(),
+        const [levels, milestones, recent] = await Promise.all([
+          library.levels(),
           library.milestones(),
           library.history({ limit: 20 }),
         ]);
-        return { mastery, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
+        return { levels, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
       }),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       weakSpots: query(({ library }) => library.weakSpots()),

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ModelKind, ModelStatus } from '../../media';
-import type { ListenState } from '../../playback';
+import { NOT_LISTENING, type ListenState } from '../../playback';
+import { passageAyahs, wholeSurah, type AyahRef } from '../../quran';
 import { DEFAULT_SETTINGS, type Profile, type Settings } from '../../storage';
 
 export const settings = createSlice({
@@ -35,22 +36,16 @@ export const downloads = createSlice({
   },
 });
 
-export interface Playlist {
-  surah: number;
-  /** In rising order, and never empty. */
-  ayahs: number[];
-}
-
 interface PlayerState {
-  /** What Listen plays. It has nothing to do with the passage under test. */
-  playlist: Playlist;
+  /** What Listen plays: in order, and never empty. It has nothing to do with the passage under test. */
+  playlist: AyahRef[];
   queue: ListenState;
   word: 'reference' | 'own' | 'ayah' | null;
 }
 
 const idlePlayer: PlayerState = {
-  playlist: { surah: 1, ayahs: [1, 2, 3, 4, 5, 6, 7] },
-  queue: { status: 'idle', current: null, pass: 1, failure: null },
+  playlist: passageAyahs(wholeSurah(1)),
+  queue: NOT_LISTENING,
   word: null,
 };
 

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { pair, surahName } from '../../i18n/format';
+import { number, pair, surahName } from '../../i18n/format';
 import { getSurah } from '../../quran';
+import { useDirection } from '../../ui/direction';
 import { Star } from '../../ui/ornaments/Star';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -9,9 +9,19 @@ export function SurahNumber({ surah }: { surah: number }) {
   return (
     <Star size={42} fill="page">
       <Text variant="caption" allowFontScaling={false}>
-        {surah}
+        {number(surah)}
       </Text>
     </Star>
+  );
+}
+
+/** Left out where the name beside it is in Arabic already. */
+export function ArabicName({ surah }: { surah: number }) {
+  if (useDirection() === 'rtl') return null;
+  return (
+    <Text variant="quran" colour="accent" allowFontScaling={false}>
+      {getSurah(surah).nameArabic}
+    </Text>
   );
 }
 
@@ -19,11 +29,10 @@ interface Props {
   surah: number;
   title?: string;
   detail: string;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function SurahRow({ surah, title = surahName(surah), detail, trailing, onPress }: Props) {
+export function SurahRow({ surah, title = surahName(surah), detail, onPress }: Props) {
   return (
     <Row
       aria-label={pair(title, detail)}
@@ -31,13 +40,7 @@ export function SurahRow({ surah, title = surahName(surah), detail, trailing, on
       detail={detail}
       onPress={onPress}
       leading={<SurahNumber surah={surah} />}
-      trailing={
-        trailing ?? (
-          <Text variant="quran" colour="accent" allowFontScaling={false}>
-            {getSurah(surah).nameArabic}
-          </Text>
-        )
-      }
+      trailing={<ArabicName surah={surah} />}
     />
   );
 }

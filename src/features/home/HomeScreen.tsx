@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/state/hooks';
 import { useTodayQuery, useUnfinishedTakesQuery } from '../../app/state/queries';
-import { dayName, pair, passageLength, passageName, shortDate } from '../../i18n/format';
-import { countAyahs, formatPassage, type Passage } from '../../quran';
-import { Button } from '../../ui/Button';
-import { Message } from '../../ui/Message';
+import { pair } from '../../i18n/format';
+import type { DailyPlan } from '../../revision';
+import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionTitle } from '../../ui/Row';
-import { Dock, listContent, Screen } from '../../ui/Screen';
+import { Body, Dock, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { SurahRow } from '../common/SurahRow';
+import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
+import { GoalRow, KnownRow } from '../plan/PlanRows';
+import { minutes, timeNeeded } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
+import { reciteInTurn } from '../recite/turns';
 import { TodayCover } from './TodayCover';
+import { TodayPlan } from './TodayPlan';
 import { UnfinishedTakeNotice } from './UnfinishedTakeNotice';
 
 function Notices({ offerCleanUp }: { offerCleanUp: boolean }) {
@@ -47,64 +50,63 @@ function Notices({ offerCleanUp }: { offerCleanUp: boolean }) {
   );
 }
 
+function MainAction({ plan }: { plan: DailyPlan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const test = { label: t('home.test'), onPress: () => navigation.navigate('Picker', { purpose: 'test' }) };
+  if (plan.secondsLeft === 0) return <Button icon="microphone" {...test} />;
+
+  function start() {
+    const lesson = plan.lesson?.passages[0];
+    if (lesson) return navigation.navigate('Learn', { passage: lesson });
+    const parts = (['recent', 'older'] as const).flatMap((name) => plan.revision.filter(({ part }) => part === name));
+    navigation.navigate('Recite', reciteInTurn(parts.map(({ start, end }) => ({ passage: { start, end } }))));
+  }
+
+  return (
+    <>
+      <Button
+        label={pair(t(plan.secondsDone > 0 ? 'plan.carryOn' : 'plan.start'), timeNeeded(plan.secondsLeft))}
+        onPress={start}
+      />
+      <View style={styles.otherAction}>
+        <TextButton icon="microphone" {...test} />
+      </View>
+    </>
+  );
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const planMinutes = useAppSelector(({ settings }) => settings.planMinutes);
   const query = useTodayQuery();
   if (!query.data) return <Unloaded query={query} />;
-  const { day, streak, recitedToday, recentDays, due, next, offerCleanUp } = query.data;
-  const dueAyahs = due.reduce((sum, passage) => sum + countAyahs(passage), 0);
-
-  const passageRow = ({ start, end }: Passage, when: string) => {
-    const passage = { start, end };
-    return (
-      <SurahRow
-        surah={start.surah}
-        title={passageName(passage)}
-        detail={pair(passageLength(passage), when)}
-        onPress={() => navigation.navigate('Recite', { passage })}
-      />
-    );
-  };
+  const { day, streak, recitedToday, recentDays, plan, hasCards, offerCleanUp } = query.data;
+  const begun = hasCards || plan.goal !== null;
 
   return (
     <Screen>
       <TodayCover day={day} streak={streak} recitedToday={recitedToday} recentDays={recentDays} />
-      <FlatList
-        data={due}
-        keyExtractor={formatPassage}
-        contentContainerStyle={[listContent, styles.list]}
-        ListHeaderComponent={
-          <>
-            <Notices offerCleanUp={offerCleanUp} />
-            {due.length > 0 && <SectionTitle title={t('home.due')} detail={t('units.ayahs', { count: dueAyahs })} />}
-          </>
-        }
-        renderItem={({ item }) =>
-          passageRow(
-            item,
-            item.dueDate === day ? t('home.dueToday') : t('home.dueSince', { day: shortDate(item.dueDate) }),
-          )
-        }
-        ListEmptyComponent={<Message icon="book" title={t('home.nothingDue')} />}
-        ListFooterComponent={
-          <>
-            {next && (
-              <>
-                <SectionTitle title={t('home.next')} />
-                {passageRow(next, dayName(next.dueDate))}
-              </>
-            )}
-            <PractiseRows hasCards={due.length > 0 || Boolean(next)} />
-          </>
-        }
-      />
+      <Body>
+        <Notices offerCleanUp={offerCleanUp} />
+        <TodayPlan today={query.data} />
+        {begun && <SectionTitle title={t('plan.hifz')} />}
+        <GoalRow progress={plan.goal} />
+        {begun ? (
+          <LinkRow
+            icon="clock"
+            title={t('plan.title')}
+            detail={t('plan.detail', { time: minutes(planMinutes) })}
+            onPress={() => navigation.navigate('Plan')}
+          />
+        ) : (
+          <KnownRow />
+        )}
+        <PractiseRows hasCards={hasCards} />
+      </Body>
       <Dock aboveTabs>
-        <Button
-          icon="microphone"
-          label={t('home.test')}
-          onPress={() => navigation.navigate('Picker', { purpose: 'test' })}
-        />
+        <MainAction plan={plan} />
       </Dock>
     </Screen>
   );
@@ -112,5 +114,5 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   notices: { paddingTop: space.lg, gap: space.sm },
-  list: { paddingBottom: space.lg },
+  otherAction: { marginTop: -space.xs, marginBottom: -space.sm },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { longDate, weekdayInitial } from '../../i18n/format';
+import { longDate, number, weekdayInitial } from '../../i18n/format';
 import { addDays } from '../../revision';
 import { Cover } from '../../ui/Cover';
 import { Star } from '../../ui/ornaments/Star';
@@ -59,7 +59,7 @@ export function TodayCover({ day, streak, recitedToday, recentDays }: Props) {
               colour={recitedToday ? 'cover' : 'coverGilt'}
               allowFontScaling={false}
             >
-              {streak}
+              {number(streak)}
             </Text>
           </Star>
           <Text variant="caption" colour="onCover">

@@ -45,7 +45,10 @@ export function UnfinishedTakeNotice({ take }: { take: UnfinishedTake }) {
     <>
       <Notice
         icon="microphone"
-        message={t('home.unfinished', { passage: passageName(take.passage), length: stopwatch(take.durationMs) })}
+        message={t('home.unfinished', {
+          passage: take.passage ? passageName(take.passage) : t('justRecite.title'),
+          length: stopwatch(take.durationMs),
+        })}
         actions={[
           { label: t('home.checkUnfinished'), onPress: () => attempt(check()) },
           { label: t('home.discard'), onPress: () => setDiscarding(true) },

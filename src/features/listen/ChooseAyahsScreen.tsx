@@ -1,92 +1,73 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
-import { surahName } from '../../i18n/format';
-import { passageAyahs, wholeSurah } from '../../quran';
+import { pair, passageName, surahName } from '../../i18n/format';
+import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
-import { Body, Dock, Header, Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { size, space } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { useColours } from '../../ui/use-theme';
+import { SectionTitle } from '../../ui/Row';
+import { Dock, Header, listContent, Screen } from '../../ui/Screen';
+import { NumberTiles } from '../common/NumberTiles';
 import { useChoosePlaylist } from './use-choose-playlist';
 
 export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyahs'>) {
   const { t } = useTranslation();
-  const colours = useColours();
-  const { surah, ayahs } = route.params;
-  const all = passageAyahs(wholeSurah(surah)).map(({ ayah }) => ayah);
-  const [chosen, setChosen] = useState(() => new Set(ayahs));
+  const { surahs, ayahs } = route.params;
+  const [first = 1, last = first] = [surahs[0], surahs.at(-1)];
+  const several = first !== last;
+  const [chosen, setChosen] = useState(() => new Set(ayahs.map(indexOfAyah)));
   const choosePlaylist = useChoosePlaylist();
-  const width = Math.min(useWindowDimensions().width, size.content) - 2 * space.gutter + space.sm;
-  const tile = Math.floor(width / (width < 500 ? 5 : 10)) - space.sm;
 
-  function toggle(ayah: number) {
+  function toggle(index: number) {
     const next = new Set(chosen);
-    if (!next.delete(ayah)) next.add(ayah);
+    if (!next.delete(index)) next.add(index);
     setChosen(next);
   }
 
+  const all = () => surahs.map(wholeSurah).flatMap(passageAyahs).map(indexOfAyah);
   return (
     <Screen>
       <Header
         title={t('listen.chooseTitle')}
-        subtitle={surahName(surah)}
+        subtitle={
+          several ? passageName({ start: wholeSurah(first).start, end: wholeSurah(last).end }) : surahName(first)
+        }
         onBack={() => navigation.goBack()}
         trailing={
           <TextButton
             label={t(chosen.size ? 'listen.none' : 'listen.all')}
-            onPress={() => setChosen(new Set(chosen.size ? [] : all))}
+            onPress={() => setChosen(new Set(chosen.size ? [] : all()))}
           />
         }
       />
-      <Body>
-        <View style={styles.grid}>
-          {all.map((ayah) => {
-            const on = chosen.has(ayah);
-            return (
-              <Touchable
-                key={ayah}
-                role="checkbox"
-                aria-checked={on}
-                aria-label={t('mushaf.ayah', { ayah })}
-                onPress={() => toggle(ayah)}
-                style={[
-                  styles.tile,
-                  {
-                    width: tile,
-                    backgroundColor: colours[on ? 'accent' : 'page'],
-                    borderColor: colours[on ? 'accent' : 'rule'],
-                  },
-                ]}
-              >
-                <Text variant={on ? 'strong' : 'body'} colour={on ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.4}>
-                  {ayah}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
-      </Body>
+      <FlatList
+        data={surahs}
+        keyExtractor={String}
+        extraData={chosen}
+        initialNumToRender={2}
+        windowSize={5}
+        contentContainerStyle={listContent}
+        renderItem={({ item: surah }) => (
+          <>
+            {several && <SectionTitle title={surahName(surah)} />}
+            <NumberTiles
+              count={ayahCount(surah)}
+              labelOf={(ayah) =>
+                several ? pair(surahName(surah), t('mushaf.ayah', { ayah })) : t('mushaf.ayah', { ayah })
+              }
+              checked={(ayah) => chosen.has(ayahIndex(surah, ayah))}
+              onToggle={(ayah) => toggle(ayahIndex(surah, ayah))}
+            />
+          </>
+        )}
+      />
       <Dock>
         <Button
           label={chosen.size ? t('listen.useChosen', { count: chosen.size }) : t('listen.noneChosen')}
           disabled={chosen.size === 0}
-          onPress={() => choosePlaylist({ surah, ayahs: all.filter((ayah) => chosen.has(ayah)) })}
+          onPress={() => choosePlaylist([...chosen].sort((a, b) => a - b).map(ayahAt))}
         />
       </Dock>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.gutter },
-  tile: {
-    minHeight: size.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: size.radius,
-  },
-});

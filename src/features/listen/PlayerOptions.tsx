@@ -1,31 +1,41 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useSettings } from '../../app/state/hooks';
+import { number } from '../../i18n/format';
 import type { Settings } from '../../storage';
-import { TextButton } from '../../ui/Button';
+import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 
 type RepeatCount = Settings['repeatCount'];
 
 const REPEATS: RepeatCount[] = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 'forever'];
+const AYAH_REPEATS = [1, 2, 3, 5, 7, 10];
 const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5];
 
 export function RepeatOption() {
   const { t } = useTranslation();
   const { listenQueue } = useServices();
-  const [{ repeatCount }, updateSettings] = useSettings();
+  const [{ repeatCount, ayahRepeats, listenGap }, updateSettings] = useSettings();
   const [open, setOpen] = useState(false);
+  const times = (value: number) => ({
+    value,
+    label: number(value),
+    spokenLabel: t('listen.timesSpoken', { count: value }),
+  });
   const option = (value: RepeatCount) =>
-    value === 'forever'
-      ? { value, label: t('listen.forever'), spokenLabel: t('listen.foreverSpoken') }
-      : { value, label: String(value), spokenLabel: t('listen.timesSpoken', { count: value }) };
+    value === 'forever' ? { value, label: t('listen.forever'), spokenLabel: t('listen.foreverSpoken') } : times(value);
 
-  function choose(count: RepeatCount) {
-    updateSettings({ repeatCount: count });
-    listenQueue.setRepeatCount(count);
-    setOpen(false);
+  function choose(change: Partial<Pick<Settings, 'repeatCount' | 'ayahRepeats'>>) {
+    updateSettings(change);
+    listenQueue.setOptions(change);
+  }
+
+  function setGap(gap: boolean) {
+    updateSettings({ listenGap: gap });
+    listenQueue.setOptions({ gap });
   }
 
   const current = option(repeatCount);
@@ -33,19 +43,28 @@ export function RepeatOption() {
     <>
       <TextButton
         icon="repeat"
-        label={current.label}
+        label={ayahRepeats > 1 ? `${number(ayahRepeats)}×${current.label}` : current.label}
         spokenLabel={t('listen.repeatValue', { value: current.spokenLabel })}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Sheet title={t('listen.repeat')} onClose={() => setOpen(false)}>
-          <Text colour="muted">{t('listen.repeatDetail')}</Text>
+          <Text variant="strong">{t('listen.eachAyah')}</Text>
+          <Choices
+            label={t('listen.eachAyah')}
+            options={AYAH_REPEATS.map(times)}
+            value={ayahRepeats}
+            onChange={(count) => choose({ ayahRepeats: count })}
+          />
+          <Text variant="strong">{t('listen.wholePassage')}</Text>
           <Choices<RepeatCount>
-            label={t('listen.repeat')}
+            label={t('listen.wholePassage')}
             options={REPEATS.map(option)}
             value={repeatCount}
-            onChange={choose}
+            onChange={(count) => choose({ repeatCount: count })}
           />
+          <SwitchRow title={t('listen.gap')} detail={t('listen.gapDetail')} value={listenGap} onChange={setGap} />
+          <Button label={t('common.done')} onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </>
@@ -61,7 +80,7 @@ export function SpeedOption() {
 
   function choose(speed: number) {
     updateSettings({ playbackSpeed: speed });
-    listenQueue.setSpeed(speed);
+    listenQueue.setOptions({ speed });
     setOpen(false);
   }
 

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/state/hooks';
 import type { ListenState } from '../../playback';
 import { IconButton } from '../../ui/Button';
+import { Directed } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';
 import { Star } from '../../ui/ornaments/Star';
 import { space } from '../../ui/theme';
@@ -24,7 +25,8 @@ export function Transport({ status, onStart }: { status: ListenState['status']; 
   }
 
   return (
-    <View style={styles.row}>
+    // Playback controls run the same way in every language.
+    <Directed direction="ltr" style={styles.row}>
       <View style={[styles.side, styles.start]}>
         <RepeatOption />
       </View>
@@ -46,7 +48,7 @@ export function Transport({ status, onStart }: { status: ListenState['status']; 
       <View style={[styles.side, styles.end]}>
         <SpeedOption />
       </View>
-    </View>
+    </Directed>
   );
 }
 

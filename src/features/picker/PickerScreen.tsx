@@ -1,47 +1,77 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, TextInput, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/routes';
-import { pair } from '../../i18n/format';
-import { searchSurahs, SURAHS } from '../../quran';
+import { divisionName, pair, passageLength, passageName, surahDetail } from '../../i18n/format';
+import { divisionPassage } from '../../quran';
 import { IconButton } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
+import { Input } from '../../ui/Input';
 import { Message } from '../../ui/Message';
+import { Row } from '../../ui/Row';
 import { Header, listContent, Screen } from '../../ui/Screen';
-import { column, size, space, typeScale } from '../../ui/theme';
+import { column, size, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import { SurahRow } from '../common/SurahRow';
+import { SurahNumber, SurahRow } from '../common/SurahRow';
+import { find, LISTS, type Found, type List } from './find';
+
+function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
+  if ('surah' in found) {
+    const { surah } = found;
+    return <SurahRow surah={surah} detail={surahDetail(surah)} onPress={onPress} />;
+  }
+  const [number, title, detail] =
+    'passage' in found
+      ? [found.passage.start.surah, passageName(found.passage), passageLength(found.passage)]
+      : [found.division.first, divisionName(found.division), passageName(divisionPassage(found.division))];
+  return (
+    <Row
+      aria-label={pair(title, detail)}
+      title={title}
+      detail={detail}
+      leading={<SurahNumber surah={number} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
   const { t } = useTranslation();
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const surahs = useMemo(() => (query.trim() ? searchSurahs(query) : SURAHS), [query]);
-  const choose = (surah: number) => navigation.navigate('Range', { purpose: route.params.purpose, surah });
+  const [list, setList] = useState<List>('surah');
+  const { found, problem } = useMemo(() => find(query, list), [query, list]);
+  const { purpose } = route.params;
+
+  function open(item: Found) {
+    if ('division' in item) navigation.navigate('Span', { purpose, ...item });
+    else
+      navigation.navigate('Range', {
+        purpose,
+        surah: 'surah' in item ? item.surah : item.passage.start.surah,
+        ...item,
+      });
+  }
 
   return (
     <Screen>
       <Header title={t('picker.title')} onBack={() => navigation.goBack()} />
       <View style={[column, styles.searchBar]}>
-        <TextInput
+        <Input
           role="searchbox"
           aria-label={t('picker.search')}
           placeholder={t('picker.searchHint')}
-          placeholderTextColor={colours.muted}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => query.trim() && surahs[0] && choose(surahs[0].number)}
+          onSubmitEditing={() => query.trim() && found[0] && open(found[0])}
           autoCorrect={false}
           autoCapitalize="none"
           enterKeyHint="search"
           maxLength={60}
-          style={[
-            typeScale.body,
-            styles.input,
-            { color: colours.ink, backgroundColor: colours.page, borderColor: colours.gilt },
-          ]}
+          style={[styles.input, { backgroundColor: colours.page, borderColor: colours.gilt }]}
         />
         <View style={styles.searchIcon}>
           <Icon name="search" colour="muted" size={20} />
@@ -52,21 +82,30 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
           </View>
         )}
       </View>
+      <View style={[column, styles.lists]}>
+        <Choices
+          label={t('picker.by')}
+          options={LISTS.map((value) => ({ value, label: t(`picker.lists.${value}`) }))}
+          value={list}
+          onChange={setList}
+        />
+      </View>
       <FlatList
-        data={surahs}
-        keyExtractor={({ number }) => String(number)}
+        key={list}
+        data={found}
+        keyExtractor={(item) => JSON.stringify(item)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[listContent, { paddingBottom: bottom + space.xl }]}
         initialNumToRender={14}
-        ListEmptyComponent={<Message icon="search" title={t('picker.noMatch')} detail={t('picker.noMatchDetail')} />}
-        renderItem={({ item }) => (
-          <SurahRow
-            surah={item.number}
-            detail={pair(item.meaning, t('units.ayahs', { count: item.ayahCount }))}
-            onPress={() => choose(item.number)}
+        ListEmptyComponent={
+          <Message
+            icon="search"
+            title={t(problem ? `picker.${problem}` : 'picker.noMatch')}
+            detail={t('picker.noMatchDetail')}
           />
-        )}
+        }
+        renderItem={({ item }) => <FoundRow found={item} onPress={() => open(item)} />}
       />
     </Screen>
   );
@@ -74,6 +113,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
 
 const styles = StyleSheet.create({
   searchBar: { justifyContent: 'center', paddingHorizontal: space.gutter, paddingVertical: space.md },
+  lists: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   input: { minHeight: 48, paddingHorizontal: size.touch, borderWidth: 1, borderRadius: size.radius },
   searchIcon: { position: 'absolute', start: space.gutter + space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', end: space.gutter },

@@ -1,82 +1,85 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
-import { pair, passageLength, passageName, surahName } from '../../i18n/format';
-import {
-  getSurah,
-  MAX_PASSAGE_AYAHS,
-  parseNumber,
-  passageAyahs,
-  passageIn,
-  passageProblem,
-  wholeSurah,
-} from '../../quran';
-import { Button, TextButton } from '../../ui/Button';
-import { Body, Dock, Header, Screen } from '../../ui/Screen';
+import { pair, surahDetail, surahName } from '../../i18n/format';
+import { ayahCount, MAX_PASSAGE_AYAHS, parseNumber, passageProblem, SURAHS } from '../../quran';
+import { TextButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Header, Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
-import { useChoosePlaylist } from '../listen/use-choose-playlist';
-import { AyahField } from './AyahField';
+import { ArabicName, SurahRow } from '../common/SurahRow';
+import { NumberField } from './NumberField';
+import { SpanForm } from './SpanForm';
 
-/** Where a surah is too long to test whole, the range starts out this long. */
+/** Where a surah is too long to test in one go, the range starts out this long. */
 const FIRST_PORTION = 10;
 
 export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
   const { t } = useTranslation();
-  const { surah, purpose } = route.params;
-  const { ayahCount, meaning, nameArabic } = getSurah(surah);
-  const limit = purpose === 'test' ? MAX_PASSAGE_AYAHS : Infinity;
-  const [start, setStart] = useState('1');
-  const [typedEnd, setEnd] = useState<string>();
-  // Until the user sets the end, it follows the start.
-  const portionEnd = Math.min(ayahCount, (parseNumber(start) ?? 1) + FIRST_PORTION - 1);
-  const end = typedEnd ?? String(ayahCount <= limit ? ayahCount : portionEnd);
-  const choosePlaylist = useChoosePlaylist();
+  const { surah, purpose, passage: typed } = route.params;
+  const [start, setStart] = useState(String(typed?.start.ayah ?? 1));
+  const [typedEnd, setEnd] = useState(typed && String(typed.end.ayah));
+  const [endSurah, setEndSurah] = useState(typed?.end.surah ?? surah);
+  const [choosingSurah, setChoosingSurah] = useState(false);
 
-  const passage = passageIn(surah, parseNumber(start) ?? 0, parseNumber(end) ?? 0);
-  const problem = passageProblem(passage, limit);
-  const outside = (typed: string) =>
-    parseNumber(typed) === null ? t('picker.problem.number') : t('picker.problem.outside', { last: ayahCount });
+  // Until the user sets the end, it follows the start.
+  const inPortions = purpose === 'test' && endSurah === surah && ayahCount(surah) > MAX_PASSAGE_AYAHS;
+  const portionEnd = inPortions ? (parseNumber(start) ?? 1) + FIRST_PORTION - 1 : Infinity;
+  const end = typedEnd ?? String(Math.min(ayahCount(endSurah), portionEnd));
+
+  const span = {
+    start: { surah, ayah: parseNumber(start) ?? 0 },
+    end: { surah: endSurah, ayah: parseNumber(end) ?? 0 },
+  };
+  const problem = passageProblem(span, Infinity);
+  const outside = (value: string, within: number) =>
+    parseNumber(value) === null ? t('picker.problem.number') : t('picker.problem.outside', { last: ayahCount(within) });
 
   function endProblem() {
-    if (problem === 'endOutOfRange') return outside(end);
+    if (problem === 'endOutOfRange') return outside(end, endSurah);
     if (problem === 'startAfterEnd') return t('picker.problem.order');
-    if (problem === 'tooManyAyahs') return t('picker.problem.length', { limit, last: passage.start.ayah + limit - 1 });
+  }
+
+  function endIn(chosen: number) {
+    setEndSurah(chosen);
+    setEnd(String(ayahCount(chosen)));
+    setChoosingSurah(false);
   }
 
   function setWholeSurah() {
     setStart('1');
-    setEnd(String(ayahCount));
+    endIn(surah);
   }
-
-  const listen = () => choosePlaylist({ surah, ayahs: passageAyahs(passage).map(({ ayah }) => ayah) });
-  const chooseAyahs = () => navigation.navigate('ChooseAyahs', { surah, ayahs: [] });
 
   return (
     <Screen>
       <Header
         title={surahName(surah)}
-        subtitle={pair(meaning, passageLength(wholeSurah(surah)))}
+        subtitle={surahDetail(surah)}
         onBack={() => navigation.goBack()}
-        trailing={
-          <Text variant="quran" colour="accent" allowFontScaling={false}>
-            {nameArabic}
-          </Text>
-        }
+        trailing={<ArabicName surah={surah} />}
       />
-      <Body>
-        <AyahField
-          surah={surah}
+      <SpanForm
+        purpose={purpose}
+        span={problem ? null : span}
+        shortcut={<TextButton icon="book" label={t('picker.wholeSurah')} onPress={setWholeSurah} />}
+      >
+        <NumberField
+          last={ayahCount(surah)}
+          placeOf={(ayah) => ({ surah, ayah })}
           label={t('picker.start')}
           lessLabel={t('picker.startLess')}
           moreLabel={t('picker.startMore')}
           value={start}
           onChange={setStart}
-          problem={problem === 'startOutOfRange' ? outside(start) : undefined}
+          problem={problem === 'startOutOfRange' ? outside(start, surah) : undefined}
         />
-        <AyahField
-          surah={surah}
+        <NumberField
+          last={ayahCount(endSurah)}
+          placeOf={(ayah) => ({ surah: endSurah, ayah })}
           label={t('picker.end')}
           lessLabel={t('picker.endLess')}
           moreLabel={t('picker.endMore')}
@@ -84,37 +87,29 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
           onChange={setEnd}
           problem={endProblem()}
         />
-        <View style={styles.shortcuts}>
-          {purpose === 'test' ? (
-            <TextButton icon="listen" label={t('picker.listenFirst')} disabled={problem !== null} onPress={listen} />
-          ) : (
-            <TextButton icon="check" label={t('listen.choose')} onPress={chooseAyahs} />
-          )}
-          {ayahCount <= limit && <TextButton icon="book" label={t('picker.wholeSurah')} onPress={setWholeSurah} />}
-        </View>
-      </Body>
-      <Dock>
-        {!problem && (
-          <Text variant="detail" colour="muted" centred>
-            {pair(passageName(passage), passageLength(passage))}
-          </Text>
+        {surah < SURAHS.length && (
+          <Row
+            title={t('picker.endSurah')}
+            aria-label={pair(t('picker.endSurah'), surahName(endSurah))}
+            trailing={
+              <>
+                <Text colour="accent">{surahName(endSurah)}</Text>
+                <Icon name="down" colour="accent" size={18} />
+              </>
+            }
+            onPress={() => setChoosingSurah(true)}
+          />
         )}
-        <Button
-          label={t('picker.continue')}
-          disabled={problem !== null}
-          onPress={purpose === 'test' ? () => navigation.navigate('Recite', { passage }) : listen}
-        />
-      </Dock>
+      </SpanForm>
+      {choosingSurah && (
+        <Sheet title={t('picker.endSurah')} onClose={() => setChoosingSurah(false)}>
+          <View>
+            {SURAHS.slice(surah - 1).map(({ number }) => (
+              <SurahRow key={number} surah={number} detail={surahDetail(number)} onPress={() => endIn(number)} />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-    paddingTop: space.sm,
-  },
-});

@@ -1,35 +1,42 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { number as formatNumber, pair } from '../../i18n/format';
+import { i18n } from '../../i18n';
+import type { Tally } from '../../revision';
 import { starPath } from '../../ui/ornaments/star-path';
 import { Text } from '../../ui/Text';
 import { useColours } from '../../ui/use-theme';
+import { SHADES } from './shades';
 
-export interface Mastery {
-  surah: number;
-  mastered: number;
-  started: number;
-  ayahCount: number;
-}
+/** Adds to a description how many ayahs are untested, if any are. */
+export const withUntested = (text: string, { untested }: Tally) =>
+  untested > 0 ? pair(text, i18n.t('progress.untestedCount', { ayahs: untested })) : text;
 
-/** Rounded down, so that 100 means all of it. */
-export const masteredPercent = ({ mastered, ayahCount }: Mastery) => Math.floor((100 * mastered) / ayahCount);
+export const masteryDetail = (counts: Tally) =>
+  withUntested(i18n.t('progress.masteredOf', { mastered: counts.mastered, total: counts.ayahs }), counts);
 
-/** A surah's star fills clockwise: pale as its ayahs enter revision, and deep as they are mastered. */
-export const MasteryStar = memo(function MasteryStar({ mastery, size }: { mastery: Mastery; size: number }) {
+/** A star that fills clockwise: gilt for what is known but untested, pale green in revision, and deep green once mastered. */
+export const MasteryStar = memo(function MasteryStar({
+  number,
+  size,
+  ...counts
+}: Tally & { number: number; size: number }) {
   const colours = useColours();
-  const { surah, mastered, started, ayahCount } = mastery;
   const centre = size / 2;
-  const slice = (ayahs: number) => starPath(centre, centre, centre - 0.5, ayahs / ayahCount);
-  const complete = mastered === ayahCount;
+  const slice = (share: number) => starPath(centre, centre, centre - 0.5, share);
+  const started = SHADES[0].share(counts) > 0;
+  const complete = counts.mastered === counts.ayahs;
   return (
     <View style={styles.centre}>
       <Svg aria-hidden width={size} height={size}>
-        <Path d={slice(ayahCount)} fill={colours.page} />
-        {started > 0 && <Path d={slice(started)} fill={colours.accentSoft} />}
-        {mastered > 0 && <Path d={slice(mastered)} fill={colours.accent} />}
-        {started > 0 && !complete && <Circle cx={centre} cy={centre} r={12} fill={colours.page} />}
-        <Path d={slice(ayahCount)} fill="none" stroke={colours[started ? 'gilt' : 'rule']} />
+        <Path d={slice(1)} fill={colours.page} />
+        {SHADES.map(({ name, colour, share }, index) => {
+          const shows = share(counts) > (SHADES[index + 1]?.share(counts) ?? 0);
+          return shows && <Path key={name} d={slice(share(counts))} fill={colours[colour]} />;
+        })}
+        {started && !complete && <Circle cx={centre} cy={centre} r={12} fill={colours.page} />}
+        <Path d={slice(1)} fill="none" stroke={colours[started ? 'gilt' : 'rule']} />
       </Svg>
       <Text
         variant="caption"
@@ -37,7 +44,7 @@ export const MasteryStar = memo(function MasteryStar({ mastery, size }: { master
         allowFontScaling={false}
         style={styles.number}
       >
-        {surah}
+        {formatNumber(number)}
       </Text>
     </View>
   );

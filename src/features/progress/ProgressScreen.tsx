@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProgressQuery } from '../../app/state/queries';
-import { percent, shortDate, surahName } from '../../i18n/format';
+import { number, percent, shortDate, surahName } from '../../i18n/format';
+import { SURAHS, wholeSurah } from '../../quran';
+import { tally, type Levels, type Tally } from '../../revision';
 import { Icon } from '../../ui/Icon';
 import { Star } from '../../ui/ornaments/Star';
 import { Row, SectionTitle } from '../../ui/Row';
@@ -11,25 +12,28 @@ import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
+import { KnownRow } from '../plan/PlanRows';
 import { HifzMap } from './HifzMap';
-import { masteredPercent, MasteryStar, type Mastery } from './MasteryStar';
+import { masteryDetail, MasteryStar } from './MasteryStar';
+import { masteredPercent } from './shades';
 
 const RECENT_SURAHS = 2;
 
-function Totals({ mastery }: { mastery: Mastery[] }) {
+function Totals({ levels }: { levels: Levels }) {
   const { t } = useTranslation();
-  const sum = (count: (row: Mastery) => number) => mastery.reduce((total, row) => total + count(row), 0);
+  const surahs = SURAHS.map((surah) => tally(levels, wholeSurah(surah.number)));
+  const sum = (count: (surah: Tally) => number) => surahs.reduce((total, surah) => total + count(surah), 0);
   const totals = [
-    ['mastered', sum((row) => row.mastered)],
-    ['inRevision', sum((row) => row.started - row.mastered)],
-    ['surahs', sum((row) => Number(row.mastered === row.ayahCount))],
+    ['mastered', sum(({ mastered }) => mastered)],
+    ['inRevision', sum(({ revising }) => revising)],
+    ['surahs', sum(({ mastered, ayahs }) => Number(mastered === ayahs))],
   ] as const;
   return (
     <View style={styles.totals}>
       {totals.map(([name, count]) => (
         <View accessible key={name} style={styles.total}>
           <Text variant="figure" colour="accent">
-            {count}
+            {number(count)}
           </Text>
           <Text variant="caption" colour="muted">
             {t(`progress.${name}`, { count })}
@@ -44,29 +48,32 @@ export function ProgressScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useProgressQuery();
-  const open = useCallback((surah: number) => navigation.navigate('Surah', { surah }), [navigation]);
   const { data } = query;
-  const recent = data?.recentSurahs.slice(0, RECENT_SURAHS).flatMap((surah) => data.mastery[surah - 1] ?? []) ?? [];
+  const recent = data?.recentSurahs.slice(0, RECENT_SURAHS) ?? [];
 
   return (
     <Screen>
       <Header title={t('tabs.progress')} />
       {data ? (
         <Body>
-          <Totals mastery={data.mastery} />
+          <Totals levels={data.levels} />
           {recent.length > 0 && <SectionTitle title={t('progress.recent')} />}
-          {recent.map((row) => (
-            <Row
-              key={row.surah}
-              title={surahName(row.surah)}
-              detail={t('progress.masteredOf', { mastered: row.mastered, total: row.ayahCount })}
-              leading={<MasteryStar mastery={row} size={42} />}
-              trailing={<Text variant="heading">{percent(masteredPercent(row))}</Text>}
-              onPress={() => open(row.surah)}
-            />
-          ))}
+          {recent.map((surah) => {
+            const counts = tally(data.levels, wholeSurah(surah));
+            return (
+              <Row
+                key={surah}
+                title={surahName(surah)}
+                detail={masteryDetail(counts)}
+                leading={<MasteryStar number={surah} size={42} {...counts} />}
+                trailing={<Text variant="heading">{percent(masteredPercent(counts))}</Text>}
+                onPress={() => navigation.navigate('Surah', { surah })}
+              />
+            );
+          })}
           <SectionTitle title={t('progress.map')} />
-          <HifzMap mastery={data.mastery} onOpen={open} />
+          <HifzMap levels={data.levels} />
+          <KnownRow />
           <SectionTitle title={t('progress.milestones')} />
           {data.milestones.map(({ code, achievedAt }) => {
             const title = t(`milestones.${code}`);

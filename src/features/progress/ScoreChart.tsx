@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-wagmi-charts';
 import { dayAndTime, percent, shortDate } from '../../i18n/format';
+import { Directed } from '../../ui/direction';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
@@ -57,37 +58,42 @@ export function ScoreChart({ scores }: { scores: Score[] }) {
           {dayAndTime(shown.createdAt)}
         </Text>
       </View>
-      <View style={styles.plot} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
-        {[100, (100 + floor) / 2, floor].map((score) => (
-          <View key={score} style={[styles.gridLine, { top: yOf(score), borderColor: colours.rule }]}>
-            <Text variant="caption" colour="muted" allowFontScaling={false} style={styles.axis}>
-              {percent(score)}
-            </Text>
-          </View>
-        ))}
-        {width > 0 && (
-          <LineChart.Provider data={data} yRange={{ min: floor, max: 100 }} onCurrentIndexChange={setTouched}>
-            <LineChart width={width} height={HEIGHT + LIBRARY_FOOT} yGutter={GUTTER}>
-              <LineChart.Path color={colours.accent} width={2} pathProps={{ isTransitionEnabled: false }} />
-              <LineChart.CursorCrosshair color={colours.gilt} minDurationMs={150} />
-            </LineChart>
-          </LineChart.Provider>
-        )}
-        {scores.length <= MOST_DOTS &&
-          scores.map(({ score }, index) => (
-            <View
-              key={index}
-              style={[styles.dot, { left: xOf(index), top: yOf(score), backgroundColor: colours.accent }]}
-            />
+      <Directed direction="ltr">
+        <View
+          style={styles.plot}
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        >
+          {[100, (100 + floor) / 2, floor].map((score) => (
+            <View key={score} style={[styles.gridLine, { top: yOf(score), borderColor: colours.rule }]}>
+              <Text variant="caption" colour="muted" allowFontScaling={false} style={styles.axis}>
+                {percent(score)}
+              </Text>
+            </View>
           ))}
-      </View>
-      <View style={[styles.dates, single && styles.oneDate]}>
-        {(single ? [first] : [first, last]).map(({ createdAt }, index) => (
-          <Text key={index} variant="caption" colour="muted">
-            {shortDate(createdAt)}
-          </Text>
-        ))}
-      </View>
+          {width > 0 && (
+            <LineChart.Provider data={data} yRange={{ min: floor, max: 100 }} onCurrentIndexChange={setTouched}>
+              <LineChart width={width} height={HEIGHT + LIBRARY_FOOT} yGutter={GUTTER}>
+                <LineChart.Path color={colours.accent} width={2} pathProps={{ isTransitionEnabled: false }} />
+                <LineChart.CursorCrosshair color={colours.gilt} minDurationMs={150} />
+              </LineChart>
+            </LineChart.Provider>
+          )}
+          {scores.length <= MOST_DOTS &&
+            scores.map(({ score }, index) => (
+              <View
+                key={index}
+                style={[styles.dot, { left: xOf(index), top: yOf(score), backgroundColor: colours.accent }]}
+              />
+            ))}
+        </View>
+        <View style={[styles.dates, single && styles.oneDate]}>
+          {(single ? [first] : [first, last]).map(({ createdAt }, index) => (
+            <Text key={index} variant="caption" colour="muted">
+              {shortDate(createdAt)}
+            </Text>
+          ))}
+        </View>
+      </Directed>
     </View>
   );
 }

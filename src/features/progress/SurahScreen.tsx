@@ -3,27 +3,30 @@ import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useProgressQuery, useScoresQuery } from '../../app/state/queries';
 import { surahName } from '../../i18n/format';
+import { wholeSurah } from '../../quran';
+import { tally } from '../../revision';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { SectionTitle } from '../../ui/Row';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { RecitationList } from '../history/RecitationList';
-import { MasteryStar } from './MasteryStar';
+import { masteryDetail, MasteryStar } from './MasteryStar';
 import { ScoreChart } from './ScoreChart';
 
 export function SurahScreen({ navigation, route }: ScreenProps<'Surah'>) {
   const { t } = useTranslation();
   const { surah } = route.params;
-  const mastery = useProgressQuery().data?.mastery[surah - 1];
+  const levels = useProgressQuery().data?.levels;
+  const counts = levels === undefined ? undefined : tally(levels, wholeSurah(surah));
   const { data: scores } = useScoresQuery(surah);
   return (
     <Screen>
       <Header
         title={surahName(surah)}
-        subtitle={mastery && t('progress.masteredOf', { mastered: mastery.mastered, total: mastery.ayahCount })}
+        subtitle={counts && masteryDetail(counts)}
         onBack={() => navigation.goBack()}
-        trailing={mastery && <MasteryStar mastery={mastery} size={46} />}
+        trailing={counts && <MasteryStar number={surah} size={46} {...counts} />}
       />
       <RecitationList
         surah={surah}

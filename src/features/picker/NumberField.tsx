@@ -1,12 +1,17 @@
-import { StyleSheet, TextInput, View } from 'react-native';
-import { ayahCount, ayahWords, isAyah, parseNumber } from '../../quran';
+import { StyleSheet, View } from 'react-native';
+import { localDigits } from '../../i18n/format';
+import { ayahWords, parseNumber, type AyahRef } from '../../quran';
 import { IconButton } from '../../ui/Button';
+import { Input } from '../../ui/Input';
 import { Text } from '../../ui/Text';
 import { size, space, typeScale } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 
 interface Props {
-  surah: number;
+  /** It runs from 1 to this. */
+  last: number;
+  /** The ayah that a number leads to, and a name for the place where the number is not enough. */
+  placeOf: (value: number) => AyahRef & { name?: string };
   label: string;
   lessLabel: string;
   moreLabel: string;
@@ -18,21 +23,21 @@ interface Props {
 /** Enough to know an ayah by, since few people know their place by its number. */
 const OPENING_WORDS = 4;
 
-export function AyahField({ surah, label, lessLabel, moreLabel, value, problem, onChange }: Props) {
+export function NumberField({ last, placeOf, label, lessLabel, moreLabel, value, problem, onChange }: Props) {
   const colours = useColours();
-  const ayah = parseNumber(value) ?? 0;
-  const last = ayahCount(surah);
-  const step = (by: number) => onChange(String(Math.min(last, Math.max(1, ayah + by))));
+  const current = parseNumber(value) ?? 0;
+  const place = current >= 1 && current <= last ? placeOf(current) : undefined;
+  const step = (by: number) => onChange(String(Math.min(last, Math.max(1, current + by))));
   return (
     <View style={[styles.field, { borderColor: colours.rule }]}>
       <View style={styles.line}>
         <Text variant="strong" style={styles.label}>
           {label}
         </Text>
-        <IconButton icon="minus" label={lessLabel} disabled={ayah <= 1} onPress={() => step(-1)} />
-        <TextInput
+        <IconButton icon="minus" label={lessLabel} disabled={current <= 1} onPress={() => step(-1)} />
+        <Input
           aria-label={label}
-          value={value}
+          value={localDigits(value)}
           onChangeText={onChange}
           inputMode="numeric"
           selectTextOnFocus
@@ -41,10 +46,10 @@ export function AyahField({ surah, label, lessLabel, moreLabel, value, problem, 
           style={[
             typeScale.title,
             styles.input,
-            { color: colours.ink, backgroundColor: colours.page, borderColor: colours[problem ? 'wrong' : 'gilt'] },
+            { backgroundColor: colours.page, borderColor: colours[problem ? 'wrong' : 'gilt'] },
           ]}
         />
-        <IconButton icon="plus" label={moreLabel} disabled={ayah >= last} onPress={() => step(1)} />
+        <IconButton icon="plus" label={moreLabel} disabled={current >= last} onPress={() => step(1)} />
       </View>
       <View style={styles.below}>
         {problem ? (
@@ -52,10 +57,17 @@ export function AyahField({ surah, label, lessLabel, moreLabel, value, problem, 
             {problem}
           </Text>
         ) : (
-          isAyah(surah, ayah) && (
-            <Text variant="quran" colour="muted" style={styles.opening}>
-              {ayahWords(surah, ayah).slice(0, OPENING_WORDS).join(' ')}
-            </Text>
+          place && (
+            <>
+              {place.name && (
+                <Text variant="detail" colour="muted">
+                  {place.name}
+                </Text>
+              )}{' '}
+              <Text variant="quran" colour="muted" style={styles.opening}>
+                {ayahWords(place.surah, place.ayah).slice(0, OPENING_WORDS).join(' ')}
+              </Text>
+            </>
           )
         )}
       </View>
@@ -69,5 +81,5 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   input: { width: 84, minHeight: size.button, textAlign: 'center', borderWidth: 1, borderRadius: size.radius },
   below: { minHeight: typeScale.quran.lineHeight, justifyContent: 'center' },
-  opening: { writingDirection: 'rtl', textAlign: 'right', paddingHorizontal: space.md },
+  opening: { paddingHorizontal: space.md },
 });

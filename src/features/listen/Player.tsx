@@ -1,0 +1,137 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector, useServices } from '../../app/state/hooks';
+import { i18n } from '../../i18n';
+import { pair, surahName } from '../../i18n/format';
+import type { ListenItem } from '../../playback';
+import { indexOfAyah, inPassage, juzOf, juzPassage, sameAyah, type AyahRef } from '../../quran';
+import { Notice } from '../../ui/Notice';
+import { Dock } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
+import type { LookOf } from '../mushaf/looks';
+import { Mushaf } from '../mushaf/Mushaf';
+import { Transport } from './Transport';
+
+const { t: translate } = i18n;
+
+/** A longer playlist is shown a juz at a time. */
+const AYAHS_SHOWN = 600;
+
+const itemName = ({ ayah, basmala }: ListenItem) =>
+  basmala ? translate('listen.basmala') : translate('mushaf.ayah', { ayah });
+
+const describe = (item: ListenItem) => ({
+  title: pair(surahName(item.surah), itemName(item)),
+  artist: translate('listen.reciter'),
+});
+
+function Place() {
+  const { t } = useTranslation();
+  const { current, pass, repeat, inGap } = useAppSelector(({ player }) => player.queue);
+  const { repeatCount, ayahRepeats } = useAppSelector(({ settings }) => settings);
+  const parts: string[] | null = current && [
+    inGap ? t('listen.yourTurn') : itemName(current),
+    ...(ayahRepeats > 1 && !current.basmala ? [t('listen.repeatOf', { repeat, total: ayahRepeats })] : []),
+    ...(repeatCount === 1
+      ? []
+      : [t('listen.pass', { pass, total: repeatCount === 'forever' ? t('listen.forever') : repeatCount })]),
+  ];
+  return (
+    <Text role="status" variant="label" colour="muted">
+      {parts?.reduce((line, part) => pair(line, part))}
+    </Text>
+  );
+}
+
+interface Props {
+  /** In order, and never empty. */
+  playlist: readonly AyahRef[];
+  aboveTabs?: boolean;
+  /** Shares a line with the name of what is playing. */
+  beside?: ReactNode;
+  below?: ReactNode;
+}
+
+/** The pages of a playlist, and the controls that play it. */
+export function Player({ playlist, aboveTabs, beside, below }: Props) {
+  const { t } = useTranslation();
+  const { listenQueue, library } = useServices();
+  const { status, current, failure } = useAppSelector(({ player }) => player.queue);
+  const [compared, setCompared] = useState<AyahRef>();
+
+  const start = useCallback(() => {
+    const { repeatCount, ayahRepeats, listenGap: gap, playbackSpeed: speed } = library.settings;
+    listenQueue.play({ ayahs: playlist, repeatCount, ayahRepeats, gap, speed, describe });
+  }, [library, listenQueue, playlist]);
+
+  const playFrom = useCallback(
+    (ayah: AyahRef) => {
+      if (listenQueue.state.status === 'idle') start();
+      listenQueue.jumpTo(ayah);
+    },
+    [listenQueue, start],
+  );
+
+  const indexes = useMemo(() => new Set(playlist.map(indexOfAyah)), [playlist]);
+  const playing = current && indexes.has(indexOfAyah(current)) ? current : null;
+  const lookOf = useCallback<LookOf>(
+    (item) => {
+      if (!indexes.has(indexOfAyah(item))) return { dimmed: true };
+      return {
+        highlighted: playing !== null && !playing.basmala && sameAyah(item, playing),
+        label: item.kind === 'marker' ? t('listen.playFrom', { ayah: item.ayah }) : undefined,
+        onPress: playFrom,
+        onLongPress: setCompared,
+      };
+    },
+    [indexes, playing, playFrom, t],
+  );
+
+  const place = playing ?? playlist[0] ?? { surah: 1, ayah: 1 };
+  const juz = playlist.length > AYAHS_SHOWN ? juzOf(place.surah, place.ayah) : null;
+  const shown = useMemo(() => {
+    const part = juz && juzPassage(juz);
+    return part ? playlist.filter((ayah) => inPassage(part, ayah)) : playlist;
+  }, [playlist, juz]);
+
+  return (
+    <>
+      <Mushaf
+        ayahs={shown}
+        focus={playing ?? { ...place, last: shown.at(-1) }}
+        basmalaHighlighted={playing?.basmala}
+        lookOf={lookOf}
+      />
+      <Dock aboveTabs={aboveTabs}>
+        {failure && (
+          <Notice
+            problem
+            icon={failure === 'offline' ? 'offline' : undefined}
+            message={t(failure === 'offline' ? 'listen.offline' : `failure.${failure}`)}
+          />
+        )}
+        <View style={styles.status}>
+          <Place />
+          {beside}
+        </View>
+        <Transport status={status} onStart={start} />
+        {below}
+      </Dock>
+      {compared && <LookAlikesSheet ayah={compared} onClose={() => setCompared(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 44,
+    marginVertical: -space.sm,
+  },
+});

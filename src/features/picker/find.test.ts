@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { passageIn } from '../../quran';
+import { find } from './find';
+
+test('a bare number is looked up in the open list', () => {
+  assert.deepEqual(find('٥٠', 'surah').found, [{ surah: 50 }]);
+  assert.deepEqual(find('٥٠', 'page').found[0], { division: { unit: 'page', first: 50, last: 50 } });
+  assert.deepEqual(find('31', 'juz'), { found: [], problem: 'missing' });
+  assert.deepEqual([find('', 'surah').found.length, find(' ', 'quarter').found.length], [114, 240]);
+});
+
+test('a typed passage is found in any list, in the unit that was typed', () => {
+  assert.deepEqual(find('Al-Baqarah 1-5', 'juz').found, [{ passage: passageIn(2, 1, 5) }]);
+  assert.deepEqual(find('pages 582-604', 'surah').found, [{ division: { unit: 'page', first: 582, last: 604 } }]);
+  assert.deepEqual(find('yaseen', 'page').found[0], { surah: 36 });
+  assert.deepEqual(find('Al-Ikhlas 1-4', 'surah').found, [{ surah: 112 }]);
+  assert.deepEqual([find('2:300', 'surah').problem, find('2:9-5', 'surah').problem], ['missing', 'backwards']);
+});
