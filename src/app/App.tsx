@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { currentLanguage } from '../i18n';
+import { currentLanguage, i18n } from '../i18n';
 import { WRITING } from '../i18n/languages';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { openServices } from '../services';
@@ -31,9 +31,11 @@ export function App() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
-        <Mirrored>
-          <Startup />
-        </Mirrored>
+        <I18nextProvider i18n={i18n}>
+          <Mirrored>
+            <Startup />
+          </Mirrored>
+        </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -3,7 +3,7 @@ import { Platform, Text as NativeText, type TextProps, type TextStyle } from 're
 import { currentLanguage } from '../i18n';
 import type { Direction } from '../i18n/languages';
 import { useDirection } from './direction';
-import { typeScale, urduTypeScale, type ColourName } from './theme';
+import { typeScale, typeScales, type ColourName } from './theme';
 import { useColours } from './use-theme';
 
 /** Text in a bar that does not scroll grows less with the system's text size, to leave room for the page. */
@@ -24,7 +24,7 @@ function flow(writingDirection: Direction, layout: Direction): TextStyle {
 export function Text({ variant = 'body', colour = 'ink', centred, style, ...rest }: Props) {
   const colours = useColours();
   const layout = useDirection();
-  const type = (currentLanguage() === 'ur' ? urduTypeScale : typeScale)[variant];
+  const type = typeScales[currentLanguage()][variant];
   const mostGrowth = use(InFixedBar) ? 1.3 : typeScale[variant].fontSize > 20 ? 1.5 : 2;
   return (
     <NativeText

@@ -81,12 +81,20 @@ export const typeScale = {
   quran: { fontFamily: fonts.quran, fontSize: 22, lineHeight: 44 },
 } as const;
 
-/** Urdu's titles are in Nastaliq, whose words slope and so need tall lines. */
-export const urduTypeScale = {
+/** Arabic letters and digits are smaller than Latin ones of the same size. */
+const arabicTypeScale = {
   ...typeScale,
+  caption: { ...typeScale.caption, fontSize: 13, lineHeight: 20 },
+} as const;
+
+/** Urdu's titles are in Nastaliq, whose words slope and so need tall lines. */
+const urduTypeScale = {
+  ...arabicTypeScale,
   title: { fontFamily: fonts.urduDisplay, fontSize: 24, lineHeight: 56 },
   heading: { fontFamily: fonts.urduDisplay, fontSize: 18, lineHeight: 42 },
 } as const;
+
+export const typeScales = { en: typeScale, id: typeScale, ar: arabicTypeScale, ur: urduTypeScale };
 
 export const space = { xs: 4, sm: 8, md: 12, gutter: 20, lg: 16, xl: 24, xxl: 32 } as const;
 

@@ -73,6 +73,8 @@ function Pages({ ayahs, focus, basmalaHighlighted, lookOf, live, frame }: Props 
   return (
     <FlatList
       ref={list}
+      // So that a keyboard can scroll a page whose words are hidden.
+      tabIndex={0}
       data={pages}
       keyExtractor={keyOf}
       getItemLayout={getItemLayout}

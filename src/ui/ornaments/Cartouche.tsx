@@ -32,5 +32,5 @@ export function Cartouche({ fill, line, endWidth = 20 }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', pointerEvents: 'none' },
   // The overlap hides the seams at fractional pixel widths.
-  middle: { flex: 1, marginHorizontal: -0.5, borderTopWidth: 1, borderBottomWidth: 1 },
+  middle: { flex: 1, marginHorizontal: -1, borderTopWidth: 1, borderBottomWidth: 1 },
 });
