@@ -1,4 +1,4 @@
-import { ayahEntries, compareAyahs, everydayWords, passageAyahs, passageBetween, sameAyah } from '../quran';
+import { ayahEntries, compareAyahs, everydayWords, passageAyahs, passageBetween, sameAyah, type WordRef } from '../quran';
 import { stands, type Evidence, type ExtraEvidence, type WordEvidence } from './evidence';
 import { accepts } from './modes';
 import type { Choices, ClarityLevel, Grade, JudgedMark, Mark, Mode } from './types';
@@ -12,10 +12,12 @@ const ENDING_ACCEPTS = 0.05;
 
 const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
 
-function wordMark(word: WordEvidence, spelling: string, mode: Mode): Mark {
+const entryOf = ({ surah, ayah, wordIndex }: WordRef) => ayahEntries(surah, ayah)[wordIndex - 1]!;
+
+export function wordMark(word: WordEvidence, spelling: string, mode: Mode, entry?: number): Mark {
   const { surah, ayah, wordIndex, span } = word;
   const isMistake = ({ letters }: { letters: string }) =>
-    !accepts(mode, ayahEntries(surah, ayah)[wordIndex - 1]!, letters);
+    !accepts(mode, entry ?? entryOf(word), letters);
   const said = word.doubts?.find(stands);
   const type = !span || said?.letters === '' ? 'missed' : said && isMistake(said) ? 'wrong' : 'ok';
   const [segStartMs = null, segEndMs = null] = type === 'missed' ? [] : (span ?? []);
