@@ -1,8 +1,8 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
-import { ayahName } from '../../i18n/format';
+import { StyleSheet, View } from 'react-native';
+import { ayahName, pair } from '../../i18n/format';
 import { ayahMarker, ayahWords, differenceBetween, type AyahRef } from '../../quran';
+import { Directed } from '../../ui/direction';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
@@ -12,7 +12,7 @@ function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; c
   const colours = useColours();
   const words = ayahWords(ayah.surah, ayah.ayah);
   const different = words.filter((_, index) => differs[index]).join(' ');
-  const marked = [styles.marked, { backgroundColor: colours.giltWash, color: colours.giltInk }];
+  const marked = { backgroundColor: colours.giltWash, borderColor: colours.giltInk };
   return (
     <View style={styles.ayah}>
       <View style={[styles.name, { borderColor: colours.rule }]}>
@@ -25,17 +25,24 @@ function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; c
           {ayahName(ayah)}
         </Text>
       </View>
-      <Text
-        variant="quran"
-        centred
-        style={styles.text}
-        accessibilityHint={different ? t('lookAlikes.differs', { words: different }) : undefined}
+      <Directed
+        direction="rtl"
+        accessible
+        role="img"
+        aria-label={different ? pair(words.join(' '), t('lookAlikes.differs', { words: different })) : words.join(' ')}
+        style={styles.words}
       >
-        {words.map((word, index) => (
-          <Fragment key={index}>{differs[index] ? <NativeText style={marked}>{word}</NativeText> : word} </Fragment>
+        {[...words, ayahMarker(ayah.ayah)].map((word, index) => (
+          <Text
+            key={index}
+            variant="quran"
+            colour={index === words.length ? 'giltInk' : 'ink'}
+            style={[styles.word, differs[index] && marked]}
+          >
+            {word}
+          </Text>
         ))}
-        {ayahMarker(ayah.ayah)}
-      </Text>
+      </Directed>
     </View>
   );
 }
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', borderWidth: 1 },
   ayah: { flex: 1 },
   name: { padding: space.sm, borderBottomWidth: 1 },
-  text: { fontSize: 20, lineHeight: 44, padding: space.sm, writingDirection: 'rtl' },
-  marked: { textDecorationLine: 'underline' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: space.sm },
+  // A border, since an underline would run through the vowels below the letters.
+  word: { fontSize: 20, lineHeight: 42, paddingHorizontal: 3, borderBottomWidth: 2, borderColor: 'transparent' },
 });

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { number } from '../../i18n/format';
 import { Icon, type IconName } from '../../ui/Icon';
 import { fonts, type ColourName } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
@@ -27,7 +28,7 @@ export function Sign({ mark, size }: { mark: keyof typeof SIGNS; size: number })
 /** Everything that is drawn around a word. None of it takes up room on the line. */
 export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: number; width: number }) {
   const colours = useColours();
-  const { mark, selected, endingWrong, heat } = look;
+  const { mark, selected, endingWrong, prompted, heat } = look;
   const stroke = Math.max(1.5, fontSize / 12);
   const sign = fontSize * 0.62;
   return (
@@ -46,9 +47,8 @@ export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: num
           <View style={[styles.strike, { height: stroke * 0.7, backgroundColor: colours.missed }]} />
         </>
       )}
-      {mark === 'prompted' && (
-        <View style={[styles.box, { backgroundColor: colours.giltWash, borderColor: colours.gilt, borderWidth: 1 }]} />
-      )}
+      {mark === 'prompted' && <View style={[styles.box, { backgroundColor: colours.giltWash }]} />}
+      {prompted && <View style={[styles.box, { borderColor: colours.gilt, borderWidth: stroke }]} />}
       {heat && (
         <>
           <View style={[styles.box, { backgroundColor: colours.wrong, opacity: 0.12 * heat }]} />
@@ -128,7 +128,7 @@ export function ExtraChip({ extra, fontSize, height, x }: ChipProps) {
             allowFontScaling={false}
             style={{ fontFamily: fonts.strong, fontSize: tall * 0.7, lineHeight: tall, color: colours.page }}
           >
-            {extra.count}
+            {number(extra.count)}
           </Text>
         )}
       </Pressable>

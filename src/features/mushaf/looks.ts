@@ -17,6 +17,8 @@ export interface Look {
   selected?: boolean;
   mark?: MarkLook;
   endingWrong?: boolean;
+  /** Framed in gold, whatever its mark. */
+  prompted?: boolean;
   /** For a screen reader, where it differs from the word itself. */
   label?: string;
   /** A word is drawn again only when its look changes, so these should be the same functions each time. */

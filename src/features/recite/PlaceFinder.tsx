@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ayahName, pair } from '../../i18n/format';
 import { indexOfAyah, juzOf, pageOf, type AyahRef } from '../../quran';
@@ -5,6 +6,9 @@ import { Message } from '../../ui/Message';
 import { SectionTitle } from '../../ui/Row';
 import { Body } from '../../ui/Screen';
 import { SurahRow } from '../common/SurahRow';
+
+/** The next word usually settles it, and a list that flashes up would only distract. */
+const WAIT_MS = 1500;
 
 interface Props {
   listening: boolean;
@@ -15,7 +19,13 @@ interface Props {
 /** Stands where the page will be, until the place is known. It shows no text, which would be a prompt. */
 export function PlaceFinder({ listening, candidates, onChoose }: Props) {
   const { t } = useTranslation();
-  if (candidates.length === 0) {
+  const [stood, setStood] = useState<AyahRef[]>([]);
+  useEffect(() => {
+    const timer = setTimeout(() => setStood(candidates), WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [candidates]);
+
+  if (candidates.length === 0 || (listening && stood.length === 0)) {
     return (
       <Body>
         <Message

@@ -93,6 +93,7 @@ export class LivePage implements LiveLooks {
         ...(this.prompted.has(key) && {
           hidden: false,
           mark: 'prompted',
+          prompted: true,
           label: spoken('prompted', wordText(wordOfKey(key))),
         }),
         ...this.faults.get(key),

@@ -8,6 +8,8 @@ import { Teacher } from './teacher';
 import { ayahsWithGivenWords } from './turns';
 import type { TakeControl } from './use-take';
 
+const NONE: AyahRef[] = [];
+
 interface Question {
   answer(ayah: AyahRef): void;
   withdraw(): void;
@@ -19,13 +21,22 @@ export function useFollowing(take: TakeControl, picked: Turn | null, peeking: bo
   const [followed, setFollowed] = useState<{ turn: Turn; teacher: Teacher }>();
   const [candidates, setCandidates] = useState<AyahRef[]>([]);
   const question = useRef<Question>(null);
+  /** A tap that comes after Stop, but before the engine has asked. */
+  const earlyAnswer = useRef<AyahRef>(null);
+  const hasLeft = useRef(false);
   const { stage, current } = take;
   const { revealAsIRecite, mode } = settings;
   const active = stage.name === 'ready' || stage.name === 'countdown' ? undefined : followed;
   const turn = picked ?? active?.turn;
 
   // Leaving without an answer keeps the take among the unfinished ones.
-  useEffect(() => () => question.current?.withdraw(), []);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => {
+      hasLeft.current = true;
+      question.current?.withdraw();
+    };
+  }, []);
 
   useEffect(() => {
     if (!turn || stage.name !== 'recording') return;
@@ -49,6 +60,7 @@ export function useFollowing(take: TakeControl, picked: Turn | null, peeking: bo
       setCandidates([]);
     }
     setCandidates([]);
+    earlyAnswer.current = null;
     if (picked) follow(picked);
     else setFollowed(undefined);
 
@@ -58,18 +70,21 @@ export function useFollowing(take: TakeControl, picked: Turn | null, peeking: bo
       onCandidates: setCandidates,
       ask: (ayahs) =>
         new Promise((answer, refuse) => {
+          if (earlyAnswer.current) return answer(earlyAnswer.current);
           question.current = { answer, withdraw: () => refuse(new Error('No place was chosen.')) };
-          setCandidates(ayahs);
+          if (hasLeft.current) question.current.withdraw();
+          else setCandidates(ayahs);
         }),
     });
   }
 
   function choose(ayah: AyahRef) {
-    if (question.current) question.current.answer(ayah);
-    else current()?.choose(ayah);
+    earlyAnswer.current = ayah;
+    question.current?.answer(ayah);
+    current()?.choose(ayah);
     question.current = null;
     setCandidates([]);
   }
 
-  return { turn, teacher: active?.teacher, candidates: stage.name === 'ready' ? [] : candidates, begin, choose };
+  return { turn, teacher: active?.teacher, candidates: stage.name === 'ready' ? NONE : candidates, begin, choose };
 }

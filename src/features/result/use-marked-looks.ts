@@ -56,7 +56,8 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
 
       const verdict = verdictOf(entry);
       return {
-        mark: MARK_LOOKS[verdict] ?? (entry.prompted ? 'prompted' : undefined),
+        mark: MARK_LOOKS[verdict],
+        prompted: entry.prompted,
         endingWrong: entry.mark.endingWrong,
         selected: entry === selected,
         label: verdict === 'ok' ? undefined : t('marks.spoken', { mark: t(`marks.${verdict}`), word: item.text }),
