@@ -4,11 +4,10 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { currentLanguage, i18n } from '../i18n';
-import { WRITING } from '../i18n/languages';
+import { i18n } from '../i18n';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { openServices } from '../services';
-import { Directed } from '../ui/direction';
+import { InLanguageDirection } from '../ui/direction';
 import { Loading, Message } from '../ui/Message';
 import { Screen } from '../ui/Screen';
 import { ChosenTheme, useScheme } from '../ui/use-theme';
@@ -32,21 +31,12 @@ export function App() {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <Mirrored>
+          <InLanguageDirection style={{ flex: 1 }}>
             <Startup />
-          </Mirrored>
+          </InLanguageDirection>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  );
-}
-
-function Mirrored({ children }: { children: ReactNode }) {
-  useTranslation();
-  return (
-    <Directed direction={WRITING[currentLanguage()].direction} style={{ flex: 1 }}>
-      {children}
-    </Directed>
   );
 }
 

@@ -42,6 +42,14 @@ export function dayName(when: number | string): string {
 
 export const longDate = (day: string) => formatDate(dateOf(day), { weekday: 'long', day: 'numeric', month: 'long' });
 
+export function dateRange(from: string, to: string): string {
+  const year = from.slice(0, 4) === to.slice(0, 4) ? undefined : 'numeric';
+  return t('passage.across', {
+    from: formatDate(dateOf(from), { day: 'numeric', month: 'short', year }),
+    to: formatDate(dateOf(to), { day: 'numeric', month: 'short', year: 'numeric' }),
+  });
+}
+
 export const weekdayInitial = (day: string) => formatDate(dateOf(day), { weekday: 'narrow' });
 
 export const timeOfDay = (when: Date | number) => formatDate(when, { hour: 'numeric', minute: '2-digit' });
@@ -76,7 +84,9 @@ export function timeLeft(seconds: number): string {
 
 export function surahName(surah: number): string {
   const { nameArabic, nameTranslit } = getSurah(surah);
-  return { en: nameTranslit, ar: nameArabic, ur: nameArabic, id: inIndonesian(surah).name }[currentLanguage()];
+  // The data spells a final hamza as it is after the word سورة. Alone, the names are سبأ and النبأ.
+  const arabic = nameArabic.replace(/إ$/, 'أ');
+  return { en: nameTranslit, ar: arabic, ur: arabic, id: inIndonesian(surah).name }[currentLanguage()];
 }
 
 /** Readers of Arabic and Urdu know a surah by its Arabic name alone. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
+import { InLanguageDirection } from './direction';
 import { InFixedBar, Text } from './Text';
 import { column, space } from './theme';
 import { useColours } from './use-theme';
@@ -22,7 +23,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colours.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1, minHeight: top + space.xl }} />
-        <View style={[column, styles.sheet, { backgroundColor: colours.ground, borderColor: colours.gilt }]}>
+        {/* A sheet can be opened from a part that keeps one direction, such as the playback controls. */}
+        <InLanguageDirection
+          style={[column, styles.sheet, { backgroundColor: colours.ground, borderColor: colours.gilt }]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
@@ -32,7 +36,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
             <InFixedBar value={false}>{children}</InFixedBar>
           </ScrollView>
-        </View>
+        </InLanguageDirection>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
-import type { Direction } from '../i18n/languages';
+import { currentLanguage } from '../i18n';
+import { WRITING, type Direction } from '../i18n/languages';
 
 const DirectionContext = createContext<Direction>('ltr');
 
@@ -18,4 +20,10 @@ export function Directed({ direction, style, ...rest }: ViewProps & { direction:
       <View {...rest} {...directed} />
     </DirectionContext>
   );
+}
+
+export function InLanguageDirection(props: ViewProps) {
+  // Draws again when the language changes.
+  useTranslation();
+  return <Directed direction={WRITING[currentLanguage()].direction} {...props} />;
 }
