@@ -82,6 +82,13 @@ export class Expectations {
     return (this.script.words[position]?.wordIndex ?? 1) === 1;
   }
 
+  /** Where the ayah after this position's starts. */
+  ayahAfter(position: number): number {
+    do position++;
+    while (!this.startsAyah(position));
+    return position;
+  }
+
   wrong(position: number, { entry, letters }: Utterance): number {
     if (entry === undefined) return COSTS.slip;
     const word = this.quran.wordOf(entry);
@@ -117,7 +124,8 @@ export class Expectations {
     const leaves = (from >= start && to < start) || (from <= end && to >= end);
     const away = Math.max(start - to, to - end);
     const leaving = leaves ? COSTS.leavePassage + Math.min(away * COSTS.wordAway, COSTS.missPassage) : 0;
-    if (to >= from) return this.skip(from, to) + leaving + (from <= start && to >= end ? COSTS.missPassage : 0);
+    const missesStart = (from < start && to > start) || (from === start && to >= end);
+    if (to >= from) return this.skip(from, to) + leaving + (missesStart ? COSTS.missPassage : 0);
     const distance = Math.log(from - to) * (this.startsAyah(to) ? 0.5 : COSTS.skipDistance);
     return (afterBreath ? COSTS.goBackAfterBreath : COSTS.goBack) + distance + leaving;
   }

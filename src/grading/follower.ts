@@ -50,6 +50,9 @@ const WORDS_AHEAD = 3;
 const BREATH_FRAMES = 9;
 /** What is older than this no longer changes. */
 const SETTLE_FRAMES = 150;
+/** Nor does what is older than this, once no path near the best one disputes it. */
+const SOONEST_SETTLE_FRAMES = 40;
+const DISPUTE_BEAM = 20;
 
 /** A beam search for what the reciter is saying: the text, with jumps, asides and any other word of the Quran. */
 export class Follower {
@@ -182,6 +185,10 @@ export class Follower {
         continue;
       begin('text', to, tree, LENIENCY * expect.move(position, to, this.afterBreath(gap, frame)), least);
     }
+    // The commonest long skip. Through the lexicon it would be found only if every sound of its first word were clear.
+    const nextAyah = inContention && expect.startsAyah(position) && expect.ayahAfter(position);
+    if (nextAyah && expect.isGraded(nextAyah))
+      begin('text', nextAyah, expect.tree(nextAyah)!, LENIENCY * expect.skip(position, nextAyah), -Infinity);
   }
 
   private endWords(path: Path): void {
@@ -219,13 +226,18 @@ export class Follower {
 
   /** Commits to the best path's older steps, and drops the paths that disagree. */
   private settle(): void {
-    const olderPart = (history: History | undefined) => {
-      while (history && history !== this.settled && history.lastFrame > this.frame - SETTLE_FRAMES)
-        history = history.previous;
+    const olderPart = ({ history }: Path, age: number) => {
+      while (history && history !== this.settled && history.lastFrame > this.frame - age) history = history.previous;
       return history;
     };
-    const agreed = olderPart(this.paths[0]!.history);
-    this.paths = this.paths.filter((path) => olderPart(path.history) === agreed);
+    const best = this.paths[0]!;
+    const recent = olderPart(best, SOONEST_SETTLE_FRAMES);
+    const undisputed = this.paths.every(
+      (path) => path.score < best.score - DISPUTE_BEAM || olderPart(path, SOONEST_SETTLE_FRAMES) === recent,
+    );
+    const age = undisputed ? SOONEST_SETTLE_FRAMES : SETTLE_FRAMES;
+    const agreed = olderPart(best, age);
+    this.paths = this.paths.filter((path) => olderPart(path, age) === agreed);
     this.emitUpTo(agreed);
   }
 
