@@ -18,9 +18,13 @@ import { KnownScreen } from '../features/plan/KnownScreen';
 import { LearnScreen } from '../features/plan/LearnScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
 import { JuzScreen } from '../features/progress/JuzScreen';
+import { AddProfileScreen } from '../features/profiles/AddProfileScreen';
+import { ProfileScreen } from '../features/profiles/ProfileScreen';
+import { ProfilesScreen } from '../features/profiles/ProfilesScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
 import { JustReciteScreen, ReciteScreen } from '../features/recite/ReciteScreen';
+import { ReportScreen } from '../features/report/ReportScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
 import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -105,6 +109,10 @@ export function Navigation() {
         <Stack.Screen name="Result" getComponent={() => ResultScreen} />
         <Stack.Screen name="Surah" getComponent={() => SurahScreen} />
         <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
+        <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <Stack.Screen name="AddProfile" getComponent={() => AddProfileScreen} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

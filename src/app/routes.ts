@@ -42,6 +42,10 @@ export type StackRoutes = {
   Surah: { surah: number };
   Juz: { juz: number };
   SelfCheck: undefined;
+  Profiles: undefined;
+  AddProfile: undefined;
+  Profile: { id: string };
+  Report: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

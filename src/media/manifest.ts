@@ -1,19 +1,16 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { Failure } from '../platform/failure';
 
 export const MODEL_KINDS = ['words', 'endings'] as const;
 export type ModelKind = (typeof MODEL_KINDS)[number];
 
 const modelEntry = z.object({
-  version: z.string().min(1),
-  url: z.string().min(1),
-  sizeBytes: z.number().int().positive(),
-  sha256: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/i)
-    .toLowerCase(),
+  version: z.string().check(z.minLength(1)),
+  url: z.string().check(z.minLength(1)),
+  sizeBytes: z.int().check(z.positive()),
+  sha256: z.string().check(z.regex(/^[0-9a-f]{64}$/i), z.toLowerCase()),
 });
-const manifest = z.object({ words: modelEntry, endings: modelEntry.optional() });
+const manifest = z.object({ words: modelEntry, endings: z.optional(modelEntry) });
 
 export type ModelEntry = z.infer<typeof modelEntry>;
 export type Manifest = z.infer<typeof manifest>;

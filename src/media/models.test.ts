@@ -3,11 +3,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { test, type TestContext } from 'node:test';
+import fc from 'fast-check';
 import { FakeDevice, until } from '../../test/platform/support/device';
 import { Disk, sha256 } from '../../test/platform/support/disk';
 import { listen } from '../../test/support/server';
 import { rangeFetcher } from '../platform/fetch-range.web';
 import { httpMediaSource, Models, PATIENCE, type ModelRecord, type ModelStatus } from '.';
+import { parseManifest } from './manifest';
 
 const MB = 2 ** 20;
 const MODEL = randomBytes(9 * MB);
@@ -52,7 +54,10 @@ async function setUp(t: TestContext, stallMs = 5000) {
         patience: { stallMs, retryDelaysMs: PATIENCE.retryDelaysMs.map(() => 1) },
         records: {
           load: async (kind) => world.records[kind] ?? {},
-          save: async (kind, record) => void (world.records[kind] = record),
+          async save(kind, record) {
+            world.disk.beforeChange?.(`save ${JSON.stringify(record)}`);
+            world.records[kind] = record;
+          },
         },
         tryModel: async () => assert.ok(world.canLoad),
       });
@@ -312,4 +317,47 @@ test('removing a model stops its download and leaves no file', async (t) => {
   await world.models.remove('words');
   assert.equal(world.status().state, 'absent');
   assert.deepEqual(await world.disk.list('models'), []);
+});
+
+for (const fault of ['killing the app', 'failing the write'] as const) {
+  test(`${fault} at every step of an update leaves a whole model, and the update can be finished`, async (t) => {
+    const old = randomBytes(1000);
+    for (let steps = 0, left = -1; left < 0; steps++) {
+      const world = await setUp(t);
+      world.model = old;
+      await world.download();
+      world.model = UPDATE;
+      left = steps;
+      let last = '';
+      world.disk.beforeChange = (step) => {
+        // How many pieces a range arrives in is the network's affair, so the first stands for all.
+        const isNew = !/onnx\./.test(step) || last !== step;
+        last = step;
+        if ((isNew && left-- === 0) || (left < 0 && fault === 'killing the app')) throw new Error('ENOSPC');
+      };
+      await world.download();
+      world.disk.beforeChange = undefined;
+      assert.ok([old, UPDATE].map(sha256).includes(await world.disk.sha256(world.models.installedFile('words')!)));
+      await world.start();
+      assert.ok(world.status().installed, `step ${steps}`);
+      assert.equal((await world.download()).state, 'ready', `step ${steps}`);
+      await world.assertInstalled(UPDATE);
+    }
+  });
+}
+
+test('fuzzed: a manifest is refused as the server’s fault, or gives a size and a checksum that are safe to use', () => {
+  const field = <T>(good: T) =>
+    fc.oneof({ arbitrary: fc.constant(good), weight: 3 }, { arbitrary: fc.jsonValue(), weight: 1 });
+  const entry = fc.record({ version: field('1'), url: field('a'), sizeBytes: field(1), sha256: field('A'.repeat(64)) });
+  const property = fc.property(fc.oneof(fc.jsonValue(), fc.record({ words: entry })), (json) => {
+    let words;
+    try {
+      ({ words } = parseManifest(json));
+    } catch (error) {
+      return assert.equal(error.code, 'server');
+    }
+    assert.ok(Number.isSafeInteger(words.sizeBytes) && words.sizeBytes > 0 && /^[0-9a-f]{64}$/.test(words.sha256));
+  });
+  fc.assert(property, { seed: 25, numRuns: 1000 });
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
 import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type WordRef } from '../quran';
-import type { Day } from '../revision';
+import { addDays, type Day } from '../revision';
 import { gradeRecord, loadRecords, movesCards, type Grader } from './results';
 import type { Db } from './schema';
 import { readSettings } from './settings';
@@ -106,4 +106,20 @@ export async function recitation(db: Db, grade: Grader, id: string): Promise<Rec
     assistedAyahs: record.assistedAyahs,
     prompts: JSON.parse(row.prompts) as WordRef[],
   };
+}
+
+/** Oldest first, with their marks. Both days are included. */
+export async function recitationsBetween(db: Db, grade: Grader, from: Day, to: Day): Promise<Recitation[]> {
+  const rows = await db
+    .selectFrom('recitation')
+    .select('id')
+    // Wherever it was recited, a local date is within a day of the same date in UTC. This lets the index be used.
+    .where((eb) => eb.between('createdAt', Date.parse(addDays(from, -1)), Date.parse(addDays(to, 2))))
+    .where((eb) => eb.between('day', from, to))
+    .orderBy('createdAt')
+    .orderBy('seq')
+    .execute();
+  const found: (Recitation | null)[] = [];
+  for (const { id } of rows) found.push(await recitation(db, grade, id));
+  return found.filter((each) => each !== null);
 }

@@ -10,6 +10,5 @@ export type { Today } from './today';
 export type { OnProgress } from './backup/archive';
 export type { Backup } from './backup/read';
 export type { RestoreMode } from './backup/restore';
-export { backupBytes } from './backup/write';
 export { Household } from './household/household';
-export { MAX_NAME_LENGTH, MAX_PROFILES, nameProblem, tidyName, type Profile } from './household/profile';
+export { MAX_NAME_LENGTH, MAX_PROFILES, nameProblem, type NameProblem, type Profile } from './household/profile';

@@ -3,7 +3,7 @@ import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
 import type { AyahRef } from '../quran';
-import { levelsOf, type Card, type Levels } from '../revision';
+import { levelsOf, type Card, type Day, type Levels } from '../revision';
 import {
   audioFileOf,
   discardAudioBefore,
@@ -17,6 +17,7 @@ import { derive } from './derive';
 import {
   history,
   recitation,
+  recitationsBetween,
   scores,
   type HistoryQuery,
   type Recitation,
@@ -95,6 +96,10 @@ export class Library {
 
   recitation(id: string): Promise<Recitation | null> {
     return recitation(this.db, this.tools.grade, id);
+  }
+
+  between(from: Day, to: Day): Promise<Recitation[]> {
+    return recitationsBetween(this.db, this.tools.grade, from, to);
   }
 
   setChoices(id: string, choices: Choices): Promise<Recitation> {

@@ -27,10 +27,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -38,8 +40,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Square from 'lucide-react-native/icons/square';
 import Sunrise from 'lucide-react-native/icons/sunrise';
+import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -78,19 +82,23 @@ const ICONS = {
   play: Play,
   plus: Plus,
   previous: ChevronLeft,
+  print: Printer,
   private: Lock,
+  profile: UserRound,
   progress: Sprout,
   prompt: Lightbulb,
   repeat: Repeat,
   retry: RotateCcw,
   search: Search,
   settings: SlidersHorizontal,
+  share: Share2,
   show: Eye,
   shuffle: Shuffle,
   skipBack: SkipBack,
   skipForward: SkipForward,
   sound: Volume2,
   stop: Square,
+  table: Table,
   teacher: Users,
   today: Sunrise,
   voice: AudioLines,

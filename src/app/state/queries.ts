@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureCode, type FailureCode } from '../../platform/failure';
+import type { Day } from '../../revision';
 import type { Services } from '../../services';
 import type { RecitationSummary } from '../../storage';
 
@@ -43,6 +44,7 @@ export const queries = createApi({
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       weakSpots: query(({ library }) => library.weakSpots()),
       space: query(({ library }) => library.space()),
+      recitationsBetween: queryBy(({ library }, { from, to }: { from: Day; to: Day }) => library.between(from, to)),
       totals: query(({ household }) => household.totals()),
       history: build.infiniteQuery<RecitationSummary[], { surah?: number }, RecitationSummary | null>({
         infiniteQueryOptions: {
@@ -72,6 +74,7 @@ export const {
   useManifestReadQuery,
   useProgressQuery,
   useRecitationQuery,
+  useRecitationsBetweenQuery,
   useScoresQuery,
   useSpaceQuery,
   useTodayQuery,

@@ -6,6 +6,7 @@ import { Cover } from '../../ui/Cover';
 import { Star } from '../../ui/ornaments/Star';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { ProfileSwitch } from '../profiles/ProfileSwitch';
 
 interface Props {
   day: string;
@@ -40,6 +41,7 @@ export function TodayCover({ day, streak, recitedToday, recentDays }: Props) {
   const open = streak ? 'home.streakOpen' : 'home.streakNone';
   return (
     <Cover style={styles.cover}>
+      <ProfileSwitch />
       <View style={styles.top}>
         <View style={styles.text}>
           <Text variant="detail" colour="coverGilt">

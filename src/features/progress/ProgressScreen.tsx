@@ -12,6 +12,7 @@ import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
+import { useProfiles } from '../profiles/use-profiles';
 import { KnownRow } from '../plan/PlanRows';
 import { HifzMap } from './HifzMap';
 import { masteryDetail, MasteryStar } from './MasteryStar';
@@ -46,6 +47,7 @@ function Totals({ levels }: { levels: Levels }) {
 
 export function ProgressScreen() {
   const { t } = useTranslation();
+  const { shownName } = useProfiles();
   const navigation = useNavigation();
   const query = useProgressQuery();
   const { data } = query;
@@ -53,7 +55,7 @@ export function ProgressScreen() {
 
   return (
     <Screen>
-      <Header title={t('tabs.progress')} />
+      <Header title={t('tabs.progress')} subtitle={shownName} />
       {data ? (
         <Body>
           <Totals levels={data.levels} />

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { i18n } from '../../i18n';
-import { fileSize } from '../../i18n/format';
+import { fileSize, localDigits } from '../../i18n/format';
 import type { ModelStatus } from '../../media';
 import { CHECKS, type Check, type Finding } from '../../services';
 
@@ -29,7 +29,7 @@ function deviceName(): string {
 /** Names the kind of device, and nothing about its user. */
 export function report(findings: Findings, { installed }: ModelStatus): string {
   const model = installed
-    ? t('settings.modelInstalled', { version: installed.version, size: fileSize(installed.sizeBytes) })
+    ? t('settings.modelInstalled', { version: localDigits(installed.version), size: fileSize(installed.sizeBytes) })
     : t('settings.modelAbsent');
   const lines = CHECKS.flatMap((check) => {
     const finding = findings[check];

@@ -7,8 +7,12 @@ import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
 import { Row, SectionTitle } from '../../ui/Row';
-import { Confirm, Sheet } from '../../ui/Sheet';
+import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { BackupForm } from '../backup/BackupForm';
+import { LossSheet } from '../backup/LossSheet';
+import { RestoreSheet } from '../backup/RestoreSheet';
+import { ProfilesRow } from '../profiles/ProfilesRow';
 
 const AGES_IN_DAYS = [90, 30, 7, 0];
 
@@ -46,14 +50,26 @@ function RemoveAudio({ onClose }: { onClose: () => void }) {
 export function DataSettings() {
   const { t } = useTranslation();
   const { household } = useServices();
-  const attempt = useAttempt();
   const show = useToast();
   const { data: used } = useSpaceQuery();
-  const [sheet, setSheet] = useState<'audio' | 'erase'>();
+  const [sheet, setSheet] = useState<'backup' | 'restore' | 'audio' | 'erase'>();
   const close = () => setSheet(undefined);
   return (
     <>
       <SectionTitle title={t('settings.data')} />
+      <ProfilesRow />
+      <Row
+        title={t('backup.title')}
+        detail={t('backup.detail')}
+        trailing={<Icon name="next" colour="muted" />}
+        onPress={() => setSheet('backup')}
+      />
+      <Row
+        title={t('backup.restoreTitle')}
+        detail={t('backup.restoreDetail')}
+        trailing={<Icon name="next" colour="muted" />}
+        onPress={() => setSheet('restore')}
+      />
       <Row
         title={t('settings.space')}
         detail={used && t('settings.spaceUsed', { count: used.recordings, size: fileSize(used.audioBytes) })}
@@ -73,13 +89,19 @@ export function DataSettings() {
         trailing={<Icon name="next" colour="muted" />}
         onPress={() => setSheet('erase')}
       />
+      {sheet === 'backup' && (
+        <Sheet title={t('backup.title')} onClose={close}>
+          <BackupForm onShared={close} />
+        </Sheet>
+      )}
+      {sheet === 'restore' && <RestoreSheet onClose={close} />}
       {sheet === 'audio' && <RemoveAudio onClose={close} />}
       {sheet === 'erase' && (
-        <Confirm
+        <LossSheet
           title={t('settings.eraseTitle')}
           message={t('settings.eraseMessage')}
           confirmLabel={t('settings.eraseConfirm')}
-          onConfirm={() => attempt(household.eraseAll().then(() => show(t('settings.erased'))))}
+          onConfirm={() => household.eraseAll().then(() => show(t('settings.erased')))}
           onClose={close}
         />
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector, useAttempt, useServices, useSettings } from '../../app/state/hooks';
-import { fileSize, pair } from '../../i18n/format';
+import { fileSize, localDigits, pair } from '../../i18n/format';
 import type { ModelKind } from '../../media';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Row } from '../../ui/Row';
@@ -25,7 +25,10 @@ export function ModelRow({ kind }: { kind: ModelKind }) {
 
   function detail() {
     if (installed)
-      return t('settings.modelInstalled', { version: installed.version, size: fileSize(installed.sizeBytes) });
+      return t('settings.modelInstalled', {
+        version: localDigits(installed.version),
+        size: fileSize(installed.sizeBytes),
+      });
     return offered ? pair(t('settings.modelAbsent'), fileSize(offered.sizeBytes)) : t('settings.modelAbsent');
   }
 

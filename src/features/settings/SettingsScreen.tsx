@@ -9,6 +9,7 @@ import { Row, SectionTitle } from '../../ui/Row';
 import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useProfiles } from '../profiles/use-profiles';
 import { RecitingSettings } from '../recite/RecitingSettings';
 import { CheckingSettings } from './CheckingSettings';
 import { DataSettings } from './DataSettings';
@@ -32,10 +33,11 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const [{ theme }, updateSettings] = useSettings();
   const endingsExist = useEndingsExist();
+  const { shownName } = useProfiles();
   const navigation = useNavigation();
   return (
     <Screen>
-      <Header title={t('tabs.settings')} />
+      <Header title={t('tabs.settings')} subtitle={shownName} />
       <Body>
         <CheckingSettings endingsExist={endingsExist} />
         <SectionTitle title={t('following.title')} />

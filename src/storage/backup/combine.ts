@@ -49,15 +49,19 @@ async function copyRecord(from: Db, to: Db): Promise<void> {
 export async function combine(restored: Lineup, phone: Lineup, databases: Databases): Promise<Lineup> {
   const twins = await findTwins(restored.profiles, phone.profiles, databases);
   const profiles: StoredProfile[] = [];
+  let { currentId } = phone;
   for (const present of phone.profiles) {
     const twin = restored.profiles.find((profile) => twins.get(profile) === present);
-    if (twin) {
+    if (!present.name && (await databases.use(present.database, isUnused))) {
+      // The blank profile of a new install makes way.
+      if (twin) twins.delete(twin);
+      if (present.id === currentId) currentId = restored.currentId;
+    } else if (twin) {
       await databases.use(present.database, (from) => databases.use(twin.database, (to) => copyRecord(from, to)));
       profiles.push({ id: present.id, name: present.name || twin.name, database: twin.database });
-    } else if (present.name || !(await databases.use(present.database, isUnused))) profiles.push(present);
+    } else profiles.push(present);
   }
   profiles.push(...restored.profiles.filter((profile) => !twins.has(profile)));
   if (profiles.length > MAX_PROFILES) throw new Failure('too-many-profiles', 'Together there are too many profiles.');
-  const currentId = [phone.currentId, restored.currentId].find((id) => profiles.some((each) => each.id === id));
-  return { profiles, currentId: currentId ?? profiles[0]!.id };
+  return { profiles, currentId: profiles.find(({ id }) => id === currentId)?.id ?? profiles[0]!.id };
 }

@@ -8,6 +8,8 @@ export const FORMAT_VERSION = 1;
 /** An id becomes part of a file's name. */
 export const Id = z.string().check(z.regex(/^[\w-]{1,64}$/));
 const Count = z.int().check(z.nonnegative());
+/** In milliseconds, and within what a tar header can hold. */
+export const Time = Count.check(z.maximum(8e12));
 const Version = z.int().check(z.positive());
 
 /** The part of the manifest that every later format will keep. */
@@ -17,7 +19,7 @@ const Name = z.string().check(z.refine((name) => name === tidyName(name) && [...
 
 export const Manifest = z
   .extend(Versions, {
-    createdAt: Count.check(z.maximum(8e12)),
+    createdAt: Time,
     currentId: Id,
     profiles: z.array(z.object({ id: Id, name: Name, recitations: Count })).check(z.maxLength(MAX_PROFILES)),
   })

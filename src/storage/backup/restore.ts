@@ -5,6 +5,7 @@ import { audioFileOf, ownedRecordings } from '../audio-files';
 import type { Databases } from '../household/databases';
 import type { Lineup } from '../household/register';
 import { oweRegrade, regrade } from '../regrade';
+import type { Grader } from '../results';
 import type { Db } from '../schema';
 import type { StoreTools } from '../store';
 import { today } from '../today';
@@ -12,6 +13,7 @@ import { damaged, type Entry, type OnProgress } from './archive';
 import { combine } from './combine';
 import type { Backup } from './read';
 import { unpack } from './unpack';
+import { Passage } from './values';
 
 /** `add` keeps all that is on the phone, and where both have something, the phone's. `replace` keeps only the backup. */
 export type RestoreMode = 'add' | 'replace';
@@ -53,7 +55,23 @@ async function matchRecordings(db: Db, present: ReadonlySet<string>, files: File
   });
 }
 
-/** Checksums catch accidents. Rows that were altered along with them show when the app tries to use them. */
+/** Grades and replays the record, which also shows that every recitation in it will open. */
+async function deriveAll(db: Db, { grade, now }: StoreTools, onProgress: OnProgress): Promise<void> {
+  const unheard = db
+    .selectFrom('recitation')
+    .select('id')
+    .except(db.selectFrom('evidence').select('recitationId as id'));
+  if (await unheard.executeTakeFirst()) throw damaged('A recitation has no evidence.');
+  const gradeChecked: Grader = (evidence, mode, choices) => {
+    Passage.parse(evidence.passage);
+    return grade(evidence, mode, choices);
+  };
+  await oweRegrade(db);
+  await regrade(db, gradeChecked, ({ done, total }) => onProgress(done / total));
+  await today(db, localDay(now()));
+}
+
+/** Anything but trouble with the disk is the fault of the rows. */
 function blameBackup(error: unknown): never {
   if (error instanceof Failure && !(error.code === 'storage-failed' && /constraint/i.test(error.message))) throw error;
   throw damaged('The backup holds records that the app cannot use.', error);
@@ -67,9 +85,10 @@ export async function prepareRestore(
   backup: Backup,
   mode: RestoreMode,
   phone: Lineup,
-  { databases, newDatabase, files, grade, now }: RestoreTools,
+  tools: RestoreTools,
   onProgress: OnProgress = () => undefined,
 ): Promise<Lineup> {
+  const { databases, files } = tools;
   const onPhone = await wholeRecordings(phone, databases, files);
   const recordings = backup.recordings.filter(({ name }) => !onPhone.has(name));
   const [rowBytes, audioBytes] = [bytesIn(backup.rows), bytesIn(recordings)];
@@ -82,7 +101,7 @@ export async function prepareRestore(
 
   const restored: Lineup = { profiles: [], currentId: backup.currentId };
   for (const [index, { id, name }] of backup.profiles.entries()) {
-    const database = await newDatabase();
+    const database = await tools.newDatabase();
     const fill = (db: Db) => unpack(db, backup, index, ({ size }) => advance(size)).catch(blameBackup);
     await databases.use(database, fill, backup.schemaVersion);
     restored.profiles.push({ id, name, database });
@@ -100,11 +119,9 @@ export async function prepareRestore(
     const [start, share] = [done, bytesIn(backup.rows.filter(({ profile }) => profile === index))];
     await databases.use(database, async (db) => {
       await matchRecordings(db, present, files);
-      await oweRegrade(db);
-      await regrade(db, grade, (graded) => advance(start + (share * graded.done) / graded.total - done))
-        .then(() => today(db, localDay(now())))
-        .catch(blameBackup);
+      await deriveAll(db, tools, (fraction) => advance(start + share * fraction - done)).catch(blameBackup);
     });
   }
+  onProgress(1);
   return lineup;
 }

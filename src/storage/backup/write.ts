@@ -15,7 +15,7 @@ const PART_CHARACTERS = 250_000;
 /** About what one page's evidence takes. Only progress and the check for room rest on it. */
 const RECITATION_BYTES = 12_000;
 
-export const backupBytes = (totals: { recitations: number; audioBytes: number }, withRecordings: boolean) =>
+const backupBytes = (totals: { recitations: number; audioBytes: number }, withRecordings: boolean) =>
   totals.recitations * RECITATION_BYTES + (withRecordings ? totals.audioBytes : 0);
 
 async function writeRows(db: Db, add: (table: string, part: number, json: string) => Promise<void>): Promise<void> {

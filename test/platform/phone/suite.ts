@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
+import { existsSync, readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+import { grade } from '../../../src/grading';
 import { FOLDERS } from '../../../src/platform/types';
+import { Outbox } from '../../../src/services/outbox';
+import { Household } from '../../../src/storage';
 import { listen } from '../../support/server';
+import { tempFile } from '../../support/temp';
 import { contracts } from '../contracts';
 import { contractRoutes } from '../support/contract-routes';
 import { openPhone } from '.';
@@ -25,6 +31,47 @@ export function describePhone(os: 'android' | 'ios') {
     test('recordings, models and the database are kept out of backups', () => {
       const excluded = phone.blobUtil.excludedFromBackup.map((path) => basename(path));
       assert.deepEqual(excluded, os === 'ios' ? [...FOLDERS, 'SQLite'] : []);
+    });
+
+    test('a backup goes out through the share sheet, and comes back in through the picker', async () => {
+      const { platform, exchange } = phone;
+      const household = await Household.open({ ...platform, grade, now: Date.now });
+      const outbox = new Outbox(household, platform.files, platform.exchange, Date.now);
+      await household.add('Maryam');
+      await outbox.shareBackup(true);
+      const { name, bytes } = exchange.user.received.pop()!;
+      await household.eraseAll();
+      await outbox.empty();
+
+      assert.equal(await platform.exchange.pick(), null);
+      exchange.user.picks = tempFile(name, bytes);
+      const file = (await platform.exchange.pick())!;
+      await household.restore(await household.readBackup(file), 'add');
+      file.release();
+      assert.equal(household.current.name, 'Maryam');
+      assert.ok(existsSync(exchange.user.picks), 'the user’s own file is left alone');
+      assert.deepEqual([readdirSync(phone.pathOf('SQLite')).length, await platform.files.list('outbox')], [3, []]);
+      await household.close();
+      await platform.deleteDatabase('never-made.db');
+    });
+
+    test('a page is shared as a PDF, also twice, and closing the print dialog is no failure', async () => {
+      const { exchange } = phone.platform;
+      const { user } = phone.exchange;
+      for (const page of ['first', 'second']) await exchange.sharePage(page, 'report');
+      assert.deepEqual(user.received.pop(), {
+        name: 'report.pdf',
+        mimeType: 'application/pdf',
+        bytes: Buffer.from('second'),
+      });
+      await exchange.printPage('printed');
+      user.cancelsPrinting = true;
+      await exchange.printPage('not printed');
+      assert.deepEqual(user.printed, ['printed']);
+      assert.equal(
+        await exchange.fontAsDataUrl(pathToFileURL(tempFile('a.ttf', 'abc')).href),
+        'data:font/ttf;base64,YWJj',
+      );
     });
 
     test('leaving the app interrupts the microphone, and a glance at a notification does not', async () => {

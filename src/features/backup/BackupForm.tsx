@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../app/state/hooks';
+import { useTotalsQuery } from '../../app/state/queries';
+import { fileSize } from '../../i18n/format';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { JobProgress } from './JobProgress';
+import { useJob } from './use-job';
+
+export function BackupForm({ onShared }: { onShared: () => void }) {
+  const { t } = useTranslation();
+  const { outbox } = useServices();
+  const { data: totals } = useTotalsQuery();
+  const [withRecordings, setWithRecordings] = useState(false);
+  const { percent, failure, run } = useJob();
+  const share = () => run((onProgress) => outbox.shareBackup(withRecordings, onProgress).then(onShared));
+  return (
+    <>
+      <Text colour="muted">{t('backup.about')}</Text>
+      {totals && totals.audioBytes > 0 && (
+        <SwitchRow
+          title={t('backup.withRecordings')}
+          detail={t('backup.recordingsSize', { size: fileSize(totals.audioBytes) })}
+          value={withRecordings}
+          disabled={percent !== null}
+          onChange={setWithRecordings}
+        />
+      )}
+      {failure && <Notice problem message={t(`failure.${failure}`)} />}
+      {percent === null ? (
+        <Button icon="share" label={t('backup.make')} onPress={share} />
+      ) : (
+        <JobProgress label={t('backup.making')} done={percent} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../app/routes';
+import { useAttempt, useServices } from '../../app/state/hooks';
+import { nameProblem } from '../../storage';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Body, Dock, Header, Screen } from '../../ui/Screen';
+import { LossSheet } from '../backup/LossSheet';
+import { UnsavedGuard } from '../common/UnsavedGuard';
+import { NameField } from './NameField';
+import { isolated, useProfiles } from './use-profiles';
+
+export function ProfileScreen({ navigation, route: { params } }: ScreenProps<'Profile'>) {
+  const { t } = useTranslation();
+  const { household } = useServices();
+  const attempt = useAttempt();
+  const { profiles, nameOf } = useProfiles();
+  const profile = profiles.find(({ id }) => id === params.id);
+  const [name, setName] = useState(profile?.name ?? '');
+  const [correcting, setCorrecting] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+
+  const others = profiles.filter(({ id }) => id !== params.id).map((other) => other.name);
+  const problem = nameProblem(name, others);
+
+  function save() {
+    if (problem) return setCorrecting(true);
+    setSaving(true);
+    attempt(
+      household
+        .rename(params.id, name)
+        .then(navigation.goBack)
+        .finally(() => setSaving(false)),
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title={t('profiles.edit')} onBack={navigation.goBack} />
+      {profile && (
+        <>
+          <Body>
+            <NameField
+              label={t('profiles.name')}
+              value={name}
+              onChangeText={setName}
+              onSubmitEditing={save}
+              problem={correcting ? problem : null}
+            />
+            {others.length > 0 && (
+              <Row
+                title={t('profiles.delete')}
+                colour="wrong"
+                trailing={<Icon name="next" colour="muted" />}
+                onPress={() => setDeleting(true)}
+              />
+            )}
+          </Body>
+          <Dock>
+            <Button label={t('profiles.save')} busy={saving} onPress={save} />
+          </Dock>
+          <UnsavedGuard unsaved={!saving && name !== profile.name} message={t('profiles.unsaved')} />
+          {deleting && (
+            <LossSheet
+              title={t('profiles.deleteTitle', { name: isolated(nameOf(profile)) })}
+              message={t('profiles.deleteMessage')}
+              confirmLabel={t('common.delete')}
+              onConfirm={() => household.remove(profile.id).then(navigation.goBack)}
+              onClose={() => setDeleting(false)}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

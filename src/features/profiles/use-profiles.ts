@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../app/state/hooks';
+import type { Profile } from '../../storage';
+
+export function useProfiles() {
+  const { t } = useTranslation();
+  const { profiles, current } = useAppSelector((state) => state.household);
+  const nameOf = ({ name }: Profile) => name || t('profiles.unnamed');
+  /** With one profile there is nobody to tell it apart from. */
+  const shownName = profiles.length > 1 ? nameOf(current) : undefined;
+  return { profiles, current, nameOf, shownName };
+}
+
+/** Inside a sentence, so that a name in the other direction leaves the words around it in order. */
+export const isolated = (name: string) => `\u2068${name}\u2069`;

@@ -1,0 +1,31 @@
+import type { Direction, Language } from '../../i18n/languages';
+
+/** A week's report, with every text already in the reader's language. */
+export interface Report {
+  language: Language;
+  direction: Direction;
+  title: string;
+  /** Empty if the profile has none. */
+  name: string;
+  dates: string;
+  figures: { value: string; label: string }[];
+  days: { title: string; entries: ReportEntry[] }[];
+  footer: string[];
+}
+
+export interface ReportEntry {
+  id: string;
+  passage: string;
+  score: string;
+  detail: string;
+  notes: ReportNote[];
+}
+
+export interface ReportNote {
+  kind: string;
+  isMistake: boolean;
+  place: string;
+  /** The Quran's own text. Empty for an extra word. */
+  words: string;
+  heard: { label: string; spelling: string } | null;
+}

@@ -1,0 +1,64 @@
+// What a backup's rows may hold. Checksums catch accidents; these stop a forged file from leaving the app unable to open.
+import * as z from 'zod/mini';
+import { MODES } from '../../grading/types';
+import { isAyah, passageProblem, TOTAL_AYAHS } from '../../quran';
+import { DEFAULT_SETTINGS, type Settings } from '../settings';
+import { Id, Time } from './format';
+import type { Column, Row, Table } from './tables';
+
+const between = (least: number, most: number) => z.number().check(z.gte(least), z.lte(most));
+const wholeBetween = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
+const parses = (json: unknown, schema: z.ZodMiniType) => schema.safeParse(JSON.parse(String(json))).success;
+const jsonOf = (schema: z.ZodMiniType) => z.string().check(z.refine((json) => parses(json, schema)));
+
+const Day = z.iso.date();
+const AyahIndex = wholeBetween(0, TOTAL_AYAHS - 1);
+const Ayah = z.object({ surah: z.int(), ayah: z.int() }).check(z.refine(({ surah, ayah }) => isAyah(surah, ayah)));
+export const Passage = z
+  .object({ start: Ayah, end: Ayah })
+  .check(z.refine((passage) => passageProblem(passage, Infinity) === null));
+
+const COLUMNS: Record<string, z.ZodMiniType> = {
+  id: Id,
+  createdAt: Time,
+  achievedAt: Time,
+  day: Day,
+  dueDate: Day,
+  ayahIndex: AyahIndex,
+  startIndex: AyahIndex,
+  endIndex: AyahIndex,
+  assistedAyahs: jsonOf(z.array(Ayah)),
+  prompts: jsonOf(z.array(z.intersection(Ayah, z.object({ wordIndex: wholeBetween(1, 200) })))),
+  choices: jsonOf(z.object({})),
+};
+const OTHER_COLUMNS: Record<string, z.ZodMiniType> = { text: z.string(), integer: z.int(), real: z.number() };
+
+/** Any other setting must be of its default's type. */
+const SETTINGS = new Map<unknown, z.ZodMiniType>(
+  Object.entries({
+    mode: z.enum(MODES),
+    theme: z.enum(['system', 'light', 'dark']),
+    reminderTime: z.iso.time({ precision: -1 }),
+    playbackSpeed: between(0.25, 4),
+    repeatCount: z.union([z.literal('forever'), wholeBetween(1, 1000)]),
+    ayahRepeats: wholeBetween(1, 1000),
+    planMinutes: between(1, 24 * 60),
+    goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),
+  } satisfies Partial<Record<keyof Settings, z.ZodMiniType>>),
+);
+
+function isUsableSetting({ name, json }: Row): boolean {
+  const usual: unknown = DEFAULT_SETTINGS[name as keyof Settings];
+  return parses(json, SETTINGS.get(name) ?? z.custom((value) => usual === undefined || typeof value === typeof usual));
+}
+
+function columnSchema({ name, type, required }: Column): z.ZodMiniType {
+  const schema = COLUMNS[name] ?? OTHER_COLUMNS[type]!;
+  return required ? schema : z.nullable(schema);
+}
+
+export function rowsSchema({ name, columns }: Table): z.ZodMiniType<Row[]> {
+  const shape = Object.fromEntries(columns.map((column) => [column.name, columnSchema(column)]));
+  const row = z.strictObject(shape) as unknown as z.ZodMiniType<Row>;
+  return z.array(name === 'setting' ? row.check(z.refine(isUsableSetting)) : row);
+}
