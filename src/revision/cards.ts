@@ -1,4 +1,4 @@
-import { ayahAt, type AyahRef } from '../quran';
+import { ayahAt, indexOfAyah, type AyahRef } from '../quran';
 import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
@@ -32,6 +32,8 @@ export interface Card extends AyahRef {
   lastReviewed: Day | null;
   /** The day of its first recitation. Null if the user knew it already. */
   learntOn: Day | null;
+  /** When it was last created, reset or raised. Null while it is only claimed as known. */
+  movedOn: Day | null;
   perfectCount: number;
 }
 
@@ -60,6 +62,17 @@ export class Deck {
     }
   }
 
+  /** Carries on from cards that an earlier replay gave. */
+  static resume(cards: Iterable<Card>): Deck {
+    const deck = new Deck();
+    for (const { dueDate, lastReviewed, movedOn, ...card } of cards) {
+      const [claimed, moved] = movedOn === null ? [true, -Infinity] : [false, dayNumber(movedOn)];
+      deck.states.set(indexOfAyah(card), { ...card, due: dayNumber(dueDate), reviewed: lastReviewed, claimed, moved });
+      if (card.step >= MASTERED_STEP) deck.countMastered(card.surah, 1);
+    }
+    return deck;
+  }
+
   review({ startIndex, day, outcomes }: Review): void {
     const today = dayNumber(day);
     for (let i = 0; i < outcomes.length; i++) {
@@ -72,10 +85,13 @@ export class Deck {
       card.reviewed = day;
       reviewCard(card, outcomes.charAt(i), today);
       const gained = Number(card.step >= MASTERED_STEP) - Number(wasMastered);
-      if (gained === 0) continue;
-      this.masteredIn.set(card.surah, this.mastered(card.surah) + gained);
-      this.masteredTotal += gained;
+      if (gained !== 0) this.countMastered(card.surah, gained);
     }
+  }
+
+  private countMastered(surah: number, gained: number): void {
+    this.masteredIn.set(surah, this.mastered(surah) + gained);
+    this.masteredTotal += gained;
   }
 
   /** The number of mastered ayahs in a surah, or in all. */
@@ -88,13 +104,14 @@ export class Deck {
     const dayOf = remembering(dayOfNumber);
     return [...this.states]
       .sort(([a], [b]) => a - b)
-      .map(([, { surah, ayah, step, due, reviewed, learntOn, perfectCount }]) => ({
+      .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, perfectCount }]) => ({
         surah,
         ayah,
         step,
         dueDate: dayOf(due),
         lastReviewed: reviewed,
         learntOn,
+        movedOn: claimed ? null : dayOf(moved),
         perfectCount,
       }));
   }

@@ -9,7 +9,7 @@ const HEAD_START = [14, 10, 5];
 /** Reciting through a gap this short is quicker than stopping and starting again. */
 const BRIDGE_WORDS = 40;
 
-export type ScheduledAyah = Omit<Card, 'perfectCount'>;
+export type ScheduledAyah = Omit<Card, 'perfectCount' | 'movedOn'>;
 
 export interface DuePassage extends Passage {
   /** Of its longest-waiting ayah. */
@@ -21,7 +21,10 @@ export interface DuePassage extends Passage {
 
 type Run = IndexRange & Pick<DuePassage, 'part'>;
 
-/** Runs of due ayahs within a surah, cut to fit one recording, the weakest and most overdue first. Give the cards in order. */
+/**
+ * Runs of due ayahs within a surah, cut to fit one recording. Recent lessons fade fastest, so they lead, and within each
+ * part the weakest and most overdue come first. Give the cards in the order of the mushaf.
+ */
 export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassage[] {
   const recentSince = addDays(day, -RECENT_DAYS);
   const due = new Map<number, ScheduledAyah>();
@@ -63,7 +66,12 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassa
   return runs
     .flatMap((run) => splitRange(run).map((range) => weigh(range, run.part)))
     .filter(({ startIndex }) => startIndex !== Infinity)
-    .sort((a, b) => b.urgency - a.urgency || a.startIndex - b.startIndex)
+    .sort(
+      (a, b) =>
+        Number(b.part === 'recent') - Number(a.part === 'recent') ||
+        b.urgency - a.urgency ||
+        a.startIndex - b.startIndex,
+    )
     .map(({ dueDate, part, untested, ...range }) => ({ ...passageAt(range), dueDate, part, untested }));
 }
 

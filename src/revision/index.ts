@@ -4,7 +4,13 @@ export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './du
 export { goalProgress, type Goal, type GoalProgress } from './goal';
 export { spreadKnown } from './known';
 export { LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
-export { activityMilestones, masteryMilestones, MILESTONES, type MilestoneCode } from './milestones';
+export {
+  activityMilestones,
+  LONGEST_STREAK_NEEDED,
+  masteryMilestones,
+  MILESTONES,
+  type MilestoneCode,
+} from './milestones';
 export { ayahOutcomes } from './outcomes';
 export { paceOf } from './pace';
 export { planDay, type DailyPlan, type Lesson, type PlanRequest } from './plan';

@@ -19,6 +19,8 @@ const STREAK_NEEDED = [
   ['streak-100', 100],
 ] as const;
 
+export const LONGEST_STREAK_NEEDED = Math.max(...STREAK_NEEDED.map(([, days]) => days));
+
 export function activityMilestones(activeDays: readonly Day[]): MilestoneCode[] {
   const longest = longestStreak(activeDays);
   return STREAK_NEEDED.filter(([, days]) => longest >= days).map(([code]) => code);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Mode } from '../grading/types';
-import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange } from '../quran';
+import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange, type Passage } from '../quran';
 import {
   Deck,
   MASTERED_STEP,
@@ -12,10 +12,11 @@ import {
   type ScheduledAyah,
 } from '../revision';
 import { award } from './milestones';
+import { putRows } from './put-rows';
 import type { Db } from './schema';
 
 export const ROWS_AT_ONCE = 500;
-const REVIEWS_AT_ONCE = 1000;
+const REVIEWS_AT_ONCE = 200;
 
 export interface SurahMastery {
   surah: number;
@@ -34,19 +35,29 @@ const reviews = (db: Db) =>
     .orderBy('createdAt')
     .orderBy('seq');
 
-export async function insertCards(trx: Db, cards: Card[]): Promise<void> {
-  for (let i = 0; i < cards.length; i += ROWS_AT_ONCE) {
+export const insertCards = (trx: Db, cards: Card[]) => putRows(trx, 'card', cards);
+
+const within = ({ start, end }: Passage) =>
+  sql<boolean>`(surah, ayah) between (${start.surah}, ${start.ayah}) and (${end.surah}, ${end.ayah})`;
+
+/** For a recitation that the cards know nothing of yet. The latest needs no replay, however long the history. */
+export async function reviewNew(trx: Db, row: IndexRange & { id: string; createdAt: number }): Promise<void> {
+  const [first, later] = await reviews(trx).select('id').where('createdAt', '>=', row.createdAt).limit(2).execute();
+  if (first?.id !== row.id || later) return replayPassage(trx, row);
+  const deck = Deck.resume(
     await trx
-      .insertInto('card')
-      .values(cards.slice(i, i + ROWS_AT_ONCE))
-      .execute();
-  }
+      .selectFrom('card')
+      .selectAll()
+      .where(within(passageAt(row)))
+      .execute(),
+  );
+  deck.review(first);
+  await insertCards(trx, deck.cards());
 }
 
 /** An ayah's card depends only on the recitations that include it, so only those are replayed. */
 export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
   const passage = passageAt(range);
-  const { start, end } = passage;
   const overlapping = await reviews(trx)
     .where('startIndex', '<=', range.endIndex)
     .where('endIndex', '>=', range.startIndex)
@@ -56,11 +67,7 @@ export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
     .selectAll()
     .where((eb) => eb.between('ayahIndex', range.startIndex, range.endIndex))
     .execute();
-  await trx
-    .deleteFrom('card')
-    .where((eb) => eb(eb.refTuple('surah', 'ayah'), '>=', eb.tuple(start.surah, start.ayah)))
-    .where((eb) => eb(eb.refTuple('surah', 'ayah'), '<=', eb.tuple(end.surah, end.ayah)))
-    .execute();
+  await trx.deleteFrom('card').where(within(passage)).execute();
   await insertCards(
     trx,
     replay(overlapping, known).filter((card) => inPassage(passage, card)),
@@ -72,8 +79,8 @@ export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
   const deck = new Deck(await trx.selectFrom('known').selectAll().execute());
   const reached = new Map<MilestoneCode, number>();
   // In pages, so that the interface gets a turn in between.
-  for (let offset = 0, more = true; more; offset += REVIEWS_AT_ONCE) {
-    const page = await reviews(trx).select('createdAt').limit(REVIEWS_AT_ONCE).offset(offset).execute();
+  const pages = reviews(trx).select(['createdAt', 'seq']).limit(REVIEWS_AT_ONCE);
+  for (let page = await pages.execute(); page.length > 0;) {
     for (const review of page) {
       deck.review(review);
       for (const surah of surahsOf(passageAt(review))) {
@@ -82,10 +89,12 @@ export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
         }
       }
     }
-    more = page.length === REVIEWS_AT_ONCE;
+    const { createdAt, seq } = page.at(-1)!;
+    page = await pages.where(sql<boolean>`(createdAt, seq) > (${createdAt}, ${seq})`).execute();
   }
+  const cards = deck.cards();
   await trx.deleteFrom('card').execute();
-  await insertCards(trx, deck.cards());
+  await insertCards(trx, cards);
   for (const [code, achievedAt] of reached) await award(trx, [code], mode, achievedAt);
 }
 

@@ -1,16 +1,21 @@
 import type { Graded, Mode } from '../grading/types';
 import { surahsOf } from '../quran';
-import { activityMilestones, masteryMilestones } from '../revision';
-import { mastery, replayPassage } from './cards';
+import { activityMilestones, addDays, LONGEST_STREAK_NEEDED, masteryMilestones } from '../revision';
+import { mastery, replayPassage, reviewNew } from './cards';
 import { award, EVERY_MODE } from './milestones';
+import { putRows } from './put-rows';
 import { isRegradeOwed } from './regrade';
-import { writeResult, type StoredRecitation } from './results';
+import { resultRow, type StoredRecitation } from './results';
 import type { Db } from './schema';
-import { activeDays } from './today';
 
 /** Brings the result, streak, cards and milestones into line with one recitation that is new or has changed. */
 export async function derive(trx: Db, record: StoredRecitation, graded: Graded, mode: Mode): Promise<void> {
-  await writeResult(trx, record, graded, mode);
+  const isNew = !(await trx
+    .selectFrom('result')
+    .select('mode')
+    .where('recitationId', '=', record.id)
+    .executeTakeFirst());
+  await putRows(trx, 'result', [resultRow(record, graded, mode)]);
   const row = await trx.selectFrom('recitation').selectAll().where('id', '=', record.id).executeTakeFirstOrThrow();
 
   // A poorly heard take still shows that the user recited that day. Some other passage shows nothing yet.
@@ -21,10 +26,17 @@ export async function derive(trx: Db, record: StoredRecitation, graded: Graded, 
       .values({ day: row.day, recitationCount: 1 })
       .onConflict((conflict) => conflict.doUpdateSet((eb) => ({ recitationCount: eb('recitationCount', '+', 1) })))
       .execute();
-    await award(trx, activityMilestones(await activeDays(trx)), EVERY_MODE, row.createdAt);
+    const near = await trx
+      .selectFrom('activeDay')
+      .select('day')
+      .where((eb) =>
+        eb.between('day', addDays(row.day, -LONGEST_STREAK_NEEDED), addDays(row.day, LONGEST_STREAK_NEEDED)),
+      )
+      .execute();
+    await award(trx, activityMilestones(near.map(({ day }) => day)), EVERY_MODE, row.createdAt);
   }
 
-  await replayPassage(trx, row);
+  await (isNew ? reviewNew : replayPassage)(trx, row);
   // Halfway through a re-grade the cards mix two modes. Its final replay awards what is owed.
   if (await isRegradeOwed(trx)) return;
   const surahs = await mastery(trx);

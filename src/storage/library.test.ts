@@ -237,6 +237,8 @@ describe('changing the mode', () => {
     });
     const property = fc.asyncProperty(fc.array(take, { maxLength: 30, size: 'max' }), async (takes) => {
       const app = await TestLibrary.open();
+      // Al-Ikhlas 3 and 4.
+      await app.library.setKnown([6223, 6224]);
       let offset = 0;
       const doomed = [];
       for (const { gap, passage, isDeleted, ...script } of takes) {

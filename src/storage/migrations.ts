@@ -30,7 +30,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ) strict, without rowid`,
     `create table card (
       surah integer not null, ayah integer not null, step integer not null,
-      dueDate text not null, lastReviewed text, learntOn text, perfectCount integer not null,
+      dueDate text not null, lastReviewed text, learntOn text, movedOn text, perfectCount integer not null,
       primary key (surah, ayah)
     ) strict, without rowid`,
     'create table known (ayahIndex integer primary key, dueDate text not null) strict',

@@ -1,12 +1,15 @@
 import type { Mode } from '../grading/types';
 import { readState, writeState } from './app-state';
 import { replayEverything } from './cards';
-import { gradeRecord, loadRecords, writeResult, type Grader } from './results';
-import type { Db } from './schema';
+import { putRows } from './put-rows';
+import { gradeRecord, loadRecords, resultRow, type Grader } from './results';
+import type { Db, Schema } from './schema';
 import { readSettings } from './settings';
 
 const OWED = 'regrade-owed';
 const BATCH = 25;
+/** About three pages. Writing their results gives the screen a turn. */
+const MARKS_AT_ONCE = 400;
 
 export interface RegradeProgress {
   done: number;
@@ -30,6 +33,19 @@ const gradedInAnotherMode = (db: Db, mode: Mode) =>
     .select('id')
     .where('mode', 'is not', mode);
 
+async function gradeBatch(trx: Db, grade: Grader, ids: string[], mode: Mode): Promise<void> {
+  const rows: Schema['result'][] = [];
+  let marks = 0;
+  for (const record of await loadRecords(trx, ids)) {
+    const graded = gradeRecord(grade, record, mode);
+    rows.push(resultRow(record, graded, mode));
+    if ((marks += graded.marks.length) < MARKS_AT_ONCE) continue;
+    await putRows(trx, 'result', rows.splice(0));
+    marks = 0;
+  }
+  await putRows(trx, 'result', rows);
+}
+
 /** In short transactions, newest first, so the app stays usable and the top of History is right at once. */
 export async function regrade(db: Db, grade: Grader, onProgress: (progress: RegradeProgress) => void): Promise<void> {
   while (await isRegradeOwed(db)) {
@@ -44,11 +60,7 @@ export async function regrade(db: Db, grade: Grader, onProgress: (progress: Regr
     const ids = (await gradedInAnotherMode(db, mode).orderBy('createdAt', 'desc').execute()).map(({ id }) => id);
     for (let done = 0; done < ids.length; done += BATCH) {
       onProgress({ done, total: ids.length });
-      const stillWanted = await unlessModeChanged(async (trx) => {
-        for (const record of await loadRecords(trx, ids.slice(done, done + BATCH))) {
-          await writeResult(trx, record, gradeRecord(grade, record, mode), mode);
-        }
-      });
+      const stillWanted = await unlessModeChanged((trx) => gradeBatch(trx, grade, ids.slice(done, done + BATCH), mode));
       if (!stillWanted) break;
     }
 

@@ -2,7 +2,7 @@ import type { Evidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
 import type { AyahRef } from '../quran';
 import { ayahOutcomes } from '../revision';
-import type { Db } from './schema';
+import type { Db, Schema } from './schema';
 import { slipsJson } from './weak-spots';
 
 export type Grader = (evidence: Evidence, mode: Mode, choices: Choices) => Grade;
@@ -16,20 +16,26 @@ export interface StoredRecitation {
   assistedAyahs: AyahRef[];
 }
 
-export async function loadRecords(db: Db, ids: readonly string[]): Promise<StoredRecitation[]> {
+/** Each is parsed only when it is reached, so that a caller can pause in between. */
+export async function loadRecords(db: Db, ids: readonly string[]): Promise<Iterable<StoredRecitation>> {
   const rows = await db
     .selectFrom('recitation')
     .innerJoin('evidence', 'evidence.recitationId', 'recitation.id')
     .select(['id', 'json', 'choices', 'confirmed', 'assistedAyahs'])
     .where('id', 'in', ids)
     .execute();
-  return rows.map((row) => ({
-    id: row.id,
-    evidence: JSON.parse(row.json) as Evidence,
-    choices: JSON.parse(row.choices) as Choices,
-    confirmed: row.confirmed === 1,
-    assistedAyahs: JSON.parse(row.assistedAyahs) as AyahRef[],
-  }));
+  function* parsed() {
+    for (const row of rows) {
+      yield {
+        id: row.id,
+        evidence: JSON.parse(row.json) as Evidence,
+        choices: JSON.parse(row.choices) as Choices,
+        confirmed: row.confirmed === 1,
+        assistedAyahs: JSON.parse(row.assistedAyahs) as AyahRef[],
+      };
+    }
+  }
+  return parsed();
 }
 
 export function gradeRecord(grade: Grader, record: StoredRecitation, mode: Mode): Graded {
@@ -44,17 +50,14 @@ export function movesCards(graded: Graded, confirmed: boolean): boolean {
   return confirmed || (graded.clarityLevel !== 'poor' && !graded.otherPassage);
 }
 
-export async function writeResult(trx: Db, record: StoredRecitation, graded: Graded, mode: Mode): Promise<void> {
-  await trx
-    .replaceInto('result')
-    .values({
-      recitationId: record.id,
-      mode,
-      score: graded.score,
-      clarityLevel: graded.clarityLevel,
-      outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
-      counts: movesCards(graded, record.confirmed) ? 1 : 0,
-      slips: slipsJson(graded),
-    })
-    .execute();
+export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode): Schema['result'] {
+  return {
+    recitationId: record.id,
+    mode,
+    score: graded.score,
+    clarityLevel: graded.clarityLevel,
+    outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
+    counts: movesCards(graded, record.confirmed) ? 1 : 0,
+    slips: slipsJson(graded),
+  };
 }

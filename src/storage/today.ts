@@ -34,7 +34,7 @@ export interface Today {
   hasCards: boolean;
 }
 
-export async function activeDays(db: Db): Promise<Day[]> {
+async function activeDays(db: Db): Promise<Day[]> {
   const rows = await db.selectFrom('activeDay').select('day').orderBy('day').execute();
   return rows.map(({ day }) => day);
 }

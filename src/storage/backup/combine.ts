@@ -3,19 +3,24 @@ import { Failure } from '../../platform/failure';
 import type { Databases } from '../household/databases';
 import { isSameName, MAX_PROFILES } from '../household/profile';
 import type { Lineup, StoredProfile } from '../household/register';
+import { putRows } from '../put-rows';
 import type { Db } from '../schema';
-import { forEachPage, putRows, recordTables } from './tables';
+import { forEachPage, recordTables } from './tables';
 
 async function recitationIds(db: Db): Promise<string[]> {
   return (await db.selectFrom('recitation').select('id').execute()).map(({ id }) => id);
 }
 
-/** Settings alone are no reason to keep a profile that was never named or used. */
-async function isUnused(db: Db): Promise<boolean> {
-  for (const { name } of await recordTables(db)) {
-    if (name !== 'setting' && (await sql`select 1 from ${sql.id(name)} limit 1`.execute(db)).rows.length) return false;
-  }
-  return true;
+/** As on a new install. Settings alone are no reason to keep a profile that was never named or used. */
+async function isBlank({ profiles: [only, second] }: Lineup, databases: Databases): Promise<boolean> {
+  if (!only || only.name || second) return false;
+  return databases.use(only.database, async (db) => {
+    for (const { name } of await recordTables(db)) {
+      if (name !== 'setting' && (await sql`select 1 from ${sql.id(name)} limit 1`.execute(db)).rows.length)
+        return false;
+    }
+    return true;
+  });
 }
 
 /** For each restored profile, the one on the phone that is the same person, if there is one. */
@@ -41,27 +46,24 @@ async function findTwins(restored: StoredProfile[], present: StoredProfile[], da
 
 async function copyRecord(from: Db, to: Db): Promise<void> {
   await to.transaction().execute(async (trx) => {
-    for (const table of await recordTables(from)) await forEachPage(from, table, (rows) => putRows(trx, table, rows));
+    for (const table of await recordTables(from))
+      await forEachPage(from, table, (rows) => putRows(trx, table.name, rows));
   });
 }
 
 /** Adds the phone's profiles to the restored ones. Only the restored databases are written to. */
 export async function combine(restored: Lineup, phone: Lineup, databases: Databases): Promise<Lineup> {
+  if (await isBlank(phone, databases)) return restored;
   const twins = await findTwins(restored.profiles, phone.profiles, databases);
   const profiles: StoredProfile[] = [];
-  let { currentId } = phone;
   for (const present of phone.profiles) {
     const twin = restored.profiles.find((profile) => twins.get(profile) === present);
-    if (!present.name && (await databases.use(present.database, isUnused))) {
-      // The blank profile of a new install makes way.
-      if (twin) twins.delete(twin);
-      if (present.id === currentId) currentId = restored.currentId;
-    } else if (twin) {
+    if (twin) {
       await databases.use(present.database, (from) => databases.use(twin.database, (to) => copyRecord(from, to)));
       profiles.push({ id: present.id, name: present.name || twin.name, database: twin.database });
     } else profiles.push(present);
   }
   profiles.push(...restored.profiles.filter((profile) => !twins.has(profile)));
   if (profiles.length > MAX_PROFILES) throw new Failure('too-many-profiles', 'Together there are too many profiles.');
-  return { profiles, currentId: profiles.find(({ id }) => id === currentId)?.id ?? profiles[0]!.id };
+  return { profiles, currentId: phone.currentId };
 }

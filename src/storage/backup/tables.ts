@@ -58,12 +58,3 @@ export async function forEachPage(db: Db, { name, key }: Table, use: (rows: Row[
     await use(rows.map(({ [ROW_NUMBER]: _, ...row }) => row));
   }
 }
-
-/** A row takes the place of any that has its key. */
-export async function putRows(db: Db, table: Table, rows: Row[]): Promise<void> {
-  const columns = table.columns.map(({ name }) => name);
-  for (let i = 0; i < rows.length; i += ROWS_AT_ONCE) {
-    const values = rows.slice(i, i + ROWS_AT_ONCE).map((row) => sql`(${sql.join(columns.map((name) => row[name]))})`);
-    await sql`replace into ${sql.id(table.name)} (${list(columns)}) values ${sql.join(values)}`.execute(db);
-  }
-}

@@ -11,7 +11,7 @@ import { FORMAT_VERSION, MANIFEST, rowsEntry, type Manifest } from './format';
 import { forEachPage, recordTables } from './tables';
 
 /** Short enough to parse without holding up the screen. */
-const PART_CHARACTERS = 250_000;
+const PART = { characters: 250_000, rows: 100 };
 /** About what one page's evidence takes. Only progress and the check for room rest on it. */
 const RECITATION_BYTES = 12_000;
 
@@ -31,7 +31,7 @@ async function writeRows(db: Db, add: (table: string, part: number, json: string
       for (const row of rows) {
         const line = JSON.stringify(row);
         lines.push(line);
-        if ((length += line.length) >= PART_CHARACTERS) await flush();
+        if ((length += line.length) >= PART.characters || lines.length === PART.rows) await flush();
       }
     });
     await flush();
