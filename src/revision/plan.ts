@@ -51,7 +51,7 @@ export interface Lesson {
 export interface DailyPlan {
   /** Null without a goal, and from the day after it is reached. */
   lesson: Lesson | null;
-  /** Recent lessons and older revision, the weakest and most overdue first. */
+  /** Recent lessons, then older revision. */
   revision: (DuePassage & { seconds: number })[];
   secondsLeft: number;
   secondsDone: number;

@@ -180,6 +180,10 @@ describe('due passages', () => {
     assert.deepEqual(listed(card(112, 1, -15, { step: 5 }), weak), ['112:1', '113:1']);
   });
 
+  test('a recent lesson goes before any backlog of older revision', () => {
+    assert.deepEqual(listed(card(112, 1, -30, { learntOn: null }), card(113, 1, 0, { step: 2 })), ['113:1', '112:1']);
+  });
+
   test('older revision runs through a short gap, unless that is unlearnt or was recited today', () => {
     const old = (ayah: number, due: number, more = {}) => card(112, ayah, due, { learntOn: null, ...more });
     assert.deepEqual(listed(old(1, 0), old(2, 5), old(3, 0), old(4, 5)), ['112:1-3']);

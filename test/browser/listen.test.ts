@@ -30,7 +30,8 @@ describe('Listen', inChromium, () => {
     for (const ayah of [4, 2]) await page.getByRole('checkbox', { name: `Ayah ${ayah}` }).click();
     await button(/^Listen to 2/).click();
     await button('Repeat: Once').click();
-    await page.getByRole('radio', { name: '2 times' }).click();
+    await page.getByRole('radiogroup', { name: 'The whole passage' }).getByRole('radio', { name: '2 times' }).click();
+    await app.inDialog('Done').click();
     await button('Speed: 1×').click();
     await page.getByRole('radio', { name: '1.5×' }).click();
     await button('Speed: 1.5×').waitFor();
@@ -51,6 +52,35 @@ describe('Listen', inChromium, () => {
     await button('Back').click();
     await button('Continue').click();
     await page.getByRole('heading', { name: 'Al-Ikhlas 1–3' }).waitFor();
+  });
+
+  test('kept audio plays offline, each ayah twice with a gap to recite in', async (t) => {
+    const app = await launch(t);
+    const { page, button, text } = app;
+    await app.tab('Listen');
+    await button('Change passage').click();
+    await app.chooseSurah('113:5-114:1');
+    await button('Continue').click();
+    await button('Keep offline').click();
+    await app.inDialog('Download').click();
+    await text('This passage plays with no connection.').waitFor();
+    await app.inDialog('Close').click();
+
+    await app.browser.context.setOffline(true);
+    await button('Repeat: Once').click();
+    await page.getByRole('radiogroup', { name: 'Each ayah' }).getByRole('radio', { name: '2 times' }).click();
+    await page.getByRole('switch', { name: /^A gap to recite in/ }).click();
+    await app.inDialog('Done').click();
+    await button('Play').click();
+    for (const place of ['Ayah 5 · 1 of 2', 'Your turn · 1 of 2', 'Ayah 5 · 2 of 2']) await text(place).waitFor();
+    await button('Next ayah').click();
+    for (const place of ['Basmala', 'Ayah 1 · 1 of 2']) await text(place).waitFor();
+
+    await button('Pause').click();
+    await button('Kept offline').click();
+    await app.inDialog('Remove its audio').click();
+    await app.inDialog('Download').click();
+    await text(/no internet connection/).waitFor();
   });
 
   test('a passage opens with its basmala, and audio that the server lacks says so', async (t) => {

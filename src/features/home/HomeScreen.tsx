@@ -59,8 +59,7 @@ function MainAction({ plan }: { plan: DailyPlan }) {
   function start() {
     const lesson = plan.lesson?.passages[0];
     if (lesson) return navigation.navigate('Learn', { passage: lesson });
-    const parts = (['recent', 'older'] as const).flatMap((name) => plan.revision.filter(({ part }) => part === name));
-    navigation.navigate('Recite', reciteInTurn(parts.map(({ start, end }) => ({ passage: { start, end } }))));
+    navigation.navigate('Recite', reciteInTurn(plan.revision.map(({ start, end }) => ({ passage: { start, end } }))));
   }
 
   return (

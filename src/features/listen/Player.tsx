@@ -28,7 +28,7 @@ const describe = (item: ListenItem) => ({
   artist: translate('listen.reciter'),
 });
 
-function Place() {
+function Place({ whileIdle }: { whileIdle?: string }) {
   const { t } = useTranslation();
   const { current, pass, repeat, inGap } = useAppSelector(({ player }) => player.queue);
   const { repeatCount, ayahRepeats } = useAppSelector(({ settings }) => settings);
@@ -41,7 +41,7 @@ function Place() {
   ];
   return (
     <Text role="status" variant="label" colour="muted">
-      {parts?.reduce((line, part) => pair(line, part))}
+      {parts?.reduce((line, part) => pair(line, part)) ?? whileIdle}
     </Text>
   );
 }
@@ -114,7 +114,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
           />
         )}
         <View style={styles.status}>
-          <Place />
+          <Place whileIdle={beside ? undefined : t('listen.hint')} />
           {beside}
         </View>
         <Transport status={status} onStart={start} />

@@ -63,7 +63,7 @@ export function NumberField({ last, placeOf, label, lessLabel, moreLabel, value,
                 <Text variant="detail" colour="muted">
                   {place.name}
                 </Text>
-              )}{' '}
+              )}
               <Text variant="quran" colour="muted" style={styles.opening}>
                 {ayahWords(place.surah, place.ayah).slice(0, OPENING_WORDS).join(' ')}
               </Text>

@@ -27,14 +27,14 @@ export function SpanScreen({ navigation, route }: ScreenProps<'Span'>) {
     : (outside(last) ?? (last < first ? t('picker.problem.spanOrder') : undefined));
   const division = fromProblem || toProblem ? null : { unit, first, last };
 
-  function placeOf(value: number) {
+  const placeOf = (edge: 'start' | 'end') => (value: number) => {
     const whole = passage(value);
     const name = passageName(whole);
     return {
-      ...whole.start,
+      ...whole[edge],
       name: unit === 'quarter' ? pair(divisionName({ unit, first: value, last: value }), name) : name,
     };
-  }
+  };
 
   return (
     <Screen>
@@ -42,7 +42,7 @@ export function SpanScreen({ navigation, route }: ScreenProps<'Span'>) {
       <SpanForm purpose={purpose} span={division && divisionPassage(division)}>
         <NumberField
           last={count}
-          placeOf={placeOf}
+          placeOf={placeOf('start')}
           label={t(`picker.from.${unit}`)}
           lessLabel={t('picker.startLess')}
           moreLabel={t('picker.startMore')}
@@ -52,7 +52,7 @@ export function SpanScreen({ navigation, route }: ScreenProps<'Span'>) {
         />
         <NumberField
           last={count}
-          placeOf={placeOf}
+          placeOf={placeOf('end')}
           label={t(`picker.to.${unit}`)}
           lessLabel={t('picker.endLess')}
           moreLabel={t('picker.endMore')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
 import { useProgressQuery, useTodayQuery } from '../../app/state/queries';
-import { pair, passageLength, spanName, surahName } from '../../i18n/format';
+import { passageLength, spanName, surahName } from '../../i18n/format';
 import { JUZ_COUNT, juzOf, juzPassage, type Passage } from '../../quran';
 import { addDays, goalProgress, LEVEL, tally, type Day, type Goal, type Levels } from '../../revision';
 import { Button, TextButton } from '../../ui/Button';
@@ -69,7 +69,7 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
         <LinkRow
           icon="book"
           title={spanName(passage)}
-          detail={pair(passageLength(passage), t('goal.change'))}
+          detail={passageLength(passage)}
           onPress={() => navigation.navigate('Picker', { purpose: 'goal' })}
         />
         {start.surah !== end.surah && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ import { useColours } from '../../ui/use-theme';
 import { NumberTiles, type Checked } from '../common/NumberTiles';
 import { SurahNumber } from '../common/SurahRow';
 import { Unloaded } from '../common/Unloaded';
+import { UnsavedGuard } from '../common/UnsavedGuard';
 
 const LISTS = ['juz', 'surah'] as const;
 
@@ -58,16 +60,13 @@ export function KnownScreen({ navigation }: ScreenProps<'Known'>) {
   return (
     <Screen>
       <Header title={t('known.title')} onBack={() => navigation.goBack()} />
-      {query.data ? (
-        <KnownForm saved={query.data.levels} onSaved={() => navigation.goBack()} />
-      ) : (
-        <Unloaded query={query} />
-      )}
+      {query.data ? <KnownForm saved={query.data.levels} /> : <Unloaded query={query} />}
     </Screen>
   );
 }
 
-function KnownForm({ saved, onSaved }: { saved: Levels; onSaved: () => void }) {
+function KnownForm({ saved }: { saved: Levels }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { library } = useServices();
   const attempt = useAttempt();
@@ -83,7 +82,7 @@ function KnownForm({ saved, onSaved }: { saved: Levels; onSaved: () => void }) {
     attempt(
       library
         .setKnown(known)
-        .then(onSaved)
+        .then(() => navigation.goBack())
         .finally(() => setSaving(false)),
     );
   }
@@ -139,6 +138,7 @@ function KnownForm({ saved, onSaved }: { saved: Levels; onSaved: () => void }) {
         </Text>
         <Button label={t('plan.save')} busy={saving} disabled={levels === saved} onPress={save} />
       </Dock>
+      <UnsavedGuard unsaved={levels !== saved && !saving} message={t('known.leaveMessage')} />
     </>
   );
 }

@@ -32,11 +32,14 @@ export function JuzScreen({ navigation, route }: ScreenProps<'Juz'>) {
         <Body>
           {pagesInJuz(juz).map((page) => {
             const counts = tally(levels, pagePassage(page));
-            const [title, detail] = [passageName(pagePassage(page)), masteryDetail(counts)];
+            const [title, detail] = [
+              pair(divisionName(one('page', page)), passageName(pagePassage(page))),
+              masteryDetail(counts),
+            ];
             return (
               <Row
                 key={page}
-                aria-label={pair(pair(divisionName(one('page', page)), title), detail)}
+                aria-label={pair(title, detail)}
                 title={title}
                 detail={detail}
                 leading={<MasteryStar number={page} size={46} {...counts} />}
