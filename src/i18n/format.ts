@@ -50,9 +50,16 @@ export function dateRange(from: string, to: string): string {
   });
 }
 
-export const weekdayInitial = (day: string) => formatDate(dateOf(day), { weekday: 'narrow' });
+// The system's Urdu has Latin letters for the weekdays' initials and for the halves of the day.
+export const weekdayInitial = (day: string) =>
+  currentLanguage() === 'ur'
+    ? formatDate(dateOf(day), { weekday: 'long' }).charAt(0)
+    : formatDate(dateOf(day), { weekday: 'narrow' });
 
-export const timeOfDay = (when: Date | number) => formatDate(when, { hour: 'numeric', minute: '2-digit' });
+export function timeOfDay(when: Date | number): string {
+  const time = formatDate(when, { hour: 'numeric', minute: '2-digit' });
+  return currentLanguage() === 'ur' ? time.replace('AM', 'صبح').replace('PM', 'شام') : time;
+}
 
 export const pair = (first: string, second: string) => t('units.pair', { first, second });
 
