@@ -1,11 +1,11 @@
 import { SoundTree } from './sound-tree';
 
+export const ISTIADHAS = ['2a3UVubilAhiminacayTAnirajIm', '2a3UVubilAhisamI3il3alIminacayTAnirajIm'];
+export const BASMALAS = ['bismilAhiraHmAniraHIm', 'bismilAh2araHmAn2araHIm'];
+
 /** What is said around a recitation and is never graded, each at a pause and running on. */
 const PHRASES = [
-  ['2a3UVubilAhiminacayTAnirajIm', 'i'],
-  ['2a3UVubilAhisamI3il3alIminacayTAnirajIm', 'i'],
-  ['bismilAhiraHmAniraHIm', 'i'],
-  ['bismilAh2araHmAn2araHIm', 'i'],
+  ...[...ISTIADHAS, ...BASMALAS].map((sounds) => [sounds, 'i'] as const),
   // Recording often starts a moment late.
   ['smilAhiraHmAniraHIm', 'i'],
   ['lAhiraHmAniraHIm', 'i'],

@@ -1,7 +1,7 @@
 import type { Passage } from '../quran';
 import type { Frame } from '../recognition';
 import { BLANK, earFor, Moments, type Ear } from './acoustics';
-import { Caution } from './caution';
+import { Caution, type Judged } from './caution';
 import { stands, type Evidence } from './evidence';
 import { Examiner } from './examiner';
 import { Expectations } from './expectations';
@@ -20,6 +20,8 @@ export interface ListenerOptions {
   openEnded?: boolean;
   /** In place of the passage's own, for benchmarks that plant a change in what is expected. */
   script?: Script;
+  /** Told of each finding as it is settled. */
+  onJudged?(judged: Judged): void;
 }
 
 /** Frames in, evidence out: follow, re-listen, weigh, keep the last pass. */
@@ -44,7 +46,7 @@ export class Listener {
   constructor(
     passage: Passage,
     { vocabulary, frameMs }: { vocabulary: string; frameMs: number },
-    { firstFrame = 0, openEnded = false, script = scriptFor(passage) }: ListenerOptions = {},
+    { firstFrame = 0, openEnded = false, script = scriptFor(passage), onJudged }: ListenerOptions = {},
   ) {
     this.passage = passage;
     this.frameMs = frameMs;
@@ -54,6 +56,7 @@ export class Listener {
     this.transcript = new Transcript(script, this.passes, (frame) => (firstFrame + frame) * frameMs);
     this.caution = new Caution((judged) => {
       this.passes.add(judged);
+      onJudged?.(judged);
       if (judged.kind === 'aside') return;
       if (judged.kind !== 'extra') this.judged.push(judged.position);
       if (judged.doubts.some(stands) && this.expect.isGraded(judged.position)) this.doubted.add(judged.position);

@@ -1,5 +1,6 @@
 import type { Passage } from '../quran';
 import { FrameStream, type Recogniser } from '../recognition';
+import { AudioQueue } from './audio-queue';
 import type { Evidence } from './evidence';
 import { Listener } from './listener';
 import type { Mode, Progress } from './types';
@@ -13,28 +14,26 @@ export interface Live {
 /** One recitation, heard as it is recorded. A file is graded by feeding it through the same way. */
 export class Take {
   private readonly listener: Listener;
-  private readonly stream: FrameStream;
-  private heard = Promise.resolve();
+  private readonly audio: AudioQueue;
 
   constructor(recogniser: Recogniser, passage: Passage, live?: Live) {
     this.listener = new Listener(passage, recogniser);
-    this.stream = new FrameStream(
-      recogniser,
-      (frame) => this.listener.hear(frame),
-      () => live?.onProgress(this.listener.progress(live.mode)),
+    this.audio = new AudioQueue(
+      new FrameStream(
+        recogniser,
+        (frame) => this.listener.hear(frame),
+        () => live?.onProgress(this.listener.progress(live.mode)),
+      ),
     );
   }
 
-  /** Calls queue up, so a slow device drops nothing. A live caller need not wait: `finish` reports any failure. */
+  /** A live caller need not wait: `finish` reports any failure. */
   hear(samples: Float32Array): Promise<void> {
-    this.heard = this.heard.then(() => this.stream.write(samples));
-    this.heard.catch(() => {});
-    return this.heard;
+    return this.audio.write(samples);
   }
 
   async finish(): Promise<Evidence> {
-    await this.heard;
-    await this.stream.end();
+    await this.audio.end();
     return this.listener.finish();
   }
 }
