@@ -1,4 +1,4 @@
-import { ENTRY_COUNT, formsOf, type Form } from '../quran';
+import { ENTRY_COUNT, formsOf, pronunciations, type Form } from '../quran';
 import { SYMBOLS } from './acoustics';
 
 export interface Utterance extends Form {
@@ -6,25 +6,39 @@ export interface Utterance extends Form {
   entry?: number;
 }
 
+/** Stands for the forms of an entry that begin with these sounds, until a take gets that far. */
+interface Unopened {
+  sounds: string;
+  entry: number;
+  letters?: undefined;
+}
+
+const OPENED_AT_DEPTH = 4;
+
+const opened = (word: Utterance | Unopened): Utterance[] =>
+  word.letters === undefined ? utterancesOf(word.entry).filter(({ sounds }) => sounds.startsWith(word.sounds)) : [word];
+
 /** Words by their sounds. Branches grow when first followed, since a take touches little of the Quran's lexicon. */
 export class SoundTree {
   readonly symbol: number;
   readonly depth: number;
   /** The words that end here. */
   readonly complete: Utterance[];
-  private longer: Utterance[];
+  private longer: (Utterance | Unopened)[];
   private grown: SoundTree[] | undefined;
 
-  constructor(utterances: Utterance[], symbol = 0, depth = 0) {
+  constructor(words: (Utterance | Unopened)[], symbol = 0, depth = 0) {
     this.symbol = symbol;
     this.depth = depth;
-    this.complete = utterances.filter(({ sounds }) => sounds.length === depth);
-    this.longer = utterances.filter(({ sounds }) => sounds.length > depth);
+    this.complete = [];
+    this.longer = [];
+    for (const word of depth === OPENED_AT_DEPTH ? words.flatMap(opened) : words)
+      (word.sounds.length > depth ? this.longer : this.complete).push(word as Utterance);
   }
 
   get branches(): SoundTree[] {
     if (this.grown) return this.grown;
-    const bySound = new Map<string, Utterance[]>();
+    const bySound = new Map<string, (Utterance | Unopened)[]>();
     for (const utterance of this.longer) {
       const sound = utterance.sounds[this.depth]!;
       if (!bySound.get(sound)?.push(utterance)) bySound.set(sound, [utterance]);
@@ -39,7 +53,21 @@ export class SoundTree {
 export const utterancesOf = (entry: number): Utterance[] =>
   formsOf(entry).map(({ sounds, letters }) => ({ sounds, letters, entry }));
 
-let everyWord: SoundTree | undefined;
+function everyWord(): (Utterance | Unopened)[] {
+  const words: (Utterance | Unopened)[] = [];
+  for (let entry = 0; entry < ENTRY_COUNT; entry++) {
+    const readings = pronunciations(entry);
+    const { startingOnset, joinedOnset, stem } = readings[0]!;
+    const starting = (startingOnset + stem).slice(0, OPENED_AT_DEPTH);
+    const joined = (joinedOnset + stem).slice(0, OPENED_AT_DEPTH);
+    if (readings.length > 1 || Math.min(starting.length, joined.length) < OPENED_AT_DEPTH)
+      words.push(...utterancesOf(entry));
+    else if (starting === joined) words.push({ sounds: starting, entry });
+    else words.push({ sounds: starting, entry }, { sounds: joined, entry });
+  }
+  return words;
+}
 
-export const lexicon = (): SoundTree =>
-  (everyWord ??= new SoundTree(Array.from({ length: ENTRY_COUNT }, (_, entry) => utterancesOf(entry)).flat()));
+let built: SoundTree | undefined;
+
+export const lexicon = (): SoundTree => (built ??= new SoundTree(everyWord()));

@@ -31,25 +31,24 @@ export const ENTRY_COUNT = table.entries.length;
 
 /** The entry of each word. */
 export const ayahEntries = (surah: number, ayah: number): number[] =>
-  at(at(table.ayahs, getSurah(surah).number - 1), ayah - 1)
-    .split(' ')
-    .map(Number);
+  JSON.parse(`[${at(at(table.ayahs, getSurah(surah).number - 1), ayah - 1).replaceAll(' ', ',')}]`);
 
 /** The usual reading, then any other that Hafs accepts. */
 export const pronunciations = (entry: number): Pronunciation[] =>
   at(table.entries, entry)
     .split('|')
     .map((reading) => {
-      const [
-        startingOnset = '',
-        joinedOnset = '',
-        stem = '',
-        joinedEnding = '',
-        pausalEnding = '',
-        plainEnding = '',
-        lastVowel = '',
-      ] = reading.split(',');
-      return { startingOnset, joinedOnset, stem, joinedEnding, pausalEnding, plainEnding, lastVowel };
+      // By index, since taking an array apart is slow with no JIT, and a launch reads every entry.
+      const fields = reading.split(',');
+      return {
+        startingOnset: fields[0]!,
+        joinedOnset: fields[1]!,
+        stem: fields[2]!,
+        joinedEnding: fields[3]!,
+        pausalEnding: fields[4]!,
+        plainEnding: fields[5]!,
+        lastVowel: fields[6]!,
+      };
     });
 
 export const lettersOf = (sounds: string): string => sounds.replace(/[aiu]/g, '');

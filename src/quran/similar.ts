@@ -1,5 +1,5 @@
 import { ayahEntries, ENTRY_COUNT, lettersAlone } from './pronunciation';
-import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
+import { ayahAt, ayahIndex, SURAHS, type AyahRef } from './surahs';
 import { everydayWords } from './text';
 
 /** Stands between ayahs, so that opening or closing alike counts as a likeness. */
@@ -25,19 +25,19 @@ export class Concordance {
       if (word === undefined) numbers.set(letters, (word = this.places.push([]) - 1));
       this.wordOfEntry[entry] = word;
     }
-    const append = (word: number, index: number) => {
-      this.places[word]!.push(this.text.length);
-      this.text.push(word);
-      this.ayahOfPlace.push(index);
-    };
-    for (let index = 0; index < TOTAL_AYAHS; index++) {
-      const { surah, ayah } = ayahAt(index);
-      this.ayahStarts.push(this.text.length);
-      for (const entry of ayahEntries(surah, ayah)) {
-        this.firstPlaceOfEntry[entry] ||= this.text.length;
-        append(this.wordOf(entry), index);
+    const { text, places, ayahOfPlace, ayahStarts, wordOfEntry, firstPlaceOfEntry } = this;
+    for (const { number: surah, ayahCount } of SURAHS) {
+      for (let ayah = 1; ayah <= ayahCount; ayah++) {
+        const index = ayahStarts.push(text.length) - 1;
+        const entries = ayahEntries(surah, ayah);
+        for (let i = 0; i <= entries.length; i++) {
+          const word = i < entries.length ? wordOfEntry[entries[i]!]! : BREAK;
+          if (word !== BREAK) firstPlaceOfEntry[entries[i]!] ||= text.length;
+          places[word]!.push(text.length);
+          text.push(word);
+          ayahOfPlace.push(index);
+        }
       }
-      append(BREAK, index);
     }
     this.votes = new Float32Array(this.text.length);
   }
