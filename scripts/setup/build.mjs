@@ -43,7 +43,8 @@ export async function buildCli() {
       entryPoints: ['src/cli/hifz.ts'],
       outfile: join(outdir, 'hifz.cjs'),
       bundle: true,
-      packages: 'external',
+      // Any other library is bundled, and loses what the command does not use.
+      external: Object.keys(JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')).dependencies),
       platform: 'node',
       // CommonJS loads a library only when the code that needs it runs, which keeps start-up short.
       format: 'cjs',

@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { codeOf, InputError, unreadable } from '../node/errors';
 import { BUNDLED_MODELS } from '../node/model';
 import { ReferenceAudio } from '../server/reference-audio';
@@ -16,6 +18,9 @@ export interface ServeOptions {
   app?: string;
 }
 
+/** The package holds it. A checkout has it once `npm start` has built it. */
+const BUNDLED_APP = fileURLToPath(new URL('../../build/web', import.meta.url));
+
 /** One for each upstream, so that two reciters are never mixed. */
 function defaultCache(upstream: string): string {
   const { host, pathname } = new URL(upstream);
@@ -24,7 +29,8 @@ function defaultCache(upstream: string): string {
 }
 
 export async function serve(options: ServeOptions): Promise<void> {
-  const { port, host, upstream, cache = defaultCache(upstream), models: modelsFolder = BUNDLED_MODELS, app } = options;
+  const { port, host, upstream, cache = defaultCache(upstream), models: modelsFolder = BUNDLED_MODELS } = options;
+  const app = options.app ?? (existsSync(join(BUNDLED_APP, 'index.html')) ? BUNDLED_APP : undefined);
   for (const file of [join(modelsFolder, 'manifest.json'), ...(app ? [join(app, 'index.html')] : [])]) {
     await stat(file).catch(unreadable(file));
   }
