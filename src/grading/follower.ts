@@ -88,8 +88,10 @@ export class Follower {
   }
 
   /** The best guess so far: the positions of the words that are not yet settled, and of the one that should come next. */
-  latest(): { said: number[]; next: number } {
-    const { lane, node, position, history } = this.paths[0]!;
+  latest(paused: boolean): { said: number[]; next: number } {
+    // In a pause, a path that is still inside a word will never finish it.
+    const between = paused ? this.paths.find((path) => path.lane === 'gap') : undefined;
+    const { lane, node, position, history } = between ?? this.paths[0]!;
     const complete = lane === 'text' && node.complete.length > 0;
     const said = complete ? [position] : [];
     for (let step = history; step && step !== this.settled; step = step.previous) {

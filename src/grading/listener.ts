@@ -74,7 +74,7 @@ export class Listener {
 
   progress(mode: Mode): Progress {
     const { expect, transcript, passes, reported } = this;
-    const { said, next } = this.follower.latest();
+    const { said, next } = this.follower.latest(this.quiet.paused);
     const judged = this.judged.splice(0);
     const heard = [...new Set([...judged, ...said])].filter((at) => expect.isGraded(at) && !reported.has(at));
     for (const position of heard) reported.add(position);

@@ -43,10 +43,14 @@ export class QuietClock {
   private voice = 0;
   private held = 0;
 
+  get paused(): boolean {
+    return this.frames >= PAUSE_FRAMES;
+  }
+
   tick(power: number, sounded: boolean): void {
     if (sounded) this.voice = Math.max(power, this.voice * VOICE_MEMORY);
     this.held = sounded ? 0 : this.held + 1;
-    const holding = this.frames < PAUSE_FRAMES && this.held < LONGEST_HOLD_FRAMES && power > QUIET * this.voice;
+    const holding = !this.paused && this.held < LONGEST_HOLD_FRAMES && power > QUIET * this.voice;
     this.frames = sounded || (holding && this.voice > 0) ? 0 : this.frames + 1;
   }
 }
