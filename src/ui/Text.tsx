@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { currentLanguage } from '../i18n';
-import type { Direction } from '../i18n/languages';
+import { WRITING, type Direction } from '../i18n/languages';
 import { useDirection } from './direction';
 import { typeScale, typeScales, type ColourName } from './theme';
 import { useColours } from './use-theme';
@@ -15,25 +15,27 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-function flow(writingDirection: Direction, layout: Direction): TextStyle {
-  if (Platform.OS === 'web') return { writingDirection };
-  // On phones `left` means the start of the layout. Left unset, iOS aligns by the phone's language.
-  return { writingDirection, textAlign: writingDirection === layout ? 'left' : 'right' };
+/** Where a line of the given direction starts. On phones `left` and `right` swap in a right-to-left layout. */
+function startOf(direction: Direction, layout: Direction): TextStyle['textAlign'] {
+  return direction === (Platform.OS === 'web' ? 'ltr' : layout) ? 'left' : 'right';
 }
 
 export function Text({ variant = 'body', colour = 'ink', centred, style, ...rest }: Props) {
   const colours = useColours();
   const layout = useDirection();
-  const type = typeScales[currentLanguage()][variant];
+  const language = currentLanguage();
+  const isQuran = variant === 'quran';
   const mostGrowth = use(InFixedBar) ? 1.3 : typeScale[variant].fontSize > 20 ? 1.5 : 2;
   return (
     <NativeText
       maxFontSizeMultiplier={mostGrowth}
       style={[
-        type,
-        flow(variant === 'quran' ? 'rtl' : layout, layout),
-        { color: colours[colour] },
-        centred && { textAlign: 'center' },
+        typeScales[language][variant],
+        {
+          color: colours[colour],
+          writingDirection: isQuran ? 'rtl' : WRITING[language].direction,
+          textAlign: centred ? 'center' : startOf(isQuran ? 'rtl' : layout, layout),
+        },
         style,
       ]}
       {...rest}

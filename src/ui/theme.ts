@@ -90,6 +90,7 @@ const arabicTypeScale = {
 /** Urdu's titles are in Nastaliq, whose words slope and so need tall lines. */
 const urduTypeScale = {
   ...arabicTypeScale,
+  figure: { fontFamily: fonts.urduDisplay, fontSize: 32, lineHeight: 64 },
   title: { fontFamily: fonts.urduDisplay, fontSize: 24, lineHeight: 56 },
   heading: { fontFamily: fonts.urduDisplay, fontSize: 18, lineHeight: 42 },
 } as const;

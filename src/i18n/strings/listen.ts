@@ -64,7 +64,7 @@ export const listen = translated({
     },
     listen: {
       reciter: 'مشاري العفاسي',
-      change: 'غيّر المقطع',
+      change: 'تغيير المقطع',
       changeShort: 'تغيير',
       playFrom: 'شغّل من الآية {{ayah}}',
       choose: 'اختر آيات للاستماع…',
