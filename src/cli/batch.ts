@@ -10,7 +10,9 @@ const EXAMPLE = '{"id": "7", "audio": "a.wav", "passage": "112:1-4"}';
 function parseLine(line: string): Record<string, unknown> | undefined {
   try {
     const value: unknown = JSON.parse(line);
-    return typeof value === 'object' && value !== null ? { ...value } : undefined;
+    if (typeof value !== 'object' || value === null || Array.isArray(value)) return undefined;
+    // A "Passage" that went unread would not be missed, since the place would be found instead.
+    return Object.fromEntries(Object.entries(value).map(([name, field]) => [name.trim().toLowerCase(), field]));
   } catch {
     return undefined;
   }
@@ -29,9 +31,9 @@ function toJob(line: string, number: number, list: string): Job {
   if (!fields) return bad('is not a JSON object');
   const { audio } = fields;
   // A whole number is a surah. A fraction is refused, since 2.10 and 2.1 are the same number.
-  const passage = Number.isInteger(fields.passage) ? `${fields.passage}` : fields.passage;
+  const passage = Number.isInteger(fields.passage) ? `${fields.passage}` : (fields.passage ?? '');
   if (typeof audio !== 'string' || audio.trim() === '') return bad('has no "audio" text');
-  if (typeof passage !== 'string') return bad('has no "passage" text');
+  if (typeof passage !== 'string') return bad('has a "passage" that is not text');
   return { id, audio: findAudio(audio.trim(), list), passage };
 }
 

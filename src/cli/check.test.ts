@@ -23,7 +23,6 @@ async function assertRefused(args: string[], cause: RegExp) {
 
 test('bad arguments get one line that names the cause', async () => {
   await assertRefused(['check'], /Name a recording/);
-  await assertRefused(['check', 'a.wav'], /Name the passage/);
   await assertRefused(['check', 'gone.wav', '112'], /gone\.wav does not exist/);
   await assertRefused(['check', 'line\nbreak\x1b[2J.wav', '112'], /^[^\p{Cc}]+\n$/u);
   await assertRefused(['check', tempFile('a.wav', ''), '112'], /is empty/);
@@ -31,7 +30,6 @@ test('bad arguments get one line that names the cause', async () => {
   await assertRefused(['check', 'a.wav', '112:9'], /no ayah 112:9/);
   await assertRefused(['check', 'a.wav', '2'], /286 ayahs, and the limit is 50/);
   await assertRefused(['check', 'a.wav', '112', '--mode', 'strict'], /easy, medium, hard/);
-  await assertRefused(['check', 'a.wav', '112', '--endings'], /endings model/);
   await assertRefused(['check', '--batch', 'gone.jsonl'], /does not exist/);
   await assertRefused(['check', '--batch', tempFile('a.jsonl', '\n\n')], /is empty/);
   await assertRefused(['check', '--batch', tempFile('a.jsonl', Buffer.from('\ufeff{}', 'utf16le'))], /UTF-8/);
@@ -68,6 +66,32 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.ok(stdout.includes(`4  ${first} (${missed}) ${rest.join(' ')}\n`), stdout);
     assert.match(stdout, /Missed +112:4 word 2/);
     assert.match(stdout, /Score 93\.3%: 1 \(missed\)\. Clarity: Clear\. Mode: Easy\./);
+  });
+
+  test('finds the place when no passage is given, alone or in a batch', async () => {
+    const { stdout } = await hifz(['check', writeAudio(recitation('112:2-4', { omit: '112:4:2' }))]);
+    assert.match(stdout, /^Al-Ikhlas 112:2-4\n[^]*\nMissed +112:4 word 2/);
+    const takes = [recitation('113:4-114:2'), quiet(2)];
+    const list = batchOf(takes.map((samples) => ({ audio: writeAudio(samples) })));
+    const batch = await hifz(['check', '--batch', list, '--json']);
+    const [across, silence] = jsonLines(batch.stdout);
+    assert.deepEqual([batch.status, across.passage, across.score, across.alsoFits], [0, '113:4-114:2', 100, []]);
+    assert.deepEqual([silence.status, silence.passage], ['unclear', undefined]);
+    assert.match(silence.message, /couldn't tell where/);
+  });
+
+  test('grades a page that holds three surahs', async () => {
+    const { stdout } = await hifz(['check', writeAudio(recitation('112-114')), 'page', '604']);
+    assert.match(stdout, /^Al-Ikhlas, Al-Falaq, An-Nas 112:1-114:6\n\n +112:1 [^]*Score 100%/);
+  });
+
+  test('names and shows the ayah that the reciter slipped into', async () => {
+    const { stdout } = await hifz(['check', sampleFile(1, 2), '37:182']);
+    const [first, ...rest] = ayahWords(1, 2);
+    assert.ok(
+      stdout.includes(`In 37:182, the wording is that of Al-Fatihah 1:2:\n     *${first}* ${rest.join(' ')}`),
+      stdout,
+    );
   });
 
   test('gives the same result for each format', async () => {

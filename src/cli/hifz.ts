@@ -38,32 +38,32 @@ program.configureOutput({ outputError: (text) => printError(messageOf(text).repl
 // Each command's code is loaded when it runs, to keep start-up short.
 program
   .command('check')
-  .description('grade a recording of a passage')
+  .description('grade a recording')
   .argument('[file]', 'WAV, MP3, M4A, Ogg Opus or FLAC, up to 15 minutes')
-  .argument('[passage...]', '112:1-4, 2:255, or 112 for a whole surah; up to 50 ayahs')
+  .argument('[passage...]', '112:1-4, 2:255, 112-114 or page 50; up to 50 ayahs. Without one, the place is found.')
   .option('--batch <list>', 'grade each line of a JSON Lines file: {"id", "audio", "passage"}')
   .option('--mode <mode>', MODES.join(', '), parseMode, 'medium')
-  .option('--endings', 'also check the last vowel of each word (needs an endings model)')
+  .option('--endings', 'also check the last vowel of each word')
   .option('--model <file>', 'another words model')
   .option('--json', 'print one line of JSON for each recording')
   .action(async (file, passage, options) => (await import('./check')).check(file, passage.join(' '), options));
 
 program
   .command('serve')
-  .description('serve the models and reference audio to the app')
+  .description('serve the web app, its models and reference audio')
   .addOption(new Option('--port <number>', '0 picks a free one').env('PORT').default(4114).argParser(parsePort))
   .option('--host <address>', '0.0.0.0 lets other devices connect', '127.0.0.1')
   .addOption(upstream)
   .option('--cache <folder>', 'where fetched audio and word clips are kept (default: under ~/.cache/hifz)')
   .addOption(models)
-  .option('--app <folder>', 'also serve this build of the web app')
+  .option('--app <folder>', 'a build of the web app, instead of the bundled one')
   .action(async (options) => (await import('./serve')).serve(options));
 
 program
   .command('media')
   .description('fill a folder with everything that a static host must serve')
   .argument('<folder>', 'files that are already there are kept')
-  .argument('[passages...]', 'such as 1 78 2:1-5; the whole Quran if none is given')
+  .argument('[passages...]', 'such as 1 78 2:1-5 juz30; the whole Quran if none is given')
   .option('--no-audio', 'only the models')
   .addOption(upstream)
   .addOption(models)

@@ -1,71 +1,96 @@
 import { styleText } from 'node:util';
-import type { Grade, Graded, JudgedMark, Mode } from '../grading/types';
-import { ayahWords, formatPassage, getSurah, passageAyahs, sameAyah, surahsOf } from '../quran';
-
-export const UNCLEAR_MESSAGE = "We couldn't hear you clearly. Try a quiet room.";
+import type { JudgedMark, Mode } from '../grading';
+import {
+  ayahWords,
+  countAyahs,
+  differenceBetween,
+  formatPassage,
+  getSurah,
+  MAX_PASSAGE_AYAHS,
+  passageAyahs,
+  sameAyah,
+  surahsOf,
+  type AyahRef,
+} from '../quran';
+import type { Checked } from './outcome';
 
 // Brackets as well as colours, since many terminals and all files have none.
 const STYLES = {
   wrong: { open: '[', close: ']', colour: ['red', 'bold'] },
   missed: { open: '(', close: ')', colour: ['gray', 'strikethrough'] },
   extra: { open: '{', close: '}', colour: ['red', 'inverse'] },
+  ending: { open: '_', close: '_', colour: ['yellow', 'underline'] },
+  differs: { open: '*', close: '*', colour: ['bold'] },
 } as const;
 
 const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+const numbered = ({ surah, ayah }: AyahRef) => `${surah}:${ayah}`;
+const kindOf = ({ type, endingWrong }: JudgedMark) => (endingWrong ? 'ending' : type);
 
 function textOf({ type, heard, surah, ayah, wordIndex }: JudgedMark): string {
   return (type === 'extra' ? heard : ayahWords(surah, ayah)[wordIndex - 1]) ?? '';
 }
 
-function marked(type: JudgedMark['type'], text: string, colour: boolean): string {
-  if (type === 'ok') return text;
-  const style = STYLES[type];
+function marked(kind: keyof typeof STYLES | 'ok', text: string, colour: boolean): string {
+  if (kind === 'ok') return text;
+  const style = STYLES[kind];
   const bracketed = style.open + text + style.close;
   return colour ? styleText([...style.colour], bracketed) : bracketed;
 }
 
 function describe(mark: JudgedMark): string {
-  const { type, surah, ayah, wordIndex, heard } = mark;
+  const { type, wordIndex, heard } = mark;
   const place = type !== 'extra' ? `word ${wordIndex}` : wordIndex > 0 ? `after word ${wordIndex}` : 'at the start';
-  const kind = capitalised(mark.corrected && type === 'ok' ? 'corrected' : type).padEnd(10);
-  return `${kind}${surah}:${ayah} ${place}: ${textOf(mark)}${type === 'wrong' && heard ? `  heard: ${heard}` : ''}`;
+  const kind = capitalised(kindOf(mark) === 'ok' ? 'corrected' : kindOf(mark)).padEnd(10);
+  return `${kind}${numbered(mark)} ${place}: ${textOf(mark)}${type === 'wrong' && heard ? `  heard: ${heard}` : ''}`;
 }
 
-function notes({ otherPassage, stoppedEarly, drifts }: Graded): string[] {
+function describeDrift(from: AyahRef, into: AyahRef, colour: boolean): string {
+  const [, differs] = differenceBetween(from, into);
+  const words = ayahWords(into.surah, into.ayah).map((word, i) => marked(differs[i] ? 'differs' : 'ok', word, colour));
+  const name = `${getSurah(into.surah).nameTranslit} ${numbered(into)}`;
+  return `In ${numbered(from)}, the wording is that of ${name}:\n     ${words.join(' ')}`;
+}
+
+function notes({ passage, otherPassage, stoppedEarly, drifts, alsoFits }: Checked, colour: boolean): string[] {
   if (otherPassage) return ['This does not sound like that passage. Check the surah and the ayahs.'];
   return [
-    ...drifts.map(
-      ({ from, into }) => `In ${from.surah}:${from.ayah}, the wording is that of ${into.surah}:${into.ayah}.`,
-    ),
-    ...(stoppedEarly ? ['The recording ends before the passage does.'] : []),
-  ];
+    ...drifts.map(({ from, into }) => describeDrift(from, into, colour)),
+    stoppedEarly && 'The recording ends before the passage does.',
+    alsoFits?.length && `It could also begin at ${alsoFits.map(numbered).join(', ')}. If so, name the passage.`,
+    alsoFits && countAyahs(passage) === MAX_PASSAGE_AYAHS && `Only the first ${MAX_PASSAGE_AYAHS} ayahs are graded.`,
+  ].filter((note) => typeof note === 'string');
+}
+
+function summary({ marks, score, clarityLevel }: Checked, mode: Mode, colour: boolean): string {
+  const counted = (kind: keyof typeof STYLES) => {
+    const count = marks.filter((mark) => kindOf(mark) === kind).length;
+    return count > 0 ? [`${count} ${marked(kind, kind, colour)}`] : [];
+  };
+  const mistakes = (['wrong', 'missed', 'extra'] as const).flatMap(counted).join(', ') || 'no mistakes';
+  return [
+    `Score ${score}%: ${mistakes}.`,
+    ...counted('ending').map((endings) => `Not scored: ${endings}.`),
+    `Clarity: ${capitalised(clarityLevel)}. Mode: ${capitalised(mode)}.`,
+  ].join(' ');
 }
 
 /** The marked passage, each mistake and the score, for a person to read. */
-export function report(grade: Grade, mode: Mode, colour: boolean): string {
-  if (grade.status === 'unclear') return UNCLEAR_MESSAGE;
-  const { passage, marks, score, clarityLevel } = grade;
-  const crosses = passage.start.surah !== passage.end.surah;
+export function report(checked: Checked, mode: Mode, colour: boolean): string {
+  const { passage, marks } = checked;
+  const names = surahsOf(passage).map((surah) => getSurah(surah).nameTranslit);
   const ayahs = passageAyahs(passage).map((ayah) => {
-    const words = marks.filter((mark) => sameAyah(mark, ayah)).map((mark) => marked(mark.type, textOf(mark), colour));
-    return `${crosses ? `${ayah.surah}:${ayah.ayah}`.padStart(7) : `${ayah.ayah}`.padStart(3)}  ${words.join(' ')}`;
-  });
-  const counts = (['wrong', 'missed', 'extra'] as const).flatMap((type) => {
-    const count = marks.filter((mark) => mark.type === type).length;
-    return count > 0 ? [`${count} ${marked(type, type, colour)}`] : [];
+    const words = marks
+      .filter((mark) => sameAyah(mark, ayah))
+      .map((mark) => marked(kindOf(mark), textOf(mark), colour));
+    return `${names.length > 1 ? numbered(ayah).padStart(7) : `${ayah.ayah}`.padStart(3)}  ${words.join(' ')}`;
   });
   return [
-    [
-      `${surahsOf(passage)
-        .map((surah) => getSurah(surah).nameTranslit)
-        .join(', ')} ${formatPassage(passage)}`,
-    ],
+    [`${names.join(', ')} ${formatPassage(passage)}`],
     ayahs,
-    grade.otherPassage ? [] : marks.filter((mark) => mark.type !== 'ok' || mark.corrected).map(describe),
-    notes(grade),
-    [
-      `Score ${score}%: ${counts.join(', ') || 'no mistakes'}. Clarity: ${capitalised(clarityLevel)}. Mode: ${capitalised(mode)}.`,
-    ],
+    checked.otherPassage ? [] : marks.filter((mark) => kindOf(mark) !== 'ok' || mark.corrected).map(describe),
+    notes(checked, colour),
+    [summary(checked, mode, colour)],
   ]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))

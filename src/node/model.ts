@@ -4,26 +4,29 @@ import { readFile, stat } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { parseManifest, type Manifest, type ModelEntry } from '../media/manifest';
-import { loadRecogniser, wrapOrtSession, type Recogniser } from '../recognition';
+import { parseManifest, type Manifest, type ModelEntry, type ModelKind } from '../media/manifest';
+import { loadRecogniser, wrapOrtSession, type ModelSession, type Recogniser } from '../recognition';
 import { InputError, messageOf, unreadable } from './errors';
 
 /** This file and the built command both lie two folders below the package's root. */
 export const BUNDLED_MODELS = fileURLToPath(new URL('../../models', import.meta.url));
 
-export async function loadModelFile(path: string): Promise<Recogniser> {
+const unusable = (what: string) => (error: unknown) => {
+  throw new InputError(`${what} is damaged or is another kind of model (${messageOf(error).replace(/\.$/, '')}).`);
+};
+
+async function openSession(path: string): Promise<ModelSession> {
   await stat(path).catch(unreadable(`The model ${path}`));
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const ort: typeof import('onnxruntime-node') = createRequire(import.meta.url)('onnxruntime-node');
-  try {
-    // One thread: the model runs on small chunks, where more threads only wait on each other.
-    const options = { intraOpNumThreads: 1, interOpNumThreads: 1, logSeverityLevel: 4 } as const;
-    return await loadRecogniser(wrapOrtSession(ort, await ort.InferenceSession.create(path, options)));
-  } catch (error) {
-    throw new InputError(
-      `The model ${path} is damaged or is not a words model (${messageOf(error).replace(/\.$/, '')}).`,
-    );
-  }
+  // One thread: the model runs on small chunks, where more threads only wait on each other.
+  const options = { intraOpNumThreads: 1, interOpNumThreads: 1, logSeverityLevel: 4 } as const;
+  return wrapOrtSession(ort, await ort.InferenceSession.create(path, options).catch(unusable(`The model ${path}`)));
+}
+
+export async function loadModelFile(words: string, endings?: string): Promise<Recogniser> {
+  const sessions = [await openSession(words), endings ? await openSession(endings) : undefined] as const;
+  return loadRecogniser(...sessions).catch(unusable(`The model ${endings ? `${words} or ${endings}` : words}`));
 }
 
 async function sha256(path: string): Promise<string> {
@@ -51,6 +54,12 @@ export async function verifiedModelFile(folder: string, entry: ModelEntry): Prom
   return path;
 }
 
+export async function modelFile(kind: ModelKind, folder = BUNDLED_MODELS): Promise<string> {
+  const entry = (await readManifest(folder))[kind];
+  if (!entry) throw new InputError(`${join(folder, 'manifest.json')} names no ${kind} model.`);
+  return verifiedModelFile(folder, entry);
+}
+
 export async function loadWordsModel(folder = BUNDLED_MODELS): Promise<Recogniser> {
-  return loadModelFile(await verifiedModelFile(folder, (await readManifest(folder)).words));
+  return loadModelFile(await modelFile('words', folder));
 }

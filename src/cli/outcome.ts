@@ -1,0 +1,41 @@
+import { grade, OpenTake, type Graded, type Mode } from '../grading';
+import { readMono } from '../node/audio';
+import { feed, listenTo } from '../node/listen';
+import { parsePassage, type AyahRef, type Passage } from '../quran';
+import type { Recogniser } from '../recognition';
+
+const UNCLEAR = "We couldn't hear you clearly. Try a quiet room.";
+const NO_PLACE = "We couldn't tell where in the Quran this is. Name the passage, or recite a little more.";
+
+export interface Checked extends Graded {
+  /** Only if the place was found: the other ayahs at which what was said could have begun. */
+  alsoFits?: AyahRef[];
+}
+
+export type Outcome = Checked | { status: 'unclear' | 'error'; message: string; passage?: Passage };
+
+interface Checker {
+  mode: Mode;
+  getRecogniser(): Promise<Recogniser>;
+  onProgress(fraction: number): void;
+}
+
+async function checkPassage(file: string, passage: Passage, { mode, getRecogniser, onProgress }: Checker) {
+  const result = grade(await listenTo(readMono(file), passage, getRecogniser, onProgress), mode);
+  return result.status === 'graded' ? result : { ...result, passage, message: UNCLEAR };
+}
+
+async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: Checker): Promise<Outcome> {
+  const take = await feed(readMono(file), async () => new OpenTake(await getRecogniser()), onProgress);
+  let alsoFits: AyahRef[] = [];
+  const evidence = await take.finish(async ([likeliest, ...others]) => {
+    alsoFits = others;
+    return likeliest!;
+  });
+  const result = evidence && grade(evidence, mode);
+  return result?.status === 'graded' ? { ...result, alsoFits } : { status: 'unclear', message: NO_PLACE };
+}
+
+/** With no passage typed, the place is found from the first words. */
+export const checkFile = (file: string, typedPassage: string, checker: Checker): Promise<Outcome> =>
+  typedPassage.trim() ? checkPassage(file, parsePassage(typedPassage), checker) : checkAnywhere(file, checker);
