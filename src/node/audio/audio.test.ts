@@ -115,6 +115,12 @@ describe('audio files', needs('ffmpeg'), () => {
     assert.equal(Math.round(seconds), 900);
   });
 
+  test('a sample rate that no recording has is refused', async () => {
+    const bytes = readFileSync(encode('a.wav', ''));
+    bytes.writeUInt32LE(0x7fffffff, 24);
+    await refusal(tempFile('a.wav', bytes), /sample rate of 2147483647 Hz, and the limits are/);
+  });
+
   test('a header with no audio, and a codec with no decoder, are named', async () => {
     await refusal(writeAudio(new Float32Array(), 'none.wav'), /no audio/);
     await refusal(encode('vorbis.ogg', '-c:a libvorbis'), /format that cannot be read/);

@@ -6,6 +6,7 @@ import {
   type InputAudioTrack,
 } from 'mediabunny';
 import { SAMPLE_RATE } from '../../recognition';
+import { withoutLogging } from './without-logging';
 
 export interface Block {
   channelData: Float32Array[];
@@ -54,17 +55,6 @@ async function* packetBatches(track: InputAudioTrack): AsyncGenerator<Uint8Array
     if (batch.push(data) === PACKETS_A_BATCH) yield batch.splice(0);
   }
   if (batch.length > 0) yield batch;
-}
-
-/** The decoders print each fault as well as returning it, and have no switch for that. */
-function withoutLogging<T>(work: () => T): T {
-  const { error } = console;
-  console.error = () => {};
-  try {
-    return work();
-  } finally {
-    console.error = error;
-  }
 }
 
 async function* compressedBlocks(track: InputAudioTrack, open: () => Promise<PacketDecoder>): AsyncGenerator<Block> {

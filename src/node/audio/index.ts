@@ -28,6 +28,8 @@ const FORMATS = [WAVE, MP4, QTFF, OGG, FLAC, WEBM, MP3, ADTS];
 const FORMAT_NAMES = 'WAV, MP3, M4A (AAC), Ogg Opus or FLAC';
 /** Encoders pad the end, so a recording stopped at the limit runs a little over it. */
 const LIMIT_SECONDS = MAX_RECORDING_SECONDS + 0.5;
+/** Outside these, a header is damaged, and resampling could take any amount of memory. */
+const SAMPLE_RATES = { least: 4000, most: 384_000 };
 
 export interface MonoBlock {
   samples: Float32Array;
@@ -87,6 +89,10 @@ export async function* readMono(path: string, { allowRaggedEnd = false } = {}): 
     for await (const block of blocks) {
       const samples = mixDown(block);
       if (samples.length === 0) continue;
+      if (!(block.sampleRate >= SAMPLE_RATES.least && block.sampleRate <= SAMPLE_RATES.most)) {
+        const limits = `${SAMPLE_RATES.least} to ${SAMPLE_RATES.most} Hz`;
+        throw new InputError(`${path} has a sample rate of ${block.sampleRate} Hz, and the limits are ${limits}.`);
+      }
       done += samples.length / block.sampleRate;
       if (done > LIMIT_SECONDS) throw tooLong(path);
       yield { samples, sampleRate: block.sampleRate, progress: Math.min(1, done / seconds) };
