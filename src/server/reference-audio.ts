@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
+import pLimit from 'p-limit';
 import { ayahAudioPath, wordAudioPath } from '../media/media-source';
 import { readMono } from '../node/audio';
 import { loadWordsModel } from '../node/model';
@@ -17,6 +18,9 @@ export interface ReferenceAudioOptions {
   stallMs?: number;
 }
 
+/** More wait their turn, which spares the upstream host and bounds memory. */
+const FETCHES_AT_ONCE = 16;
+
 async function decode(file: string, allowRaggedEnd: boolean): Promise<Recording> {
   const blocks: Uint8Array[] = [];
   let sampleRate = 0;
@@ -32,13 +36,16 @@ export class ReferenceAudio {
   private readonly inFlight = new Map<string, Promise<void>>();
   /** Clips that the aligner could not place, so that asking again costs nothing. */
   private readonly unplaced = new Set<string>();
+  private readonly fetches = pLimit(FETCHES_AT_ONCE);
+  /** Cutting keeps the one thread busy, so two at once would both finish late. */
+  private readonly cuts = pLimit(1);
   private recogniser: Promise<Recogniser> | undefined;
 
   constructor(private readonly options: ReferenceAudioOptions) {}
 
   async ayahFile(ayah: AyahRef): Promise<string> {
     const file = resolve(this.options.folder, ayahAudioPath(ayah));
-    if (!existsSync(file)) await this.once(`fetch ${file}`, () => this.fetchAyah(file));
+    if (!existsSync(file)) await this.once(`fetch ${file}`, () => this.fetches(() => this.fetchAyah(file)));
     return file;
   }
 
@@ -80,8 +87,10 @@ export class ReferenceAudio {
   }
 
   private async cutWords(ayah: AyahRef): Promise<void> {
-    const recording = await decode(await this.ayahFile(ayah), true);
-    const clips = await cutWordClips(recording, ayah, () => this.getRecogniser());
+    const whole = await this.ayahFile(ayah);
+    const clips = await this.cuts(async () =>
+      cutWordClips(await decode(whole, true), ayah, () => this.getRecogniser()),
+    );
     await Promise.all(
       clips.map((clip, index) => {
         const file = this.wordPath(ayah, index + 1);
