@@ -41,7 +41,7 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
 
   return (
     <Screen>
-      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.grow}>
         <Cover grows style={styles.cover}>
           {navigation.canGoBack() && (
             <View style={styles.back}>

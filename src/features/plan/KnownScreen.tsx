@@ -9,13 +9,13 @@ import { divisionName, passageLength, surahName } from '../../i18n/format';
 import { JUZ_COUNT, juzPassage, rangeOf, SURAHS, wholeSurah, type Passage } from '../../quran';
 import { LEVEL, tally, type Levels } from '../../revision';
 import { Button } from '../../ui/Button';
-import { Choices } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Body, Dock, Header, listContent, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { column, size, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { ListChoice } from '../common/ListChoice';
 import { NumberTiles, type Checked } from '../common/NumberTiles';
 import { SurahNumber } from '../common/SurahRow';
 import { Unloaded } from '../common/Unloaded';
@@ -90,12 +90,7 @@ function KnownForm({ saved }: { saved: Levels }) {
   return (
     <>
       <View style={[column, styles.top]}>
-        <Choices
-          label={t('picker.by')}
-          options={LISTS.map((value) => ({ value, label: t(`picker.lists.${value}`) }))}
-          value={list}
-          onChange={setList}
-        />
+        <ListChoice lists={LISTS} value={list} onChange={setList} />
       </View>
       {list === 'juz' ? (
         <Body>
@@ -144,7 +139,7 @@ function KnownForm({ saved }: { saved: Levels }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: space.gutter, paddingTop: space.md },
+  top: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   note: { paddingTop: space.lg },
   tick: {
     width: 26,

@@ -104,7 +104,7 @@ export const backup = translated({
       title: 'Cadangkan',
       detail: 'Satu berkas untuk disimpan, atau dibawa ke ponsel baru.',
       about:
-        'Berkas ini memuat semua riwayat, rencana, dan pengaturan. Simpan di luar perangkat ini. Siapa pun yang memegangnya dapat membacanya.',
+        'Berkas ini memuat semua riwayat, rencana, dan setelan. Simpan di luar perangkat ini. Siapa pun yang memegangnya dapat membacanya.',
       withRecordings: 'Sertakan rekaman',
       recordingsSize: 'Menambah {{size}}.',
       make: 'Buat cadangan',

@@ -124,7 +124,7 @@ export const common = translated({
       done: 'Selesai',
       loading: 'Memuat',
       retry: 'Coba lagi',
-      openSettings: 'Buka pengaturan',
+      openSettings: 'Buka setelan',
       couldNotLoad: 'Ini tidak dapat dibuka',
       edition: 'Riwayatnya Hafs, dan halamannya mengikuti Mushaf Madinah cetakan 1421 H.',
       caution:
@@ -141,7 +141,7 @@ export const common = translated({
       yesterday: 'Kemarin',
       tomorrow: 'Besok',
     },
-    tabs: { today: 'Hari ini', history: 'Riwayat', progress: 'Kemajuan', listen: 'Dengar', settings: 'Pengaturan' },
+    tabs: { today: 'Hari ini', history: 'Riwayat', progress: 'Progres', listen: 'Dengar', settings: 'Setelan' },
     language: {
       title: 'Bahasa',
       system: 'Ikuti perangkat',

@@ -92,10 +92,10 @@ export const failures = translated({
       checksum: 'Unduhan rusak, jadi sudah dihapus. Coba lagi.',
       'low-storage': 'Ruang kosong di perangkat ini tidak cukup. Kosongkan sebagian, lalu coba lagi.',
       'not-offered': 'Model ini belum diterbitkan.',
-      'model-missing': 'Model pengenalan tidak ada di perangkat ini. Unduh dari Pengaturan.',
+      'model-missing': 'Model pengenalan tidak ada di perangkat ini. Unduh dari Setelan.',
       'model-damaged': 'Model pengenalan rusak, jadi harus diunduh ulang.',
       'endings-unusable':
-        'Model harakat akhir tidak dapat dipakai. Di Pengaturan, unduh ulang atau matikan pemeriksaannya.',
+        'Model harakat akhir tidak dapat dipakai. Di Setelan, unduh ulang atau matikan pemeriksaannya.',
       'microphone-denied':
         'Aplikasi memerlukan mikrofon untuk menyimak bacaan Anda. Suara Anda diperiksa di perangkat ini dan tidak pernah diunggah.',
       'microphone-unavailable': 'Mikrofon tidak dapat dibuka. Tutup aplikasi lain yang memakainya, lalu coba lagi.',

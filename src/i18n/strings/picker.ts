@@ -227,7 +227,7 @@ export const picker = translated({
     picker: {
       title: 'Pilih bagian',
       search: 'Cari surah',
-      searchHint: 'Surah, 2:255, atau halaman 50',
+      searchHint: 'Surah, 2:255, juz 30',
       by: 'Tampilkan per',
       lists: {
         surah: 'Surah',

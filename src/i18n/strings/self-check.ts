@@ -200,7 +200,7 @@ export const selfCheck = translated({
         slow: 'Audio {{audio}} dtk diproses dalam {{seconds}} dtk, jadi hasil akan lambat. Tutup aplikasi lain.',
         storage: 'Berkas dan basis data berfungsi. Sisa ruang {{free}}.',
         notifications: 'Satu notifikasi dijadwalkan dan akan segera muncul.',
-        notPermitted: 'Notifikasi tidak diizinkan, jadi pengingat tidak bisa muncul. Izinkan di pengaturan perangkat.',
+        notPermitted: 'Notifikasi tidak diizinkan, jadi pengingat tidak bisa muncul. Izinkan di setelan perangkat.',
       },
     },
   },

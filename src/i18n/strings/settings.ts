@@ -249,10 +249,10 @@ export const settings = translated({
       freed: '{{size}} dikosongkan.',
       nothingToRemove: 'Tidak ada rekaman selama itu.',
       erase: 'Hapus semua data',
-      eraseDetail: 'Setoran, rekaman, kemajuan, dan pengaturan.',
+      eraseDetail: 'Setoran, rekaman, progres, dan setelan.',
       eraseTitle: 'Hapus semua data?',
       eraseMessage:
-        'Setoran, rekaman, runtunan, dan pengaturan semua pemakai perangkat ini akan dihapus. Ini tidak dapat dibatalkan. Model yang sudah diunduh tetap ada.',
+        'Setoran, rekaman, runtunan, dan setelan semua pemakai perangkat ini akan dihapus. Ini tidak dapat dibatalkan. Model yang sudah diunduh tetap ada.',
       eraseConfirm: 'Hapus semuanya',
       erased: 'Semua data sudah dihapus.',
       about: 'Tentang',
