@@ -11,7 +11,7 @@ const SCORES = {
   sure: 32,
   lead: 14,
   /** To name a place at all, and how near the best one it must be. */
-  least: 10,
+  least: 12,
   near: 5,
   /** To name places while the reciter goes on. */
   worthAsking: 22,
