@@ -31,7 +31,7 @@ export async function removeDiscardedFiles(db: Db, files: FileStore): Promise<vo
 
 /** In one statement, so that a take which is being saved is seen on one side or the other. */
 export async function ownedRecordings(db: Db): Promise<FileName[]> {
-  const rows = await db.selectFrom('take').select('id').union(db.selectFrom('recitation').select('id')).execute();
+  const rows = await db.selectFrom('take').select('id').unionAll(db.selectFrom('recitation').select('id')).execute();
   return rows.map(({ id }) => audioFileOf(id));
 }
 

@@ -35,7 +35,9 @@ const reviews = (db: Db) =>
     .orderBy('createdAt')
     .orderBy('seq');
 
-export const insertCards = (trx: Db, cards: Card[]) => putRows(trx, 'card', cards);
+export async function insertCards(trx: Db, cards: Card[]): Promise<void> {
+  for (let i = 0; i < cards.length; i += ROWS_AT_ONCE) await putRows(trx, 'card', cards.slice(i, i + ROWS_AT_ONCE));
+}
 
 const within = ({ start, end }: Passage) =>
   sql<boolean>`(surah, ayah) between (${start.surah}, ${start.ayah}) and (${end.surah}, ${end.ayah})`;

@@ -89,6 +89,17 @@ describe('a bad backup is refused with its cause, and changes nothing', () => {
     await assert.rejects(app.household.readBackup(sparse), { code: 'backup-too-large' });
   });
 
+  test('with entries that never end', async () => {
+    const second = good.indexOf('profiles/1/');
+    const empty = encodeHeader({ name: 'recordings/a.wav', size: 0, time: 0 });
+    const endless = {
+      size: 1e12,
+      read: async (offset: number, length: number) =>
+        offset < second ? good.subarray(offset, offset + length) : offset < 1e11 ? empty : new Uint8Array(length),
+    };
+    await assert.rejects(app.household.readBackup(endless), { code: 'backup-too-large' });
+  });
+
   test('forged to write elsewhere, or to hold what the app cannot use', async () => {
     await app.household.readBackup(asFile(await forged(entries)));
     for (const name of ['recordings/../hifz.db', 'models/words.onnx', 'profiles/9/take-1.json']) {

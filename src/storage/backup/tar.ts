@@ -12,6 +12,7 @@ export interface Header {
   time: number;
 }
 
+const encoder = new TextEncoder();
 const octal = (value: number, digits: number) => value.toString(8).padStart(digits, '0');
 
 export const paddingAfter = (size: number) => (BLOCK - (size % BLOCK)) % BLOCK;
@@ -19,7 +20,7 @@ export const paddingAfter = (size: number) => (BLOCK - (size % BLOCK)) % BLOCK;
 /** The name is ASCII, and at most 100 characters. */
 export function encodeHeader({ name, size, time }: Header): Uint8Array {
   const block = new Uint8Array(BLOCK);
-  const put = (field: keyof typeof FIELD, text: string) => block.set(new TextEncoder().encode(text), FIELD[field]);
+  const put = (field: keyof typeof FIELD, text: string) => block.set(encoder.encode(text), FIELD[field]);
   put('name', name);
   put('mode', '0000644');
   put('uid', '0000000');

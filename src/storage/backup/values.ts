@@ -12,6 +12,7 @@ const parses = (json: unknown, schema: z.ZodMiniType) => schema.safeParse(JSON.p
 const jsonOf = (schema: z.ZodMiniType) => z.string().check(z.refine((json) => parses(json, schema)));
 
 const Day = z.iso.date();
+const Repeats = wholeBetween(1, 1000);
 const AyahIndex = wholeBetween(0, TOTAL_AYAHS - 1);
 const Ayah = z.object({ surah: z.int(), ayah: z.int() }).check(z.refine(({ surah, ayah }) => isAyah(surah, ayah)));
 export const Passage = z
@@ -28,7 +29,7 @@ const COLUMNS: Record<string, z.ZodMiniType> = {
   startIndex: AyahIndex,
   endIndex: AyahIndex,
   assistedAyahs: jsonOf(z.array(Ayah)),
-  prompts: jsonOf(z.array(z.intersection(Ayah, z.object({ wordIndex: wholeBetween(1, 200) })))),
+  prompts: jsonOf(z.array(z.safeExtend(Ayah, { wordIndex: wholeBetween(1, 200) }))),
   choices: jsonOf(z.object({})),
 };
 const OTHER_COLUMNS: Record<string, z.ZodMiniType> = { text: z.string(), integer: z.int(), real: z.number() };
@@ -40,8 +41,8 @@ const SETTINGS = new Map<unknown, z.ZodMiniType>(
     theme: z.enum(['system', 'light', 'dark']),
     reminderTime: z.iso.time({ precision: -1 }),
     playbackSpeed: between(0.25, 4),
-    repeatCount: z.union([z.literal('forever'), wholeBetween(1, 1000)]),
-    ayahRepeats: wholeBetween(1, 1000),
+    repeatCount: z.custom((count) => count === 'forever' || Repeats.safeParse(count).success),
+    ayahRepeats: Repeats,
     planMinutes: between(1, 24 * 60),
     goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),
   } satisfies Partial<Record<keyof Settings, z.ZodMiniType>>),
