@@ -1,26 +1,64 @@
 // `npm run screenshots`: recites to the real app over a few days of a set clock, and photographs it.
-import { mkdirSync } from 'node:fs';
+// `npm run screenshots -- LANGUAGE [dark|small|tablet]`: every stop of the tour, to look at and not to keep.
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { LANGUAGES, type Language } from '../../src/i18n/languages';
 import { ayahAudio, ffmpeg, joinAudio, needs, quiet, recitation, root, tempFolder, wordAudio } from '../support';
-import { openBrowser } from '../support/browser';
+import { openBrowser, type BrowserOptions } from '../support/browser';
 import { serveApp } from '../support/server';
 import { appOn, type App } from './app';
+import { tour, type AtStop } from './tour';
 
 const FOLDER = join(root, 'docs/screenshots');
 /** A palette makes each picture a third of the size. */
-const TO_PALETTE = ['-vf', 'split[a][b];[a]palettegen=max_colors=96[p];[b][p]paletteuse=dither=none'];
+const TO_PALETTE = 'split[a][b];[a]palettegen=max_colors=96[p];[b][p]paletteuse=dither=none';
+const SHEET_COLUMNS = 7;
+const DEVICES: Record<string, BrowserOptions> = {
+  phone: {},
+  dark: { colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 568 } },
+  tablet: { viewport: { width: 820, height: 1180 } },
+};
 
-async function photograph({ page }: App, name: string) {
-  await page.waitForTimeout(600);
-  ffmpeg(['-i', '-', ...TO_PALETTE, '-compression_level', '9', join(FOLDER, `${name}.png`)], await page.screenshot());
+function keep(name: string, pictures: Buffer, filters = TO_PALETTE) {
+  const file = join(FOLDER, `${name}.png`);
+  // Chromium gives some pictures an alpha channel, at which ffmpeg would start its filters again.
+  const input = ['-f', 'image2pipe', '-reinit_filter', '0', '-i', '-'];
+  ffmpeg([...input, '-vf', filters, '-frames:v', '1', '-compression_level', '9', file], pictures);
   console.log(`docs/screenshots/${name}.png`);
 }
 
-async function main() {
-  const { skip } = needs('fixtures', 'ffmpeg', 'chromium');
-  if (skip) throw new Error(`The screenshots cannot be made: ${skip}.`);
-  mkdirSync(FOLDER, { recursive: true });
-  const server = await serveApp();
+async function photograph({ page }: App, name: string) {
+  await page.waitForTimeout(600);
+  keep(name, await page.screenshot());
+}
+
+/** One picture of all the screens. */
+async function inArabic(url: string) {
+  const screens = new Map<string, Buffer>();
+  await tour(url, 'ar', async (page, route, name) => {
+    if (name === route) screens.set(route, await page.screenshot());
+  });
+  const grid = `${SHEET_COLUMNS}x${Math.ceil(screens.size / SHEET_COLUMNS)}`;
+  keep(
+    'arabic',
+    Buffer.concat([...screens.values()]),
+    `scale=270:-1,format=rgb24,tile=${grid}:padding=6:color=gray,${TO_PALETTE}`,
+  );
+}
+
+async function everyStop(url: string, language: Language, device: string) {
+  const folder = join(root, 'build/screenshots', `${language}-${device}`);
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { recursive: true });
+  let count = 0;
+  const atStop: AtStop = async (page, _, name) =>
+    writeFileSync(join(folder, `${String(++count).padStart(2, '0')}-${name}.png`), await page.screenshot());
+  await tour(url, language, atStop, DEVICES[device]);
+  console.log(`${count} pictures in ${folder}`);
+}
+
+async function inEnglish(url: string) {
   const profile = tempFolder();
 
   /** Chromium takes a new recording only at its start, so each one is a launch of its own. */
@@ -29,7 +67,7 @@ async function main() {
     try {
       await browser.context.clock.install({ time: new Date(`2027-01-${time}Z`) });
       const app = appOn(browser.page);
-      await app.open(server.url);
+      await app.open(url);
       await steps(app);
     } finally {
       await browser.close();
@@ -84,7 +122,22 @@ async function main() {
     await tab('Settings');
     await photograph(app, 'settings');
   });
-  await server.close();
+}
+
+async function main() {
+  const { skip } = needs('fixtures', 'ffmpeg', 'chromium');
+  if (skip) throw new Error(`The screenshots cannot be made: ${skip}.`);
+  const [language, device = 'phone'] = process.argv.slice(2) as [Language?, string?];
+  if ((language && !LANGUAGES.includes(language)) || !(device in DEVICES)) {
+    throw new Error(`Usage: npm run screenshots -- [${LANGUAGES.join('|')}] [${Object.keys(DEVICES).join('|')}]`);
+  }
+  const { url, close } = await serveApp();
+  if (language) await everyStop(url, language, device);
+  else {
+    await inEnglish(url);
+    await inArabic(url);
+  }
+  await close();
 }
 
 main().catch((error) => {
