@@ -11,7 +11,7 @@ import { tour, type AtStop } from './tour';
 
 const FOLDER = join(root, 'docs/screenshots');
 /** A palette makes each picture a third of the size. */
-const TO_PALETTE = 'split[a][b];[a]palettegen=max_colors=96[p];[b][p]paletteuse=dither=none';
+const TO_PALETTE = 'split[a][b];[a]palettegen=max_colors=160[p];[b][p]paletteuse=dither=none';
 const SHEET_COLUMNS = 7;
 const DEVICES: Record<string, BrowserOptions> = {
   phone: {},

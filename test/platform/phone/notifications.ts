@@ -21,6 +21,7 @@ export function fakeNotifications(os: string) {
 
   return {
     shown,
+    waiting: () => pending.map(({ content }) => content.body),
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: (given: typeof handler) => void (handler = given),
