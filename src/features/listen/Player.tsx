@@ -9,7 +9,7 @@ import { indexOfAyah, inPassage, juzOf, juzPassage, sameAyah, type AyahRef } fro
 import { Notice } from '../../ui/Notice';
 import { Dock } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { size, space } from '../../ui/theme';
 import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import type { LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
@@ -131,7 +131,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 44,
+    alignContent: 'center',
+    minHeight: size.touch,
     marginVertical: -space.sm,
   },
 });

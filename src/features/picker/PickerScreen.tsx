@@ -6,7 +6,6 @@ import type { ScreenProps } from '../../app/routes';
 import { divisionName, pair, passageLength, passageName, surahDetail } from '../../i18n/format';
 import { divisionPassage } from '../../quran';
 import { IconButton } from '../../ui/Button';
-import { Choices } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
 import { Input } from '../../ui/Input';
 import { Message } from '../../ui/Message';
@@ -14,6 +13,7 @@ import { Row } from '../../ui/Row';
 import { Header, listContent, Screen } from '../../ui/Screen';
 import { column, size, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { ListChoice } from '../common/ListChoice';
 import { SurahNumber, SurahRow } from '../common/SurahRow';
 import { find, LISTS, type Found, type List } from './find';
 
@@ -83,12 +83,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
         )}
       </View>
       <View style={[column, styles.lists]}>
-        <Choices
-          label={t('picker.by')}
-          options={LISTS.map((value) => ({ value, label: t(`picker.lists.${value}`) }))}
-          value={list}
-          onChange={setList}
-        />
+        <ListChoice lists={LISTS} value={list} onChange={setList} />
       </View>
       <FlatList
         key={list}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { divisionName, number, percent, surahName } from '../../i18n/format';
 import { JUZ_COUNT, juzPassage, SURAHS, wholeSurah } from '../../quran';
-import { tally, type Levels } from '../../revision';
-import { Choices } from '../../ui/Choices';
+import { tally, type Levels, type Tally } from '../../revision';
 import { Star } from '../../ui/ornaments/Star';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { MasteryStar, withUntested } from './MasteryStar';
+import { ListChoice } from '../common/ListChoice';
+import { starCell, StarGrid, StarNumber, withUntested } from './MasteryStar';
 import { PageStrip } from './PageStrip';
 import { masteredPercent, SHADES } from './shades';
 
@@ -26,44 +26,36 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
   const columns = Math.min(10, view === 'juz' && width < 500 ? 5 : Math.floor(width / size.touch));
   const tile = Math.floor(width / columns);
 
-  function surahTile({ number: surah }: { number: number }) {
-    const counts = tally(levels, wholeSurah(surah));
-    const label = t('progress.tile', {
-      number: surah,
-      name: surahName(surah),
-      percent: percent(masteredPercent(counts)),
-    });
-    return (
-      <Touchable
-        key={surah}
-        aria-label={withUntested(label, counts)}
-        onPress={() => navigation.navigate('Surah', { surah })}
-      >
-        <MasteryStar number={surah} size={tile} {...counts} />
-      </Touchable>
-    );
-  }
+  const tallies =
+    view === 'surah'
+      ? SURAHS.map((surah) => tally(levels, wholeSurah(surah.number)))
+      : JUZ.map((juz) => tally(levels, juzPassage(juz)));
 
-  function juzTile(juz: number) {
-    const counts = tally(levels, juzPassage(juz));
-    const name = divisionName({ unit: 'juz', first: juz, last: juz });
-    const label = t('progress.juzTile', { name, percent: percent(masteredPercent(counts)) });
+  function cell(counts: Tally, index: number) {
+    const place = index + 1;
+    const mastered = percent(masteredPercent(counts));
+    const label =
+      view === 'surah'
+        ? t('progress.tile', { number: place, name: surahName(place), percent: mastered })
+        : t('progress.juzTile', { name: divisionName({ unit: 'juz', first: place, last: place }), percent: mastered });
+    const open = () =>
+      view === 'surah' ? navigation.navigate('Surah', { surah: place }) : navigation.navigate('Juz', { juz: place });
     return (
       <Touchable
-        key={juz}
+        key={place}
         aria-label={withUntested(label, counts)}
-        onPress={() => navigation.navigate('Juz', { juz })}
-        style={view === 'page' && styles.strip}
+        onPress={open}
+        style={view === 'page' ? styles.strip : starCell(tile)}
       >
         {view === 'page' ? (
           <>
             <Text variant="caption" colour="muted" allowFontScaling={false} style={{ width: JUZ_NUMBER_WIDTH }}>
-              {number(juz)}
+              {number(place)}
             </Text>
-            <PageStrip juz={juz} levels={levels} width={tile * columns - JUZ_NUMBER_WIDTH} />
+            <PageStrip juz={place} levels={levels} width={tile * columns - JUZ_NUMBER_WIDTH} />
           </>
         ) : (
-          <MasteryStar number={juz} size={tile} {...counts} />
+          <StarNumber number={place} counts={counts} />
         )}
       </Touchable>
     );
@@ -72,12 +64,7 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
   return (
     <>
       <View style={styles.note}>
-        <Choices
-          label={t('picker.by')}
-          options={VIEWS.map((value) => ({ value, label: t(`picker.lists.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+        <ListChoice lists={VIEWS} value={view} onChange={setView} />
       </View>
       <View style={styles.key}>
         {[...SHADES].reverse().map(({ name, colour }) => (
@@ -90,7 +77,8 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
         ))}
       </View>
       <View style={[styles.map, { width: tile * columns }]}>
-        {view === 'surah' ? SURAHS.map(surahTile) : JUZ.map(juzTile)}
+        {view !== 'page' && <StarGrid tallies={tallies} size={tile} columns={columns} />}
+        {tallies.map(cell)}
       </View>
       <Text variant="detail" colour="muted" style={styles.note}>
         {t('progress.howToMaster')}

@@ -42,7 +42,7 @@ export function JuzScreen({ navigation, route }: ScreenProps<'Juz'>) {
                 aria-label={pair(title, detail)}
                 title={title}
                 detail={detail}
-                leading={<MasteryStar number={page} size={46} {...counts} />}
+                leading={<MasteryStar number={page} size={46} counts={counts} />}
                 onPress={() => test('page', page)}
               />
             );

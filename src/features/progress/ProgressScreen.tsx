@@ -67,7 +67,7 @@ export function ProgressScreen() {
                 key={surah}
                 title={surahName(surah)}
                 detail={masteryDetail(counts)}
-                leading={<MasteryStar number={surah} size={42} {...counts} />}
+                leading={<MasteryStar number={surah} size={42} counts={counts} />}
                 trailing={<Text variant="heading">{percent(masteredPercent(counts))}</Text>}
                 onPress={() => navigation.navigate('Surah', { surah })}
               />

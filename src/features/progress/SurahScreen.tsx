@@ -26,7 +26,7 @@ export function SurahScreen({ navigation, route }: ScreenProps<'Surah'>) {
         title={surahName(surah)}
         subtitle={counts && masteryDetail(counts)}
         onBack={() => navigation.goBack()}
-        trailing={counts && <MasteryStar number={surah} size={46} {...counts} />}
+        trailing={counts && <MasteryStar number={surah} size={46} counts={counts} />}
       />
       <RecitationList
         surah={surah}

@@ -93,6 +93,18 @@ export function describePhone(os: 'android' | 'ios') {
       assert.deepEqual([phone.audio.category, phone.audio.openStreams], ['playback', 0]);
     });
 
+    test('a kept file plays to its end', async () => {
+      const { player, files } = phone.platform;
+      await files.append('reference/112001.mp3', new Uint8Array(3200));
+      const ending = await new Promise((resolve) =>
+        player.play({ source: { file: 'reference/112001.mp3' }, speed: 1 }, (event) => {
+          if (event === 'finished' || event === 'failed') resolve(event);
+        }),
+      );
+      player.stop();
+      assert.equal(ending, 'finished');
+    });
+
     test('the lock screen follows the sound', () => {
       const { player } = phone.platform;
       for (const lockScreen of [

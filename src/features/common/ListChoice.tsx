@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Choices } from '../../ui/Choices';
+
+type ListName = 'surah' | 'juz' | 'quarter' | 'page';
+
+interface Props<List> {
+  lists: readonly List[];
+  value: List;
+  onChange: (list: List) => void;
+}
+
+/** Shows the Quran by surah, juz, quarter or page. */
+export function ListChoice<List extends ListName>({ lists, ...choice }: Props<List>) {
+  const { t } = useTranslation();
+  const nameOf = (list: ListName) => t(`picker.lists.${list}`);
+  return (
+    <Choices label={t('picker.by')} options={lists.map((value) => ({ value, label: nameOf(value) }))} {...choice} />
+  );
+}
