@@ -25,6 +25,9 @@ export function Sign({ mark, size }: { mark: keyof typeof SIGNS; size: number })
   );
 }
 
+export const hasSigns = ({ mark, selected, endingWrong, prompted, heat }: Look): boolean =>
+  Boolean(mark || selected || endingWrong || prompted || heat);
+
 /** Everything that is drawn around a word. None of it takes up room on the line. */
 export function MarkSigns({ look, fontSize, width }: { look: Look; fontSize: number; width: number }) {
   const colours = useColours();

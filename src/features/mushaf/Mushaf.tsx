@@ -78,7 +78,7 @@ function Pages({ ayahs, focus, basmalaHighlighted, lookOf, live, frame }: Props 
       data={pages}
       keyExtractor={keyOf}
       getItemLayout={getItemLayout}
-      initialNumToRender={2}
+      initialNumToRender={1}
       maxToRenderPerBatch={1}
       windowSize={5}
       onScroll={onScroll}

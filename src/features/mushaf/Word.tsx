@@ -5,7 +5,7 @@ import { wordKey, type LineItem } from '../../quran';
 import { fonts, type ColourName } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { neverChanges, type LiveLooks, type Look } from './looks';
-import { ExtraChip, MarkSigns } from './MarkSigns';
+import { ExtraChip, hasSigns, MarkSigns } from './MarkSigns';
 
 interface Props {
   item: LineItem;
@@ -48,58 +48,60 @@ function DrawnWord({ item, look, fontSize, height, before, after }: Props) {
     );
   }
 
+  // Wider and taller than the word, since phones clip the strokes and marks that overhang a text's box.
+  const textAt = (left: number) => (
+    <Text
+      allowFontScaling={false}
+      selectable={false}
+      style={[
+        styles.text,
+        { left: left - fontSize, width: width + 2 * fontSize, top: -height / 2, lineHeight: 2 * height, fontSize },
+        { color: colours[inkOf(item, look)] },
+      ]}
+    >
+      {item.text}
+    </Text>
+  );
+  // A page has some 150 words, so a plain one is kept to two views.
   const drawing = (
     <>
       {look.highlighted && <View style={[styles.wash, { backgroundColor: colours.accentWash }]} />}
-      <View style={box}>
-        <MarkSigns look={look} fontSize={fontSize} width={width} />
-        {/* Wider and taller than the word, since phones clip the strokes and marks that overhang a text's box. */}
-        <Text
-          allowFontScaling={false}
-          selectable={false}
-          style={[
-            styles.text,
-            { left: -fontSize, width: width + 2 * fontSize, top: -height / 2, lineHeight: 2 * height, fontSize },
-            { color: colours[inkOf(item, look)] },
-          ]}
-        >
-          {item.text}
-        </Text>
-      </View>
+      {hasSigns(look) ? (
+        <View style={box}>
+          <MarkSigns look={look} fontSize={fontSize} width={width} />
+          {textAt(0)}
+        </View>
+      ) : (
+        textAt(after)
+      )}
     </>
   );
 
-  const raised = (look.extraBefore ?? look.extraAfter) && styles.raised;
-  const chipBefore = look.extraBefore && (
-    <ExtraChip extra={look.extraBefore} fontSize={fontSize} height={height} x={slot.width} />
+  const word = look.onPress ? (
+    <Pressable
+      role="button"
+      aria-label={look.label ?? item.text}
+      onPress={() => look.onPress?.(item)}
+      onLongPress={look.onLongPress && (() => look.onLongPress?.(item))}
+      style={({ pressed }) => [styles.target, slot, pressed && styles.pressed]}
+    >
+      {drawing}
+    </Pressable>
+  ) : (
+    <View
+      aria-hidden={look.dimmed}
+      {...(look.label && { accessible: true, role: 'img', 'aria-label': look.label })}
+      style={[slot, styles.inert]}
+    >
+      {drawing}
+    </View>
   );
-  const chipAfter = look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />;
-  if (!look.onPress) {
-    return (
-      <View
-        aria-hidden={look.dimmed}
-        {...(look.label && { accessible: true, role: 'img', 'aria-label': look.label })}
-        style={[slot, styles.inert, raised]}
-      >
-        {chipBefore}
-        {drawing}
-        {chipAfter}
-      </View>
-    );
-  }
+  if (!look.extraBefore && !look.extraAfter) return word;
   return (
-    <View style={[slot, raised]}>
-      {chipBefore}
-      <Pressable
-        role="button"
-        aria-label={look.label ?? item.text}
-        onPress={() => look.onPress?.(item)}
-        onLongPress={look.onLongPress && (() => look.onLongPress?.(item))}
-        style={({ pressed }) => [styles.target, slot, pressed && styles.pressed]}
-      >
-        {drawing}
-      </Pressable>
-      {chipAfter}
+    <View style={[slot, styles.raised]}>
+      {look.extraBefore && <ExtraChip extra={look.extraBefore} fontSize={fontSize} height={height} x={slot.width} />}
+      {word}
+      {look.extraAfter && <ExtraChip extra={look.extraAfter} fontSize={fontSize} height={height} x={0} />}
     </View>
   );
 }

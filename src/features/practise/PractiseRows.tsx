@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAttempt, useServices, useToast } from '../../app/state/hooks';
-import { pair } from '../../i18n/format';
-import { Icon, type IconName } from '../../ui/Icon';
-import { Star } from '../../ui/ornaments/Star';
-import { Row, SectionTitle } from '../../ui/Row';
+import type { IconName } from '../../ui/Icon';
+import { SectionTitle } from '../../ui/Row';
+import { LinkRow } from '../common/LinkRow';
 import { reciteInTurn } from '../recite/turns';
 import { examQuestions } from './questions';
 
@@ -22,23 +21,9 @@ export function PractiseRows({ hasCards }: { hasCards: boolean }) {
     else show(t('startAnywhere.tooLittle'));
   }
 
-  function row(name: 'justRecite' | 'startAnywhere' | 'weakSpots', icon: IconName, onPress: () => void) {
-    const [title, detail] = [t(`${name}.title`), t(`${name}.detail`)];
-    return (
-      <Row
-        aria-label={pair(title, detail)}
-        title={title}
-        detail={detail}
-        leading={
-          <Star size={42} fill="page">
-            <Icon name={icon} colour="accent" size={18} />
-          </Star>
-        }
-        trailing={<Icon name="next" colour="muted" />}
-        onPress={onPress}
-      />
-    );
-  }
+  const row = (name: 'justRecite' | 'startAnywhere' | 'weakSpots', icon: IconName, onPress: () => void) => (
+    <LinkRow icon={icon} title={t(`${name}.title`)} detail={t(`${name}.detail`)} onPress={onPress} />
+  );
 
   return (
     <>
