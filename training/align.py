@@ -1,18 +1,24 @@
 """Checks each clip's label against its sound with a trained model, and finds where its words begin."""
 
 import json
+import math
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from itertools import accumulate
 from pathlib import Path
 
 import numpy as np
+import torch
 from numpy.typing import NDArray
 
+from training.accents import merged
 from training.corpus import PER_MS, Clip, Corpus
-from training.model import DELAY_MS, FRAME_MS, WordsModel
+from training.export import listen_exported, open_exported
+from training.model import DELAY_MS, FRAME_MS, flushed
 from training.pronunciation import token_ids
 
 # A clip is dropped when its label fits this much worse than the model's own hearing, in nats a sound.
-WORST_FIT = 1.5
+WORST_FIT = {"recitation": 1, "isolated-words": 1.5, "everyday-speech": math.inf, "synthetic": 2.5}
 # A sound is reported about this long after it starts.
 ONSET_MS = 50
 
@@ -39,32 +45,38 @@ def force(log_probs: NDArray[np.float32], tokens: list[int]) -> tuple[float, lis
     return score, starts
 
 
-def align(model: WordsModel, corpus: Corpus, path: Path) -> None:
-    found = {}
-    for clip in corpus.clips:
-        log_probs = model.listen(corpus.samples(clip)).cpu().numpy()
-        distinct = list(dict.fromkeys(map(tuple, clip.readings)))
-        fits = [force(log_probs, token_ids("".join(words))) for words in distinct]
+def align(exported: Path, corpus: Corpus, path: Path) -> None:
+    """Adds the clips that `path` lacks. On a processor, the exported model is twice as quick as the trained one."""
+    found = json.loads(path.read_text()) if path.exists() else {}
+    clips = [clip for clip in corpus.clips if clip.key not in found]
+    session = open_exported(exported)
+
+    def place(clip: Clip) -> dict[str, object]:
+        heard = listen_exported(session, flushed(corpus.samples(clip).cpu()))
+        log_probs = (merged(heard) if clip.kind == "synthetic" else heard).numpy()
+        fits = [force(log_probs, token_ids("".join(words))) for words in clip.readings]
         reading = max(range(len(fits)), key=lambda i: fits[i][0])
-        (score, starts), words = fits[reading], distinct[reading]
-        firsts = [min(len(token_ids(said)), len(starts) - 1) for said in accumulate(words[:-1])]
-        onsets = [max(starts[i] * FRAME_MS - ONSET_MS, starts[i - 1] * FRAME_MS + FRAME_MS // 2) for i in firsts]
-        found[clip.key] = {
-            "reading": reading,
-            "misfit": round((float(log_probs.max(1).sum()) - score) / len(starts), 2),
-            "cuts_ms": [max(0, onset - DELAY_MS) for onset in onsets],
-        }
+        score, starts = fits[reading]
+        misfit = (float(log_probs.max(1).sum()) - score) / len(starts)
+        return {"reading": reading, "misfit": round(misfit, 2), "frames": starts}
+
+    with ThreadPoolExecutor(torch.get_num_threads()) as pool:
+        found |= zip((clip.key for clip in clips), pool.map(place, clips), strict=True)
     path.write_text(json.dumps(found))
 
 
 def aligned(clips: list[Clip], path: Path) -> list[Clip]:
-    """The clips whose labels fit, each with the reading that was heard and its words' starts."""
+    """The clips whose labels fit, each with the reading that was heard and where its words and sounds start."""
     found = json.loads(path.read_text())
     kept = []
     for clip in clips:
         result = found[clip.key]
-        if result["misfit"] <= WORST_FIT or clip.kind == "everyday-speech":
-            clip.readings = [clip.readings[result["reading"]]]
-            clip.cuts = [min(clip.end, clip.start + cut * PER_MS) for cut in result["cuts_ms"]]
-            kept.append(clip)
+        if result["misfit"] > WORST_FIT[clip.kind]:
+            continue
+        words = clip.readings[result["reading"]]
+        heard = [clip.start + (frame * FRAME_MS - DELAY_MS) * PER_MS for frame in result["frames"]]
+        firsts = [min(len(token_ids(said)), len(heard) - 1) for said in accumulate(words[:-1])]
+        onsets = [max(heard[i] - ONSET_MS * PER_MS, heard[i - 1] + FRAME_MS // 2 * PER_MS) for i in firsts]
+        cuts = [min(max(onset, clip.start), clip.end) for onset in onsets]
+        kept.append(replace(clip, readings=[words], cuts=cuts, heard_at=heard))
     return kept

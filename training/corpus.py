@@ -3,6 +3,7 @@
 import csv
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
+from itertools import product
 from pathlib import Path
 
 import numpy as np
@@ -15,6 +16,9 @@ from training import pronunciation
 from training.features import SAMPLE_RATE
 
 PER_MS = SAMPLE_RATE // 1000
+KINDS = ("recitation", "isolated-words", "everyday-speech", "synthetic")
+# Never trained on, so that thresholds and calibrations can be set on them.
+HELD_OUT = {"ali-jaber", "idrees-abkar", "fares-abbad"}
 
 
 @dataclass
@@ -29,6 +33,8 @@ class Clip:
     readings: list[list[str]]
     # Where each word after the first begins, once the clip has been aligned.
     cuts: list[int] = field(default_factory=list)
+    # And where each of its sounds was heard.
+    heard_at: list[int] = field(default_factory=list)
 
     @property
     def words(self) -> list[str]:
@@ -59,6 +65,8 @@ def decode(file: Path, cache: Path) -> NDArray[np.int16]:
 
 def readings(kind: str, row: dict[str, str]) -> list[list[str]]:
     words, places = pronunciation.quran()
+    if kind == "synthetic":
+        return [row["sounds"].split()]
     if kind == "everyday-speech":
         return [[pronunciation.everyday(row["text"])]]
     if kind == "isolated-words":
@@ -67,15 +75,20 @@ def readings(kind: str, row: dict[str, str]) -> list[list[str]]:
     return [pronunciation.breath(said, pausal=pausal) for pausal in (True, False)]
 
 
-def load_corpus(folder: Path, cache: Path) -> Corpus:
+def audio_files(folder: Path) -> list[Path]:
     files = sorted((folder / "audio").glob("*.opus"))
     if not files:
         raise FileNotFoundError(f"{folder} has no audio/*.opus")
+    return files
+
+
+def load_corpus(folders: list[Path], cache: Path) -> Corpus:
+    files = [file for folder in folders for file in audio_files(folder)]
     with ThreadPoolExecutor() as pool:
         voices = list(pool.map(lambda file: decode(file, cache), files))
     offsets = dict(zip((file.stem for file in files), np.cumsum([0, *map(len, voices)]).tolist(), strict=False))
     clips = []
-    for kind in ("recitation", "isolated-words", "everyday-speech"):
+    for folder, kind in product(folders, KINDS):
         table = folder / f"{kind}.tsv"
         for row in csv.DictReader(table.read_text().splitlines() if table.exists() else [], delimiter="\t"):
             start, end = (offsets[row["voice"]] + int(row[edge]) * PER_MS for edge in ("start_ms", "end_ms"))

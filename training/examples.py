@@ -20,7 +20,7 @@ SOURCE_SAMPLES = 2 * EXAMPLE_MELS * HOP + WINDOW
 END_MARGIN_MELS = 16
 FASTEST_SOUNDS_A_SECOND = 15
 FADE_SAMPLES = 80
-KIND_SHARES = {"recitation": 0.81, "isolated-words": 0.1, "everyday-speech": 0.07, "silence": 0.02}
+KIND_SHARES = {"recitation": 0.69, "isolated-words": 0.09, "everyday-speech": 0.04, "synthetic": 0.16, "silence": 0.02}
 
 
 class Span(NamedTuple):
@@ -29,6 +29,7 @@ class Span(NamedTuple):
     sounds: str
     starts_breath: bool
     ends_breath: bool
+    clip: Clip
 
 
 @dataclass
@@ -38,6 +39,9 @@ class Batch:
     tempo: Tensor
     targets: Tensor
     target_lengths: Tensor
+    accented: Tensor
+    # For each example, its spans and the sample at which each starts.
+    placed: list[list[tuple[int, Span]]]
 
 
 class Examples:
@@ -52,16 +56,15 @@ class Examples:
     def span(self, clip: Clip, most_words: int) -> Span:
         count = len(clip.words)
         if not clip.cuts or most_words >= count:
-            return Span(clip.start, clip.end, "".join(clip.words), True, True)
+            return Span(clip.start, clip.end, "".join(clip.words), True, True, clip)
         # Breaths start and end as often as they are cut into.
         first = min(max(self.random.randint(-1, count - most_words + 1), 0), count - most_words)
         last = first + most_words
         edges = [clip.start, *clip.cuts, clip.end]
-        return Span(edges[first], edges[last], "".join(clip.words[first:last]), first == 0, last == count)
+        return Span(edges[first], edges[last], "".join(clip.words[first:last]), first == 0, last == count, clip)
 
-    def spans(self, room: int) -> list[tuple[int, Span]]:
+    def spans(self, kind: str, room: int) -> list[tuple[int, Span]]:
         """Spans of one voice, each with its place in an example of `room` samples."""
-        kind = self.random.choices(self.kinds, [KIND_SHARES[kind] for kind in self.kinds])[0]
         if kind == "silence":
             return []
         voices = list(self.voices[kind].values())
@@ -80,10 +83,11 @@ class Examples:
         return placed
 
     def batch(self, size: int) -> Batch:
-        rows, tempos, targets = [], [], []
-        for row in range(size):
+        rows, tempos, targets, examples = [], [], [], []
+        kinds = self.random.choices(self.kinds, [KIND_SHARES[kind] for kind in self.kinds], k=size)
+        for row, kind in enumerate(kinds):
             tempo = self.random.choice([1.0, self.random.uniform(0.85, 1.3), self.random.uniform(1.2, 2.0)])
-            placed = self.spans(int((EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP))
+            placed = self.spans(kind, int((EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP))
             tokens = token_ids("".join(span.sounds for _, span in placed))
             seconds = sum(span.end - span.start for _, span in placed) / SAMPLE_RATE
             while tempo > 1 and tokens and len(tokens) * tempo / seconds > FASTEST_SOUNDS_A_SECOND:
@@ -95,12 +99,15 @@ class Examples:
             rows += [(row * SOURCE_SAMPLES + at, span.start, span.end - span.start) for at, span in placed]
             tempos.append(tempo)
             targets.append(tokens)
+            examples.append(placed)
         device = self.audio.device
         return Batch(
             self.join(rows, size),
             torch.tensor(tempos, device=device),
             torch.tensor([token for tokens in targets for token in tokens], dtype=torch.long, device=device),
             torch.tensor([len(tokens) for tokens in targets]),
+            torch.tensor([kind == "synthetic" for kind in kinds], device=device),
+            examples,
         )
 
     def join(self, rows: list[tuple[int, int, int]], size: int) -> Tensor:

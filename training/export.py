@@ -26,7 +26,7 @@ from training.model import (
 )
 from training.pronunciation import VOCABULARY
 
-METADATA = {
+METADATA: dict[str, object] = {
     "kind": "words",
     "vocabulary": VOCABULARY,
     "sampleRate": SAMPLE_RATE,
@@ -36,6 +36,31 @@ METADATA = {
 }
 # These are small, and the features and probabilities need their precision.
 FLOAT_NODES = ("/model/front/", "/model/output/", "/features/", "/MatMul")
+
+
+def described(metadata: dict[str, object]) -> Tensor:
+    """ONNX Runtime's JavaScript packages cannot read a model's properties, so they are an output too."""
+    return torch.tensor(list(json.dumps(metadata).encode()), dtype=torch.float32)
+
+
+def trace(step: nn.Module, inputs: dict[str, Tensor]) -> onnx.ModelProto:
+    with tempfile.TemporaryDirectory() as folder:
+        traced = f"{folder}/traced.onnx"
+        torch.onnx.export(
+            step.eval(),
+            tuple(inputs.values()),
+            traced,
+            input_names=list(inputs),
+            output_names=["log_probs", "metadata", *(f"next_{name}" for name in inputs if name != "audio")],
+            opset_version=17,
+            dynamo=False,
+        )
+        return onnx.load(traced)
+
+
+def write_properties(graph: onnx.ModelProto, properties: dict[str, object], path: Path) -> None:
+    onnx.helper.set_model_props(graph, {key: str(value) for key, value in properties.items()})
+    onnx.save(graph, path)
 
 
 class Step(nn.Module):
@@ -49,26 +74,12 @@ class Step(nn.Module):
         audio = torch.cat([tail, audio], 1)
         mels = self.model.features(self.model.features.power(audio))
         log_probs, kept = self.model(mels, position.long(), list(caches))
-        # ONNX Runtime's JavaScript packages cannot read a model's properties, so they are an output too.
-        metadata = torch.tensor(list(json.dumps(METADATA).encode()), dtype=torch.float32)
-        return log_probs, metadata, audio[:, -TAIL_SAMPLES:], (position + 1) % POSITION_CHUNKS, *kept
+        return log_probs, described(METADATA), audio[:, -TAIL_SAMPLES:], (position + 1) % POSITION_CHUNKS, *kept
 
 
 def export(model: WordsModel, path: Path) -> None:
-    caches = model.empty_caches(1)
-    state = ["tail", "position", *(f"cache_{i}" for i in range(len(caches)))]
-    with tempfile.TemporaryDirectory() as folder:
-        traced = f"{folder}/traced.onnx"
-        torch.onnx.export(
-            Step(model).eval(),
-            (torch.zeros(1, CHUNK_SAMPLES), torch.zeros(1, TAIL_SAMPLES), torch.zeros(1), *caches),
-            traced,
-            input_names=["audio", *state],
-            output_names=["log_probs", "metadata", *(f"next_{name}" for name in state)],
-            opset_version=17,
-            dynamo=False,
-        )
-        graph = onnx.load(traced)
+    inputs = {"audio": torch.zeros(1, CHUNK_SAMPLES), "tail": torch.zeros(1, TAIL_SAMPLES), "position": torch.zeros(1)}
+    graph = trace(Step(model), inputs | {f"cache_{i}": cache for i, cache in enumerate(model.empty_caches(1))})
     exact = [node.name for node in graph.graph.node if node.name.startswith(FLOAT_NODES)]
     # Seven bits a weight: with eight, processors without VNNI overflow and give other results than the rest.
     quantize_dynamic(
@@ -80,10 +91,7 @@ def export(model: WordsModel, path: Path) -> None:
         weight_type=QuantType.QInt8,
         nodes_to_exclude=exact,
     )
-    graph = onnx.load(path)
-    properties = {**METADATA, "shape": json.dumps(asdict(model.shape))}
-    onnx.helper.set_model_props(graph, {key: str(value) for key, value in properties.items()})
-    onnx.save(graph, path)
+    write_properties(onnx.load(path), METADATA | {"shape": json.dumps(asdict(model.shape))}, path)
 
 
 def read_exported(path: Path) -> WordsModel:
@@ -97,6 +105,12 @@ def read_exported(path: Path) -> WordsModel:
 
     model.load_state_dict({name: weight(f"model.{name}") for name in model.state_dict()})
     return model.eval()
+
+
+def open_exported(path: Path) -> onnxruntime.InferenceSession:
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = 1
+    return onnxruntime.InferenceSession(path, options)
 
 
 def listen_exported(session: onnxruntime.InferenceSession, audio: Tensor) -> Tensor:

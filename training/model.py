@@ -104,6 +104,12 @@ def sinusoids(count: int, width: int) -> Tensor:
     return torch.cat([angles.sin(), angles.cos()], 1)
 
 
+def flushed(audio: Tensor) -> Tensor:
+    """With enough silence after it to bring out its last sounds, and to fill its last chunk."""
+    flush = DELAY_MS * 32
+    return functional.pad(audio, (0, flush + -(len(audio) + flush) % CHUNK_SAMPLES))
+
+
 class WordsModel(nn.Module):
     positions: Tensor
 
@@ -144,8 +150,7 @@ class WordsModel(nn.Module):
     @torch.no_grad()
     def listen(self, audio: Tensor) -> Tensor:
         """Log probabilities for one whole clip, [frames, vocabulary], as the app gets them chunk by chunk."""
-        flush = DELAY_MS * 32
-        padded = functional.pad(audio, (TAIL_SAMPLES, flush + -(len(audio) + flush) % CHUNK_SAMPLES))
+        padded = functional.pad(flushed(audio), (TAIL_SAMPLES, 0))
         mels = self.features(self.features.power(padded[None]))
         log_probs: Tensor = self(mels, mels.new_zeros(1, dtype=torch.long), self.empty_caches(1))[0][0]
         return log_probs

@@ -8,6 +8,12 @@ from safetensors.torch import load_file
 
 from training.model import Shape, WordsModel
 
+# Each as deep as it can be while grading stays near 40 times real time.
+SHAPES = {
+    "whisper-tiny": Shape("openai/whisper-tiny", width=384, layers=(1, 3)),
+    "whisper-base": Shape("openai/whisper-base", width=512, layers=(1, 5)),
+    "whisper-small": Shape("openai/whisper-small", width=768, layers=(1, 4)),
+}
 LAYER_PARTS = {
     "attention_norm": "self_attn_layer_norm",
     "mix": "self_attn.out_proj",

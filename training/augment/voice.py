@@ -23,8 +23,8 @@ def resample(values: Tensor, places: Tensor, dim: int) -> Tensor:
     return torch.lerp(low, high, (places - below).expand(size))
 
 
-def change_pace(log_power: Tensor, tempo: Tensor, frames: int) -> Tensor:
-    """Takes the time mostly out of held sounds, as quick reciters do."""
+def frames_at_pace(log_power: Tensor, tempo: Tensor, frames: int) -> Tensor:
+    """Which frames to keep, [batch, frames]. The time comes mostly out of held sounds, as with quick reciters."""
     dice = Dice(log_power)
     bands = functional.avg_pool1d(log_power.clamp(min=-8), 16)
     flux = functional.pad((bands[:, 4:] - bands[:, :-4]).abs().mean(2), (2, 2))[:, None]
@@ -37,8 +37,7 @@ def change_pace(log_power: Tensor, tempo: Tensor, frames: int) -> Tensor:
     elapsed = share.cumsum(1) / share.sum(1, keepdim=True) * frames
     wanted = (torch.arange(frames, device=flux.device) + 0.5).expand(dice.size, -1).contiguous()
     # The nearest frame, since a blend of two would smear their harmonics.
-    places = torch.searchsorted(elapsed, wanted).clamp(max=flux.shape[2] - 1)
-    return log_power.gather(1, places[..., None].expand(-1, -1, BINS))
+    return torch.searchsorted(elapsed, wanted).clamp(max=flux.shape[2] - 1)
 
 
 def change_speaker(log_power: Tensor) -> Tensor:

@@ -42,13 +42,14 @@ def test_no_frame_depends_on_audio_after_its_chunk(tiny_model):
     assert differs.tolist().index(True) == 24
 
 
-def test_the_shipped_model_matches_its_manifest_and_limits():
-    entry = json.loads((MODELS / "manifest.json").read_text())["words"]
+@pytest.mark.parametrize(("kind", "vocabulary", "megabytes"), [("words", VOCABULARY, 82), ("endings", "aiu", 173)])
+def test_a_shipped_model_matches_its_manifest_and_limits(kind, vocabulary, megabytes):
+    entry = json.loads((MODELS / "manifest.json").read_text())[kind]
     data = (MODELS / entry["url"]).read_bytes()
     assert (len(data), hashlib.sha256(data).hexdigest()) == (entry["sizeBytes"], entry["sha256"])
-    assert len(data) <= 82_000_000
+    assert len(data) <= megabytes * 1_000_000
     metadata = {item.key: item.value for item in onnx.load_from_string(data).metadata_props}
-    assert (metadata["vocabulary"], metadata["frameMs"]) == (VOCABULARY, "40")
+    assert (metadata["vocabulary"], metadata["frameMs"]) == (vocabulary, "40")
     assert int(metadata["lookAheadMs"]) <= 600
 
 

@@ -1,11 +1,15 @@
+import json
+import random
 import subprocess
 import sys
+from types import SimpleNamespace
 
 import numpy as np
 import pytest
 import soundfile
 import torch
 
+from training.accents import merged
 from training.align import force
 from training.augment.batch import augmented_mels
 from training.corpus import load_corpus
@@ -13,7 +17,9 @@ from training.evaluate import edit_distance
 from training.examples import EXAMPLE_MELS, Examples
 from training.export import export, read_exported
 from training.features import MELS, Features
-from training.pronunciation import breath, everyday, quran, token_ids
+from training.lesson import ctc_loss
+from training.pronunciation import VOCABULARY, breath, everyday, quran, token_ids
+from training.synthesis.babble import made_up_phrase
 
 
 @pytest.fixture
@@ -56,9 +62,9 @@ def test_edit_distance():
 
 def test_augmented_examples_are_finite_and_can_hold_their_labels(corpus_folder, tmp_path):
     torch.manual_seed(0)
-    corpus = load_corpus(corpus_folder, tmp_path / "decoded")
+    corpus = load_corpus([corpus_folder], tmp_path / "decoded")
     batch = Examples(corpus, corpus.clips).batch(16)
-    mels = augmented_mels(batch, Features())
+    mels, _ = augmented_mels(batch, Features())
     assert mels.shape == (16, EXAMPLE_MELS, MELS)
     assert mels.isfinite().all()
     assert 0 < batch.target_lengths.max() < EXAMPLE_MELS / 4
@@ -75,3 +81,30 @@ def test_the_recipe_trains_on_from_an_exported_model_and_resumes(tiny_model, cor
     (run / "words.onnx").unlink()
     subprocess.run([*command, "--start", tmp_path / "start.onnx"], check=True)
     assert torch.equal(read_exported(run / "words.onnx").output.weight, trained.output.weight)
+
+
+def test_the_loss_for_an_accent_has_the_gradient_of_its_value():
+    torch.manual_seed(0)
+    logits = torch.randn(1, 6, len(VOCABULARY), dtype=torch.float64, requires_grad=True)
+    batch = SimpleNamespace(targets=torch.tensor(token_ids("sak")), target_lengths=torch.tensor([3]))
+    assert torch.autograd.gradcheck(lambda x: ctc_loss(merged(x.log_softmax(2)), batch), logits)
+
+
+def test_made_up_words_avoid_the_sounds_that_a_speaker_lacks():
+    dice = random.Random(0)
+    sounds = {sound for _ in range(300) for sound in "".join(made_up_phrase(dice, "xg"))}
+    assert sounds == set(VOCABULARY) - set("_xg")
+
+
+def test_the_endings_recipe_trains_on_the_vowels_that_were_aligned(corpus_folder, tmp_path):
+    corpus = load_corpus([corpus_folder], tmp_path / "decoded")
+    run = tmp_path / "run"
+    run.mkdir()
+    frames = {clip.key: range(5, 5 + 3 * len(token_ids("".join(clip.words))), 3) for clip in corpus.clips}
+    found = {key: {"reading": 0, "misfit": 0, "frames": list(each)} for key, each in frames.items()}
+    (run / "alignments.json").write_text(json.dumps(found))
+    command = [sys.executable, "-m", "training.endings", corpus_folder, "--minutes", "0.01", "--run", run]
+    subprocess.run([*command, "--start", "nothing"], check=True)
+    assert (run / "endings.onnx").exists()
+    moments = torch.load(run / "endings.pt")["optimiser"]["state"].values()
+    assert all(moment["exp_avg"].abs().sum() > 0 for moment in moments)
