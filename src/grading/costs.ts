@@ -9,6 +9,8 @@ export const COSTS = {
   extraWord: 19,
   /** One prefix or pronoun changed: the commonest slip of memory. */
   slip: 10.5,
+  /** ها for ه or the reverse, weighed with no allowance for vowels. */
+  pronoun: 5,
   /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
   nonWord: 11,
   nonWordLetter: 3,

@@ -1,6 +1,6 @@
 import { pronunciations } from '../quran';
 import { VOWELS } from '../recognition';
-import { SYMBOLS, type Moment } from './acoustics';
+import { SYMBOLS, type Moment, type Moments } from './acoustics';
 import type { Step } from './follower';
 
 /** A sound is taken to be in a frame that gives it this probability. */
@@ -13,25 +13,34 @@ const chanceOf = ({ exact }: Moment, sounds: string) =>
  * The probability that a word's last vowel is the text's. The words model says only where that vowel is, since it
  * knows the text and leans toward it. Undefined when there is no such vowel, or no endings model.
  */
-export function endingChance({ said: { sounds, entry } }: Step, own: Moment[]): number | undefined {
+export function endingChance(
+  { said: { sounds, entry }, firstFrame, lastFrame }: Step,
+  moments: Moments,
+): number | undefined {
+  const own = moments.slice(firstFrame, lastFrame + 1);
   if (!own[0]?.vowels || entry === undefined) return undefined;
   const readings = pronunciations(entry).filter(({ lastVowel }) => lastVowel !== '');
   const ending = readings
-    .flatMap(({ stem, joinedEnding, plainEnding }) =>
-      [joinedEnding, plainEnding].filter((end) => sounds.endsWith(stem + end)),
+    .flatMap(({ stem, joinedEnding, plainEnding, lastVowel }) =>
+      [joinedEnding, plainEnding]
+        .filter((end) => sounds.endsWith(stem + end))
+        .map((end) => (lastVowel.endsWith('n') ? /[aiu].*/ : /[aiuIU]$/).exec(end)?.[0]),
     )
-    .map((end) => /[aiuIU].*/.exec(end)?.[0])
     .find(Boolean);
   if (!ending) return undefined;
 
   // Tanwin puts sounds after the vowel, and one of them can be a helping vowel.
   const helpers = ending.slice(1).replace(/[^aiu]/g, '').length;
-  const spoken = own.filter((moment) => chanceOf(moment, 'aiuAIU') > PRESENT);
-  const peaks = spoken.filter((moment) => !spoken.includes(own[own.indexOf(moment) - 1]!));
-  const vowel = peaks.at(-1 - helpers);
-  const sinceVowel =
-    vowel && own.slice(own.indexOf(vowel)).filter((moment) => chanceOf(moment, '_aiuAIU') < 1 - PRESENT);
-  if (!vowel?.vowels || (ending.length === 1 && sinceVowel!.length > 0)) return undefined;
-  const accepted = new Set(readings.map(({ lastVowel }) => VOWELS.indexOf(lastVowel[0]!)));
-  return [...accepted].reduce((sum, column) => sum + Math.exp(vowel.vowels![column]!), 0);
+  const isVowel = (moment: Moment | undefined) => !!moment && chanceOf(moment, 'aiuAIU') > PRESENT;
+  const at = own.flatMap((moment, i) => (isVowel(moment) && !isVowel(own[i - 1]) ? i : [])).at(-1 - helpers);
+  if (at === undefined) return undefined;
+  const isLast = own.slice(at).every((moment) => chanceOf(moment, '_aiuAIU') > 1 - PRESENT);
+  if (ending.length === 1 && !isLast) return undefined;
+
+  // Where a vowel is reported wanders by a frame, so its neighbours have a say.
+  const around = moments.slice(firstFrame + at - 1, firstFrame + at + 2);
+  const weightOf = (vowel: string) =>
+    Math.exp(around.reduce((sum, { vowels }) => sum + vowels![VOWELS.indexOf(vowel)]!, 0) / around.length);
+  const total = (vowels: Iterable<string>) => [...vowels].reduce((sum, vowel) => sum + weightOf(vowel), 0);
+  return total(new Set(readings.map(({ lastVowel }) => lastVowel[0]!))) / total(VOWELS);
 }

@@ -2,9 +2,11 @@ import { fit, freelyHeard, type Moments } from './acoustics';
 import { endingChance } from './endings';
 import type { Expectations } from './expectations';
 import type { Step } from './follower';
+import { editDistance } from './modes';
 import {
   rivalOf,
   rivalNonWord,
+  rivalWithOtherPronoun,
   rivalWithSimilarLetter,
   soundsOfEntry,
   soundsOfStep,
@@ -86,10 +88,15 @@ export class Examiner {
     const { kind, position, said, firstFrame, lastFrame } = step;
     const sounded = moments.slice(firstFrame, lastFrame + 1);
     const rivals: Rival[] = [];
+    const exact = () => this.stretch(before, after, [step], 'exact');
+    if ((kind === 'text' || kind === 'other') && expect.isGraded(position)) {
+      const pronoun = rivalWithOtherPronoun(expect.script.words[position]!.entry, exact);
+      if (pronoun && (kind === 'text' || editDistance(pronoun.letters, said.letters) <= 1)) rivals.push(pronoun);
+    }
     if (kind === 'text' && expect.isGraded(position)) {
       const heard = freelyHeard(sounded);
       const nonWord = rivalNonWord(step, heard, () => this.stretch(before, after, [step]));
-      const similar = rivalWithSimilarLetter(step, heard, () => this.stretch(before, after, [step], 'exact'));
+      const similar = rivalWithSimilarLetter(step, heard, exact);
       rivals.push(...[nonWord, similar].flatMap((rival) => rival ?? []));
     } else if (kind === 'other' || kind === 'extra') {
       const replaces = kind === 'other';
@@ -99,7 +106,7 @@ export class Examiner {
       rivals.push(
         rivalOf(said, { gain, cost: replaces ? expect.wrong(position, said) : expect.extra(position, said.entry!) }),
       );
-      this.run.rivals.push(...rivals);
+      this.run.rivals.push(rivals.at(-1)!);
     }
     const confidence = Math.exp(
       fit(
@@ -109,7 +116,7 @@ export class Examiner {
     );
     this.extent = extentOf(step, this.extent, after, moments);
     const joined = kind === 'text' && after?.position === position + 1 && !this.extent.pausedAfter;
-    const ending = joined ? endingChance(step, sounded) : undefined;
+    const ending = joined ? endingChance(step, moments) : undefined;
     this.found.push({ kind, position, rivals, confidence, ending, ...this.extent });
   }
 

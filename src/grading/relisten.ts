@@ -1,8 +1,9 @@
-import { concordance, formsOf, lettersOf, spell } from '../quran';
+import { concordance, formsOf, lettersOf, pronunciations, spell } from '../quran';
 import { fit, type Moment } from './acoustics';
 import { COSTS } from './costs';
 import type { Step } from './follower';
 import { editDistance, mergeSimilar, SIMILAR_LETTERS } from './modes';
+import { pronounOf } from './slips';
 import type { Utterance } from './sound-tree';
 
 /** A departure is believed when the audio's `gain` for it, over the text, outweighs its `cost`. Both are in nats. */
@@ -68,6 +69,19 @@ export function rivalNonWord(step: Step, heard: string, around: () => Stretch): 
   const stretch = around();
   const gain = stretch.fit([[sounds]]) - stretch.fit([soundsOfStep(step)]);
   return strongest([rivalOf({ sounds, letters }, { gain, cost: COSTS.nonWord + COSTS.nonWordLetter * (edits - 1) })]);
+}
+
+/** Following forgives one short vowel for another, and that is most of what tells ها from ه. This listens for it. */
+export function rivalWithOtherPronoun(entry: number, exact: () => Stretch): Rival | undefined {
+  const word = pronunciations(entry)[0]!;
+  const pronoun = pronounOf(word);
+  if (!pronoun) return undefined;
+  const owner = word.startingOnset + pronoun.owner;
+  const [endings, letters] = pronoun.isHa ? [['h', 'hu', 'hi', 'hU', 'hI'], 'h'] : [['hA'], 'hA'];
+  const stretch = exact();
+  const gain = stretch.fit([endings.map((ending) => owner + ending)]) - stretch.fit([soundsOfEntry(entry)]);
+  const said = { sounds: owner + letters, letters: lettersOf(owner + letters) };
+  return strongest([rivalOf(said, { gain, cost: COSTS.pronoun })]);
 }
 
 function withLetter(letters: string, old: string, letter: string, occurrence: number): string {

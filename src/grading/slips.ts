@@ -1,4 +1,4 @@
-import { lettersOf, type Form } from '../quran';
+import { lettersOf, type Form, type Pronunciation } from '../quran';
 
 const PARTICLES = ['wa', 'fa', 'la', 'li', 'bi'];
 const PRONOUNS = ['h', 'hu', 'hi', 'hA', 'hum', 'him', 'kum', 'ka', 'nA', 'humA'];
@@ -29,4 +29,16 @@ export function slipsOf({ sounds, letters }: Form): Form[] {
   if (owner)
     slips.push(...PRONOUNS.map((pronoun) => ({ sounds: owner + pronoun, letters: lettersOf(owner + pronoun) })));
   return slips;
+}
+
+/** The word without its closing ه or ها, and which of the two it has. The ه of Allah is no pronoun. */
+export function pronounOf({
+  stem,
+  pausalEnding,
+  lastVowel,
+}: Pronunciation): { owner: string; isHa: boolean } | undefined {
+  const [, owner, long] = /^(.+)h(A?)$/.exec(stem + pausalEnding) ?? [];
+  if (!owner) return undefined;
+  const isPronoun = long || (pausalEnding === '' && /^[ui]$/.test(lastVowel) && !owner.endsWith('lA'));
+  return isPronoun ? { owner, isHa: long === 'A' } : undefined;
 }

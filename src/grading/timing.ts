@@ -22,9 +22,10 @@ export interface Extent {
 
 /** The frames that a word fills: up to the next word, or to where the voice stops. */
 export function extentOf(step: Step, previous: Extent | undefined, next: Step | undefined, moments: Moments): Extent {
-  const start = previous?.runsOn ? previous.end : Math.max(0, step.firstFrame - ONSET_FRAMES);
+  const start = previous?.runsOn ? previous.end : Math.max(previous?.end ?? 0, step.firstFrame - ONSET_FRAMES);
   const sounded = step.lastFrame + 1;
-  const limit = next ? next.firstFrame - ONSET_FRAMES : moments.length;
+  // In quick speech the sounds are closer than that, and a word must not lose its last one.
+  const limit = next ? Math.max(next.firstFrame - ONSET_FRAMES, sounded) : moments.length;
   const loudest = Math.max(...moments.slice(step.firstFrame, sounded).map(({ power }) => power));
   const following = moments.slice(sounded, Math.min(limit, sounded + LONGEST_HOLD_FRAMES));
   let quietFor = 0;

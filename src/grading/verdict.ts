@@ -1,4 +1,12 @@
-import { ayahEntries, compareAyahs, everydayWords, passageAyahs, passageBetween, sameAyah, type WordRef } from '../quran';
+import {
+  ayahEntries,
+  compareAyahs,
+  everydayWords,
+  passageAyahs,
+  passageBetween,
+  sameAyah,
+  type WordRef,
+} from '../quran';
 import { stands, type Evidence, type ExtraEvidence, type WordEvidence } from './evidence';
 import { accepts } from './modes';
 import type { Choices, ClarityLevel, Grade, JudgedMark, Mark, Mode } from './types';
@@ -8,7 +16,7 @@ const FEWEST_WORDS = 2;
 const OWN_PASSAGE_SHARE = 0.4;
 
 /** An ending is underlined only when the text's vowel is less likely than this. */
-const ENDING_ACCEPTS = 0.05;
+const ENDING_ACCEPTS = 0.15;
 
 const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
 
@@ -16,8 +24,7 @@ const entryOf = ({ surah, ayah, wordIndex }: WordRef) => ayahEntries(surah, ayah
 
 export function wordMark(word: WordEvidence, spelling: string, mode: Mode, entry?: number): Mark {
   const { surah, ayah, wordIndex, span } = word;
-  const isMistake = ({ letters }: { letters: string }) =>
-    !accepts(mode, entry ?? entryOf(word), letters);
+  const isMistake = ({ letters }: { letters: string }) => !accepts(mode, entry ?? entryOf(word), letters);
   const said = word.doubts?.find(stands);
   const type = !span || said?.letters === '' ? 'missed' : said && isMistake(said) ? 'wrong' : 'ok';
   const [segStartMs = null, segEndMs = null] = type === 'missed' ? [] : (span ?? []);

@@ -2,13 +2,12 @@ import assert from 'node:assert/strict';
 import manifest from '../../models/manifest.json';
 import { ayahWords } from '../../src/quran';
 import type { App } from '../browser/app';
-import { ayahAudio, durationMs, recitation } from '../support';
+import { ayahAudio, durationMs, recitation, wordAudio } from '../support';
 import type { Phone } from './phone';
 import { withSimilarLetter } from './staging';
 
 export interface Check {
   name: string;
-  skip?: string | false;
   run(phone: Phone): Promise<void>;
 }
 
@@ -162,8 +161,25 @@ export const CHECKS: Check[] = [
   },
   {
     name: 'Check endings',
-    skip: !('endings' in manifest) && 'the manifest has no endings model',
-    run: async () => assert.fail('There is an endings model now, so this check must be written.'),
+    async run(phone) {
+      // Allāhu is replaced by the same reciter's Allāhi, from the basmala.
+      const microphone = recitation('112:1-2', { omit: '112:1:3', insert: wordAudio('1:1:2') });
+      const app = await phone.launch({ microphone });
+      const downloads = () => phone.network.requests.filter(({ path }) => path.endsWith(manifest.endings.url));
+      assert.deepEqual(downloads(), []);
+      phone.network.modelBytesASecond = manifest.endings.sizeBytes / 2;
+      await app.tab('Settings');
+      await app.page.getByRole('switch', { name: /^Check endings.*Needs a second model/ }).click();
+      await app.page.getByRole('progressbar').first().waitFor();
+      await app.page.getByRole('switch', { name: /^Check endings.*underlines a wrong one/, checked: true }).waitFor();
+      assert.ok(downloads().length > 0);
+      await app.tab('Today');
+      await app.pick(112, 1, 2);
+      await app.record(microphone);
+      assert.equal(await app.score(), 100);
+      assert.deepEqual(await app.marks(), [`Wrong ending: ${ayahWords(112, 1)[2]}`]);
+      assert.equal(await app.page.locator('line[stroke-dasharray]').count(), 1);
+    },
   },
   {
     name: 'Deletion',

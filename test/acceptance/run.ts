@@ -30,24 +30,20 @@ async function main() {
 
   const appFolder = process.env.HIFZ_WEB_BUILD ?? (await buildWeb());
   const server = await serveMedia({ appFolder });
-  const tally = { passed: 0, failed: 0, skipped: 0 };
+  const tally = { passed: 0, failed: 0 };
   for (const number of asked.length > 0 ? asked : CHECKS.map((_, index) => index + 1)) {
     const check = CHECKS[number - 1];
     const finish = (outcome: keyof typeof tally, detail = '') => {
       tally[outcome]++;
       console.log(`${outcome.padEnd(8)}${number}. ${check.name}${detail}`);
     };
-    if (check.skip) finish('skipped', `: ${check.skip}`);
-    else
-      await runCheck(check, number, server.url, appFolder).then(
-        () => finish('passed'),
-        (error) => finish('failed', `\n${error.stack}\n`),
-      );
+    await runCheck(check, number, server.url, appFolder).then(
+      () => finish('passed'),
+      (error) => finish('failed', `\n${error.stack}\n`),
+    );
   }
   await server.close();
-  console.log(
-    `\n${tally.passed} passed, ${tally.failed} failed${tally.skipped > 0 ? `, ${tally.skipped} skipped` : ''}`,
-  );
+  console.log(`\n${tally.passed} passed, ${tally.failed} failed`);
   if (tally.failed > 0) process.exitCode = 1;
 }
 

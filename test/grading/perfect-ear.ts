@@ -27,7 +27,9 @@ export const ayahs = (passage: string): string[] =>
   passageAyahs(parsePassage(passage, Infinity)).flatMap(({ surah, ayah }) => [...words(`${surah}:${ayah}`), PAUSE]);
 
 function frame(chances: Record<string, number>, power: number): Frame {
-  return { logProbs: Float32Array.from(SYMBOLS, (symbol) => Math.log(chances[symbol] ?? 1e-8)), power };
+  const logProbs = Float32Array.from(SYMBOLS, (symbol) => Math.log(chances[symbol] ?? 1e-8));
+  const vowels = Float32Array.from('aiu', (vowel) => Math.log(chances[vowel] ?? chances[vowel.toUpperCase()] ?? 1e-8));
+  return { logProbs, power, vowels };
 }
 
 /** What a model would give for these sounds. `[ab]` is heard as a, and as b with the probability `doubt`. */

@@ -1,0 +1,105 @@
+import { grade, type Evidence, type Mode } from '../../src/grading';
+import { stands } from '../../src/grading/evidence';
+import { scriptFor, type ScriptWord } from '../../src/grading/script';
+import { wordMark } from '../../src/grading/verdict';
+import { ayahAt, ayahEntries, concordance, TOTAL_AYAHS, type Pronunciation } from '../../src/quran';
+import table from '../../src/quran/data/pronunciation.json';
+import type { Listen } from './ears';
+import type { Recording } from './recordings';
+import { picker, Tally } from './tally';
+import { usual, withOtherEnding, withOtherLetter, withOtherPronoun, withSimilarLetter } from './variants';
+
+/** Changes in one take stay at least this many words apart. */
+const SPACING = 8;
+const AYAHS = Array.from({ length: TOTAL_AYAHS }, (_, index) => ayahAt(index));
+
+type Pick = ReturnType<typeof picker>;
+
+interface Change {
+  name: string;
+  /** What is expected in place of a word, if the change can be made to it. */
+  expect(word: ScriptWord, pick: Pick, isJoined: boolean): ScriptWord[] | undefined;
+  mode?: Mode;
+}
+
+function anyWord(like: ScriptWord, pick: Pick): ScriptWord {
+  const { surah, ayah } = pick(AYAHS)!;
+  const entry = pick(ayahEntries(surah, ayah))!;
+  const word = concordance().wordOf(entry);
+  return word === like.word ? anyWord(like, pick) : { ...like, entry, word };
+}
+
+/** The made-up word joins the pronunciation table in this process only. */
+const altered = (variants: (word: Pronunciation) => Pronunciation[]) => (word: ScriptWord, pick: Pick) => {
+  const variant = pick(variants(usual(word.entry)));
+  return variant && [{ ...word, word: 0, entry: table.entries.push(Object.values(variant).join()) - 1 }];
+};
+
+const CHANGES: Change[] = [
+  { name: 'Word added', expect: (word, pick) => [anyWord(word, pick), word] },
+  { name: 'Word removed', expect: () => [] },
+  { name: 'Word replaced', expect: (word, pick) => [anyWord(word, pick)] },
+  { name: 'One letter', expect: altered(withOtherLetter) },
+  { name: 'ها/ه', expect: altered(withOtherPronoun) },
+  { name: 'Similar letter, in Hard', expect: altered(withSimilarLetter), mode: 'hard' },
+  { name: 'Last vowel', expect: (word, pick, joined) => (joined ? altered(withOtherEnding)(word, pick) : undefined) },
+];
+
+/** Words run on to the next when less than this lies between them. */
+const JOIN_MS = 200;
+
+export const runsOn = ({ words }: Evidence, index: number): boolean => {
+  const [word, next] = [words[index], words[index + 1]];
+  return !!word?.span && !!next?.span && next.wordIndex > 1 && next.span[0] - word.span[1] < JOIN_MS;
+};
+
+async function plant(recording: Recording, clean: Evidence, change: Change, round: number, listen: Listen) {
+  const pick = picker(`${change.name} ${round} ${recording.voice} ${JSON.stringify(recording.passage)}`);
+  const { words, start, end } = scriptFor(recording.passage);
+  const expected: ScriptWord[] = [];
+  const places: number[] = [];
+  for (let from = start; from < end; from += 2 * SPACING) {
+    const block = words.slice(from, Math.min(end, from + 2 * SPACING));
+    const options = block.slice(0, SPACING).flatMap((word, i) => {
+      const instead = change.expect(word, pick, runsOn(clean, from - start + i));
+      return instead && block.length + instead.length > 2 ? { i, instead } : [];
+    });
+    const chosen = pick(options);
+    if (chosen) places.push(expected.length + chosen.i);
+    expected.push(...(chosen ? block.toSpliced(chosen.i, 1, ...chosen.instead) : block));
+  }
+  if (places.length === 0) return [];
+  const script = { words: words.toSpliced(start, end - start, ...expected), start, end: start + expected.length };
+  const evidence = await listen(recording, { script });
+  const markAt = (i: number) =>
+    expected[i] && wordMark(evidence.words[i], '', change.mode ?? 'medium', expected[i].entry);
+  const isMarked = (i: number) => !!expected[i] && markAt(i).type !== 'ok';
+  const addedBefore = (i: number) => {
+    const { ayah, wordIndex } = expected[i - 1] ?? { ...expected[0], wordIndex: 0 };
+    return evidence.extras.some((extra) => stands(extra) && extra.ayah === ayah && extra.wordIndex === wordIndex);
+  };
+  return places.map((i) => {
+    if (change.name === 'Last vowel') return markAt(i).endingWrong;
+    return isMarked(i) || (change.name === 'Word removed' && (addedBefore(i) || isMarked(i - 1)));
+  });
+}
+
+/** Correct recordings, graded against a text that has been changed. Small groups get more rounds. */
+export async function measurePlanted(recordings: Recording[], listen: Listen) {
+  const caught = new Tally();
+  const groups = new Map<string, { recording: Recording; clean: Evidence }[]>();
+  for (const recording of recordings) {
+    const clean = await listen(recording);
+    if (grade(clean, 'medium').status !== 'graded') continue;
+    groups.set(recording.group, [...(groups.get(recording.group) ?? []), { recording, clean }]);
+  }
+  for (const [group, takes] of groups) {
+    const rounds = takes.flatMap(({ clean }) => clean.words).length < 700 ? 3 : 1;
+    for (const change of CHANGES)
+      for (let round = 0; round < rounds; round++)
+        for (const { recording, clean } of takes)
+          for (const found of await plant(recording, clean, change, round, listen))
+            caught.add(change.name, group, found);
+  }
+  return { 'Caught, of changes planted in the expected text': caught };
+}
