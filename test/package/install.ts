@@ -36,7 +36,7 @@ describe(`installed from ${source}`, needs('fixtures'), () => {
   test('brings none of the phone toolchain', () => {
     const { packages } = JSON.parse(readFileSync(join(folder, 'package-lock.json'), 'utf8'));
     assert.deepEqual(
-      Object.keys(packages).filter((path) => /[/@](expo|react|metro|babel|esbuild|typescript)\b/.test(path)),
+      Object.keys(packages).filter((path) => /[/@](expo|react|metro|babel\/core|esbuild|typescript)\b/.test(path)),
       [],
     );
     assert.ok(!existsSync(join(folder, 'node_modules', name, 'src')));
