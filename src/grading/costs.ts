@@ -3,16 +3,16 @@
  * by more than its cost.
  */
 export const COSTS = {
-  wrongWord: 17,
+  wrongWord: 18,
   /** Another word of the Quran, with one letter changed. */
-  nearWord: 12,
+  nearWord: 12.5,
   extraWord: 19,
   /** One prefix or pronoun changed: the commonest slip of memory. */
-  slip: 10.5,
+  slip: 11,
   /** ها for ه or the reverse, weighed with no allowance for vowels. */
   pronoun: 5,
   /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
-  nonWord: 11,
+  nonWord: 13,
   nonWordLetter: 3,
   /** One letter for a similar-sounding one. Only Hard marks it. */
   similarLetter: 3.5,
@@ -21,9 +21,9 @@ export const COSTS = {
   mostLikeness: 20,
   /** Off the cost for each nat of a word's frequency. */
   frequency: 0.35,
-  cheapest: 4.5,
+  cheapest: 5,
 
-  skip: 9,
+  skip: 10,
   skippedWord: 1.5,
   skipAyahs: 9,
   /** Far skips still grow, so that a refrain is followed to its nearest repeat. */
@@ -39,7 +39,7 @@ export const COSTS = {
   asideMidPassage: 14,
 
   /** A sound's probability is never taken as lower than e to the minus this: the model can be sure and wrong. */
-  floor: 12,
+  floor: 16,
   /** The model drops sounds more often than it invents them, so silence is taken as this much less likely. */
   blank: 1.6,
   vowelForVowel: 3,
@@ -50,5 +50,5 @@ export const COSTS = {
   /** The audio counts in full at this clarity, falling to `leastTrust` at `murky`. */
   clear: 1,
   murky: 0.5,
-  leastTrust: 0.5,
+  leastTrust: 0.58,
 };

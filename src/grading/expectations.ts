@@ -103,6 +103,10 @@ export class Expectations {
 
   extra(position: number, entry: number): number {
     const word = this.quran.wordOf(entry);
+    // The word just before or after the passage is an early start or a late stop.
+    const { start, end, words } = this.script;
+    if ((position === start && words[start - 1]?.word === word) || (position === end && words[end]?.word === word))
+      return Infinity;
     let likeness = 0;
     for (const alike of this.additions(position)) likeness = Math.max(likeness, alike[word]!);
     return Math.max(COSTS.cheapest, COSTS.extraWord - this.frequencyBonus(word) - likenessBonus(likeness));

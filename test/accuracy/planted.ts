@@ -1,5 +1,6 @@
 import { grade, type Evidence, type Mode } from '../../src/grading';
 import { stands } from '../../src/grading/evidence';
+import { accepts } from '../../src/grading/modes';
 import { scriptFor, type ScriptWord } from '../../src/grading/script';
 import { wordMark } from '../../src/grading/verdict';
 import { ayahAt, ayahEntries, concordance, TOTAL_AYAHS, type Pronunciation } from '../../src/quran';
@@ -11,6 +12,7 @@ import { usual, withOtherEnding, withOtherLetter, withOtherPronoun, withSimilarL
 
 /** Changes in one take stay at least this many words apart. */
 const SPACING = 8;
+const CHANCES = [0, 0.1, 0.6, 0.9];
 const AYAHS = Array.from({ length: TOTAL_AYAHS }, (_, index) => ayahAt(index));
 
 type Pick = ReturnType<typeof picker>;
@@ -68,7 +70,7 @@ async function plant(recording: Recording, clean: Evidence, change: Change, roun
     if (chosen) places.push(expected.length + chosen.i);
     expected.push(...(chosen ? block.toSpliced(chosen.i, 1, ...chosen.instead) : block));
   }
-  if (places.length === 0) return [];
+  if (places.length === 0) return undefined;
   const script = { words: words.toSpliced(start, end - start, ...expected), start, end: start + expected.length };
   const evidence = await listen(recording, { script });
   const markAt = (i: number) =>
@@ -78,15 +80,22 @@ async function plant(recording: Recording, clean: Evidence, change: Change, roun
     const { ayah, wordIndex } = expected[i - 1] ?? { ...expected[0], wordIndex: 0 };
     return evidence.extras.some((extra) => stands(extra) && extra.ayah === ayah && extra.wordIndex === wordIndex);
   };
-  return places.map((i) => {
+  const found = places.map((i) => {
     if (change.name === 'Last vowel') return markAt(i).endingWrong;
     return isMarked(i) || (change.name === 'Word removed' && (addedBefore(i) || isMarked(i - 1)));
   });
+  const doubted = evidence.words.flatMap(({ doubts = [] }, i) =>
+    doubts
+      .filter(({ letters }) => !accepts('medium', expected[i].entry, letters))
+      .slice(0, 1)
+      .map(({ textChance }) => ({ textChance, wasText: !places.includes(i) })),
+  );
+  return { found, doubted };
 }
 
 /** Correct recordings, graded against a text that has been changed. Small groups get more rounds. */
 export async function measurePlanted(recordings: Recording[], listen: Listen) {
-  const caught = new Tally();
+  const [caught, calibration] = [new Tally(), new Tally()];
   const groups = new Map<string, { recording: Recording; clean: Evidence }[]>();
   for (const recording of recordings) {
     const clean = await listen(recording);
@@ -97,9 +106,15 @@ export async function measurePlanted(recordings: Recording[], listen: Listen) {
     const rounds = takes.flatMap(({ clean }) => clean.words).length < 700 ? 3 : 1;
     for (const change of CHANGES)
       for (let round = 0; round < rounds; round++)
-        for (const { recording, clean } of takes)
-          for (const found of await plant(recording, clean, change, round, listen))
-            caught.add(change.name, group, found);
+        for (const { recording, clean } of takes) {
+          const { found = [], doubted = [] } = (await plant(recording, clean, change, round, listen)) ?? {};
+          for (const each of found) caught.add(change.name, group, each);
+          for (const { textChance, wasText } of change.name === 'One letter' ? doubted : [])
+            calibration.add(group, `From ${CHANCES.findLast((least) => textChance >= least)}`, wasText);
+        }
   }
-  return { 'Caught, of changes planted in the expected text': caught };
+  return {
+    'Caught, of changes planted in the expected text': caught,
+    'Doubted words that were the text, by their probability, with one-letter changes planted': calibration,
+  };
 }
