@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { describe, test } from 'node:test';
 import { joinAudio, needs, quiet, recitation, sampleFile, tempFile, tempFolder, writeAudio } from '../../test/support';
 import { hifz } from '../../test/support/cli';
-import { BUNDLED_MODELS, loadWordsModel } from '../node/model';
+import { BUNDLED_MODELS, loadWordsModel, modelFile } from '../node/model';
 import { ayahWords } from '../quran';
 
 const jsonLines = (stdout: string) =>
@@ -78,6 +78,16 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.deepEqual([batch.status, across.passage, across.score, across.alsoFits], [0, '113:4-114:2', 100, []]);
     assert.deepEqual([silence.status, silence.passage], ['unclear', undefined]);
     assert.match(silence.message, /couldn't tell where/);
+  });
+
+  test("with --endings, a professional's endings pass, and the endings model must fit the words model", async () => {
+    const { stdout } = await hifz(['check', writeAudio(recitation('114')), '--endings']);
+    assert.match(stdout, /Score 100%: no mistakes\. Clarity/);
+    const model = await modelFile('endings');
+    await assertRefused(
+      ['check', sampleFile(112, 1), '--endings', '--model', model],
+      /or \S+endings\S* is damaged or is another kind/,
+    );
   });
 
   test('grades a page that holds three surahs', async () => {

@@ -5,6 +5,7 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { get, type RequestListener } from 'node:http';
 import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
+import fc from 'fast-check';
 import { buildCli } from '../../scripts/setup/build.mjs';
 import { needs, sampleFile, tempFile, tempFolder } from '../../test/support';
 import { hifz } from '../../test/support/cli';
@@ -153,6 +154,41 @@ describe('the media server', needs('fixtures'), () => {
     }
     assert.equal((await ask('/audio/112001.mp3', { method: 'PUT', body: 'a recording' })).status, 405);
     assert.deepEqual(upstream.asked, []);
+  });
+
+  test('no path or range is a fault of the server', async (t) => {
+    const { url, upstream, faults } = await start(t);
+    const pieces = [
+      '/',
+      '..',
+      '.',
+      '%',
+      '%2e',
+      '%00',
+      '%ff',
+      '\\',
+      '_',
+      '0',
+      '9'.repeat(30),
+      '-1',
+      '.mp3',
+      '?',
+      'manifest.json',
+    ];
+    const path = fc.tuple(
+      fc.constantFrom('/', '/models/', '/audio/', '/audio/words/'),
+      fc.array(fc.constantFrom(...pieces)),
+    );
+    const range = fc.stringMatching(/^bytes=[-,\d]{0,12}$/);
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(path, fc.constant(['/models/manifest.json'])), range, async (parts, Range) => {
+        const request = { host: '127.0.0.1', port: new URL(url).port, path: parts.flat().join(''), headers: { Range } };
+        const [response] = await once(get(request), 'response');
+        assert.ok(response.resume().statusCode < 500, `${response.statusCode}`);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+    assert.deepEqual([faults, upstream.asked], [[], []]);
   });
 
   test('hifz serve prints its address, logs no request, and names a port that is in use', async (t) => {
