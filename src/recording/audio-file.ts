@@ -7,11 +7,22 @@ import { ADPCM_HEADER } from './wav';
 export const samplesToMs = (samples: number) => Math.round((samples * 1000) / SAMPLE_RATE);
 export const msToSamples = (ms: number) => Math.round((ms * SAMPLE_RATE) / 1000);
 
+function joined(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
 /** Writes a recording in its final form as it is made, so Stop has nothing to encode and a crash loses only a moment. */
 export class AudioFileWriter {
   private readonly encoder = new AdpcmEncoder();
   private readonly block = new Float32Array(BLOCK_SAMPLES);
   private filled = 0;
+  private readonly waiting: Uint8Array[] = [];
   private writes: Promise<void> = Promise.resolve();
   private hasFailed = false;
 
@@ -43,10 +54,13 @@ export class AudioFileWriter {
     this.filled = 0;
   }
 
+  /** Blocks that have to wait go out in one write, so a slow disk builds up no backlog for Stop. */
   private append(bytes: Uint8Array): void {
+    if (this.waiting.push(bytes) > 1) return;
     this.writes = this.writes
+      .then(() => joined(this.waiting.splice(0)))
       // Nothing is written after a gap, which would shift every later word.
-      .then(() => (this.hasFailed ? undefined : this.files.append(this.name, bytes)))
+      .then((blocks) => (this.hasFailed ? undefined : this.files.append(this.name, blocks)))
       .catch((error: unknown) => {
         this.hasFailed = true;
         this.onFailure(storageFailure(error));
