@@ -38,6 +38,8 @@ export interface Evidence {
   clarity: number;
   words: WordEvidence[];
   extras: ExtraEvidence[];
+  /** In a take with no passage that began in the middle of an ayah: how many words came before that. */
+  wordsBeforeStart?: number;
   drifts: { from: AyahRef; into: AyahRef }[];
 }
 

@@ -61,6 +61,9 @@ export async function saveHeard(takes: Takes, id: string, { evidence, samples }:
     return { status: 'unclear' };
   }
   // It is not the reciter's fault that time ran out, so what came after is not marked as missed.
-  const choices = samples >= MAX_TAKE_SAMPLES ? { stoppedOnPurpose: true } : {};
+  const choices = {
+    ...(samples >= MAX_TAKE_SAMPLES && { stoppedOnPurpose: true }),
+    ...(evidence.wordsBeforeStart && { givenWords: evidence.wordsBeforeStart }),
+  };
   return takes.save(id, { evidence, durationMs: samplesToMs(samples), choices });
 }

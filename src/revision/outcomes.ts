@@ -10,7 +10,8 @@ export function ayahOutcomes(
   const { startIndex, endIndex } = rangeOf(passage);
   const mistaken = new Set(marks.filter(({ type }) => type !== 'ok').map(indexOfAyah));
   const unproven = new Set(assistedAyahs.map(indexOfAyah));
-  // Stopping on purpose can leave the last ayah half said.
+  // A late start or stopping on purpose can leave an ayah half said.
+  if (marks[0] && indexOfAyah(marks[0]) === startIndex && marks[0].wordIndex > 1) unproven.add(startIndex);
   if (marks.at(-1)?.wordIndex !== ayahWords(passage.end.surah, passage.end.ayah).length) unproven.add(endIndex);
   let outcomes = '';
   for (let index = startIndex; index <= endIndex; index++) {

@@ -107,6 +107,16 @@ describe('cards', () => {
     assert.deepEqual([endingAt(4), endingAt(5)], ['pppu', 'pppp']);
   });
 
+  test('an ayah that the user began halfway through does not rise', () => {
+    const from = (wordIndex: number) =>
+      ayahOutcomes(
+        passageIn(112, 1),
+        [wordIndex, 4].map((at) => ({ surah: 112, ayah: 1, wordIndex: at, type: 'ok' })),
+        [],
+      );
+    assert.deepEqual([from(1), from(3)], ['p', 'u']);
+  });
+
   test('repeating every recitation changes no step or due date', () => {
     const schedule = (reviews: Review[]) => replay(reviews).map(({ step, dueDate }) => [step, dueDate]);
     fc.assert(

@@ -125,3 +125,8 @@ test('any three ayahs are placed where they are, or are among the places offered
     { seed: 1, numRuns: 25 },
   );
 });
+
+test('a start in the middle of an ayah is noted, and a dropped first word is not', () => {
+  assert.equal(hear(words('2:255', 13)).finish().wordsBeforeStart, 12);
+  assert.equal(hear(words('2:255', 2)).finish().wordsBeforeStart, undefined);
+});

@@ -11,6 +11,8 @@ const DEPARTURE = 0.5;
 const LEAST_CONFIDENCE = 0.2;
 /** More added words than this before the first word or after the last are talk, and no slip. */
 const MOST_EDGE_EXTRAS = 2;
+/** To leave out fewer of the first ayah's words than this is a mistake, and more a choice of where to start. */
+const FEWEST_BEFORE_START = 3;
 
 const isWord = ({ kind }: Judged) => kind === 'text' || kind === 'other';
 
@@ -86,8 +88,10 @@ export function recitedPart(
   for (const finding of kept) passes.add(finding);
   passes.finish();
   const transcript = new Transcript(recited, passes, msAt);
+  const wordsBeforeStart = (findings[firstWord]?.position ?? script.start) - script.start;
   return {
     ...whole,
+    ...(wordsBeforeStart >= FEWEST_BEFORE_START && { wordsBeforeStart }),
     passage: passageBetween(whole.passage.start, script.words[end - 1]),
     words: transcript.words(),
     extras: transcript.extras(),
