@@ -61,7 +61,7 @@ def align(exported: Path, corpus: Corpus, path: Path) -> None:
         return {"reading": reading, "misfit": round(misfit, 2), "frames": starts}
 
     with ThreadPoolExecutor(torch.get_num_threads()) as pool:
-        found |= zip((clip.key for clip in clips), pool.map(place, clips), strict=True)
+        found.update(zip((clip.key for clip in clips), pool.map(place, clips), strict=True))
     path.write_text(json.dumps(found))
 
 

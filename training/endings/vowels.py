@@ -41,7 +41,8 @@ class BalancedLoss:
     def __call__(self, model: EndingsModel, batch: Batch) -> Tensor:
         mels, sources = augmented_mels(batch, model.features)
         log_probs = model(mels)
-        loss = log_probs.sum() * 0
+        # A batch may have no vowel, and must still have a gradient.
+        loss: Tensor = log_probs.sum() * 0
         for row, placed in enumerate(batch.placed):
             found = [
                 ((start + at - span.start - WINDOW // 2) // HOP, vowel, self.weights[before, vowel])
