@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import manifest from '../../models/manifest.json';
 import { ayahWords } from '../../src/quran';
 import type { App } from '../browser/app';
-import { ayahAudio, durationMs, recitation, wordAudio } from '../support';
+import { ayahAudio, durationMs, recitation } from '../support';
 import type { Phone } from './phone';
-import { withSimilarLetter } from './staging';
+import { withSimilarLetter, withWrongEnding } from './staging';
 
 export interface Check {
   name: string;
@@ -162,8 +162,7 @@ export const CHECKS: Check[] = [
   {
     name: 'Check endings',
     async run(phone) {
-      // Allāhu is replaced by the same reciter's Allāhi, from the basmala.
-      const microphone = recitation('112:1-2', { omit: '112:1:3', insert: wordAudio('1:1:2') });
+      const microphone = withWrongEnding();
       const app = await phone.launch({ microphone });
       const downloads = () => phone.network.requests.filter(({ path }) => path.endsWith(manifest.endings.url));
       assert.deepEqual(downloads(), []);
@@ -174,7 +173,7 @@ export const CHECKS: Check[] = [
       await app.page.getByRole('switch', { name: /^Check endings.*underlines a wrong one/, checked: true }).waitFor();
       assert.ok(downloads().length > 0);
       await app.tab('Today');
-      await app.pick(112, 1, 2);
+      await app.pick(112, 1);
       await app.record(microphone);
       assert.equal(await app.score(), 100);
       assert.deepEqual(await app.marks(), [`Wrong ending: ${ayahWords(112, 1)[2]}`]);

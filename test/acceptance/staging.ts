@@ -2,7 +2,7 @@ import { grade, type Mode } from '../../src/grading';
 import { listenTo } from '../../src/node/listen';
 import { loadWordsModel } from '../../src/node/model';
 import { ayahWords, everydayWords } from '../../src/quran';
-import { cut, joinAudio, quiet, RATE } from '../support';
+import { ayahAudio, cut, joinAudio, quiet, RATE } from '../support';
 import { corpusClips } from '../support/corpus';
 
 /** Pairs that Medium merges and Hard tells apart. */
@@ -79,4 +79,10 @@ export async function withSimilarLetter() {
     }
   }
   throw new Error('The model heard no similar-letter swap as Wrong in Hard and ok in Medium.');
+}
+
+/** 112:1 with the same reciter's Allāhi, from the basmala, for its Allāhu. The sample's timings would cut off the vowels. */
+export function withWrongEnding(): Float32Array {
+  const ayah = ayahAudio(112, 1);
+  return joinAudio(cut(ayah, 0, 900), cut(ayahAudio(1, 1), 720, 1550), cut(ayah, 1800));
 }

@@ -96,6 +96,7 @@ async function plant(recording: Recording, clean: Evidence, change: Change, roun
 /** Correct recordings, graded against a text that has been changed. Small groups get more rounds. */
 export async function measurePlanted(recordings: Recording[], listen: Listen) {
   const [caught, calibration] = [new Tally(), new Tally()];
+  for (const { group } of recordings) for (const least of CHANCES) calibration.add(group, `From ${least}`, 0, 0);
   const groups = new Map<string, { recording: Recording; clean: Evidence }[]>();
   for (const recording of recordings) {
     const clean = await listen(recording);
