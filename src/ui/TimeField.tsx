@@ -1,8 +1,5 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
 import { timeOfDay } from '../i18n/format';
-import { TextButton } from './Button';
-import { useColours, useScheme } from './use-theme';
+import { SystemPicker } from './SystemPicker';
 
 export interface TimeFieldProps {
   label: string;
@@ -14,33 +11,14 @@ export interface TimeFieldProps {
 const twoDigits = (number: number) => String(number).padStart(2, '0');
 
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
-  const colours = useColours();
-  const scheme = useScheme();
-  const picker = {
-    mode: 'time',
-    value: new Date(`2000-01-01T${value}:00`),
-    onValueChange: (_: unknown, date: Date) =>
-      onChange(`${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`),
-  } as const;
-
-  if (Platform.OS === 'ios') {
-    return (
-      <DateTimePicker
-        {...picker}
-        aria-label={label}
-        display="compact"
-        accentColor={colours.accent}
-        themeVariant={scheme}
-      />
-    );
-  }
-  const time = timeOfDay(picker.value);
+  const time = new Date(`2000-01-01T${value}:00`);
   return (
-    <TextButton
-      icon="bell"
-      label={time}
-      spokenLabel={`${label} ${time}`}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+    <SystemPicker
+      label={label}
+      shown={timeOfDay(time)}
+      mode="time"
+      value={time}
+      onChange={(date) => onChange(`${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`)}
     />
   );
 }
