@@ -22,7 +22,7 @@ export interface Form {
   letters: string;
 }
 
-const CONSONANTS = '2btvjHxdVrzscSDTZ3gfqklmnhwy';
+export const CONSONANTS = '2btvjHxdVrzscSDTZ3gfqklmnhwy';
 export const SOUNDS = `${CONSONANTS}aiuAIU`;
 const IN_ARABIC = ['ء', ...'بتثجحخدذرزسشصضطظعغفقكلمنهوي', '', '', '', 'ا', 'ي', 'و'];
 

@@ -1,6 +1,6 @@
 import { accepts, editDistance, mergeSimilar, SIMILAR_LETTERS } from '../../src/grading/modes';
 import { pronounOf } from '../../src/grading/slips';
-import { lettersAlone, pronunciations, type Pronunciation } from '../../src/quran';
+import { CONSONANTS, lettersAlone, pronunciations, type Pronunciation } from '../../src/quran';
 
 export const usual = (entry: number): Pronunciation => pronunciations(entry)[0];
 
@@ -20,7 +20,6 @@ const respelt = (word: Pronunciation, others: (letter: string) => string): Pronu
   );
 
 const groupOf = (letter: string) => SIMILAR_LETTERS.find((group) => group.includes(letter)) ?? '';
-const CONSONANTS = '2btvjHxdVrzscSDTZ3gfqklmnhwy';
 
 export const withSimilarLetter = (word: Pronunciation) => respelt(word, groupOf);
 
