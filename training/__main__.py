@@ -58,7 +58,7 @@ def main() -> None:
     alignments = run / "alignments.json"
     align(aligner, corpus, alignments)
     # Freezing the front and the first layer, which run at twice the frame rate, makes a step a third quicker.
-    frozen_layers = 1 if device == "cpu" else 0
+    frozen_layers = 3
     model = fit(model, lesson(model, aligned(clips, alignments), frozen_layers), plan, run / "aligned.pt")
     export(model.cpu(), run / "words.onnx")
     print(f"Wrote {run / 'words.onnx'}")

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Failure, failureCode, type FailureCode } from '../platform/failure';
 import type { Device, FileName } from '../platform/types';
 import { continueDownload, type DownloadTools } from './download';
@@ -58,7 +59,7 @@ export class ModelSlot {
   private offered: ModelEntry | undefined;
   private activity: Activity = { state: 'absent', bytesDone: 0, secondsLeft: null, failure: null };
   private cancelDownload: AbortController | null = null;
-  private lastStep: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly kind: ModelKind,
@@ -100,7 +101,7 @@ export class ModelSlot {
   }
 
   async download(): Promise<void> {
-    if (this.cancelDownload) return void (await this.lastStep);
+    if (this.cancelDownload) return this.inTurn(() => undefined);
     const controller = (this.cancelDownload = new AbortController());
     this.show({ state: 'downloading', failure: null });
     await this.inTurn(async () => {
@@ -215,12 +216,6 @@ export class ModelSlot {
     this.cancelDownload?.abort();
     this.cancelDownload = null;
     return this.inTurn(step);
-  }
-
-  private inTurn(step: () => Promise<void>): Promise<void> {
-    const result = this.lastStep.then(step);
-    this.lastStep = result.catch(() => undefined);
-    return result;
   }
 
   private async rest(): Promise<void> {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { localMoment } from '../platform/local-time';
 import type { DatedNotification, Device, Notifier } from '../platform/types';
 import type { Passage } from '../quran';
@@ -15,7 +16,7 @@ export class Reminders {
   private wording: ReminderWording | null = null;
   private scheduled: string | null = null;
   private trial: DatedNotification[] = [];
-  private lastUpdate: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly library: Library,
@@ -48,22 +49,20 @@ export class Reminders {
   /** Schedules one notification for a few seconds from now, beside the reminders. False if they are refused. */
   async sendTrial(words: ReturnType<ReminderWording>): Promise<boolean> {
     if (!(await this.notifier.requestPermission())) return false;
-    const sent = this.lastUpdate.then(() => {
+    await this.inTurn(() => {
       this.trial = [{ at: this.now() + TRIAL_DELAY_MS, ...words }];
       return this.schedule();
     });
-    this.lastUpdate = sent.catch(() => undefined);
-    await sent;
     return true;
   }
 
   idle(): Promise<void> {
-    return this.lastUpdate;
+    return this.inTurn(() => undefined);
   }
 
   /** A failure leaves `scheduled` unset, so the next change or return to the app tries again. */
   private update(): Promise<void> {
-    return (this.lastUpdate = this.lastUpdate.then(() => this.schedule()).catch(() => undefined));
+    return this.inTurn(() => this.schedule()).catch(() => undefined);
   }
 
   private async schedule(): Promise<void> {

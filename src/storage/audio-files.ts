@@ -1,8 +1,6 @@
 import type { FileName, FileStore } from '../platform/types';
+import { anyOf, putRows } from './many-rows';
 import type { Db } from './schema';
-
-/** Keeps a statement under SQLite's limit on parameters. */
-const ROWS_AT_ONCE = 500;
 
 export function audioFileOf(id: string): FileName {
   return `recordings/${id}.wav`;
@@ -12,21 +10,19 @@ export function audioFileOf(id: string): FileName {
  * A file cannot be part of a transaction. So the transaction that deletes a recitation notes its file here, and
  * `removeDiscardedFiles` deletes it afterwards, or at the next start if the app is killed in between.
  */
-export async function discardFiles(trx: Db, names: readonly FileName[]): Promise<void> {
-  for (let i = 0; i < names.length; i += ROWS_AT_ONCE) {
-    const rows = names.slice(i, i + ROWS_AT_ONCE).map((name) => ({ name }));
-    await trx.replaceInto('discardedFile').values(rows).execute();
-  }
+export function discardFiles(trx: Db, names: readonly FileName[]): Promise<void> {
+  return putRows(
+    trx,
+    'discardedFile',
+    names.map((name) => ({ name })),
+  );
 }
 
 export async function removeDiscardedFiles(db: Db, files: FileStore): Promise<void> {
-  for (;;) {
-    const rows = await db.selectFrom('discardedFile').select('name').limit(ROWS_AT_ONCE).execute();
-    if (rows.length === 0) return;
-    const names = rows.map(({ name }) => name);
-    for (const name of names) await files.remove(name);
-    await db.deleteFrom('discardedFile').where('name', 'in', names).execute();
-  }
+  const names = (await db.selectFrom('discardedFile').select('name').execute()).map(({ name }) => name);
+  if (names.length === 0) return;
+  for (const name of names) await files.remove(name);
+  await db.deleteFrom('discardedFile').where('name', 'in', anyOf(names)).execute();
 }
 
 /** In one statement, so that a take which is being saved is seen on one side or the other. */

@@ -12,10 +12,11 @@ import {
   type ScheduledAyah,
 } from '../revision';
 import { award } from './milestones';
-import { putRows } from './put-rows';
+import { putRows } from './many-rows';
 import type { Db } from './schema';
 
-export const ROWS_AT_ONCE = 500;
+/** Few enough that the screen gets a turn in between. */
+const ROWS_AT_ONCE = 500;
 const REVIEWS_AT_ONCE = 200;
 
 export interface SurahMastery {
@@ -43,9 +44,10 @@ const within = ({ start, end }: Passage) =>
   sql<boolean>`(surah, ayah) between (${start.surah}, ${start.ayah}) and (${end.surah}, ${end.ayah})`;
 
 /** For a recitation that the cards know nothing of yet. The latest needs no replay, however long the history. */
-export async function reviewNew(trx: Db, row: IndexRange & { id: string; createdAt: number }): Promise<void> {
-  const [first, later] = await reviews(trx).select('id').where('createdAt', '>=', row.createdAt).limit(2).execute();
-  if (first?.id !== row.id || later) return replayPassage(trx, row);
+export async function reviewNew(trx: Db, row: IndexRange & { seq: number; createdAt: number }): Promise<void> {
+  const fromHere = sql<boolean>`(createdAt, seq) >= (${row.createdAt}, ${row.seq})`;
+  const [first, later] = await reviews(trx).select('seq').where(fromHere).limit(2).execute();
+  if (first?.seq !== row.seq || later) return replayPassage(trx, row);
   const deck = Deck.resume(
     await trx
       .selectFrom('card')

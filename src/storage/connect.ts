@@ -7,6 +7,7 @@ import {
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
+import pLimit from 'p-limit';
 import { storageFailure } from '../platform/failure';
 import type { SqlConnection } from '../platform/types';
 import type { Schema } from './schema';
@@ -24,7 +25,7 @@ function driverFor(sqlite: SqlConnection): Driver {
       throw new Error('This driver does not stream.');
     },
   };
-  let free = Promise.resolve();
+  const inTurn = pLimit(1);
   let release: () => void;
 
   return {
@@ -35,9 +36,9 @@ function driverFor(sqlite: SqlConnection): Driver {
     },
     acquireConnection: () =>
       new Promise((acquired) => {
-        free = free.then(
+        void inTurn(
           () =>
-            new Promise((released) => {
+            new Promise<void>((released) => {
               release = released;
               acquired(connection);
             }),
@@ -48,7 +49,7 @@ function driverFor(sqlite: SqlConnection): Driver {
     commitTransaction: () => run('commit'),
     // On a full disk SQLite has rolled back already. Its complaint about that must not hide the cause.
     rollbackTransaction: () => run('rollback').catch(() => undefined),
-    destroy: () => free.then(() => sqlite.close()),
+    destroy: () => inTurn(() => sqlite.close()),
   };
 }
 

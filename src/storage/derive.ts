@@ -3,7 +3,7 @@ import { surahsOf } from '../quran';
 import { activityMilestones, addDays, LONGEST_STREAK_NEEDED, masteryMilestones } from '../revision';
 import { mastery, replayPassage, reviewNew } from './cards';
 import { award, EVERY_MODE } from './milestones';
-import { putRows } from './put-rows';
+import { putRows } from './many-rows';
 import { isRegradeOwed } from './regrade';
 import { resultRow, type StoredRecitation } from './results';
 import type { Db } from './schema';

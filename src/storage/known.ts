@@ -1,15 +1,10 @@
 import { ayahAt, indexOfAyah } from '../quran';
 import { replay, spreadKnown, type Day } from '../revision';
-import { insertCards, ROWS_AT_ONCE, schedule } from './cards';
+import { insertCards, schedule } from './cards';
+import { anyOf, putRows } from './many-rows';
 import type { Db } from './schema';
 import { readSettings } from './settings';
 import { usualPace } from './today';
-
-function inBatches<T>(rows: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(rows.length / ROWS_AT_ONCE) }, (_, i) =>
-    rows.slice(i * ROWS_AT_ONCE, (i + 1) * ROWS_AT_ONCE),
-  );
-}
 
 /** Makes the ayahs with these indexes the ones that are known but untested. An ayah that has been recited is left as it is. */
 export async function setKnown(trx: Db, indexes: readonly number[], today: Day): Promise<void> {
@@ -29,17 +24,11 @@ export async function setKnown(trx: Db, indexes: readonly number[], today: Day):
     known = spreadKnown(ayahs, today, (await readSettings(trx)).planMinutes, await usualPace(trx, today));
   }
 
-  for (const rows of inBatches(before)) {
-    await trx
-      .deleteFrom('known')
-      .where(
-        'ayahIndex',
-        'in',
-        rows.map(({ ayahIndex }) => ayahIndex),
-      )
-      .execute();
-  }
-  for (const rows of inBatches(known)) await trx.insertInto('known').values(rows).execute();
+  await trx
+    .deleteFrom('known')
+    .where('ayahIndex', 'in', anyOf(before.map(({ ayahIndex }) => ayahIndex)))
+    .execute();
+  await putRows(trx, 'known', known);
   await trx.deleteFrom('card').where('lastReviewed', 'is', null).execute();
   await insertCards(trx, replay([], known));
 }

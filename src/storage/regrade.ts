@@ -1,7 +1,7 @@
 import type { Mode } from '../grading/types';
 import { readState, writeState } from './app-state';
 import { replayEverything } from './cards';
-import { putRows } from './put-rows';
+import { putRows } from './many-rows';
 import { gradeRecord, loadRecords, resultRow, type Grader } from './results';
 import type { Db, Schema } from './schema';
 import { readSettings } from './settings';

@@ -1,5 +1,6 @@
 // Only a worker may append in place. On the page, every write would copy the whole file first.
 import { expose } from 'comlink';
+import pLimit from 'p-limit';
 import { toHex } from '../hex';
 import type { FileName, FileStore } from '../types';
 import { folderHandle, locate, openFile } from './private-files';
@@ -12,14 +13,8 @@ interface WorkerFileHandle extends FileSystemFileHandle {
   }>;
 }
 
-let lastCall: Promise<unknown> = Promise.resolve();
-
 /** A file that is open for writing is locked, so calls take turns. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = lastCall.then(work);
-  lastCall = result.catch(() => undefined);
-  return result;
-}
+const inTurn = pLimit(1);
 
 function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;

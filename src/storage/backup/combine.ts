@@ -3,7 +3,7 @@ import { Failure } from '../../platform/failure';
 import type { Databases } from '../household/databases';
 import { isSameName, MAX_PROFILES } from '../household/profile';
 import type { Lineup, StoredProfile } from '../household/register';
-import { putRows } from '../put-rows';
+import { putRows } from '../many-rows';
 import type { Db } from '../schema';
 import { forEachPage, recordTables } from './tables';
 

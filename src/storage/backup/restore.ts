@@ -4,6 +4,7 @@ import type { FileName, FileStore } from '../../platform/types';
 import { audioFileOf, ownedRecordings } from '../audio-files';
 import type { Databases } from '../household/databases';
 import type { Lineup } from '../household/register';
+import { anyOf } from '../many-rows';
 import { oweRegrade, regrade } from '../regrade';
 import type { Grader } from '../results';
 import type { Db } from '../schema';
@@ -25,7 +26,6 @@ interface RestoreTools extends StoreTools {
 
 /** A database is larger than its rows, and needs room for a journal. */
 const ROOM_PER_ROW_BYTE = 2;
-const IDS_AT_ONCE = 500;
 
 const bytesIn = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 
@@ -45,13 +45,13 @@ async function matchRecordings(db: Db, present: ReadonlySet<string>, files: File
       if (!present.has(audioFileOf(id))) await trx.deleteFrom('take').where('id', '=', id).execute();
     }
     const setAudio = (ids: string[], audioBytes: number | null) =>
-      trx.updateTable('recitation').set({ audioBytes }).where('id', 'in', ids).execute();
+      trx.updateTable('recitation').set({ audioBytes }).where('id', 'in', anyOf(ids)).execute();
     const gone: string[] = [];
     for (const { id, audioBytes } of await trx.selectFrom('recitation').select(['id', 'audioBytes']).execute()) {
       if (!present.has(audioFileOf(id))) gone.push(id);
       else if (audioBytes === null) await setAudio([id], await files.size(audioFileOf(id)));
     }
-    for (let i = 0; i < gone.length; i += IDS_AT_ONCE) await setAudio(gone.slice(i, i + IDS_AT_ONCE), null);
+    await setAudio(gone, null);
   });
 }
 

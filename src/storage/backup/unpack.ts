@@ -1,4 +1,4 @@
-import { putRows } from '../put-rows';
+import { putRows } from '../many-rows';
 import type { Db } from '../schema';
 import { damaged, type Entry } from './archive';
 import { parseEntry, type Backup } from './read';

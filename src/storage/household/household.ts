@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Emitter } from '../../platform/emitter';
 import { Failure, storageFailure } from '../../platform/failure';
 import type { FileName, Platform, ReadableFile } from '../../platform/types';
@@ -38,7 +39,7 @@ const currentOf = ({ profiles, currentId }: Lineup) => profiles.find(({ id }) =>
  */
 export class Household {
   private readonly changes = new Emitter();
-  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly oneAtATime = pLimit(1);
 
   readonly subscribe = this.changes.subscribe;
 
@@ -144,8 +145,7 @@ export class Household {
   }
 
   async close(): Promise<void> {
-    await this.lastChange;
-    await this.library.close();
+    await this.oneAtATime(() => this.library.close());
     await this.register.db.destroy();
   }
 
@@ -173,8 +173,13 @@ export class Household {
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const done = this.lastChange.then(work).finally(() => this.sweep());
-    this.lastChange = done.catch(() => undefined);
+    const done = this.oneAtATime(async () => {
+      try {
+        return await work();
+      } finally {
+        await this.sweep();
+      }
+    });
     return done.catch((error: unknown) => Promise.reject(storageFailure(error)));
   }
 
