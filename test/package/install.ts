@@ -42,6 +42,14 @@ describe(`installed from ${source}`, needs('fixtures'), () => {
     assert.ok(!existsSync(join(folder, 'node_modules', name, 'src')));
   });
 
+  test("runs no install script, so ONNX Runtime's does not fetch CUDA", () => {
+    const { packages } = JSON.parse(readFileSync(join(folder, 'package-lock.json'), 'utf8'));
+    assert.deepEqual(
+      Object.keys(packages).filter((path) => packages[path].hasInstallScript),
+      [],
+    );
+  });
+
   test('npx hifz check finds the place and grades a recording', () => {
     const result = JSON.parse(run(folder, 'npx', '--no', 'hifz', 'check', sampleFile(112, 4), '--json'));
     assert.deepEqual([result.passage, result.score], ['112:4', 100]);
