@@ -12,22 +12,25 @@ CONSONANTS = "2btvjHxdVrzscSDTZ3gfqklmnhwy"
 VOCABULARY = "_" + CONSONANTS + "aiuAIU"
 
 
-class Word(NamedTuple):
+class Entry(NamedTuple):
+    """A word sounds as one onset, then the stem, then one ending."""
+
     starting_onset: str
     joined_onset: str
     stem: str
     joined_ending: str
     pausal_ending: str
+    # The word read out in full, with nothing lost to the next one, as a learner without tajweed says it.
     plain_ending: str
     last_vowel: str
 
 
 @cache
-def quran() -> tuple[list[Word], dict[str, int]]:
+def quran() -> tuple[list[Entry], dict[str, int]]:
     """Every word in order, in its usual reading, and the place in that list of each `surah:ayah:word`."""
     table = json.loads(TABLE.read_text())
-    entries = [Word(*entry.split("|")[0].split(",")) for entry in table["entries"]]
-    words: list[Word] = []
+    entries = [Entry(*entry.split("|")[0].split(",")) for entry in table["entries"]]
+    words: list[Entry] = []
     places = {}
     for surah, ayahs in enumerate(table["ayahs"], 1):
         for ayah, numbers in enumerate(ayahs, 1):
@@ -37,7 +40,7 @@ def quran() -> tuple[list[Word], dict[str, int]]:
     return words, places
 
 
-def breath(words: list[Word], *, pausal: bool = True) -> list[str]:
+def breath(words: list[Entry], *, pausal: bool = True) -> list[str]:
     """How each word sounds when they are said in one breath."""
     onsets = [words[0].starting_onset] + [word.joined_onset for word in words[1:]]
     last = words[-1].pausal_ending if pausal else words[-1].plain_ending

@@ -4,12 +4,11 @@ import json
 import re
 from concurrent.futures import ProcessPoolExecutor
 from os.path import commonprefix
-from pathlib import Path
 from typing import NamedTuple
 
 from quranic_phonemizer import Phonemizer, available_variants
 
-OUTPUT = Path(__file__).parents[2] / "src/quran/data/pronunciation.json"
+from training.pronunciation import TABLE, Entry
 
 # One character a sound. Doubling, nasalisation, heaviness and qalqala are tajweed, which the app does not check.
 SYMBOLS = {
@@ -23,19 +22,6 @@ JOINED_TO_NEXT = {"15:7:1", "27:20:4", "36:22:1"}
 # The vowel of 11:41 lies between ī and ā, so it may be heard as either.
 IMALA = {"majrIhA": "majrAhA"}
 TANWIN = re.compile("[\u064b-\u064d]")
-
-
-class Entry(NamedTuple):
-    """A word sounds as one onset, then the stem, then one ending."""
-
-    starting_onset: str
-    joined_onset: str
-    stem: str
-    joined_ending: str
-    pausal_ending: str
-    # The word read out in full, with nothing lost to the next one, as a learner without tajweed says it.
-    plain_ending: str
-    last_vowel: str
 
 
 class Reading(NamedTuple):
@@ -144,7 +130,7 @@ def main() -> None:
         lines = ("|".join(",".join(entry) for entry in readings) for readings in words)
         ids = iter([numbers.setdefault(line, len(numbers)) for line in lines])
         table.append([" ".join(str(next(ids)) for _ in range(count)) for count in counts])
-    OUTPUT.write_text(json.dumps({"entries": list(numbers), "ayahs": table}, separators=(",", ":")) + "\n")
+    TABLE.write_text(json.dumps({"entries": list(numbers), "ayahs": table}, separators=(",", ":")) + "\n")
 
 
 if __name__ == "__main__":

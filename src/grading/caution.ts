@@ -51,10 +51,11 @@ export class Caution {
   }
 
   judgeWaiting(): void {
+    const trust = this.trust();
     for (const { rivals, ...finding } of this.waiting.splice(0)) {
       const doubts = rivals.map(({ weighings, ...said }) => ({
         ...said,
-        textChance: textChance(weighings, this.trust()),
+        textChance: textChance(weighings, trust),
       }));
       this.onJudged({ ...finding, doubts });
     }

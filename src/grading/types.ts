@@ -32,6 +32,8 @@ export interface Choices {
 export interface JudgedMark extends Mark {
   /** Names this mark within its take, in every mode. */
   markKey: string;
+  /** It is about a word that was added. An overruled Extra has the type `ok`, so its type cannot say. */
+  added: boolean;
   overruled: boolean;
 }
 

@@ -51,8 +51,8 @@ function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEnd
 function overrule(mark: Mark, markKey: string, { overrules }: Choices): JudgedMark {
   const wasRight = overrules?.[markKey];
   const overruled = wasRight !== undefined && (wasRight ? mark.type !== 'ok' || mark.endingWrong : mark.type === 'ok');
-  if (!overruled) return { ...mark, markKey, overruled };
-  return { ...mark, markKey, overruled, type: wasRight ? 'ok' : 'wrong', endingWrong: false };
+  const judged = { ...mark, markKey, added: mark.type === 'extra', overruled };
+  return overruled ? { ...judged, type: wasRight ? 'ok' : 'wrong', endingWrong: false } : judged;
 }
 
 const inOrder = (a: Mark, b: Mark) => compareAyahs(a, b) || a.wordIndex - b.wordIndex;

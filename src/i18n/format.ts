@@ -97,7 +97,7 @@ export function surahName(surah: number): string {
 }
 
 /** Readers of Arabic and Urdu know a surah by its Arabic name alone. */
-export const surahMeaning = (surah: number): string | null =>
+const surahMeaning = (surah: number): string | null =>
   ({ en: getSurah(surah).meaning, ar: null, ur: null, id: inIndonesian(surah).meaning })[currentLanguage()];
 
 export function surahDetail(surah: number): string {

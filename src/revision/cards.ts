@@ -1,10 +1,10 @@
 import { ayahAt, indexOfAyah, type AyahRef } from '../quran';
 import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
-export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
+const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
 export const MASTERED_STEP = 3;
 /** Where an ayah that the user already knew goes with its first perfect recitation: one more masters it. */
-export const KNOWN_STEP = MASTERED_STEP - 1;
+const KNOWN_STEP = MASTERED_STEP - 1;
 const TOP_STEP = INTERVAL_DAYS.length - 1;
 
 /** One character an ayah, so that a recitation's outcomes are a short string. */

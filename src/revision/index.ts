@@ -1,9 +1,9 @@
-export { Deck, INTERVAL_DAYS, MASTERED_STEP, OUTCOME, replay, type Card, type KnownAyah, type Review } from './cards';
+export { Deck, MASTERED_STEP, OUTCOME, replay, type Card, type KnownAyah, type Review } from './cards';
 export { addDays, type Day } from './days';
 export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './due';
 export { goalProgress, type Goal, type GoalProgress } from './goal';
 export { spreadKnown } from './known';
-export { LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
+export { heldIn, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
 export {
   activityMilestones,
   LONGEST_STREAK_NEEDED,

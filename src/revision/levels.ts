@@ -24,6 +24,9 @@ export interface Tally {
   untested: number;
 }
 
+/** Those that have a card, whatever its level. */
+export const heldIn = ({ mastered, revising, untested }: Tally): number => mastered + revising + untested;
+
 export function tally(levels: Levels, passage: Passage): Tally {
   const { startIndex, endIndex } = rangeOf(passage);
   const counts = { ayahs: endIndex - startIndex + 1, mastered: 0, revising: 0, untested: 0 };

@@ -6,7 +6,7 @@ export class UpstreamError extends Error {
 
 /** The longest ayah is about 4 MB at a slow pace and a high bit rate. */
 const MAX_BYTES = 32 << 20;
-export const STALL_MS = 20_000;
+const STALL_MS = 20_000;
 
 export interface Download {
   bytes: Buffer;

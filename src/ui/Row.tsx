@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { space, type ColourName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -40,6 +41,11 @@ export function Row({ title, detail, colour, leading, trailing, ...press }: RowP
     </Touchable>
   );
 }
+
+/** A row that opens a screen or a sheet. */
+export const NextRow = (props: Omit<RowProps, 'trailing'>) => (
+  <Row {...props} trailing={<Icon name="next" colour="muted" />} />
+);
 
 export function SectionTitle({ title, detail }: { title: string; detail?: string }) {
   return (

@@ -1,7 +1,7 @@
 import { pair } from '../../i18n/format';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Star } from '../../ui/ornaments/Star';
-import { Row } from '../../ui/Row';
+import { NextRow } from '../../ui/Row';
 
 interface Props {
   icon: IconName;
@@ -13,7 +13,7 @@ interface Props {
 /** A row that leads to another screen. */
 export function LinkRow({ icon, title, detail, onPress }: Props) {
   return (
-    <Row
+    <NextRow
       aria-label={pair(title, detail)}
       title={title}
       detail={detail}
@@ -22,7 +22,6 @@ export function LinkRow({ icon, title, detail, onPress }: Props) {
           <Icon name={icon} colour="accent" size={18} />
         </Star>
       }
-      trailing={<Icon name="next" colour="muted" />}
       onPress={onPress}
     />
   );

@@ -6,7 +6,7 @@ import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
 import { useProgressQuery, useTodayQuery } from '../../app/state/queries';
 import { passageLength, spanName, surahName } from '../../i18n/format';
 import { JUZ_COUNT, juzOf, juzPassage, type Passage } from '../../quran';
-import { addDays, goalProgress, LEVEL, tally, type Day, type Goal, type Levels } from '../../revision';
+import { addDays, goalProgress, heldIn, LEVEL, tally, type Day, type Goal, type Levels } from '../../revision';
 import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { DateField } from '../../ui/DateField';
@@ -22,8 +22,8 @@ import { minutes, paceNeeded } from './wording';
 const FIRST_OFFER_DAYS = 90;
 
 function isLearnt(levels: Levels, passage: Passage): boolean {
-  const { ayahs, mastered, revising, untested } = tally(levels, passage);
-  return mastered + revising + untested === ayahs;
+  const counts = tally(levels, passage);
+  return heldIn(counts) === counts.ayahs;
 }
 
 /** Most people begin with the last juz, and work back. */

@@ -7,7 +7,7 @@ import { useAttempt, useServices } from '../../app/state/hooks';
 import { useProgressQuery } from '../../app/state/queries';
 import { divisionName, passageLength, surahName } from '../../i18n/format';
 import { JUZ_COUNT, juzPassage, rangeOf, SURAHS, wholeSurah, type Passage } from '../../quran';
-import { LEVEL, tally, type Levels } from '../../revision';
+import { heldIn, LEVEL, tally, type Levels } from '../../revision';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -24,9 +24,9 @@ import { UnsavedGuard } from '../common/UnsavedGuard';
 const LISTS = ['juz', 'surah'] as const;
 
 function checkedIn(levels: Levels, passage: Passage): Checked {
-  const { ayahs, mastered, revising, untested } = tally(levels, passage);
-  const held = mastered + revising + untested;
-  return held === ayahs || (held > 0 && 'mixed');
+  const counts = tally(levels, passage);
+  const held = heldIn(counts);
+  return held === counts.ayahs || (held > 0 && 'mixed');
 }
 
 /** Ayahs that have been recited stay as they are, either way. */

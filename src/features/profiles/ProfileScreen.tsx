@@ -4,8 +4,7 @@ import type { ScreenProps } from '../../app/routes';
 import { useAttempt, useServices } from '../../app/state/hooks';
 import { nameProblem } from '../../storage';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
+import { NextRow } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { LossSheet } from '../backup/LossSheet';
 import { UnsavedGuard } from '../common/UnsavedGuard';
@@ -51,12 +50,7 @@ export function ProfileScreen({ navigation, route: { params } }: ScreenProps<'Pr
               problem={correcting ? problem : null}
             />
             {others.length > 0 && (
-              <Row
-                title={t('profiles.delete')}
-                colour="wrong"
-                trailing={<Icon name="next" colour="muted" />}
-                onPress={() => setDeleting(true)}
-              />
+              <NextRow title={t('profiles.delete')} colour="wrong" onPress={() => setDeleting(true)} />
             )}
           </Body>
           <Dock>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/routes';
 import { MAX_PROFILES } from '../../storage';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
-import { Row } from '../../ui/Row';
+import { NextRow } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -19,12 +18,11 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
       <Header title={t('profiles.title')} onBack={navigation.goBack} />
       <Body>
         {profiles.map((profile) => (
-          <Row
+          <NextRow
             key={profile.id}
             title={nameOf(profile)}
             detail={profile.id === current.id ? t('profiles.inUse') : undefined}
             leading={<Initial name={nameOf(profile)} current={profile.id === current.id} />}
-            trailing={<Icon name="next" colour="muted" />}
             onPress={() => navigation.navigate('Profile', { id: profile.id })}
           />
         ))}

@@ -14,10 +14,8 @@ function kindOf(mark: JudgedMark, prompted: ReadonlySet<number>): RemarkKind | n
   // A teacher will want to hear for themselves what the pupil says was right.
   if (mark.overruled) return 'overruled';
   if (mark.endingWrong) return 'ending';
-  return prompted.has(wordKey(mark)) && !isExtra(mark) ? 'prompted' : null;
+  return prompted.has(wordKey(mark)) && !mark.added ? 'prompted' : null;
 }
-
-const isExtra = ({ markKey }: JudgedMark) => markKey.startsWith('extra');
 
 /** What a teacher would note down. Words that were missed one after another in an ayah are one remark. */
 export function remarksOn(marks: readonly JudgedMark[], prompts: readonly WordRef[]): Remark[] {
@@ -27,11 +25,11 @@ export function remarksOn(marks: readonly JudgedMark[], prompts: readonly WordRe
     const kind = kindOf(mark, prompted);
     if (!kind) continue;
     const { surah, ayah, wordIndex } = mark;
-    const words = isExtra(mark) ? [] : ayahWords(surah, ayah).slice(wordIndex - 1, wordIndex);
+    const words = mark.added ? [] : ayahWords(surah, ayah).slice(wordIndex - 1, wordIndex);
     const before = marks[index - 1];
     if (kind === 'missed' && before?.type === 'missed' && sameAyah(before, mark)) remarks.at(-1)!.words.push(...words);
     else {
-      const isOtherWord = isExtra(mark) || (kind === 'wrong' && !mark.overruled);
+      const isOtherWord = mark.added || (kind === 'wrong' && !mark.overruled);
       remarks.push({ surah, ayah, kind, words, heard: isOtherWord ? mark.heard : null });
     }
   }

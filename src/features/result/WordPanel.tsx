@@ -27,7 +27,8 @@ export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPl
   const attempt = useAttempt();
   const playing = useAppSelector(({ player }) => player.word);
   const [comparing, setComparing] = useState(false);
-  const { mark, added } = entry;
+  const { mark } = entry;
+  const { added } = mark;
   const verdict = verdictOf(entry);
   const sign = verdict === 'extra' ? verdict : MARK_LOOKS[verdict];
   const mistake = mark.type !== 'ok' || mark.endingWrong;

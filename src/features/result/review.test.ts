@@ -4,10 +4,19 @@ import { review, verdictOf } from './review';
 
 const ayah = { surah: 112, ayah: 1 };
 const marks = (...rows) =>
-  rows.map(([wordIndex, type, more], index) => ({ ...ayah, wordIndex, type, markKey: `${index}`, ...more }));
+  rows.map(([wordIndex, type, more], index) => ({
+    ...ayah,
+    wordIndex,
+    type,
+    markKey: `${index}`,
+    added: type === 'extra',
+    ...more,
+  }));
 
 test('an extra is told apart from the word before it, even once it is overruled', () => {
-  const { word, addedAfter } = review(marks([0, 'extra'], [1, 'ok'], [1, 'ok', { overruled: true }], [1, 'extra']));
+  const { word, addedAfter } = review(
+    marks([0, 'extra'], [1, 'ok'], [1, 'ok', { overruled: true, added: true }], [1, 'extra']),
+  );
   assert.equal(word(ayah, 0), undefined);
   assert.equal(addedAfter(ayah, 0).length, 1);
   assert.equal(word(ayah, 1).mark.markKey, '1');

@@ -1,10 +1,8 @@
 import type { JudgedMark } from '../../grading/types';
 import { wordKey, type AyahRef, type WordRef } from '../../quran';
 
-/** A mark, and whether it is about something added. An overruled Extra has the type `ok`, so its type cannot say. */
 export interface Entry {
   mark: JudgedMark;
-  added: boolean;
   /** The reciter was shown this word. */
   prompted: boolean;
   /** Its place among all the marks. */
@@ -30,8 +28,7 @@ export function review(marks: readonly JudgedMark[], prompts: readonly WordRef[]
   const entries = marks.map((mark, order) => {
     const place = placeOf(mark, mark.wordIndex);
     const here = places.get(place) ?? [];
-    const added = mark.wordIndex === 0 || here.length > 0;
-    const entry = { mark, order, added, prompted: !added && promptKeys.has(wordKey(mark)) };
+    const entry = { mark, order, prompted: !mark.added && promptKeys.has(wordKey(mark)) };
     places.set(place, [...here, entry]);
     return entry;
   });
@@ -42,8 +39,8 @@ export function review(marks: readonly JudgedMark[], prompts: readonly WordRef[]
     /** With the wrong endings and the prompts. */
     mistakes,
     find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
-    word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ added }) => !added),
-    addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ added }) => added),
+    word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ mark }) => !mark.added),
+    addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ mark }) => mark.added),
     /** Both go round at the ends. */
     next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
     previous: (from?: Entry) => mistakes.findLast(({ order }) => order < (from?.order ?? 0)) ?? mistakes.at(-1),

@@ -12,8 +12,8 @@ export function useWordPlayback(recitationId: string) {
   useFocusEffect(useCallback(() => () => wordPlayer.stop(), [wordPlayer]));
 
   const playWord = useCallback(
-    ({ mark, added }: Entry) =>
-      void wordPlayer.playWord(recitationId, added ? { ...mark, type: 'extra' } : mark).then((played) => {
+    ({ mark }: Entry) =>
+      void wordPlayer.playWord(recitationId, mark.added ? { ...mark, type: 'extra' } : mark).then((played) => {
         if (played?.own === 'missing') show(t('result.noOwnAudio'), true);
         else if (played?.reference === 'unavailable') show(t('result.noReference'), true);
       }),

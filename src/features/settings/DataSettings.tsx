@@ -5,8 +5,7 @@ import { useSpaceQuery } from '../../app/state/queries';
 import { fileSize } from '../../i18n/format';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
-import { Icon } from '../../ui/Icon';
-import { Row, SectionTitle } from '../../ui/Row';
+import { NextRow, Row, SectionTitle } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { BackupForm } from '../backup/BackupForm';
@@ -58,16 +57,10 @@ export function DataSettings() {
     <>
       <SectionTitle title={t('settings.data')} />
       <ProfilesRow />
-      <Row
-        title={t('backup.title')}
-        detail={t('backup.detail')}
-        trailing={<Icon name="next" colour="muted" />}
-        onPress={() => setSheet('backup')}
-      />
-      <Row
+      <NextRow title={t('backup.title')} detail={t('backup.detail')} onPress={() => setSheet('backup')} />
+      <NextRow
         title={t('backup.restoreTitle')}
         detail={t('backup.restoreDetail')}
-        trailing={<Icon name="next" colour="muted" />}
         onPress={() => setSheet('restore')}
       />
       <Row
@@ -75,18 +68,16 @@ export function DataSettings() {
         detail={used && t('settings.spaceUsed', { count: used.recordings, size: fileSize(used.audioBytes) })}
       />
       {Boolean(used?.recordings) && (
-        <Row
+        <NextRow
           title={t('settings.removeAudio')}
           detail={t('settings.removeAudioDetail')}
-          trailing={<Icon name="next" colour="muted" />}
           onPress={() => setSheet('audio')}
         />
       )}
-      <Row
+      <NextRow
         title={t('settings.erase')}
         detail={t('settings.eraseDetail')}
         colour="wrong"
-        trailing={<Icon name="next" colour="muted" />}
         onPress={() => setSheet('erase')}
       />
       {sheet === 'backup' && (

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useSettings } from '../../app/state/hooks';
 import { useManifestReadQuery } from '../../app/state/queries';
 import { Choices } from '../../ui/Choices';
-import { Icon } from '../../ui/Icon';
-import { Row, SectionTitle } from '../../ui/Row';
+import { NextRow, SectionTitle } from '../../ui/Row';
 import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -58,10 +57,9 @@ export function SettingsScreen() {
         {endingsExist && <ModelRow kind="endings" />}
         <DataSettings />
         <SectionTitle title={t('settings.about')} />
-        <Row
+        <NextRow
           title={t('selfCheck.title')}
           detail={t('selfCheck.detail')}
-          trailing={<Icon name="next" colour="muted" />}
           onPress={() => navigation.navigate('SelfCheck')}
         />
         <View style={styles.block}>

@@ -9,7 +9,7 @@ const VOWELS = 'aiu';
 const BLANK_HANDICAP = 1.6;
 /** How often a sound is the right one by chance. */
 const CHANCE = { vowel: 0.35, consonant: 0.08 };
-export const MISMATCH = -3;
+const MISMATCH = -3;
 
 export const fold = (sounds: string): string =>
   ALIKE.reduce(

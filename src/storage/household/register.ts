@@ -24,7 +24,7 @@ interface RegisterSchema {
 }
 
 /** Only ever add to this list. */
-export const REGISTER_MIGRATIONS: readonly Migration[] = [
+const REGISTER_MIGRATIONS: readonly Migration[] = [
   [
     'create table database (name text primary key) strict',
     `create table profile (
