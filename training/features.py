@@ -31,6 +31,12 @@ def spectrum(audio: Tensor) -> Tensor:
     return result
 
 
+def windows(x: Tensor, size: int, stride: int = 1) -> Tensor:
+    """Each run of `size` frames side by side: a convolution is then a matrix product, which quantises well."""
+    last = x.shape[1] - size + 1
+    return torch.cat([x[:, i : last + i : stride] for i in range(size)], 2)
+
+
 class Features(nn.Module):
     filters: Tensor
     basis: Tensor
@@ -43,7 +49,8 @@ class Features(nn.Module):
 
     def power(self, audio: Tensor) -> Tensor:
         """The squared magnitude of `spectrum`, in operators that every ONNX Runtime build runs quickly."""
-        parts = audio.unfold(1, WINDOW, HOP) @ self.basis
+        step = math.gcd(WINDOW, HOP)
+        parts = windows(audio.view(len(audio), -1, step), WINDOW // step, HOP // step) @ self.basis
         squares = parts * parts
         return squares[..., :BINS] + squares[..., BINS:]
 

@@ -7,7 +7,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.features import HOP, MELS, WINDOW, Features
+from training.features import HOP, MELS, WINDOW, Features, windows
 from training.pronunciation import VOCABULARY
 
 FRAME_MS = 40
@@ -50,12 +50,6 @@ class Linear(nn.Module):
         if torch.onnx.is_in_onnx_export():
             return x @ self.weight + self.bias
         return functional.linear(x, self.weight.T, self.bias)
-
-
-def windows(x: Tensor, size: int, stride: int = 1) -> Tensor:
-    """Each run of `size` frames side by side: a convolution is then a matrix product, which quantises well."""
-    last = x.shape[1] - size + 1
-    return torch.cat([x[:, i : last + i : stride] for i in range(size)], 2)
 
 
 def halve(x: Tensor) -> Tensor:
