@@ -1,17 +1,18 @@
-import { transfer } from 'comlink';
-import type { ModelSession } from '../recognition';
+import type { ModelSession, RunChunk } from '../recognition';
 import type { FileName } from './types';
 import { workerCaller } from './worker.web';
 import type { ModelWorker } from './workers/model';
-import { buffersOf } from './workers/tensors';
 
 const call = workerCaller<ModelWorker>('model');
 
 export async function openModel(file: FileName): Promise<ModelSession> {
-  const { id, inputShapes } = await call((worker) => worker.open(file));
+  const id = await call((worker) => worker.open(file));
   return {
-    inputShapes,
-    run: (inputs) => call((worker) => worker.run(id, transfer(inputs, buffersOf(inputs)))),
+    describe: () => call((worker) => worker.describe(id)),
+    begin() {
+      let begun: Promise<RunChunk> | undefined;
+      return (audio) => call(async (worker) => (await (begun ??= worker.begin(id)))(audio));
+    },
     release: () => call((worker) => worker.release(id)),
   };
 }

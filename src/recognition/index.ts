@@ -1,4 +1,4 @@
 export { wrapOrtSession } from './ort';
-export { loadRecogniser, ModelError, SAMPLE_RATE, VOWELS, type Recogniser } from './recogniser';
-export type { ModelSession, Tensor } from './session';
+export { loadRecogniser, SAMPLE_RATE, VOWELS, type Recogniser } from './recogniser';
+export { ModelError, type ModelSession, type RunChunk } from './session';
 export { FrameStream, type Frame } from './stream';

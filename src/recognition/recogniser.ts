@@ -1,12 +1,8 @@
-import type { ModelSession, Tensor } from './session';
+import { ModelError, type ModelSession } from './session';
 
 export const SAMPLE_RATE = 16000;
 /** The columns of the endings model's output. */
 export const VOWELS = 'aiu';
-
-export class ModelError extends Error {
-  override name = 'ModelError';
-}
 
 /** A words model. It holds no state of its own, so any number of takes can share it. */
 export interface Recogniser {
@@ -20,24 +16,9 @@ export interface Recogniser {
   chunkSamples: number;
 }
 
-const sizeOf = (dims: readonly number[]) => dims.reduce((size, length) => size * length, 1);
-
-/** Every input as zeros: silence, and the state before any audio. */
-export function startingInputs(session: ModelSession): Record<string, Tensor> {
-  const shapes = Object.entries(session.inputShapes);
-  return Object.fromEntries(shapes.map(([name, dims]) => [name, { data: new Float32Array(sizeOf(dims)), dims }]));
-}
-
-async function describe(session: ModelSession): Promise<Record<string, unknown> & { chunkSamples: number }> {
-  const chunkSamples = sizeOf(session.inputShapes.audio ?? [0]);
-  if (!(chunkSamples > 0)) throw new ModelError('It takes no chunk of audio.');
-  const { metadata } = await session.run(startingInputs(session));
-  return { ...(metadata && JSON.parse(String.fromCharCode(...metadata.data))), chunkSamples };
-}
-
 /** With an endings model, each frame also says which vowel it is. */
 export async function loadRecogniser(session: ModelSession, endings?: ModelSession): Promise<Recogniser> {
-  const { kind, sampleRate, vocabulary, frameMs, delayMs, chunkSamples } = await describe(session);
+  const { kind, sampleRate, vocabulary, frameMs, delayMs, chunkSamples } = await session.describe();
   if (
     kind !== 'words' ||
     typeof vocabulary !== 'string' ||
@@ -49,7 +30,7 @@ export async function loadRecogniser(session: ModelSession, endings?: ModelSessi
   if (sampleRate !== SAMPLE_RATE) throw new ModelError(`It listens at ${sampleRate} Hz, not ${SAMPLE_RATE}.`);
   if (endings) {
     const inStep = { kind: 'endings', vocabulary: VOWELS, sampleRate, frameMs, delayMs, chunkSamples };
-    const described = await describe(endings);
+    const described = await endings.describe();
     if (Object.entries(inStep).some(([key, value]) => described[key] !== value))
       throw new ModelError('The second model is not an endings model for this words model.');
   }

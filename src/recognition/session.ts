@@ -1,12 +1,15 @@
-export interface Tensor {
-  data: Float32Array;
-  dims: readonly number[];
+/** Takes a recording's next chunk, and gives the log probabilities of its frames. Await each call before the next. */
+export type RunChunk = (audio: Float32Array) => Promise<Float32Array>;
+
+/** A loaded model. docs/model.md describes its graph. */
+export interface ModelSession {
+  /** What the model says about itself. */
+  describe(): Promise<Record<string, unknown> & { chunkSamples: number }>;
+  /** Starts a recording. Its state, a megabyte a chunk, stays beside the model and never crosses to another thread. */
+  begin(): RunChunk;
+  release(): Promise<void>;
 }
 
-/** A loaded ONNX graph whose inputs and outputs are all float32 and of fixed shape. */
-export interface ModelSession {
-  readonly inputShapes: Readonly<Record<string, readonly number[]>>;
-  /** The session may take over the inputs' buffers: the caller does not touch them again. */
-  run(inputs: Record<string, Tensor>): Promise<Record<string, Tensor>>;
-  release(): Promise<void>;
+export class ModelError extends Error {
+  override name = 'ModelError';
 }

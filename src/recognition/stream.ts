@@ -1,5 +1,5 @@
-import { ModelError, SAMPLE_RATE, startingInputs, VOWELS, type Recogniser } from './recogniser';
-import type { ModelSession } from './session';
+import { SAMPLE_RATE, VOWELS, type Recogniser } from './recogniser';
+import type { RunChunk } from './session';
 
 export interface Frame {
   /** Natural logarithms of probabilities, in the order of the vocabulary. */
@@ -10,18 +10,6 @@ export interface Frame {
   vowels?: Float32Array;
 }
 
-/** Runs a model on one chunk after another, keeping its state between them. */
-function chunkByChunk(session: ModelSession): (audio: Float32Array) => Promise<Float32Array> {
-  const state = startingInputs(session);
-  return async (audio) => {
-    const outputs = await session.run({ ...state, audio: { data: audio, dims: [1, audio.length] } });
-    for (const name in state) state[name] = outputs[`next_${name}`] ?? state[name]!;
-    const logProbs = outputs.log_probs?.data;
-    if (!logProbs?.every(Number.isFinite)) throw new ModelError('The model is damaged: it gave no probabilities.');
-    return logProbs;
-  };
-}
-
 /** Silence after the end, so that a word that Stop came right after is still heard out. */
 const FLUSH_MS = 240;
 
@@ -29,8 +17,8 @@ const FLUSH_MS = 240;
 export class FrameStream {
   private readonly recogniser: Recogniser;
   private readonly onFrame: (frame: Frame) => void;
-  private readonly words: ReturnType<typeof chunkByChunk>;
-  private readonly endings: ReturnType<typeof chunkByChunk> | undefined;
+  private readonly words: RunChunk;
+  private readonly endings: RunChunk | undefined;
   private readonly onChunk: (() => void) | undefined;
   private chunk: Float32Array;
   private filled = 0;
@@ -41,8 +29,8 @@ export class FrameStream {
     this.recogniser = recogniser;
     this.onFrame = onFrame;
     this.onChunk = onChunk;
-    this.words = chunkByChunk(recogniser.session);
-    this.endings = recogniser.endings && chunkByChunk(recogniser.endings);
+    this.words = recogniser.session.begin();
+    this.endings = recogniser.endings?.begin();
     this.chunk = new Float32Array(recogniser.chunkSamples);
     this.awaited = Array<null>(Math.round(recogniser.delayMs / recogniser.frameMs)).fill(null);
   }
@@ -79,7 +67,7 @@ export class FrameStream {
       this.awaited.push(energy / frameSamples);
     }
 
-    const vowels = await this.endings?.(audio.slice());
+    const vowels = await this.endings?.(audio);
     const logProbs = await this.words(audio);
     const row = (table: Float32Array, i: number, width: number) => table.slice(i * width, (i + 1) * width);
     for (let i = 0; i < chunkSamples / frameSamples; i++) {

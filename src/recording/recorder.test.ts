@@ -162,8 +162,9 @@ test('a slow engine is given every sample, in order, and Stop waits for it', asy
   const given: number[] = [];
   let wake: () => void;
   const asleep = new Promise<void>((resolve) => (wake = resolve));
-  const run = async (inputs) => (await asleep, given.push(...inputs.audio.data), session.run(inputs));
-  const slow = { ...recogniser, session: { ...session, run } };
+  const run = session.begin();
+  const runSlowly = async (audio: Float32Array) => (await asleep, given.push(...audio), run(audio));
+  const slow = { ...recogniser, session: { ...session, begin: () => runSlowly } };
   const engine: Engine = { prepare: async () => undefined, follow: async (passage) => new Take(slow, passage) };
   const recorder = new Recorder({
     engine,

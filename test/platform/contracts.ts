@@ -179,20 +179,17 @@ export const contracts: Record<string, (subject: Subject) => Promise<void>> = {
     const destination = 'models/words.onnx';
     await download(subject, '/words.onnx', { firstByte: 0, lastByte: 1e9, destination }).done;
     const session = await platform.openModel(destination);
-    // Each input is a view into a larger buffer, which the phones' binding would read from its start.
-    const run = (padding: number) => {
-      const inputs = Object.entries(session.inputShapes).map(([name, dims]) => {
-        const data = new Float32Array(padding + dims.reduce((a, b) => a * b, 1))
-          .fill(0.5, 0, padding)
-          .subarray(padding);
-        return [name, { data, dims }];
-      });
-      return session.run(Object.fromEntries(inputs));
-    };
-    const sums = async (padding: number) =>
-      Object.values(await run(padding)).map(({ data }) => data.reduce((a, b) => a + b, 0));
-    const plain = await sums(0);
-    equal([plain.length > 0, plain.every(Number.isFinite), await sums(100)], [true, true, plain]);
+    const { chunkSamples } = await session.describe();
+    const sum = (values: Float32Array) => values.reduce((a, b) => a + b, 0);
+    // The audio is a view into a larger buffer, which the phones' binding would read from its start.
+    async function twoChunks(padding: number) {
+      const run = session.begin();
+      const audio = new Float32Array(padding + chunkSamples).fill(0.5, 0, padding).subarray(padding);
+      return [sum(await run(audio)), sum(await run(audio))];
+    }
+    const [first, second] = await twoChunks(0);
+    // The second chunk is heard after the first, and a new recording after neither.
+    equal([first < 0, second !== first, await twoChunks(100)], [true, true, [first, second]]);
     await session.release();
   },
 
