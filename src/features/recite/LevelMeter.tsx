@@ -1,12 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useDirection } from '../../ui/direction';
 import { useColours } from '../../ui/use-theme';
 
 const HEIGHT = 24;
+const BAR = 2;
+const STEP = 3.5;
 
+/** One path, since it is drawn ten times a second for a whole take. */
 export function LevelMeter({ levels }: { levels: number[] }) {
   const { t } = useTranslation();
-  const backgroundColor = useColours().accent;
+  const { accent } = useColours();
+  const inReadingOrder = useDirection() === 'rtl' ? [...levels].reverse() : levels;
+  const bars = inReadingOrder.map((level, index) => {
+    const length = Math.round(level * (HEIGHT - BAR));
+    return `M${(index + 0.5) * STEP} ${(HEIGHT - length) / 2}v${length}`;
+  });
   return (
     <View
       accessible
@@ -15,22 +25,10 @@ export function LevelMeter({ levels }: { levels: number[] }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round((levels.at(-1) ?? 0) * 100)}
-      style={styles.meter}
     >
-      {levels.map((level, index) => (
-        <View
-          key={index}
-          style={[
-            styles.bar,
-            { backgroundColor, height: 2 + level * (HEIGHT - 2), opacity: 0.25 + (0.75 * index) / levels.length },
-          ]}
-        />
-      ))}
+      <Svg aria-hidden width={levels.length * STEP} height={HEIGHT}>
+        <Path d={bars.join('')} stroke={accent} strokeWidth={BAR} strokeLinecap="round" />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  meter: { height: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 1.5 },
-  bar: { width: 2, borderRadius: 1 },
-});

@@ -1,25 +1,23 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { useColours } from '../../ui/use-theme';
 
 const SIZE = 76;
 
-/** Reanimated holds it still where the system asks for reduced motion. */
+/** A CSS animation, which runs no JavaScript for each frame of a long take. */
+const PULSING: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0.5, transform: [{ scale: 1 }] }, to: { opacity: 0, transform: [{ scale: 1.4 }] } },
+  animationDuration: 1300,
+  animationTimingFunction: 'ease-out',
+  animationIterationCount: 'infinite',
+};
+
 function Pulse({ colour }: { colour: string }) {
-  const phase = useSharedValue(0);
-  useEffect(
-    () => phase.set(withRepeat(withTiming(1, { duration: 1300, easing: Easing.out(Easing.quad) }), -1)),
-    [phase],
-  );
-  const style = useAnimatedStyle(() => ({
-    opacity: 0.5 * (1 - phase.get()),
-    transform: [{ scale: 1 + 0.4 * phase.get() }],
-  }));
-  return <Animated.View style={[styles.disc, styles.pulse, { backgroundColor: colour }, style]} />;
+  if (useReducedMotion()) return null;
+  return <Animated.View style={[styles.disc, styles.pulse, { backgroundColor: colour }, PULSING]} />;
 }
 
 const FACES = {
