@@ -51,6 +51,11 @@ function touching(surah: number) {
   return sql<boolean>`startIndex <= ${endIndex} and endIndex >= ${startIndex}`;
 }
 
+/** Wherever it was recited, a local date is within a day of the same date in UTC. This lets the index be used. */
+export const madeBetween = (from: Day, to: Day) =>
+  sql<boolean>`createdAt between ${Date.parse(addDays(from, -1))} and ${Date.parse(addDays(to, 2))}
+    and day between ${from} and ${to}`;
+
 const newestFirst = (db: Db) =>
   db
     .selectFrom('recitation')
@@ -113,9 +118,7 @@ export async function recitationsBetween(db: Db, grade: Grader, from: Day, to: D
   const rows = await db
     .selectFrom('recitation')
     .select('id')
-    // Wherever it was recited, a local date is within a day of the same date in UTC. This lets the index be used.
-    .where((eb) => eb.between('createdAt', Date.parse(addDays(from, -1)), Date.parse(addDays(to, 2))))
-    .where((eb) => eb.between('day', from, to))
+    .where(madeBetween(from, to))
     .orderBy('createdAt')
     .orderBy('seq')
     .execute();

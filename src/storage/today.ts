@@ -11,14 +11,13 @@ import {
   type ScheduledAyah,
 } from '../revision';
 import { cardsOf, schedule } from './cards';
+import { madeBetween } from './history';
 import type { Db } from './schema';
 import { readSettings } from './settings';
 
 const TAKES_FOR_PACE = 50;
 /** Below this, words may have been left out, which would make the reciter seem quick. */
 const FLUENT_SCORE = 80;
-/** More than anyone makes in a day. */
-const TAKES_IN_A_DAY = 300;
 
 export interface Today {
   day: Day;
@@ -34,16 +33,17 @@ export interface Today {
   hasCards: boolean;
 }
 
+/** As one value, since handing over thousands of rows costs more than finding them. */
 async function activeDays(db: Db): Promise<Day[]> {
-  const rows = await db.selectFrom('activeDay').select('day').orderBy('day').execute();
-  return rows.map(({ day }) => day);
+  const days = db.selectFrom('activeDay').select(sql<string>`json_group_array(day order by day)`.as('json'));
+  return JSON.parse((await days.executeTakeFirstOrThrow()).json) as Day[];
 }
 
 const latestCounted = (db: Db) =>
   db
     .selectFrom('recitation')
     .innerJoin('result', 'result.recitationId', 'recitation.id')
-    .select(['day', 'durationMs', 'startIndex', sql<number>`startIndex + length(outcomes) - 1`.as('endIndex')])
+    .select(['durationMs', 'startIndex', sql<number>`startIndex + length(outcomes) - 1`.as('endIndex')])
     .where('counts', '=', 1)
     .orderBy('createdAt', 'desc');
 
@@ -69,7 +69,7 @@ export async function today(db: Db, day: Day): Promise<Today> {
   const days = await activeDays(db);
   const cards = await schedule(db);
   const { planMinutes: minutes, goal } = await readSettings(db);
-  const recitedToday = (await latestCounted(db).limit(TAKES_IN_A_DAY).execute()).filter((take) => take.day === day);
+  const recitedToday = await latestCounted(db).where(madeBetween(day, day)).execute();
   const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, pace: await usualPace(db, day) });
   return {
     day,

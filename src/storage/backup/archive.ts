@@ -4,7 +4,7 @@ import { BLOCK, decodeHeader, encodeHeader, END_OF_ARCHIVE, paddingAfter } from 
 
 /** One entry is in memory at a time. The longest recording is half of this. */
 export const MAX_ENTRY_BYTES = 16e6;
-const MAX_ENTRIES = 120_000;
+export const MAX_ENTRIES = 120_000;
 /** The last entry, in the format of `sha256sum`. */
 const CHECKSUMS = 'SHA256SUMS';
 
