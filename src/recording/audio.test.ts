@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { truncate, writeFile } from 'node:fs/promises';
+import { copyFile, truncate, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { Disk } from '../../test/platform/support/disk';
-import { decode, joinAudio, needs, recitation } from '../../test/support';
+import { decode, joinAudio, needs, recitation, root } from '../../test/support';
 import { BLOCK_SAMPLES } from './adpcm';
 import { AudioFileWriter, countSamples, readSamples } from './audio-file';
 import { Resampler } from './resampler';
@@ -79,6 +80,12 @@ describe('a saved recording', () => {
       assert.deepEqual(await readSamples(disk, FILE, start, start + length), whole.slice(start, start + length));
     });
     await fc.assert(property);
+  });
+
+  test('of the first format still plays', async () => {
+    const disk = new Disk();
+    await copyFile(join(root, 'test/fixtures/first-format/tone.wav'), disk.path(FILE));
+    assert.ok(fidelity(sine(440, 16000, 0.25), await readSamples(disk, FILE, 0, 4000)) > 20);
   });
 
   test('clips samples beyond full scale rather than wrapping them', async () => {

@@ -78,6 +78,11 @@ export function appOn(page: Page) {
 
   const inDialog = (name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
 
+  async function chooseBackup(file: string) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), inDialog('Choose the file').click()]);
+    await chooser.setFiles(file);
+  }
+
   return {
     page,
     button,
@@ -94,6 +99,7 @@ export function appOn(page: Page) {
     swipeLeft,
     until,
     inDialog,
+    chooseBackup,
   };
 }
 

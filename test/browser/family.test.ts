@@ -38,10 +38,7 @@ async function downloadFrom({ page }: App, press: () => Promise<void>) {
   return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
-async function chooseBackup(app: App, bytes: Uint8Array) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.inDialog('Choose the file').click()]);
-  await chooser.setFiles(tempFile('backup.tar', bytes));
-}
+const chooseBackup = (app: App, bytes: Uint8Array) => app.chooseBackup(tempFile('backup.tar', bytes));
 
 const streak = (app: App, days: number) => app.page.getByRole('img', { name: `${days} day streak` }).waitFor();
 const mode = (app: App, name: string) => app.page.getByRole('radio', { name, checked: true }).waitFor();
