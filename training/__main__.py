@@ -12,7 +12,7 @@ from training.export import export, read_exported
 from training.fit import Lesson, Plan, best_device, fit
 from training.lesson import rate_shares, words_loss
 from training.model import WordsModel
-from training.whisper import SHAPES, from_whisper
+from training.whisper import SHAPES, from_whisper, toward_whisper
 
 # From Whisper, this share of the time is spent on whole clips, since nothing can be aligned yet.
 UNALIGNED_SHARE = 0.15
@@ -24,7 +24,8 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--run", type=Path, default=Path("training/runs/words"), help="checkpoints and the result")
     parser.add_argument("--start", default="models/words.onnx", help=f"an exported model, or one of {[*SHAPES]}")
-    parser.add_argument("--learning-rate", type=float, default=3e-4, help="at its peak; halve it for a short run")
+    parser.add_argument("--learning-rate", type=float, default=2e-4, help="at its peak")
+    parser.add_argument("--toward-whisper", type=float, default=0, help="the share of lower layers' change to undo")
     return parser.parse_args()
 
 
@@ -58,8 +59,10 @@ def main() -> None:
     alignments = run / "alignments.json"
     align(aligner, corpus, alignments)
     # Freezing the front and the first layer, which run at twice the frame rate, makes a step a third quicker.
-    frozen_layers = 3
+    frozen_layers = 1 if device == "cpu" else 0
     model = fit(model, lesson(model, aligned(clips, alignments), frozen_layers), plan, run / "aligned.pt")
+    if options.toward_whisper:
+        toward_whisper(model.cpu(), options.toward_whisper)
     export(model.cpu(), run / "words.onnx")
     print(f"Wrote {run / 'words.onnx'}")
 

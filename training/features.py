@@ -50,7 +50,7 @@ class Features(nn.Module):
     def power(self, audio: Tensor) -> Tensor:
         """The squared magnitude of `spectrum`, in operators that every ONNX Runtime build runs quickly."""
         step = math.gcd(WINDOW, HOP)
-        parts = windows(audio.view(len(audio), -1, step), WINDOW // step, HOP // step) @ self.basis
+        parts = windows(audio.view(audio.shape[0], -1, step), WINDOW // step, HOP // step) @ self.basis
         squares = parts * parts
         return squares[..., :BINS] + squares[..., BINS:]
 

@@ -38,7 +38,7 @@ class Plan:
         if device == "cuda":
             return Plan(minutes)
         cores = torch.get_num_threads()
-        return Plan(minutes, batch_size=math.ceil(16 / cores), workers=cores)
+        return Plan(minutes, batch_size=math.ceil(16 / cores), workers=cores, dropout=0)
 
 
 @dataclass(frozen=True)

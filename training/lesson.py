@@ -10,7 +10,7 @@ from training.examples import Batch
 from training.model import POSITION_CHUNKS, WordsModel
 
 # Each layer learns at this share of the rate of the one above, so that 40 men do not erase Whisper's other voices.
-LAYER_DECAY = 0.9
+LAYER_DECAY = 0.75
 HEAD_SHARE = 3.0
 
 

@@ -14,6 +14,8 @@ SHAPES = {
     "whisper-base": Shape("openai/whisper-base", width=512, layers=(1, 5)),
     "whisper-small": Shape("openai/whisper-small", width=768, layers=(1, 4)),
 }
+# What Whisper knows of ordinary voices lies mostly in the front and these first layers.
+LOWER_LAYERS = 4
 LAYER_PARTS = {
     "attention_norm": "self_attn_layer_norm",
     "mix": "self_attn.out_proj",
@@ -42,3 +44,13 @@ def from_whisper(shape: Shape) -> WordsModel:
     model = WordsModel(shape)
     model.load_state_dict(model.state_dict() | state)
     return model
+
+
+@torch.no_grad()
+def toward_whisper(model: WordsModel, share: float) -> None:
+    """Takes back this share of what training changed in the lower layers. Voices unlike the corpus's gain by it."""
+    original = from_whisper(model.shape).state_dict()
+    lower = ("front.", "stride.", *(f"layers.{i}." for i in range(LOWER_LAYERS)))
+    for name, parameter in model.named_parameters():
+        if name.startswith(lower) and not name.endswith("distance_bias"):
+            parameter.lerp_(original[name], share)
