@@ -6,12 +6,18 @@ import type { Step } from './follower';
 /** A sound is taken to be in a frame that gives it this probability. */
 const PRESENT = 0.3;
 
+/**
+ * How far the words model may move the odds of the text's vowel. It leans toward the text, so its agreement says
+ * little, and it can never clear a vowel that is plainly another. When it too hears another, that says more.
+ */
+const SECOND_OPINION = { least: 0.1, most: 3 };
+
 const chanceOf = ({ exact }: Moment, sounds: string) =>
   [...sounds].reduce((sum, sound) => sum + Math.exp(exact[SYMBOLS.indexOf(sound)]!), 0);
 
 /**
- * The probability that a word's last vowel is the text's. The words model says only where that vowel is, since it
- * knows the text and leans toward it. Undefined when there is no such vowel, or no endings model.
+ * The probability that a word's last vowel is the text's. The words model says where that vowel is, and the endings
+ * model which it is. Undefined when there is no such vowel, or no endings model.
  */
 export function endingChance(
   { said: { sounds, entry }, firstFrame, lastFrame }: Step,
@@ -41,6 +47,10 @@ export function endingChance(
   const around = moments.slice(firstFrame + at - 1, firstFrame + at + 2);
   const weightOf = (vowel: string) =>
     Math.exp(around.reduce((sum, { vowels }) => sum + vowels![VOWELS.indexOf(vowel)]!, 0) / around.length);
-  const total = (vowels: Iterable<string>) => [...vowels].reduce((sum, vowel) => sum + weightOf(vowel), 0);
-  return total(new Set(readings.map(({ lastVowel }) => lastVowel[0]!))) / total(VOWELS);
+  const total = (vowels: string[]) => vowels.reduce((sum, vowel) => sum + weightOf(vowel), 0);
+  const accepted = [...new Set(readings.map(({ lastVowel }) => lastVowel[0]!))];
+  const others = [...VOWELS].filter((vowel) => !accepted.includes(vowel));
+  const inWords = (vowels: string[]) => chanceOf(own[at]!, vowels.map((vowel) => vowel + vowel.toUpperCase()).join(''));
+  const opinion = Math.max(SECOND_OPINION.least, Math.min(SECOND_OPINION.most, inWords(accepted) / inWords(others)));
+  return 1 / (1 + total(others) / (total(accepted) * opinion));
 }
