@@ -3,25 +3,28 @@
  * by more than its cost.
  */
 export const COSTS = {
-  wrongWord: 18,
-  /** Another word of the Quran, with one letter changed. */
-  nearWord: 12.5,
-  extraWord: 19,
+  wrongWord: 17,
+  /** Another word of the Quran, with one letter changed, added or dropped. */
+  nearWord: 11,
+  /** More than `wrongWord`, or a wrong word before a long silence would settle as an extra one. */
+  extraWord: 17.1,
   /** One prefix or pronoun changed: the commonest slip of memory. */
-  slip: 11,
+  slip: 10,
   /** ها for ه or the reverse, weighed with no allowance for vowels. */
   pronoun: 5,
   /** Sounds that are no word of the Quran, which are more often an accent than a slip. */
-  nonWord: 13,
+  nonWord: 12,
   nonWordLetter: 3,
+  /** A breath's first consonant is often faint or cut off, and then sounds like a hamza. */
+  lostOnset: 3,
   /** One letter for a similar-sounding one. Only Hard marks it. */
   similarLetter: 3.5,
   /** Off the cost for each nat of likeness to another ayah, up to `mostLikeness`. */
   likeness: 0.5,
   mostLikeness: 20,
   /** Off the cost for each nat of a word's frequency. */
-  frequency: 0.35,
-  cheapest: 5,
+  frequency: 0.15,
+  cheapest: 4,
 
   skip: 10,
   skippedWord: 1.5,

@@ -4,6 +4,7 @@ import type { Expectations } from './expectations';
 import type { Step } from './follower';
 import { editDistance } from './modes';
 import {
+  gainOverText,
   rivalOf,
   rivalNonWord,
   rivalWithOtherPronoun,
@@ -101,8 +102,9 @@ export class Examiner {
     } else if (kind === 'other' || kind === 'extra') {
       const replaces = kind === 'other';
       const stretch = this.stretch(before, after, [step]);
-      const gain =
-        stretch.fit([soundsOfStep(step)]) - stretch.fit(this.textBetween(position, position + Number(replaces)));
+      const text = this.textBetween(position, position + Number(replaces));
+      const startsBreath = this.extent?.pausedAfter || expect.startsAyah(position);
+      const gain = gainOverText(stretch, said, text, !!startsBreath);
       rivals.push(
         rivalOf(said, { gain, cost: replaces ? expect.wrong(position, said) : expect.extra(position, said.entry!) }),
       );

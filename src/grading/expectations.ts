@@ -93,7 +93,7 @@ export class Expectations {
     if (entry === undefined) return COSTS.slip;
     const word = this.quran.wordOf(entry);
     const slips = this.slips(position);
-    const isNear = (own: string) => own.length === letters.length && editDistance(own, letters) === 1;
+    const isNear = (own: string) => Math.abs(own.length - letters.length) <= 1 && editDistance(own, letters) === 1;
     const base = slips.letters.has(letters) ? COSTS.slip : slips.own.some(isNear) ? COSTS.nearWord : COSTS.wrongWord;
     return Math.max(
       COSTS.cheapest,

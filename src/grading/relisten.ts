@@ -54,6 +54,18 @@ export function rivalOf({ sounds, letters, entry }: Utterance, weighing: Weighin
   return { letters, spelling: quran.spelling(entry), word: quran.wordOf(entry), weighings: [weighing] };
 }
 
+/** How much better another word fits than the text, once the text is allowed what a correct reciter may sound like. */
+export function gainOverText(stretch: Stretch, said: Utterance, text: string[][], startsBreath: boolean): number {
+  // The lexicon holds words with their last vowel shortened, as before "al", and the text's word may have no such form.
+  const isShortened = /[AIU]$/.test(said.letters) && /[aiu]$/.test(said.sounds);
+  const shorten = (sounds: string) => sounds.replace(/[AIU]$/, (vowel) => vowel.toLowerCase());
+  const words = isShortened ? text.map((forms) => [...forms, ...forms.map(shorten)]) : text;
+  // Not و or ف, since dropping those is a common slip.
+  const loseOnset = (sounds: string) => sounds.replace(/^[^wf]/, '2');
+  const withoutOnset = startsBreath ? stretch.fit(words.map((forms) => forms.map(loseOnset))) : -Infinity;
+  return stretch.fit([[said.sounds]]) - Math.max(stretch.fit(words), withoutOnset - COSTS.lostOnset);
+}
+
 const strongest = (rivals: Rival[]): Rival | undefined => {
   const margin = ({ weighings: [first] }: Rival) => first!.gain - first!.cost;
   return rivals.filter((rival) => margin(rival) > -1).sort((a, b) => margin(b) - margin(a))[0];

@@ -163,6 +163,11 @@ describe('re-listening', () => {
     assert.equal(score(0.3), 100);
     assert.equal(score(1e-7), 75);
   });
+
+  test("forgives a breath's lost first consonant, but not a dropped و", () => {
+    everyMode('89:21', words('89:21').with(0, '2alA'), []);
+    assert.deepEqual(mistakes('37:182', words('1:2')), ['wrong 182:1']);
+  });
 });
 
 describe('the result', () => {
