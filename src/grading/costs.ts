@@ -25,6 +25,8 @@ export const COSTS = {
   /** Off the cost for each nat of a word's frequency. */
   frequency: 0.15,
   cheapest: 4,
+  /** For a word with fewer letters than the text's, which is what a swallowed sound gives. */
+  cheapestShorter: 9.5,
 
   skip: 10,
   skippedWord: 1.5,

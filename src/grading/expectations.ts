@@ -95,8 +95,9 @@ export class Expectations {
     const slips = this.slips(position);
     const isNear = (own: string) => Math.abs(own.length - letters.length) <= 1 && editDistance(own, letters) === 1;
     const base = slips.letters.has(letters) ? COSTS.slip : slips.own.some(isNear) ? COSTS.nearWord : COSTS.wrongWord;
+    const isShorter = slips.own.every((own) => letters.length < own.length);
     return Math.max(
-      COSTS.cheapest,
+      isShorter ? COSTS.cheapestShorter : COSTS.cheapest,
       base - this.frequencyBonus(word) - likenessBonus(this.replacements(position)[word]),
     );
   }
