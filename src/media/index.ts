@@ -3,3 +3,5 @@ export { ayahAudioPath, httpMediaSource, wordAudioPath, type MediaSource } from 
 export type { ModelRecord, ModelStatus, ModelTools, ModelVersion } from './model-slot';
 export { Models } from './models';
 export { PATIENCE } from './patience';
+export { DEFAULT_RECITER, RECITER_IDS, type ReciterId } from './reciters';
+export { parseWordTimes, type WordTimes } from './word-times';

@@ -14,6 +14,16 @@ test('makes the same addresses with or without a closing slash', () => {
   }
 });
 
+test('the default reciter is at the root, and each other one in a folder of the same layout', () => {
+  const source = httpMediaSource('https://example.org');
+  const ayah = { surah: 2, ayah: 5 };
+  assert.equal(source.wordTimesUrl(ayah, 'alafasy'), 'https://example.org/audio/002005.json');
+  assert.deepEqual(
+    [source.ayahAudioUrl(ayah, 'husary'), source.wordTimesUrl(ayah, 'husary'), source.wordAudioUrl(ayah, 3, 'husary')],
+    ['002005.mp3', '002005.json', 'words/2_5_3.mp3'].map((name) => `https://example.org/reciters/husary/audio/${name}`),
+  );
+});
+
 test('a manifest may point at another host, but not at plain HTTP', () => {
   const source = httpMediaSource('https://example.org');
   assert.equal(source.modelUrl(model('https://cdn.example.org/w.onnx')), 'https://cdn.example.org/w.onnx');

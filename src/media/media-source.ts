@@ -1,14 +1,17 @@
 import { Failure } from '../platform/failure';
 import type { AyahRef } from '../quran';
 import { parseManifest, type Manifest, type ModelEntry } from './manifest';
+import { DEFAULT_RECITER, type ReciterId } from './reciters';
 
 /** Everything that the app ever asks of the network. */
 export interface MediaSource {
   getManifest(signal: AbortSignal): Promise<Manifest>;
   modelUrl(model: ModelEntry): string;
-  ayahAudioUrl(ayah: AyahRef): string;
+  ayahAudioUrl(ayah: AyahRef, reciter?: ReciterId): string;
+  /** The JSON that `parseWordTimes` reads. */
+  wordTimesUrl(ayah: AyahRef, reciter?: ReciterId): string;
   /** Words are numbered from 1. */
-  wordAudioUrl(ayah: AyahRef, wordIndex: number): string;
+  wordAudioUrl(ayah: AyahRef, wordIndex: number, reciter?: ReciterId): string;
 }
 
 /** The server answered, but not with what was asked for. */
@@ -20,12 +23,23 @@ export class HttpFailure extends Failure {
 
 const threeDigits = (value: number) => String(value).padStart(3, '0');
 
-export function ayahAudioPath({ surah, ayah }: AyahRef): string {
-  return `audio/${threeDigits(surah)}${threeDigits(ayah)}.mp3`;
+/** As EveryAyah names an ayah's file, without the extension: 002005. */
+export const ayahFileStem = ({ surah, ayah }: AyahRef): string => threeDigits(surah) + threeDigits(ayah);
+
+export function audioFolder(reciter: ReciterId = DEFAULT_RECITER): string {
+  return reciter === DEFAULT_RECITER ? 'audio' : `reciters/${reciter}/audio`;
 }
 
-export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: number): string {
-  return `audio/words/${surah}_${ayah}_${wordIndex}.mp3`;
+export function ayahAudioPath(ayah: AyahRef, reciter?: ReciterId): string {
+  return `${audioFolder(reciter)}/${ayahFileStem(ayah)}.mp3`;
+}
+
+export function wordTimesPath(ayah: AyahRef, reciter?: ReciterId): string {
+  return `${audioFolder(reciter)}/${ayahFileStem(ayah)}.json`;
+}
+
+export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: number, reciter?: ReciterId): string {
+  return `${audioFolder(reciter)}/words/${surah}_${ayah}_${wordIndex}.mp3`;
 }
 
 export function httpMediaSource(baseUrl: string): MediaSource {
@@ -44,7 +58,8 @@ export function httpMediaSource(baseUrl: string): MediaSource {
       }
       return url.href;
     },
-    ayahAudioUrl: (ayah) => base + ayahAudioPath(ayah),
-    wordAudioUrl: (ayah, wordIndex) => base + wordAudioPath(ayah, wordIndex),
+    ayahAudioUrl: (ayah, reciter) => base + ayahAudioPath(ayah, reciter),
+    wordTimesUrl: (ayah, reciter) => base + wordTimesPath(ayah, reciter),
+    wordAudioUrl: (ayah, wordIndex, reciter) => base + wordAudioPath(ayah, wordIndex, reciter),
   };
 }
