@@ -28,7 +28,7 @@ async function checkPassage(file: string, passage: Passage, { mode, getRecognise
 async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: Checker): Promise<Outcome> {
   const take = await feed(readMono(file), async () => new OpenTake(await getRecogniser()), onProgress);
   let alsoFits: AyahRef[] = [];
-  const evidence = await take.finish(async ([likeliest, ...others]) => {
+  const [evidence] = await take.finish(async ([likeliest, ...others]) => {
     alsoFits = others;
     return likeliest!;
   });

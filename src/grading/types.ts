@@ -14,7 +14,13 @@ export interface Mark extends AyahRef {
   heard: string | null;
   /** The reciter said something else here, then put it right. */
   corrected: boolean;
+  /** It is ok, but only narrowly: the user should listen to it. An overrule either way settles it. */
+  unsure: boolean;
+  /** It is Wrong because it was said too early or too late. */
+  outOfOrder: boolean;
   endingWrong: boolean;
+  /** A short vowel before the last was another one. */
+  vowelWrong: boolean;
   segStartMs: number | null;
   segEndMs: number | null;
 }
@@ -52,6 +58,10 @@ export interface Graded {
   otherPassage: boolean;
   /** Ayahs whose mistakes are the wording of a look-alike. */
   drifts: { from: AyahRef; into: AyahRef }[];
+  /** The ayahs that have words out of order. */
+  outOfOrder: AyahRef[];
+  /** Each stretch of text from elsewhere: the word that it came after, where it is from, and its Extra marks. */
+  added: { after: WordRef; source: Passage; markKeys: string[] }[];
 }
 
 export type Grade = Graded | { status: 'unclear' };

@@ -18,6 +18,8 @@ const OWN_PASSAGE_SHARE = 0.4;
 /** An ending is underlined only when the text's vowel is less likely than this. */
 const ENDING_ACCEPTS = 0.15;
 
+const UNFLAGGED = { corrected: false, unsure: false, outOfOrder: false, endingWrong: false, vowelWrong: false };
+
 const clarityLevel = (clarity: number): ClarityLevel => (clarity >= 0.75 ? 'clear' : clarity >= 0.5 ? 'fair' : 'poor');
 
 const entryOf = ({ surah, ayah, wordIndex }: WordRef) => ayahEntries(surah, ayah)[wordIndex - 1]!;
@@ -31,7 +33,7 @@ export function wordMark(word: WordEvidence, spelling: string, mode: Mode, entry
   const corrected = type === 'ok' && !!word.earlierDoubts?.some((doubt) => stands(doubt) && isMistake(doubt));
   const endingWrong = type === 'ok' && (word.endingChance ?? 1) < ENDING_ACCEPTS;
   const heard = type === 'missed' ? null : (said?.spelling ?? spelling);
-  return { surah, ayah, wordIndex, type, heard, corrected, endingWrong, segStartMs, segEndMs };
+  return { surah, ayah, wordIndex, type, heard, ...UNFLAGGED, corrected, endingWrong, segStartMs, segEndMs };
 }
 
 function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEndMs] }: ExtraEvidence): Mark {
@@ -41,8 +43,7 @@ function extraMark({ surah, ayah, wordIndex, spelling, span: [segStartMs, segEnd
     wordIndex,
     type: 'extra',
     heard: spelling,
-    corrected: false,
-    endingWrong: false,
+    ...UNFLAGGED,
     segStartMs,
     segEndMs,
   };

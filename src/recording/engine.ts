@@ -74,7 +74,7 @@ export function createEngine(
       return {
         hear: (samples) => take.hear(samples),
         choose: (ayah) => take.choose(ayah),
-        finish: () => take.finish(ask),
+        finish: async () => (await take.finish(ask))[0] ?? null,
       };
     },
   };

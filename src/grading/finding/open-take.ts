@@ -29,11 +29,11 @@ export class OpenTake {
     this.listener.choose(ayah);
   }
 
-  /** Null if no place was found. If several still fit, `ask` picks one, or else the likeliest is taken. */
-  async finish(ask?: (ayahs: AyahRef[]) => Promise<AyahRef>): Promise<Evidence | null> {
+  /** One for each passage that was found. If several places still fit, `ask` picks one, or else the likeliest is taken. */
+  async finish(ask?: (ayahs: AyahRef[]) => Promise<AyahRef>): Promise<Evidence[]> {
     await this.audio.end();
     const ayahs = this.listener.undecided();
     if (ask && ayahs.length > 1) this.choose(await ask(ayahs));
-    return this.listener.finish();
+    return [this.listener.finish() ?? []].flat();
   }
 }
