@@ -97,5 +97,7 @@ export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Gr
     stoppedEarly: recited > 0 && recited < heard.length,
     otherPassage: matched === 0 || matched < OWN_PASSAGE_SHARE * (matched + count(heard, 'wrong') + extras.length),
     drifts: evidence.drifts.filter(({ from }) => marks.some((mark) => sameAyah(mark, from) && mark.type !== 'ok')),
+    outOfOrder: [],
+    added: [],
   };
 }
