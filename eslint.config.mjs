@@ -8,7 +8,7 @@ import tseslint from 'typescript-eslint';
 const PURE = ['quran', 'recognition', 'grading', 'revision'];
 const SERVICES = [...PURE, 'platform', 'storage', 'media', 'recording', 'playback'];
 const SCREENS = ['ui', 'i18n', 'features', 'app'];
-const NODE_ONLY = ['node', 'server', 'cli'];
+const NODE_ONLY = ['node', 'server', 'packs', 'cli'];
 
 /** What each folder of src/ may import. */
 const LAYERS = {
@@ -28,7 +28,8 @@ const LAYERS = {
   app: [...SERVICES, 'services', ...SCREENS],
   node: SERVICES,
   server: [...SERVICES, 'node'],
-  cli: [...SERVICES, 'node', 'server'],
+  packs: [...SERVICES, 'node', 'server'],
+  cli: [...SERVICES, 'node', 'server', 'packs'],
 };
 
 const layerOf = (path) => relative(join(import.meta.dirname, 'src'), path).split(sep)[0];
