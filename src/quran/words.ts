@@ -3,7 +3,15 @@ export function splitWords(ayahText: string): string[] {
   return ayahText.split(ayahText.includes('\u00a0') ? / |(?<!۞)\u00a0/ : ' ');
 }
 
-/** An ayah's number as bare Arabic-Indic digits, around which the mushaf font draws the medallion. */
+const RIGHT_TO_LEFT_OVERRIDE = '\u202e';
+const END_OF_OVERRIDE = '\u202c';
+
+/**
+ * An ayah's number as Arabic-Indic digits, which the mushaf font joins into one medallion. HarfBuzz before 2.8.2, in
+ * Android 12 and older, reverses a left-to-right run of them first and draws 21 for 12. No version reverses a
+ * right-to-left run.
+ */
 export function ayahMarker(ayah: number): string {
-  return `${ayah}`.replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));
+  const digits = `${ayah}`.replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));
+  return RIGHT_TO_LEFT_OVERRIDE + digits + END_OF_OVERRIDE;
 }
