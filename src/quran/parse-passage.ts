@@ -28,7 +28,8 @@ const MAX_TYPED_LENGTH = 120;
 /** In English, Arabic, Urdu and Indonesian, with their usual short forms. */
 const UNIT_NAMES: [Unit, RegExp][] = [
   ['page', /^(pages?|pgs?|pp?|hal(aman)?|hlm|(ال)?صفح([ةهہ]|ات))$/],
-  ['juz', /^(juzu?k?|ajza|(si)?parah?|(ال)?جز[ءو]?|(ال)?[اأ]جزاء|(سی)?پار[ہهے])$/],
+  ['juz', /^(juzu?k?|ajza|(ال)?جز[ءو]?|(ال)?[اأ]جزاء)$/],
+  ['para', /^((si)?parah?|(سی)?پار[ہهے])$/],
   ['hizb', /^(hizi?bs?|(ال)?حزب)$/],
   ['quarter', /^((hizb ?)?quarters?( ?hizb)?|rubu?( ?[ae]l ?hizb)?|seperempat( hizb)?|(ال)?ربع( (ال)?حزب)?)$/],
 ];
@@ -69,7 +70,7 @@ function readDivision(text: string): Division | undefined {
   const unit = named(UNIT_NAMES, name);
   if (!unit) return undefined;
   if (first === undefined) {
-    const juz = unit === 'juz' ? named(JUZ_NAMES, text.slice(name.length)) : undefined;
+    const juz = unit === 'juz' || unit === 'para' ? named(JUZ_NAMES, text.slice(name.length)) : undefined;
     return juz === undefined ? undefined : checkedDivision(unit, juz, juz);
   }
   const secondUnit = named(UNIT_NAMES, secondName);

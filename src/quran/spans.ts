@@ -10,6 +10,7 @@ import {
   quarterPassage,
 } from './divisions';
 import { PAGE_COUNT, pageOf, pagePassage } from './layout';
+import { PARAS } from './paras';
 import {
   indexOfAyah,
   MAX_PASSAGE_AYAHS,
@@ -26,6 +27,7 @@ import { ayahWords } from './text';
 /** The ways in which the mushaf is divided, largest first. */
 export const UNITS = {
   juz: { count: JUZ_COUNT, holding: juzOf, passage: juzPassage },
+  para: PARAS,
   hizb: { count: HIZB_COUNT, holding: hizbOf, passage: hizbPassage },
   quarter: { count: QUARTER_COUNT, holding: hizbQuarterOf, passage: quarterPassage },
   page: { count: PAGE_COUNT, holding: pageOf, passage: pagePassage },
