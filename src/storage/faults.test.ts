@@ -37,7 +37,7 @@ async function atEveryStep(original: TestLibrary, work: (app: TestLibrary) => Pr
       app.beforeStep = (step) => {
         if (isRead(step)) return;
         // Of a run of like statements in one transaction, the first stands for all.
-        const kind = step.startsWith('create ') ? 'create' : step;
+        const kind = /^(create|alter) /.test(step) ? 'schema' : step;
         if (last === (last = kind) || left-- !== 0) return;
         struck = step;
         if (fault === 'kill') app.kill();

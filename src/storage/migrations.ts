@@ -3,6 +3,12 @@ import { Failure } from '../platform/failure';
 
 export type Migration = readonly string[];
 
+/** For a migration that comes with new rules. Results and cards are rebuilt in the background, as after a mode change. */
+const DERIVE_AGAIN = [
+  'update result set outdated = 1',
+  `replace into appState select 'regrade-owed', 'true' where exists (select 1 from recitation)`,
+];
+
 /** Only ever add to this list. The database's user_version says how many of them it has had. */
 export const MIGRATIONS: readonly Migration[] = [
   [
@@ -41,6 +47,11 @@ export const MIGRATIONS: readonly Migration[] = [
     'create table setting (name text primary key, json text not null) strict',
     'create table appState (name text primary key, json text not null) strict',
     'create table discardedFile (name text primary key) strict',
+  ],
+  [
+    'alter table recitation add column interrupted integer not null default 0',
+    'alter table result add column outdated integer not null default 0',
+    ...DERIVE_AGAIN,
   ],
 ];
 

@@ -25,13 +25,13 @@ export async function isRegradeOwed(db: Db): Promise<boolean> {
   return (await readState<boolean>(db, OWED)) ?? false;
 }
 
-/** Or not at all, as after a restore. */
-const gradedInAnotherMode = (db: Db, mode: Mode) =>
+/** Graded in another mode, by an earlier version, or not at all, as after a restore. */
+const needingGrading = (db: Db, mode: Mode) =>
   db
     .selectFrom('recitation')
     .leftJoin('result', 'result.recitationId', 'recitation.id')
     .select('id')
-    .where('mode', 'is not', mode);
+    .where((eb) => eb('mode', 'is not', mode).or('outdated', '=', 1));
 
 async function gradeBatch(trx: Db, grade: Grader, ids: string[], mode: Mode): Promise<void> {
   const rows: Schema['result'][] = [];
@@ -57,7 +57,7 @@ export async function regrade(db: Db, grade: Grader, onProgress: (progress: Regr
         return true;
       });
 
-    const ids = (await gradedInAnotherMode(db, mode).orderBy('createdAt', 'desc').execute()).map(({ id }) => id);
+    const ids = (await needingGrading(db, mode).orderBy('createdAt', 'desc').execute()).map(({ id }) => id);
     for (let done = 0; done < ids.length; done += BATCH) {
       onProgress({ done, total: ids.length });
       const stillWanted = await unlessModeChanged((trx) => gradeBatch(trx, grade, ids.slice(done, done + BATCH), mode));
@@ -66,7 +66,7 @@ export async function regrade(db: Db, grade: Grader, onProgress: (progress: Regr
 
     await unlessModeChanged(async (trx) => {
       // The mode can have gone away and come back, with a recitation saved in between.
-      if (await gradedInAnotherMode(trx, mode).limit(1).executeTakeFirst()) return;
+      if (await needingGrading(trx, mode).limit(1).executeTakeFirst()) return;
       await replayEverything(trx, mode);
       await writeState(trx, OWED, false);
     });

@@ -13,6 +13,7 @@ export interface StoredRecitation {
   evidence: Evidence;
   choices: Choices;
   confirmed: boolean;
+  interrupted: boolean;
   assistedAyahs: AyahRef[];
 }
 
@@ -21,7 +22,7 @@ export async function loadRecords(db: Db, ids: readonly string[]): Promise<Itera
   const rows = await db
     .selectFrom('recitation')
     .innerJoin('evidence', 'evidence.recitationId', 'recitation.id')
-    .select(['id', 'json', 'choices', 'confirmed', 'assistedAyahs'])
+    .select(['id', 'json', 'choices', 'confirmed', 'interrupted', 'assistedAyahs'])
     .where('id', 'in', ids)
     .execute();
   function* parsed() {
@@ -31,6 +32,7 @@ export async function loadRecords(db: Db, ids: readonly string[]): Promise<Itera
         evidence: JSON.parse(row.json) as Evidence,
         choices: JSON.parse(row.choices) as Choices,
         confirmed: row.confirmed === 1,
+        interrupted: row.interrupted === 1,
         assistedAyahs: JSON.parse(row.assistedAyahs) as AyahRef[],
       };
     }
@@ -59,5 +61,6 @@ export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode):
     outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
     counts: movesCards(graded, record.confirmed) ? 1 : 0,
     slips: slipsJson(graded),
+    outdated: 0,
   };
 }

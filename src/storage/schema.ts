@@ -30,6 +30,8 @@ interface RecitationTable extends RecordingColumns, IndexRange {
   audioBytes: number | null;
   confirmed: Flag;
   inStreak: Flag;
+  /** A call or a crash ended it, and not the reciter. */
+  interrupted: Flag;
 }
 
 interface ResultTable {
@@ -42,6 +44,8 @@ interface ResultTable {
   counts: Flag;
   /** The `wordKey` of each wrong and missed word. */
   slips: Json;
+  /** An earlier version of the app derived it. */
+  outdated: Flag;
 }
 
 export interface Schema {

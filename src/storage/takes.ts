@@ -28,6 +28,8 @@ export interface FinishedTake {
   evidence: Evidence;
   durationMs: number;
   choices: Choices;
+  /** Something other than the reciter ended it, so where it stops is no mistake. */
+  interrupted?: boolean;
 }
 
 export type TakeOutcome = { status: 'saved'; id: string; newMilestones: MilestoneCode[] } | { status: 'unclear' };
@@ -75,7 +77,10 @@ export class Takes {
     }));
   }
 
-  async save(id: string, { evidence, durationMs, choices: atStop }: FinishedTake): Promise<TakeOutcome> {
+  async save(
+    id: string,
+    { evidence, durationMs, choices: atStop, interrupted = false }: FinishedTake,
+  ): Promise<TakeOutcome> {
     const audioBytes = await this.store.files.size(audioFileOf(id));
     return this.store.change(async (trx) => {
       const take = await trx.selectFrom('take').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
@@ -98,6 +103,7 @@ export class Takes {
           choices: JSON.stringify(choices),
           confirmed: 0,
           inStreak: 0,
+          interrupted: interrupted ? 1 : 0,
         })
         .execute();
       await trx
@@ -109,7 +115,7 @@ export class Takes {
         (await milestones(trx, mode)).filter(({ achievedAt }) => achievedAt !== null).map(({ code }) => code);
       const before = await earned();
       const assistedAyahs = JSON.parse(take.assistedAyahs) as AyahRef[];
-      await derive(trx, { id, evidence, choices, confirmed: false, assistedAyahs }, graded, mode);
+      await derive(trx, { id, evidence, choices, confirmed: false, interrupted, assistedAyahs }, graded, mode);
       return { status: 'saved', id, newMilestones: (await earned()).filter((code) => !before.includes(code)) };
     });
   }
