@@ -43,6 +43,16 @@ export interface Evidence {
   drifts: { from: AyahRef; into: AyahRef }[];
 }
 
+/** The same evidence, for a recording whose first `ms` have been cut off. */
+export function shiftEvidence(evidence: Evidence, ms: number): Evidence {
+  const shifted = ([start, end]: Span): Span => [Math.max(0, start - ms), Math.max(0, end - ms)];
+  return {
+    ...evidence,
+    words: evidence.words.map((word) => ({ ...word, span: word.span && shifted(word.span) })),
+    extras: evidence.extras.map((extra) => ({ ...extra, span: shifted(extra.span) })),
+  };
+}
+
 const RELISTEN_ACCEPTS = 0.6;
 
 export const stands = (doubt: Doubt): boolean => doubt.textChance < RELISTEN_ACCEPTS;

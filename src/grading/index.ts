@@ -1,4 +1,4 @@
-export type { Evidence } from './evidence';
+export { shiftEvidence, type Evidence } from './evidence';
 export type { OpenTakeOptions } from './finding/open-listener';
 export { OpenTake } from './finding/open-take';
 export { groupMistakes } from './mistakes';

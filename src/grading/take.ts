@@ -3,6 +3,7 @@ import { FrameStream, type Recogniser } from '../recognition';
 import { AudioQueue } from './audio-queue';
 import type { Evidence } from './evidence';
 import { Listener } from './listener';
+import { scriptFor } from './script';
 import type { Mode, Progress } from './types';
 
 export interface Live {
@@ -16,8 +17,10 @@ export class Take {
   private readonly listener: Listener;
   private readonly audio: AudioQueue;
 
-  constructor(recogniser: Recogniser, passage: Passage, live?: Live) {
-    this.listener = new Listener(passage, recogniser);
+  /** `firstWord` is the word of the first ayah, from 1, at which the reciter is to begin. Those before it get no mark. */
+  constructor(recogniser: Recogniser, passage: Passage, live?: Live, { firstWord = 1 } = {}) {
+    const script = scriptFor(passage);
+    this.listener = new Listener(passage, recogniser, { script: { ...script, start: script.start + firstWord - 1 } });
     this.audio = new AudioQueue(
       new FrameStream(
         recogniser,

@@ -29,6 +29,8 @@ export interface Mark extends AyahRef {
 export interface Choices {
   /** "I stopped here on purpose": the passage ends with the last word that was recited. */
   stoppedOnPurpose?: boolean;
+  /** With `stoppedOnPurpose`: a last ayah that was only half said is left out too, unless it is the only one. */
+  wholeAyahs?: boolean;
   /** By `markKey`. True: this was right (an extra mark then reads `ok` and is not counted). False: it was a mistake. */
   overrules?: Readonly<Record<string, boolean>>;
   /** This many of the first words were given as a cue. Any that the reciter left out get no mark. */

@@ -64,18 +64,26 @@ export function mistakesIn(words: WordEvidence[], extras: ExtraEvidence[], mode:
   return [...marks, ...extras.filter(stands).map(extraMark)].sort(inOrder);
 }
 
+function shorten(marks: Mark[], recited: number, { wholeAyahs }: Choices): Mark[] {
+  const next = marks[recited];
+  const whole = wholeAyahs && next ? marks.findIndex((mark) => sameAyah(mark, next)) : 0;
+  return marks.slice(0, whole || recited);
+}
+
 /** Applies a mode and the user's choices to stored evidence. */
 export function grade(evidence: Evidence, mode: Mode, choices: Choices = {}): Grade {
   const { passage, clarity, words } = evidence;
   if (evidence.wordsHeard < Math.min(FEWEST_WORDS, words.length)) return { status: 'unclear' };
-  const spellings = passageAyahs(passage).flatMap(({ surah, ayah }) => everydayWords(surah, ayah));
+  const spellings = passageAyahs(passage)
+    .flatMap(({ surah, ayah }) => everydayWords(surah, ayah))
+    .slice(words[0]!.wordIndex - 1);
   const given = Math.min(choices.givenWords ?? 0, words.length - 1);
   const heard = words
     .map((word, i) => wordMark(word, spellings[i]!, mode))
     .filter(({ type }, i) => i >= given || type !== 'missed');
 
   const recited = heard.findLastIndex((mark) => mark.type !== 'missed') + 1;
-  const kept = choices.stoppedOnPurpose && recited > 0 ? heard.slice(0, recited) : heard;
+  const kept = choices.stoppedOnPurpose && recited > 0 ? shorten(heard, recited, choices) : heard;
   const last = kept.at(-1)!;
   const extras = evidence.extras.filter(stands).map(extraMark);
   const marks = [
