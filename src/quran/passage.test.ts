@@ -136,7 +136,7 @@ test('reads back any passage that it writes', () => {
 
 test('any text gives a valid passage or a PassageError', () => {
   const words =
-    'page|juz|hizb|quarter|ayah|surah|to|al-|nas|amma|جزء|ص|0|1|2|30|114|604|٣|1e9|99999999999999999999999| | |-|–|:|.|(';
+    'page|juz|hizb|quarter|ayah|surah|to|al-|nas|amma|kursi|last|first|and|two|,|)|جزء|ص|0|1|2|30|114|604|٣|1e9|99999999999999999999999| | |-|–|:|.|(';
   const typed = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.string({ unit: fc.constantFrom(...'0129٣:- .') }),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../ui/Choices';
 
-type ListName = 'surah' | 'juz' | 'quarter' | 'page';
+type ListName = 'surah' | 'juz' | 'para' | 'quarter' | 'page';
 
 interface Props<List> {
   lists: readonly List[];

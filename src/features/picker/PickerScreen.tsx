@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/routes';
-import { divisionName, pair, passageLength, passageName, surahDetail } from '../../i18n/format';
+import { divisionName, pair, passageLength, passageName, surahDetail, surahName } from '../../i18n/format';
 import { divisionPassage } from '../../quran';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -15,7 +15,7 @@ import { column, size, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { ListChoice } from '../common/ListChoice';
 import { SurahNumber, SurahRow } from '../common/SurahRow';
-import { find, LISTS, type Found, type List } from './find';
+import { find, listsIn, type Found, type List } from './find';
 
 function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
   if ('surah' in found) {
@@ -38,12 +38,12 @@ function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
 }
 
 export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const [list, setList] = useState<List>('surah');
-  const { found, problem } = useMemo(() => find(query, list), [query, list]);
+  const { found, problem, misnumbered } = useMemo(() => find(query, list), [query, list]);
   const { purpose } = route.params;
 
   function open(item: Found) {
@@ -83,7 +83,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
         )}
       </View>
       <View style={[column, styles.lists]}>
-        <ListChoice lists={LISTS} value={list} onChange={setList} />
+        <ListChoice lists={listsIn(i18n.language)} value={list} onChange={setList} />
       </View>
       <FlatList
         key={list}
@@ -97,7 +97,11 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
           <Message
             icon="search"
             title={t(problem ? `picker.${problem}` : 'picker.noMatch')}
-            detail={t('picker.noMatchDetail')}
+            detail={
+              misnumbered
+                ? t('picker.surahNumber', { name: surahName(misnumbered), number: misnumbered })
+                : t('picker.noMatchDetail')
+            }
           />
         }
         renderItem={({ item }) => <FoundRow found={item} onPress={() => open(item)} />}

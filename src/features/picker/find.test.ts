@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { passageIn } from '../../quran';
+import { passageIn, SURAHS } from '../../quran';
 import { find } from './find';
 
 test('a bare number is looked up in the open list', () => {
@@ -16,4 +16,21 @@ test('a typed passage is found in any list, in the unit that was typed', () => {
   assert.deepEqual(find('yaseen', 'page').found[0], { surah: 36 });
   assert.deepEqual(find('Al-Ikhlas 1-4', 'surah').found, [{ surah: 112 }]);
   assert.deepEqual([find('2:300', 'surah').problem, find('2:9-5', 'surah').problem], ['missing', 'backwards']);
+});
+
+test('a number with other words is never taken for a surah’s alone', () => {
+  assert.deepEqual(find('11 para', 'surah').found, [{ division: { unit: 'para', first: 11, last: 11 } }]);
+  assert.deepEqual(find('11 par', 'surah').found, []);
+  for (const typed of ['67 mul', '67 mulk', 'Mulk (67)']) assert.deepEqual(find(typed, 'surah').found, [{ surah: 67 }]);
+  assert.deepEqual(find('Yasin (37)', 'surah'), { found: [], problem: 'disagreement', misnumbered: 36 });
+  assert.equal(find('112:1,3', 'surah').problem, 'gap');
+});
+
+test('a surah is listed at every letter while its name is typed', () => {
+  const lost = SURAHS.flatMap(({ number, nameTranslit, nameArabic }) =>
+    [nameTranslit, nameTranslit.replace(/^A\w+-/, ''), nameArabic]
+      .flatMap((name) => [...name].map((_, index) => name.slice(0, index + 1)))
+      .filter((typed) => !find(typed, 'surah').found.some(({ surah }) => surah === number)),
+  );
+  assert.deepEqual(lost, []);
 });

@@ -1,7 +1,6 @@
 import {
-  parseDivision,
   parseNumber,
-  parsePassage,
+  parseReference,
   PassageError,
   sameAyah,
   searchSurahs,
@@ -11,30 +10,35 @@ import {
   type Passage,
 } from '../../quran';
 
-export const LISTS = ['surah', 'juz', 'quarter', 'page'] as const;
-export type List = (typeof LISTS)[number];
+export type List = 'surah' | 'juz' | 'para' | 'quarter' | 'page';
+
+/** Urdu's only word for a juz is para, so its list has the bounds that typing that word gives. */
+export const listsIn = (language: string): List[] => ['surah', language === 'ur' ? 'para' : 'juz', 'quarter', 'page'];
 
 export type Found = { surah: number } | { division: Division } | { passage: Passage };
 
 export interface Findings {
   found: Found[];
   /** The text reads as a passage, but not one that exists. */
-  problem?: 'backwards' | 'missing';
+  problem?: 'backwards' | 'missing' | 'disagreement' | 'gap';
+  /** The surah that was named, when it was given another's number. */
+  misnumbered?: number;
 }
 
 function asPassage(query: string): Findings | undefined {
   try {
-    const division = parseDivision(query);
+    const { passage, division } = parseReference(query);
     if (division) return { found: [{ division }] };
-    const passage = parsePassage(query, Infinity);
     const { surah } = passage.start;
     if (passage.start.ayah > 1 || !sameAyah(passage.end, wholeSurah(surah).end)) return { found: [{ passage }] };
     // A surah's name or number may also be the start of another's.
     return searchSurahs(query)[0]?.number === surah ? undefined : { found: [{ surah }] };
   } catch (error) {
     if (!(error instanceof PassageError)) throw error;
-    if (error.problem === 'unreadable') return undefined;
-    return { found: [], problem: error.problem === 'startAfterEnd' ? 'backwards' : 'missing' };
+    const { problem, surah } = error;
+    if (problem === 'unreadable') return undefined;
+    if (problem === 'disagreement' || problem === 'gap') return { found: [], problem, misnumbered: surah };
+    return { found: [], problem: problem === 'startAfterEnd' ? 'backwards' : 'missing' };
   }
 }
 
