@@ -1,20 +1,26 @@
 import { ayahAt, indexOfAyah, type AyahRef } from '../quran';
 import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
-const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
+export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
 export const MASTERED_STEP = 3;
 /** Where an ayah that the user already knew goes with its first perfect recitation: one more masters it. */
 const KNOWN_STEP = MASTERED_STEP - 1;
 const TOP_STEP = INTERVAL_DAYS.length - 1;
+/**
+ * A gap is at most this many days longer than the time since its card was created or reset. That never shortens the
+ * schedule of someone who recites when due, and a week of daily practice cannot send a new ayah away for months.
+ */
+const GAP_MARGIN_DAYS = 5;
 
 /** One character an ayah, so that a recitation's outcomes are a short string. */
-export const OUTCOME = { perfect: 'p', unproven: 'u', mistake: 'm' } as const;
+export const OUTCOME = { perfect: 'p', unproven: 'u', mistake: 'm', unreached: '-' } as const;
 
 /** One recitation, as revision sees it. */
 export interface Review {
   /** Of its first ayah in the whole Quran. */
   startIndex: number;
   day: Day;
+  createdAt: number;
   /** An OUTCOME for each ayah from the first on. */
   outcomes: string;
 }
@@ -23,6 +29,8 @@ export interface Review {
 export interface KnownAyah {
   ayahIndex: number;
   dueDate: Day;
+  /** Places the tick after the recitations that the ayah already had. It is 0 if there were none. */
+  tickedAt: number;
 }
 
 export interface Card extends AyahRef {
@@ -30,12 +38,17 @@ export interface Card extends AyahRef {
   dueDate: Day;
   /** Null while it is known but untested. */
   lastReviewed: Day | null;
-  /** The day of its first recitation. Null if the user knew it already. */
+  /** When it was first recited right with no help, or until then, first recited. Null if the user knew it already. */
   learntOn: Day | null;
   /** When it was last created, reset or raised. Null while it is only claimed as known. */
   movedOn: Day | null;
+  /** When it was created or last reset. Null if it has been ticked as known since. */
+  startedOn: Day | null;
   perfectCount: number;
 }
+
+export const isLearnt = ({ learntOn, perfectCount }: Pick<Card, 'learntOn' | 'perfectCount'>): boolean =>
+  learntOn === null || perfectCount > 0;
 
 /** In day numbers, which keep a long replay quick. */
 interface CardState extends AyahRef {
@@ -47,46 +60,68 @@ interface CardState extends AyahRef {
   claimed: boolean;
   /** When it was last created, reset or raised. */
   moved: number;
+  started: number | null;
   perfectCount: number;
 }
 
 /** The cards that a history leads to. Give it the reviews in the order in which they were made. */
 export class Deck {
   private readonly states = new Map<number, CardState>();
+  /** Ticks that the replay has not come to yet. */
+  private readonly ticks = new Map<number, KnownAyah>();
   private readonly masteredIn = new Map<number, number>();
   private masteredTotal = 0;
 
   constructor(known: Iterable<KnownAyah> = []) {
-    for (const { ayahIndex, dueDate } of known) {
-      this.states.set(ayahIndex, { ...newCard(ayahIndex, dayNumber(dueDate)), claimed: true });
-    }
+    for (const tick of known) this.ticks.set(tick.ayahIndex, tick);
   }
 
   /** Carries on from cards that an earlier replay gave. */
   static resume(cards: Iterable<Card>): Deck {
     const deck = new Deck();
-    for (const { dueDate, lastReviewed, movedOn, ...card } of cards) {
+    for (const { dueDate, lastReviewed, movedOn, startedOn, ...card } of cards) {
       const [claimed, moved] = movedOn === null ? [true, -Infinity] : [false, dayNumber(movedOn)];
-      deck.states.set(indexOfAyah(card), { ...card, due: dayNumber(dueDate), reviewed: lastReviewed, claimed, moved });
+      const started = startedOn === null ? null : dayNumber(startedOn);
+      deck.states.set(indexOfAyah(card), {
+        ...card,
+        due: dayNumber(dueDate),
+        reviewed: lastReviewed,
+        claimed,
+        moved,
+        started,
+      });
       if (card.step >= MASTERED_STEP) deck.countMastered(card.surah, 1);
     }
     return deck;
   }
 
-  review({ startIndex, day, outcomes }: Review): void {
+  review({ startIndex, day, createdAt, outcomes }: Review): void {
     const today = dayNumber(day);
     for (let i = 0; i < outcomes.length; i++) {
+      if (outcomes[i] === OUTCOME.unreached) continue;
+      const tick = this.ticks.get(startIndex + i);
+      if (tick && tick.tickedAt < createdAt) this.applyTick(tick);
       let card = this.states.get(startIndex + i);
       if (!card) {
-        card = { ...newCard(startIndex + i, today + 1), learntOn: day, moved: today };
+        card = { ...newCard(startIndex + i, today + 1), learntOn: day, moved: today, started: today };
         this.states.set(startIndex + i, card);
       }
       const wasMastered = card.step >= MASTERED_STEP;
       card.reviewed = day;
+      if (outcomes[i] === OUTCOME.perfect && !isLearnt(card)) card.learntOn = day;
       reviewCard(card, outcomes.charAt(i), today);
       const gained = Number(card.step >= MASTERED_STEP) - Number(wasMastered);
       if (gained !== 0) this.countMastered(card.surah, gained);
     }
+  }
+
+  /** A card that recitations have made keeps its step and its date. */
+  private applyTick({ ayahIndex, dueDate }: KnownAyah): void {
+    this.ticks.delete(ayahIndex);
+    const card = this.states.get(ayahIndex) ?? { ...newCard(ayahIndex, dayNumber(dueDate)), claimed: true };
+    card.started = null;
+    if (!isLearnt(card)) card.learntOn = null;
+    this.states.set(ayahIndex, card);
   }
 
   private countMastered(surah: number, gained: number): void {
@@ -101,10 +136,11 @@ export class Deck {
 
   /** In the order of the mushaf. */
   cards(): Card[] {
+    for (const tick of this.ticks.values()) this.applyTick(tick);
     const dayOf = remembering(dayOfNumber);
     return [...this.states]
       .sort(([a], [b]) => a - b)
-      .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, perfectCount }]) => ({
+      .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, started, perfectCount }]) => ({
         surah,
         ayah,
         step,
@@ -112,6 +148,7 @@ export class Deck {
         lastReviewed: reviewed,
         learntOn,
         movedOn: claimed ? null : dayOf(moved),
+        startedOn: started === null ? null : dayOf(started),
         perfectCount,
       }));
   }
@@ -128,12 +165,14 @@ function newCard(index: number, due: number): CardState {
     learntOn: null,
     claimed: false,
     moved: -Infinity,
+    started: null,
     perfectCount: 0,
   };
 }
 
 function reviewCard(card: CardState, outcome: string, today: number): void {
   if (outcome === OUTCOME.mistake) {
+    card.started = today;
     moveTo(card, 0, today);
   } else if (outcome === OUTCOME.perfect) {
     card.perfectCount++;
@@ -148,7 +187,8 @@ function reviewCard(card: CardState, outcome: string, today: number): void {
 function moveTo(card: CardState, step: number, today: number): void {
   card.step = step;
   card.claimed = false;
-  card.due = today + (INTERVAL_DAYS[step] ?? 1);
+  const longestGap = card.started === null ? Infinity : today - card.started + GAP_MARGIN_DAYS;
+  card.due = today + Math.min(INTERVAL_DAYS[step] ?? 1, longestGap);
   // Flying west can bring a date round again.
   card.moved = Math.max(card.moved, today);
 }

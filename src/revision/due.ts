@@ -6,10 +6,12 @@ import { addDays, dayNumber, remembering, type Day } from './days';
 const RECENT_DAYS = 21;
 /** In days overdue, by step. A weak ayah jumps the queue by so much and no more, so that nothing waits for ever. */
 const HEAD_START = [14, 10, 5];
+/** An untested ayah may be weak or strong, so it goes between the two. */
+const UNTESTED_AS_STEP = 1;
 /** Reciting through a gap this short is quicker than stopping and starting again. */
 const BRIDGE_WORDS = 40;
 
-export type ScheduledAyah = Omit<Card, 'perfectCount' | 'movedOn'>;
+export type ScheduledAyah = Omit<Card, 'movedOn' | 'startedOn'>;
 
 export interface DuePassage extends Passage {
   /** Of its longest-waiting ayah. */
@@ -53,7 +55,7 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassa
       const card = due.get(index);
       if (!card) continue;
       const untested = card.lastReviewed === null;
-      const headStart = (untested ? HEAD_START.at(-1) : HEAD_START[card.step]) ?? 0;
+      const headStart = HEAD_START[untested ? UNTESTED_AS_STEP : card.step] ?? 0;
       found.urgency = Math.max(found.urgency, daysOverdue(card.dueDate) + headStart);
       found.startIndex = Math.min(found.startIndex, index);
       found.endIndex = index;

@@ -1,4 +1,4 @@
-import { ayahAt, countAyahs, rangeOf, surahsOf, wholeSurah, wordsAt, type Passage } from '../quran';
+import { countAyahs, rangeOf, surahsOf, wholeSurah, wordsAt, type Passage } from '../quran';
 import { dayNumber, type Day } from './days';
 
 /** What the user is memorising. */
@@ -48,20 +48,4 @@ export function goalProgress(goal: Goal, today: Day, isLearnt: (index: number) =
         }
       : null;
   return { ayahs: countAyahs(goal.passage), ayahsLeft: left.length, pace };
-}
-
-/** The next ayahs, up to `most` words and at least one ayah. With `needed`, it goes on into further surahs to reach that many. */
-export function nextLesson(unlearnt: readonly number[], most: number, needed: number | null): number[] {
-  const lesson: number[] = [];
-  let words = 0;
-  for (const index of unlearnt) {
-    const last = lesson.at(-1);
-    if (last !== undefined) {
-      const enough = needed === null ? ayahAt(index).surah !== ayahAt(last).surah : words >= needed;
-      if (enough || words + wordsAt(index) > most) break;
-    }
-    lesson.push(index);
-    words += wordsAt(index);
-  }
-  return lesson;
 }

@@ -3,7 +3,8 @@ export { addDays, type Day } from './days';
 export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './due';
 export { goalProgress, type Goal, type GoalProgress } from './goal';
 export { spreadKnown } from './known';
-export { heldIn, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
+export { earliestDate, type Lesson } from './lesson';
+export { heldIn, isLearntAt, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
 export {
   activityMilestones,
   LONGEST_STREAK_NEEDED,
@@ -11,8 +12,8 @@ export {
   MILESTONES,
   type MilestoneCode,
 } from './milestones';
-export { ayahOutcomes } from './outcomes';
+export { outcomesOf } from './outcomes';
 export { paceOf } from './pace';
-export { planDay, type DailyPlan, type Lesson, type PlanRequest } from './plan';
+export { planDay, type DailyPlan, type PlanRequest } from './plan';
 export { currentStreak } from './streak';
 export { SlipTally, type WeakSpot } from './weak-spots';

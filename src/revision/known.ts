@@ -16,7 +16,7 @@ export function spreadKnown(ayahs: readonly AyahRef[], today: Day, minutes: numb
   for (const passage of passages) {
     const dueDate = addDays(today, Math.floor(words / wordsADay));
     for (let ayahIndex = passage.startIndex; ayahIndex <= passage.endIndex; ayahIndex++)
-      known.push({ ayahIndex, dueDate });
+      known.push({ ayahIndex, dueDate, tickedAt: 0 });
     words += wordsIn(passage);
   }
   return known;

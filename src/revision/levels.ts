@@ -1,18 +1,25 @@
 import { indexOfAyah, rangeOf, TOTAL_AYAHS, type Passage } from '../quran';
-import { MASTERED_STEP } from './cards';
+import { isLearnt, MASTERED_STEP } from './cards';
 import type { ScheduledAyah } from './due';
 
-export const LEVEL = { none: '-', untested: 'u', revising: 'r', mastered: 'm' } as const;
+/** An ayah is `learning` from its first recitation until it has been recited right with no help. */
+export const LEVEL = { none: '-', untested: 'u', learning: 'l', revising: 'r', mastered: 'm' } as const;
 
 /** A LEVEL for each ayah of the Quran. Any map can be drawn from it. */
 export type Levels = string;
 
+export const isLearntAt = (levels: Levels, index: number): boolean =>
+  levels[index] !== LEVEL.none && levels[index] !== LEVEL.learning;
+
+function levelOf(card: ScheduledAyah): string {
+  if (card.lastReviewed === null) return LEVEL.untested;
+  if (!isLearnt(card)) return LEVEL.learning;
+  return card.step >= MASTERED_STEP ? LEVEL.mastered : LEVEL.revising;
+}
+
 export function levelsOf(cards: readonly ScheduledAyah[]): Levels {
   const levels = Array<string>(TOTAL_AYAHS).fill(LEVEL.none);
-  for (const card of cards) {
-    const tested = card.step >= MASTERED_STEP ? LEVEL.mastered : LEVEL.revising;
-    levels[indexOfAyah(card)] = card.lastReviewed === null ? LEVEL.untested : tested;
-  }
+  for (const card of cards) levels[indexOfAyah(card)] = levelOf(card);
   return levels.join('');
 }
 
@@ -33,7 +40,7 @@ export function tally(levels: Levels, passage: Passage): Tally {
   for (let index = startIndex; index <= endIndex; index++) {
     const level = levels[index];
     if (level === LEVEL.mastered) counts.mastered++;
-    else if (level === LEVEL.revising) counts.revising++;
+    else if (level === LEVEL.revising || level === LEVEL.learning) counts.revising++;
     else if (level === LEVEL.untested) counts.untested++;
   }
   return counts;

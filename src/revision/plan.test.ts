@@ -12,11 +12,23 @@ import {
   rangeOf,
   TOTAL_AYAHS,
   wholeSurah,
+  wordsIn,
   type IndexRange,
   type Passage,
 } from '../quran';
 import { dayNumber } from './days';
-import { addDays, Deck, levelsOf, paceOf, planDay, spreadKnown, tally, type Goal, type KnownAyah } from '.';
+import {
+  addDays,
+  Deck,
+  earliestDate,
+  levelsOf,
+  paceOf,
+  planDay,
+  spreadKnown,
+  tally,
+  type Goal,
+  type KnownAyah,
+} from '.';
 
 fc.configureGlobal({ seed: 67, numRuns: 40 });
 
@@ -58,9 +70,14 @@ class Learner {
     return planDay({ day: day(this.today), cards: this.deck.cards(), minutes, pace, goal, recitedToday }).plan;
   }
 
-  recite(passage: Passage, slips = () => false) {
-    const outcomes = passageAyahs(passage).map(() => (slips() ? 'm' : 'p'));
-    this.deck.review({ ...rangeOf(passage), day: day(this.today), outcomes: outcomes.join('') });
+  recite(passage: Passage, slips = () => false, otherwise = 'p') {
+    const outcomes = passageAyahs(passage).map(() => (slips() ? 'm' : otherwise));
+    this.deck.review({
+      ...rangeOf(passage),
+      day: day(this.today),
+      createdAt: this.today + 1,
+      outcomes: outcomes.join(''),
+    });
     this.recitedToday.push(rangeOf(passage));
   }
 
@@ -198,6 +215,59 @@ describe('the lesson', () => {
       [['114:1-6', 'recent']],
     );
     assert.deepEqual([lessonOn(child, 1), lessonOn(child, 2)], [['113:1-5'], ['112:1-4']]);
+  });
+
+  test('is not learnt until it has been recited right with no help, and is not asked twice meanwhile', () => {
+    const child = new Learner(20, 1, goalOf('112'));
+    const status = () => {
+      const { lesson, goal, revision } = child.plan();
+      return [lesson.state, lesson.passages.map(formatPassage), goal.ayahsLeft, revision.map(formatPassage)];
+    };
+    child.recite(span('112'), undefined, 'u');
+    assert.deepEqual(status(), ['ready', ['112:1-4'], 4, []]);
+    let ayah = 0;
+    child.recite(span('112'), () => ++ayah > 2);
+    assert.deepEqual(status(), ['ready', ['112:3-4'], 2, []]);
+    child.on(1);
+    assert.deepEqual(status(), ['ready', ['112:3-4'], 2, ['112:1-2']]);
+    child.follow();
+    assert.deepEqual(status(), ['done', [], 0, []]);
+  });
+
+  test('never leaves a short ayah at the end of a surah for a day of its own', () => {
+    for (const minutes of [10, 15, 20, 30, 45]) {
+      for (const by of [null, day(40)]) {
+        const child = new Learner(minutes, 1, goalOf('97-114', { fromEnd: true, by }));
+        for (let offset = 0; child.plan().goal.ayahsLeft > 0; offset++) {
+          const [first, second] = child.on(offset).follow().lesson.passages;
+          const isLast = first.start.ayah === wholeSurah(first.start.surah).end.ayah;
+          assert.ok(second || !isLast || wordsIn(rangeOf(first)) > 9, `${formatPassage(first)} in ${minutes} minutes`);
+        }
+      }
+    }
+  });
+
+  test('takes one short ayah that is left over on into the next surah', () => {
+    const child = Learner.knowing(span('114:1-5'), 30, 1, goalOf('juz 30', { fromEnd: true }));
+    assert.deepEqual(lessonOn(child, 0), ['114:6', '113:1-5']);
+  });
+
+  test('meets the earliest date that is offered, and could not meet one a quarter sooner', () => {
+    for (const [typed, minutes] of [
+      ['juz 30', 20],
+      ['juz 29', 45],
+      ['2', 120],
+      ['juz 21-30', 120],
+    ] as const) {
+      const days = dayNumber(earliestDate(goalOf(typed), day(0), minutes, () => false)) - dayNumber(day(0));
+      const leftAfter = (last: number) => {
+        const learner = new Learner(minutes, 1, goalOf(typed, { by: day(last) }));
+        for (let offset = 0; offset <= last; offset++) learner.on(offset).follow();
+        return learner.plan().goal.ayahsLeft;
+      };
+      assert.equal(leftAfter(days), 0, `${typed} in ${days} days`);
+      assert.ok(leftAfter(Math.floor(days * 0.75)) > 0, `${typed} in far less than ${days} days`);
+    }
   });
 
   test('passes over what is known, and is offered even where one ayah outlasts the day', () => {

@@ -1,29 +1,19 @@
-import {
-  ayahAt,
-  indexOfAyah,
-  inPassage,
-  passageAt,
-  passagesOf,
-  rangeOf,
-  startOf,
-  type IndexRange,
-  type Passage,
-} from '../quran';
+import { indexOfAyah, inPassage, passageAt, rangeOf, startOf, type IndexRange, type Passage } from '../quran';
+import { isLearnt } from './cards';
 import type { Day } from './days';
 import { duePassages, type DuePassage, type ScheduledAyah } from './due';
 import {
   daysLeft,
   goalProgress,
   learningOrder,
-  nextLesson,
   SECONDS_TO_LEARN_A_WORD,
   wordsOf,
   type Goal,
   type GoalProgress,
 } from './goal';
+import { lessonProgress, nextLesson, secondsForLesson, type Lesson } from './lesson';
 import { SECONDS_A_TAKE, secondsToRecite } from './pace';
 
-const LESSON_SHARE = 1 / 3;
 /** With more days' work than this waiting, a teacher stops new lessons until the old ones are safe. */
 const BACKLOG_DAYS = 3;
 /** Less time than this is not worth cutting a passage for. */
@@ -38,13 +28,6 @@ export interface PlanRequest {
   pace: number;
   goal: Goal | null;
   recitedToday: readonly IndexRange[];
-}
-
-export interface Lesson {
-  state: 'ready' | 'done' | 'paused';
-  /** What is left of it. */
-  passages: Passage[];
-  seconds: number;
 }
 
 /** What is left to do today. It is made again after each recitation, and loses only what has been done. */
@@ -78,29 +61,6 @@ function fit(due: readonly DuePassage[], seconds: number, pace: number): DailyPl
   return chosen;
 }
 
-/** Chosen from how things stood this morning, so that learning it does not bring on another. */
-function lessonFor(goal: Goal, day: Day, cards: Map<number, ScheduledAyah>, budget: number, revisionSeconds: number) {
-  const unlearnt = learningOrder(goal).filter((index) => !cards.has(index) || cards.get(index)?.learntOn === day);
-  if (unlearnt.length === 0) return null;
-  const days = daysLeft(goal, day);
-  const allowed = Math.floor(Math.max(budget * LESSON_SHARE, days === null ? 0 : budget - revisionSeconds));
-  const ayahs = nextLesson(
-    unlearnt,
-    allowed / SECONDS_TO_LEARN_A_WORD,
-    days === null ? null : wordsOf(unlearnt) / days,
-  );
-  const left = ayahs.filter((index) => !cards.has(index));
-  // An ayah that is too long for one sitting gets the time there is, and stays the lesson until it is recited.
-  const seconds = Math.min(allowed, wordsOf(ayahs) * SECONDS_TO_LEARN_A_WORD);
-  const secondsLeft = Math.round((seconds * wordsOf(left)) / wordsOf(ayahs));
-  const lesson: Lesson = {
-    state: left.length > 0 ? 'ready' : 'done',
-    passages: passagesOf(left.map(ayahAt)),
-    seconds: secondsLeft,
-  };
-  return { lesson, secondsDone: seconds - secondsLeft };
-}
-
 const PAUSED = { lesson: { state: 'paused', passages: [], seconds: 0 } satisfies Lesson, secondsDone: 0 };
 
 /** The plan, and all that is due, whether it fits today or not. */
@@ -109,19 +69,35 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday }: PlanR
   due: DuePassage[];
 } {
   const budget = minutes * 60;
-  const due = duePassages(cards, day);
   const inGoal = new Map(
     goal ? cards.filter((card) => inPassage(goal.passage, card)).map((card) => [indexOfAyah(card), card]) : [],
   );
+  const isLearntAt = (index: number) => inGoal.has(index) && isLearnt(inGoal.get(index)!);
 
-  const isLesson = ({ startIndex }: IndexRange) => inGoal.get(startIndex)?.learntOn === day;
+  // The lesson is chosen from how things stood this morning, so that learning it does not bring on another.
+  const unlearnt = (goal ? learningOrder(goal) : []).filter(
+    (index) => !isLearntAt(index) || inGoal.get(index)?.learntOn === day,
+  );
+  const days = goal && daysLeft(goal, day);
+  const lessonSeconds = (revising: number) => secondsForLesson(budget, days === null ? 0 : budget - revising);
+  const lessonIn = (seconds: number) =>
+    nextLesson(unlearnt, seconds / SECONDS_TO_LEARN_A_WORD, days === null ? null : wordsOf(unlearnt) / days);
+  // An ayah of an unfinished lesson has a card, but it is asked for as the lesson and not as revision.
+  const longestLesson = new Set(lessonIn(lessonSeconds(0)));
+  const due = duePassages(
+    cards.filter((card) => isLearnt(card) || !longestLesson.has(indexOfAyah(card))),
+    day,
+  );
+
+  const isLesson = ({ endIndex }: IndexRange) => longestLesson.has(endIndex);
   const revised = sum(recitedToday.filter((range) => !isLesson(range)).map((range) => secondsToRecite(range, pace)));
   const waiting = sum(due.map((passage) => secondsToRecite(rangeOf(passage), pace)));
   // What has been done still counts, so that the plan does not change its mind halfway through the day.
   const load = waiting > 0 ? revised + waiting : Math.min(revised, budget);
   const catchingUp = load > BACKLOG_DAYS * budget;
 
-  const offered = goal && lessonFor(goal, day, inGoal, budget, load);
+  const allowed = lessonSeconds(load);
+  const offered = unlearnt.length > 0 ? lessonProgress(lessonIn(allowed), allowed, isLearntAt) : null;
   const learning = offered?.secondsDone === 0 && catchingUp ? PAUSED : offered;
   const lesson = learning?.lesson ?? null;
   const secondsDone = revised + (learning?.secondsDone ?? 0);
@@ -134,7 +110,7 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday }: PlanR
       secondsLeft: (lesson?.seconds ?? 0) + sum(revision.map(({ seconds }) => seconds)),
       secondsDone,
       catchingUp,
-      goal: goal && goalProgress(goal, day, (index) => inGoal.has(index)),
+      goal: goal && goalProgress(goal, day, isLearntAt),
     },
   };
 }

@@ -10,7 +10,7 @@ export interface Attempt {
   startIndex: number;
   /** An OUTCOME for each ayah from `startIndex` on. */
   outcomes: string;
-  /** The words that were wrong, missed or prompted. */
+  /** The words that were wrong, missed, prompted or followed by an extra word. */
   slips: readonly WordRef[];
 }
 
@@ -27,7 +27,7 @@ export class SlipTally {
     const slipped = new Map(slips.map((word) => [wordKey(word), indexOfAyah(word)]));
     for (let i = 0; i < outcomes.length; i++) {
       const words = this.byAyah.get(startIndex + i);
-      if (!words || outcomes[i] === OUTCOME.unproven) continue;
+      if (!words || outcomes[i] === OUTCOME.unproven || outcomes[i] === OUTCOME.unreached) continue;
       for (const [key, word] of words) {
         if (!slipped.has(key) && ++word.clean === CLEAN_TIMES_TO_CLEAR) words.delete(key);
       }

@@ -31,7 +31,7 @@ const reviews = (db: Db) =>
   db
     .selectFrom('recitation')
     .innerJoin('result', 'result.recitationId', 'recitation.id')
-    .select(['startIndex', 'endIndex', 'day', 'outcomes'])
+    .select(['startIndex', 'endIndex', 'day', 'createdAt', 'outcomes'])
     .where('counts', '=', 1)
     .orderBy('createdAt')
     .orderBy('seq');
@@ -43,18 +43,24 @@ export async function insertCards(trx: Db, cards: Card[]): Promise<void> {
 const within = ({ start, end }: Passage) =>
   sql<boolean>`(surah, ayah) between (${start.surah}, ${start.ayah}) and (${end.surah}, ${end.ayah})`;
 
+const knownIn = (db: Db, { startIndex, endIndex }: IndexRange) =>
+  db
+    .selectFrom('known')
+    .selectAll()
+    .where((eb) => eb.between('ayahIndex', startIndex, endIndex));
+
 /** For a recitation that the cards know nothing of yet. The latest needs no replay, however long the history. */
 export async function reviewNew(trx: Db, row: IndexRange & { seq: number; createdAt: number }): Promise<void> {
   const fromHere = sql<boolean>`(createdAt, seq) >= (${row.createdAt}, ${row.seq})`;
   const [first, later] = await reviews(trx).select('seq').where(fromHere).limit(2).execute();
-  if (first?.seq !== row.seq || later) return replayPassage(trx, row);
-  const deck = Deck.resume(
-    await trx
-      .selectFrom('card')
-      .selectAll()
-      .where(within(passageAt(row)))
-      .execute(),
-  );
+  const cards = await trx
+    .selectFrom('card')
+    .selectAll()
+    .where(within(passageAt(row)))
+    .execute();
+  const tickedSince = await knownIn(trx, row).where('tickedAt', '>=', row.createdAt).limit(1).executeTakeFirst();
+  if (first?.seq !== row.seq || later || tickedSince) return replayPassage(trx, row);
+  const deck = Deck.resume(cards);
   deck.review(first);
   await insertCards(trx, deck.cards());
 }
@@ -66,11 +72,7 @@ export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
     .where('startIndex', '<=', range.endIndex)
     .where('endIndex', '>=', range.startIndex)
     .execute();
-  const known = await trx
-    .selectFrom('known')
-    .selectAll()
-    .where((eb) => eb.between('ayahIndex', range.startIndex, range.endIndex))
-    .execute();
+  const known = await knownIn(trx, range).execute();
   await trx.deleteFrom('card').where(within(passage)).execute();
   await insertCards(
     trx,
@@ -83,7 +85,7 @@ export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
   const deck = new Deck(await trx.selectFrom('known').selectAll().execute());
   const reached = new Map<MilestoneCode, number>();
   // In pages, so that the interface gets a turn in between.
-  const pages = reviews(trx).select(['createdAt', 'seq']).limit(REVIEWS_AT_ONCE);
+  const pages = reviews(trx).select('seq').limit(REVIEWS_AT_ONCE);
   for (let page = await pages.execute(); page.length > 0;) {
     for (const review of page) {
       deck.review(review);
@@ -131,12 +133,12 @@ export async function schedule(db: Db): Promise<ScheduledAyah[]> {
   const { json } = await db
     .selectFrom('card')
     .select(
-      sql<string>`json_group_array(json_array(surah, ayah, step, dueDate, lastReviewed, learntOn) order by surah, ayah)`.as(
+      sql<string>`json_group_array(json_array(surah, ayah, step, dueDate, lastReviewed, learntOn, perfectCount) order by surah, ayah)`.as(
         'json',
       ),
     )
     .executeTakeFirstOrThrow();
-  const rows = JSON.parse(json) as [number, number, number, Day, Day | null, Day | null][];
+  const rows = JSON.parse(json) as [number, number, number, Day, Day | null, Day | null, number][];
   return rows.map((row) => ({
     surah: row[0],
     ayah: row[1],
@@ -144,5 +146,6 @@ export async function schedule(db: Db): Promise<ScheduledAyah[]> {
     dueDate: row[3],
     lastReviewed: row[4],
     learntOn: row[5],
+    perfectCount: row[6],
   }));
 }

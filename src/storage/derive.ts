@@ -1,12 +1,48 @@
 import type { Graded, Mode } from '../grading/types';
 import { surahsOf } from '../quran';
-import { activityMilestones, addDays, LONGEST_STREAK_NEEDED, masteryMilestones } from '../revision';
+import { activityMilestones, addDays, LONGEST_STREAK_NEEDED, masteryMilestones, type Day } from '../revision';
 import { mastery, replayPassage, reviewNew } from './cards';
 import { award, EVERY_MODE } from './milestones';
 import { putRows } from './many-rows';
 import { isRegradeOwed } from './regrade';
 import { resultRow, type StoredRecitation } from './results';
 import type { Db } from './schema';
+
+async function awardForActivity(trx: Db, { day, createdAt }: { day: Day; createdAt: number }): Promise<void> {
+  const near = await trx
+    .selectFrom('activeDay')
+    .select('day')
+    .where((eb) => eb.between('day', addDays(day, -LONGEST_STREAK_NEEDED), addDays(day, LONGEST_STREAK_NEEDED)))
+    .execute();
+  await award(trx, activityMilestones(near.map((active) => active.day)), EVERY_MODE, createdAt);
+}
+
+/** Takes back the streak day and the milestones that one recitation earned. `derive` awards again what is still owed. */
+export async function withdrawAwards(trx: Db, id: string): Promise<void> {
+  const row = await trx
+    .updateTable('recitation')
+    .set({ inStreak: 0 })
+    .where('id', '=', id)
+    .where('inStreak', '=', 1)
+    .returning(['day', 'createdAt'])
+    .executeTakeFirst();
+  if (!row) return;
+  await trx
+    .updateTable('activeDay')
+    .set((eb) => ({ recitationCount: eb('recitationCount', '-', 1) }))
+    .where('day', '=', row.day)
+    .execute();
+  // A restore can leave a day with more recitations than it counts.
+  const others = trx.selectFrom('recitation').select('day').where('inStreak', '=', 1);
+  await trx
+    .deleteFrom('activeDay')
+    .where('day', '=', row.day)
+    .where('recitationCount', '<=', 0)
+    .where('day', 'not in', others)
+    .execute();
+  await trx.deleteFrom('milestone').where('achievedAt', '=', row.createdAt).execute();
+  await awardForActivity(trx, row);
+}
 
 /** Brings the result, streak, cards and milestones into line with one recitation that is new or has changed. */
 export async function derive(trx: Db, record: StoredRecitation, graded: Graded, mode: Mode): Promise<void> {
@@ -26,14 +62,7 @@ export async function derive(trx: Db, record: StoredRecitation, graded: Graded, 
       .values({ day: row.day, recitationCount: 1 })
       .onConflict((conflict) => conflict.doUpdateSet((eb) => ({ recitationCount: eb('recitationCount', '+', 1) })))
       .execute();
-    const near = await trx
-      .selectFrom('activeDay')
-      .select('day')
-      .where((eb) =>
-        eb.between('day', addDays(row.day, -LONGEST_STREAK_NEEDED), addDays(row.day, LONGEST_STREAK_NEEDED)),
-      )
-      .execute();
-    await award(trx, activityMilestones(near.map(({ day }) => day)), EVERY_MODE, row.createdAt);
+    await awardForActivity(trx, row);
   }
 
   await (isNew ? reviewNew : replayPassage)(trx, row);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
 import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type WordRef } from '../quran';
 import { addDays, type Day } from '../revision';
-import { gradeRecord, loadRecords, movesCards, type Grader } from './results';
+import { gradeRecord, loadRecords, movesCards, recordOutcomes, type Grader } from './results';
 import type { Db } from './schema';
 import { readSettings } from './settings';
 
@@ -29,6 +29,9 @@ export interface Recitation extends RecitationSummary {
   grade: Graded;
   choices: Choices;
   confirmed: boolean;
+  interrupted: boolean;
+  /** An OUTCOME for each ayah of the passage. */
+  outcomes: string;
   assistedAyahs: AyahRef[];
   prompts: WordRef[];
 }
@@ -87,7 +90,11 @@ export async function history(
 }
 
 export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {
-  const latest = newestFirst(db).select(['id', 'createdAt', 'score']).where(touching(surah)).limit(CHART_POINTS);
+  const latest = newestFirst(db)
+    .select(['id', 'createdAt', 'score'])
+    .where(touching(surah))
+    .where('counts', '=', 1)
+    .limit(CHART_POINTS);
   return (await latest.execute()).reverse();
 }
 
@@ -108,6 +115,8 @@ export async function recitation(db: Db, grade: Grader, id: string): Promise<Rec
     grade: graded,
     choices: record.choices,
     confirmed: record.confirmed,
+    interrupted: record.interrupted,
+    outcomes: recordOutcomes(record, graded).outcomes,
     assistedAyahs: record.assistedAyahs,
     prompts: JSON.parse(row.prompts) as WordRef[],
   };

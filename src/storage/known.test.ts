@@ -61,3 +61,37 @@ test('the plan counts today’s recitations against its minutes, and starts afre
   );
   assert.ok((await app.on(day(31)).library.today()).plan.secondsLeft > 19 * 60);
 });
+
+test('a tick outlives the recitations that came before it, and taking it back leaves nothing', async () => {
+  for (const untick of [false, true]) {
+    const app = await TestLibrary.open();
+    const id = await app.recite('112:1-2');
+    await app.on(day(1)).library.setKnown(indexes('112'));
+    assert.deepEqual(await counts(app, '112'), [2, 2, 0]);
+    if (untick) await app.library.setKnown([]);
+    await app.library.deleteRecitation(id);
+    assert.deepEqual(await counts(app, '112'), [untick ? 0 : 4, 0, 0]);
+  }
+});
+
+test('ticking a lesson that was failed takes it out of the goal', async () => {
+  const app = await TestLibrary.open();
+  await app.library.updateSettings({ goal: { passage: span('112'), by: null, fromEnd: false } });
+  await app.recite('112', { mistakes: [2] });
+  assert.equal((await app.library.today()).plan.goal.ayahsLeft, 1);
+  await app.library.setKnown(indexes('112'));
+  assert.equal((await app.library.today()).plan.goal.ayahsLeft, 0);
+});
+
+test('more minutes a day bring the first tests sooner, as if they had been set first, and put none off', async () => {
+  const [before, after] = [await TestLibrary.open(), await TestLibrary.open()];
+  await before.library.updateSettings({ planMinutes: 60 });
+  for (const { library } of [before, after]) await library.setKnown(indexes('juz 1-3'));
+  const slow = await after.library.cards(2);
+  await after.library.updateSettings({ planMinutes: 60 });
+  const quick = await after.library.cards(2);
+  assert.deepEqual(quick, await before.library.cards(2));
+  assert.ok(quick.at(-1).dueDate < slow.at(-1).dueDate);
+  await after.on(day(30)).library.updateSettings({ planMinutes: 90 });
+  assert.deepEqual(await after.library.cards(2), quick);
+});

@@ -100,8 +100,58 @@ describe('revision', () => {
     await app.library.setChoices(id, { stoppedOnPurpose: true });
     const [{ passage, score }] = await app.library.history();
     assert.deepEqual([passage.end.ayah, score, await steps(app.library)], [2, 100, [0, 0]]);
-    assert.equal((await app.library.setChoices(id, {})).score, 50);
-    assert.equal((await steps(app.library)).length, 4);
+    assert.equal((await app.library.setChoices(id, { stoppedOnPurpose: false })).score, 50);
+    assert.equal((await steps(app.library)).length, 3);
+  });
+
+  test('ayahs that a take never reached keep their cards and their place in the plan, in any mode', async () => {
+    for (const interrupted of [false, true]) {
+      const app = await TestLibrary.open();
+      for (const offset of [0, 1, 4, 11]) await app.on(day(offset)).recite('112:1-4');
+      await app.on(day(25)).recite('112:1-4', { lastHeard: 1, interrupted });
+      for (const mode of ['medium', 'hard'] as const) {
+        await setMode(app.library, mode);
+        const { revision, secondsDone } = (await app.library.today()).plan;
+        assert.deepEqual(
+          [await steps(app.library), revision.map(formatPassage), secondsDone],
+          interrupted ? [[4, 3, 3, 3], ['112:2-4'], 24] : [[4, 0, 3, 3], ['112:3-4'], 26],
+        );
+      }
+    }
+  });
+
+  test('two marks that are overruled at once both stand, and one can be taken back alone', async () => {
+    const app = await TestLibrary.open();
+    const id = await app.recite('112:1-4', { mistakes: [1, 2] });
+    await Promise.all([1, 2].map((key) => app.library.setChoices(id, { overrules: { [key]: true } })));
+    assert.equal((await app.library.recitation(id)).score, 100);
+    const { choices } = await app.library.setChoices(id, { overrules: { 1: null } });
+    assert.deepEqual(choices, { overrules: { 2: true } });
+  });
+
+  test('counting a take can be undone, with its streak day, milestones and point on the chart', async () => {
+    for (const script of [{ otherPassage: true }, { clarityLevel: 'poor' }] as const) {
+      for (const earlierDays of [0, 3, 6]) {
+        const app = await TestLibrary.open();
+        for (let offset = 0; offset < earlierDays; offset++) await app.on(day(offset)).recite('112:1-4');
+        const id = await app.on(day(earlierDays)).recite('112:1-4', script);
+        const before = await everything(app.library);
+        await app.library.confirm(id);
+        assert.equal((await app.library.scores(112)).length, earlierDays + 1);
+        await Promise.all([app.library.unconfirm(id), app.library.unconfirm(id)]);
+        assert.deepEqual(await everything(app.library), before);
+        assert.equal((await app.library.scores(112)).length, earlierDays);
+      }
+    }
+  });
+
+  test('an opening that was given holds its ayah back, but is not listed as help', async () => {
+    const app = await TestLibrary.open();
+    await app.recite('112:1-4');
+    const passage = wholeSurah(112);
+    const { id } = await app.on(day(1)).library.takes.begin(passage, { givenWords: 3 });
+    await app.library.takes.save(id, { evidence: { passage } as never, durationMs: 5000, choices: {} });
+    assert.deepEqual([await steps(app.library), (await app.library.recitation(id)).assistedAyahs], [[0, 1, 1, 1], []]);
   });
 
   test('announces each milestone once', async () => {
@@ -278,6 +328,29 @@ describe('the database', () => {
     await assert.rejects(save(), { code: 'low-storage' });
     await app.sqlite.query('pragma max_page_count = 100000', []);
     assert.equal((await save()).status, 'saved');
+  });
+
+  test('of schema 1 no longer lists a given opening as help, but keeps a peek and a prompt', async () => {
+    const sqlite = openSqlite(new Disk().path('hifz.db'));
+    await migrate(connect(sqlite), MIGRATIONS.slice(0, 1));
+    const [first, second] = [1, 2].map((ayah) => ({ surah: 1, ayah }));
+    const stored = {
+      opening: [[first], [], { givenWords: 3 }],
+      peek: [[first], [], {}],
+      'opening and peek': [[first, second], [], { givenWords: 3 }],
+      'opening and prompt': [[first], [{ ...first, wordIndex: 4 }], { givenWords: 3 }],
+    };
+    for (const [id, columns] of Object.entries(stored)) {
+      await sqlite.query(
+        `insert into recitation (id, assistedAyahs, prompts, choices, startIndex, endIndex, createdAt, day, durationMs,
+           confirmed, inStreak) values (?, ?, ?, ?, 0, 1, 0, '', 0, 0, 0)`,
+        [id, ...columns.map((value) => JSON.stringify(value))],
+      );
+    }
+    await migrate(connect(sqlite));
+    assert.deepEqual(await sqlite.query(`select id from recitation where assistedAyahs = '[]'`, []), [
+      { id: 'opening' },
+    ]);
   });
 
   test('migrates in one transaction, and refuses data from a newer app', async () => {

@@ -1,4 +1,4 @@
-import type { Choices } from '../grading/types';
+import { sql } from 'kysely';
 import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
@@ -13,7 +13,7 @@ import {
   type SpaceUsed,
 } from './audio-files';
 import { cardsOf, mastery, replayPassage, schedule, type SurahMastery } from './cards';
-import { derive } from './derive';
+import { derive, withdrawAwards } from './derive';
 import {
   history,
   recitation,
@@ -24,7 +24,7 @@ import {
   type RecitationSummary,
   type ScorePoint,
 } from './history';
-import { setKnown } from './known';
+import { knownAyahs, setKnown, spreadFirstTests } from './known';
 import { milestones, type Milestone } from './milestones';
 import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
 import { gradeRecord, loadRecords } from './results';
@@ -36,6 +36,12 @@ import { dueForecast, today, type Today } from './today';
 import { weakSpots } from './weak-spots';
 
 const DAY_MS = 86_400_000;
+
+/** What it leaves out stays as it is. Null takes an overrule back. */
+export interface ChoicesChange {
+  stoppedOnPurpose?: boolean;
+  overrules?: Readonly<Record<string, boolean | null>>;
+}
 
 /** Everything that the app keeps about the current profile. */
 export class Library {
@@ -85,8 +91,12 @@ export class Library {
 
   updateSettings(change: Partial<Settings>): Promise<void> {
     return this.change(async (trx) => {
-      if (change.mode && change.mode !== (await readSettings(trx)).mode) await oweRegrade(trx);
+      const { mode, planMinutes } = await readSettings(trx);
       await writeSettings(trx, change);
+      if (change.mode && change.mode !== mode) await oweRegrade(trx);
+      if (change.planMinutes && change.planMinutes !== planMinutes) {
+        await spreadFirstTests(trx, localDay(this.tools.now()), { onlySooner: change.planMinutes > planMinutes });
+      }
     });
   }
 
@@ -102,13 +112,23 @@ export class Library {
     return recitationsBetween(this.db, this.tools.grade, from, to);
   }
 
-  setChoices(id: string, choices: Choices): Promise<Recitation> {
-    return this.amend(id, { choices: JSON.stringify(choices) });
+  /** Merged into what is stored, so that a screen which has not caught up with one change cannot undo it with the next. */
+  setChoices(id: string, change: ChoicesChange): Promise<Recitation> {
+    const choices = sql<string>`json_patch(choices, ${JSON.stringify(change)})`;
+    return this.amend(id, (trx) => trx.updateTable('recitation').set({ choices }).where('id', '=', id).execute());
   }
 
   /** Counts a take that was heard poorly, or that seemed to be some other passage. */
   confirm(id: string): Promise<Recitation> {
-    return this.amend(id, { confirmed: 1 });
+    return this.amend(id, (trx) => trx.updateTable('recitation').set({ confirmed: 1 }).where('id', '=', id).execute());
+  }
+
+  /** Leaves everything as it was before `confirm`. */
+  unconfirm(id: string): Promise<Recitation> {
+    return this.amend(id, async (trx) => {
+      await trx.updateTable('recitation').set({ confirmed: 0 }).where('id', '=', id).execute();
+      await withdrawAwards(trx, id);
+    });
   }
 
   deleteRecitation(id: string): Promise<void> {
@@ -142,9 +162,14 @@ export class Library {
     return (await schedule(this.db)).map(({ surah, ayah }) => ({ surah, ayah }));
   }
 
+  /** The indexes of the ayahs that are ticked as known. */
+  async known(): Promise<number[]> {
+    return (await knownAyahs(this.db)).map(({ ayahIndex }) => ayahIndex);
+  }
+
   /** "I already know this." It replaces the last choice, by the ayahs' indexes. */
   setKnown(indexes: readonly number[]): Promise<void> {
-    return this.change((trx) => setKnown(trx, indexes, localDay(this.tools.now())));
+    return this.change((trx) => setKnown(trx, indexes, this.tools.now()));
   }
 
   cards(surah: number): Promise<Card[]> {
@@ -182,9 +207,9 @@ export class Library {
     await this.db.destroy();
   }
 
-  private amend(id: string, change: { choices: string } | { confirmed: 1 }): Promise<Recitation> {
+  private amend(id: string, update: (trx: Db) => Promise<unknown>): Promise<Recitation> {
     return this.change(async (trx) => {
-      await trx.updateTable('recitation').set(change).where('id', '=', id).execute();
+      await update(trx);
       const { mode } = await readSettings(trx);
       for (const record of await loadRecords(trx, [id])) {
         await derive(trx, record, gradeRecord(this.tools.grade, record, mode), mode);

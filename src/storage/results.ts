@@ -1,9 +1,8 @@
 import type { Evidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
-import type { AyahRef } from '../quran';
-import { ayahOutcomes } from '../revision';
+import { wordKey, type AyahRef } from '../quran';
+import { outcomesOf } from '../revision';
 import type { Db, Schema } from './schema';
-import { slipsJson } from './weak-spots';
 
 export type Grader = (evidence: Evidence, mode: Mode, choices: Choices) => Grade;
 
@@ -52,15 +51,22 @@ export function movesCards(graded: Graded, confirmed: boolean): boolean {
   return confirmed || (graded.clarityLevel !== 'poor' && !graded.otherPassage);
 }
 
+export function recordOutcomes({ choices, assistedAyahs, interrupted }: StoredRecitation, { passage, marks }: Graded) {
+  // An opening that was given is no help, but its ayah has not been recalled whole.
+  const unproven = choices.givenWords ? [passage.start, ...assistedAyahs] : assistedAyahs;
+  return outcomesOf({ passage, marks, assistedAyahs: unproven, interrupted });
+}
+
 export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode): Schema['result'] {
+  const { outcomes, slips } = recordOutcomes(record, graded);
   return {
     recitationId: record.id,
     mode,
     score: graded.score,
     clarityLevel: graded.clarityLevel,
-    outcomes: ayahOutcomes(graded.passage, graded.marks, record.assistedAyahs),
+    outcomes,
     counts: movesCards(graded, record.confirmed) ? 1 : 0,
-    slips: slipsJson(graded),
+    slips: JSON.stringify(slips.map(wordKey)),
     outdated: 0,
   };
 }

@@ -42,7 +42,7 @@ interface ResultTable {
   /** As long as the passage that was graded, which may end before the one that was picked. */
   outcomes: string;
   counts: Flag;
-  /** The `wordKey` of each wrong and missed word. */
+  /** The `wordKey` of each word that counts against the reciter. */
   slips: Json;
   /** An earlier version of the app derived it. */
   outdated: Flag;

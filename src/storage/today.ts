@@ -3,6 +3,7 @@ import {
   currentStreak,
   duePassages,
   forecast,
+  OUTCOME,
   paceOf,
   planDay,
   type DailyPlan,
@@ -39,11 +40,17 @@ async function activeDays(db: Db): Promise<Day[]> {
   return JSON.parse((await days.executeTakeFirstOrThrow()).json) as Day[];
 }
 
+/** Each as far as it reached. */
 const latestCounted = (db: Db) =>
   db
     .selectFrom('recitation')
     .innerJoin('result', 'result.recitationId', 'recitation.id')
-    .select(['durationMs', 'startIndex', sql<number>`startIndex + length(outcomes) - 1`.as('endIndex')])
+    .select([
+      'durationMs',
+      sql<number>`startIndex + length(outcomes) - length(ltrim(outcomes, ${OUTCOME.unreached}))`.as('startIndex'),
+      sql<number>`startIndex + length(rtrim(outcomes, ${OUTCOME.unreached})) - 1`.as('endIndex'),
+    ])
+    .where(sql`trim(outcomes, ${OUTCOME.unreached})`, '!=', '')
     .where('counts', '=', 1)
     .orderBy('createdAt', 'desc');
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TestLibrary, type Script } from '../../test/platform/support/library';
+import { ayahs, evidenceOf, PAUSE, words } from '../../test/grading/perfect-ear';
+import { grade } from '../grading';
 import { wholeSurah, type WordRef } from '../quran';
 
 const passage = wholeSurah(112);
@@ -47,6 +49,25 @@ test('overruled, uncounted and deleted slips leave no heat', async () => {
   assert.deepEqual(await spots(), [[2, 2, 2]]);
   await library.deleteRecitation(second);
   assert.deepEqual(await spots(), []);
+});
+
+test('the same extra word twice makes the word before it weak', async () => {
+  const { library } = await TestLibrary.open(grade);
+  const evidence = evidenceOf('112:1-4', [...ayahs('112:1'), ...words('114:4', 3, 3), PAUSE, ...ayahs('112:2-4')]);
+  for (let times = 0; times < 2; times++) {
+    await library.takes.save((await library.takes.begin(passage)).id, { evidence, durationMs: 5000, choices: {} });
+  }
+  assert.deepEqual(await library.weakSpots(), [{ surah: 112, ayah: 1, wordIndex: 4, slips: 2 }]);
+});
+
+test('words that a take never reached neither gain heat nor lose it', async () => {
+  const { recite, spots } = await history();
+  for (let times = 0; times < 2; times++) await recite({ mistakes: [4] });
+  for (let times = 0; times < 3; times++) await recite({ lastHeard: 1 });
+  assert.deepEqual(await spots(), [
+    [2, 2, 3],
+    [4, 5, 2],
+  ]);
 });
 
 test('a history of several pages is read whole', async () => {

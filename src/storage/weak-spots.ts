@@ -1,14 +1,9 @@
-import type { Graded } from '../grading/types';
-import { wordKey, wordOfKey, type WordRef } from '../quran';
+import { wordOfKey, type WordRef } from '../quran';
 import { SlipTally, type WeakSpot } from '../revision';
 import type { Db } from './schema';
 
 /** Few enough that the screen gets a turn between pages. */
 const AT_ONCE = 200;
-
-/** A result's wrong and missed words, as they are stored. */
-export const slipsJson = ({ marks }: Graded): string =>
-  JSON.stringify(marks.filter(({ type }) => type === 'wrong' || type === 'missed').map(wordKey));
 
 export async function weakSpots(db: Db): Promise<WeakSpot[]> {
   const tally = new SlipTally();

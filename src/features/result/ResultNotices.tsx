@@ -24,7 +24,7 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
   const sawText = assistedAyahs.some(
     (ayah) => inPassage(grade.passage, ayah) && !prompted.some((word) => sameAyah(word, ayah)),
   );
-  const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { ...choices, stoppedOnPurpose }));
+  const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { stoppedOnPurpose }));
 
   const notices = [
     !counts && (

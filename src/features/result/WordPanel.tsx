@@ -21,7 +21,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPlayAyah, onClose }: Props) {
+export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, onClose }: Props) {
   const { t } = useTranslation();
   const { library } = useServices();
   const attempt = useAttempt();
@@ -34,10 +34,7 @@ export function WordPanel({ recitation: { id, choices }, entry, onPlayWord, onPl
   const mistake = mark.type !== 'ok' || mark.endingWrong;
 
   function overrule() {
-    const overrules = { ...choices.overrules };
-    if (mark.overruled) delete overrules[mark.markKey];
-    else overrules[mark.markKey] = mistake;
-    attempt(library.setChoices(id, { ...choices, overrules }));
+    attempt(library.setChoices(id, { overrules: { [mark.markKey]: mark.overruled ? null : mistake } }));
   }
 
   function overruleLabel() {

@@ -34,7 +34,7 @@ export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Gr
       ayah,
       wordIndex: ayahWords(surah, ayah).length,
       markKey: `${ayah}`,
-      type: (choices.overrules?.[ayah] ?? heardRight) ? 'ok' : 'wrong',
+      type: (choices.overrules?.[ayah] ?? heardRight) ? 'ok' : ayah > lastHeard ? 'missed' : 'wrong',
     };
   });
   const score = (100 * marks.filter(({ type }) => type === 'ok').length) / marks.length;
@@ -121,7 +121,10 @@ export class TestLibrary {
   }
 
   /** Records a take, and gives the function that saves it. */
-  async record(typed: string, { assisted, ...script }: Script & { assisted?: number[] } = {}) {
+  async record(
+    typed: string,
+    { assisted, interrupted, ...script }: Script & { assisted?: number[]; interrupted?: boolean } = {},
+  ) {
     const passage = parsePassage(typed);
     const { id } = await this.library.takes.begin(passage);
     await this.disk.append(audioFileOf(id), new Uint8Array(1000));
@@ -131,7 +134,12 @@ export class TestLibrary {
         prompts: [],
       });
     const save = () =>
-      this.library.takes.save(id, { evidence: { passage, ...script } as never, durationMs: 5000, choices: {} });
+      this.library.takes.save(id, {
+        evidence: { passage, ...script } as never,
+        durationMs: 5000,
+        choices: {},
+        interrupted,
+      });
     return { id, save };
   }
 

@@ -1,0 +1,79 @@
+import { ayahAt, ayahCount, passagesOf, wordsAt, type Passage } from '../quran';
+import { INTERVAL_DAYS } from './cards';
+import { addDays, type Day } from './days';
+import { learningOrder, SECONDS_TO_LEARN_A_WORD, wordsOf, type Goal } from './goal';
+
+/** Of a day's minutes. With a date to meet, a lesson may also take whatever revision leaves. */
+const LESSON_SHARE = 1 / 3;
+/** About a line of the mushaf. */
+const SHORT_AYAH_WORDS = 9;
+/** A lesson grows by up to this share to finish its surah. */
+const OVERRUN_SHARE = 1 / 4;
+/** With the pauses between passages, and a mistake now and then. */
+const SECONDS_TO_REVISE_A_WORD = 2;
+
+export interface Lesson {
+  state: 'ready' | 'done' | 'paused';
+  /** What is left of it. */
+  passages: Passage[];
+  seconds: number;
+}
+
+export const secondsForLesson = (budget: number, spare: number): number =>
+  Math.floor(Math.max(budget * LESSON_SHARE, spare));
+
+const isOneShortAyah = (ayahs: readonly number[]) => ayahs.length === 1 && wordsOf(ayahs) <= SHORT_AYAH_WORDS;
+
+/**
+ * The next ayahs, up to `most` words and at least one ayah. With `needed`, it goes on into further surahs to reach that
+ * many. One short ayah is not worth a day, so the end of a surah joins the lesson before it, or else the one after.
+ */
+export function nextLesson(unlearnt: readonly number[], most: number, needed: number | null): number[] {
+  const lesson: number[] = [];
+  let words = 0;
+  let surah = 0;
+  for (const index of unlearnt) {
+    const opensSurah = ayahAt(index).surah !== surah;
+    const full = (needed === null ? opensSurah : words >= needed) || words + wordsAt(index) > most;
+    const isLeftover = opensSurah && isOneShortAyah(lesson);
+    if (lesson.length > 0 && full && !isLeftover) break;
+    lesson.push(index);
+    words += wordsAt(index);
+    surah = ayahAt(index).surah;
+  }
+  if (lesson.length === unlearnt.length) return lesson;
+  const rest = unlearnt
+    .slice(lesson.length, lesson.length + ayahCount(surah))
+    .filter((index) => ayahAt(index).surah === surah);
+  return isOneShortAyah(rest) || wordsOf(rest) <= words * OVERRUN_SHARE ? [...lesson, ...rest] : lesson;
+}
+
+/** An ayah that is too long for one day gets the time there is, and stays the lesson until it is learnt. */
+export function lessonProgress(ayahs: readonly number[], allowedSeconds: number, isLearnt: (index: number) => boolean) {
+  const left = ayahs.filter((index) => !isLearnt(index));
+  const seconds = Math.min(allowedSeconds, wordsOf(ayahs) * SECONDS_TO_LEARN_A_WORD);
+  const secondsLeft = Math.round((seconds * wordsOf(left)) / wordsOf(ayahs));
+  const lesson: Lesson = {
+    state: left.length > 0 ? 'ready' : 'done',
+    passages: passagesOf(left.map(ayahAt)),
+    seconds: secondsLeft,
+  };
+  return { lesson, secondsDone: seconds - secondsLeft };
+}
+
+/** How often an ayah is due in so many days after it was learnt. */
+function revisionsWithin(days: number): number {
+  let count = 0;
+  for (let day = 0; (day += INTERVAL_DAYS[Math.min(count, INTERVAL_DAYS.length - 1)]!) <= days;) count++;
+  return count;
+}
+
+/** The first date that so many minutes a day can meet. Lessons are even, so the last day, with most revision, decides. */
+export function earliestDate(goal: Goal, today: Day, minutes: number, isLearnt: (index: number) => boolean): Day {
+  const words = wordsOf(learningOrder(goal).filter((index) => !isLearnt(index)));
+  for (let lastDay = 0; ; lastDay++) {
+    const withRevision = SECONDS_TO_LEARN_A_WORD + revisionsWithin(lastDay) * SECONDS_TO_REVISE_A_WORD;
+    const secondsAWord = Math.min(withRevision, SECONDS_TO_LEARN_A_WORD / LESSON_SHARE);
+    if (words * secondsAWord <= (lastDay + 1) * minutes * 60) return addDays(today, lastDay);
+  }
+}
