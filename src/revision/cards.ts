@@ -44,6 +44,8 @@ export interface Card extends AyahRef {
   movedOn: Day | null;
   /** When it was created or last reset. Null if it has been ticked as known since. */
   startedOn: Day | null;
+  /** When it was last recited while it was due. */
+  revisedOn: Day | null;
   perfectCount: number;
 }
 
@@ -61,6 +63,7 @@ interface CardState extends AyahRef {
   /** When it was last created, reset or raised. */
   moved: number;
   started: number | null;
+  revisedOn: Day | null;
   perfectCount: number;
 }
 
@@ -108,6 +111,7 @@ export class Deck {
       }
       const wasMastered = card.step >= MASTERED_STEP;
       card.reviewed = day;
+      if (card.due <= today) card.revisedOn = day;
       if (outcomes[i] === OUTCOME.perfect && !isLearnt(card)) card.learntOn = day;
       reviewCard(card, outcomes.charAt(i), today);
       const gained = Number(card.step >= MASTERED_STEP) - Number(wasMastered);
@@ -140,7 +144,7 @@ export class Deck {
     const dayOf = remembering(dayOfNumber);
     return [...this.states]
       .sort(([a], [b]) => a - b)
-      .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, started, perfectCount }]) => ({
+      .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, started, revisedOn, perfectCount }]) => ({
         surah,
         ayah,
         step,
@@ -149,6 +153,7 @@ export class Deck {
         learntOn,
         movedOn: claimed ? null : dayOf(moved),
         startedOn: started === null ? null : dayOf(started),
+        revisedOn,
         perfectCount,
       }));
   }
@@ -166,6 +171,7 @@ function newCard(index: number, due: number): CardState {
     claimed: false,
     moved: -Infinity,
     started: null,
+    revisedOn: null,
     perfectCount: 0,
   };
 }

@@ -11,7 +11,7 @@ const UNTESTED_AS_STEP = 1;
 /** Reciting through a gap this short is quicker than stopping and starting again. */
 const BRIDGE_WORDS = 40;
 
-export type ScheduledAyah = Omit<Card, 'movedOn' | 'startedOn'>;
+export type ScheduledAyah = Omit<Card, 'movedOn' | 'startedOn' | 'revisedOn'>;
 
 export interface DuePassage extends Passage {
   /** Of its longest-waiting ayah. */

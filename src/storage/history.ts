@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { groupMistakes } from '../grading';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
 import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type WordRef } from '../quran';
 import { addDays, type Day } from '../revision';
@@ -18,6 +19,7 @@ export interface RecitationSummary {
   day: Day;
   durationMs: number;
   score: number;
+  mistakes: number;
   clarityLevel: ClarityLevel;
   mode: Mode;
   /** It moves revision cards. */
@@ -69,7 +71,7 @@ const newestFirst = (db: Db) =>
 const summaries = (db: Db) =>
   newestFirst(db)
     .select(['id', 'seq', 'startIndex', 'createdAt', 'day', 'durationMs', 'audioBytes'])
-    .select(['mode', 'score', 'clarityLevel', 'outcomes', 'counts']);
+    .select(['mode', 'score', 'mistakes', 'clarityLevel', 'outcomes', 'counts']);
 
 type SummaryRow = Awaited<ReturnType<ReturnType<typeof summaries>['executeTakeFirstOrThrow']>>;
 
@@ -109,6 +111,7 @@ export async function recitation(db: Db, grade: Grader, id: string): Promise<Rec
     ...toSummary(row),
     passage: graded.passage,
     score: graded.score,
+    mistakes: groupMistakes(graded).length,
     clarityLevel: graded.clarityLevel,
     mode,
     counts: movesCards(graded, record.confirmed),

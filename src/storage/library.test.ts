@@ -120,6 +120,16 @@ describe('revision', () => {
     }
   });
 
+  test('a day on which what was due has been recited is told from one that had nothing due', async () => {
+    const app = await TestLibrary.open();
+    const revised = [];
+    for (const offset of [0, 1, 1, 2]) {
+      await app.on(day(offset)).recite('112:1-4');
+      revised.push((await app.library.today()).revisedToday);
+    }
+    assert.deepEqual(revised, [false, true, true, false]);
+  });
+
   test('two marks that are overruled at once both stand, and one can be taken back alone', async () => {
     const app = await TestLibrary.open();
     const id = await app.recite('112:1-4', { mistakes: [1, 2] });

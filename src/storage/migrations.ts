@@ -51,8 +51,10 @@ export const MIGRATIONS: readonly Migration[] = [
   [
     'alter table recitation add column interrupted integer not null default 0',
     'alter table result add column outdated integer not null default 0',
+    'alter table result add column mistakes integer not null default 0',
     'alter table known add column tickedAt integer not null default 0',
     'alter table card add column startedOn text',
+    'alter table card add column revisedOn text',
     // Schema 1 listed the ayah of a given opening as helped, though its choices already say that it was given.
     `update recitation set assistedAyahs = '[]'
       where choices ->> 'givenWords' > 0 and prompts = '[]' and json_array_length(assistedAyahs) = 1

@@ -1,4 +1,4 @@
-import type { Evidence } from '../grading';
+import { groupMistakes, type Evidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
 import { wordKey, type AyahRef } from '../quran';
 import { outcomesOf } from '../revision';
@@ -63,6 +63,7 @@ export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode):
     recitationId: record.id,
     mode,
     score: graded.score,
+    mistakes: groupMistakes(graded).length,
     clarityLevel: graded.clarityLevel,
     outcomes,
     counts: movesCards(graded, record.confirmed) ? 1 : 0,

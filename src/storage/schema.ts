@@ -38,6 +38,8 @@ interface ResultTable {
   recitationId: string;
   mode: Mode;
   score: number;
+  /** An ayah that was skipped or added whole is one. */
+  mistakes: number;
   clarityLevel: ClarityLevel;
   /** As long as the passage that was graded, which may end before the one that was picked. */
   outcomes: string;

@@ -24,6 +24,8 @@ export interface Today {
   day: Day;
   streak: number;
   recitedToday: boolean;
+  /** Something that was due has been recited today. */
+  revisedToday: boolean;
   /** The last seven dates with a recitation, oldest first. */
   recentDays: Day[];
   plan: DailyPlan;
@@ -77,11 +79,13 @@ export async function today(db: Db, day: Day): Promise<Today> {
   const cards = await schedule(db);
   const { planMinutes: minutes, goal } = await readSettings(db);
   const recitedToday = await latestCounted(db).where(madeBetween(day, day)).execute();
+  const revised = await db.selectFrom('card').select('surah').where('revisedOn', '=', day).limit(1).executeTakeFirst();
   const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, pace: await usualPace(db, day) });
   return {
     day,
     streak: currentStreak(days, day),
     recitedToday: days.includes(day),
+    revisedToday: revised !== undefined,
     recentDays: days.slice(-7),
     plan,
     due,

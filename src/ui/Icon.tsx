@@ -10,6 +10,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
@@ -102,6 +103,7 @@ const ICONS = {
   teacher: Users,
   today: Sunrise,
   voice: AudioLines,
+  unsure: CircleQuestionMark,
   warning: TriangleAlert,
 };
 

@@ -41,6 +41,7 @@ export const queries = createApi({
         ]);
         return { levels, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
       }),
+      known: query(async ({ library }) => ({ levels: await library.levels(), known: await library.known() })),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       weakSpots: query(({ library }) => library.weakSpots()),
       space: query(({ library }) => library.space()),
@@ -71,6 +72,7 @@ export const refreshQueries = () => queries.util.invalidateTags(['library']);
 
 export const {
   useHistoryInfiniteQuery,
+  useKnownQuery,
   useManifestReadQuery,
   useProgressQuery,
   useRecitationQuery,

@@ -9,6 +9,7 @@ import type { RecitationSummary } from '../../storage';
 import { listContent } from '../../ui/Screen';
 import { Confirm } from '../../ui/Sheet';
 import { Unloaded } from '../common/Unloaded';
+import { useDay } from '../common/use-day';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -26,6 +27,8 @@ export function RecitationList({ surah, header, empty }: Props) {
   const attempt = useAttempt();
   const query = useHistoryInfiniteQuery({ surah });
   const recitations = useMemo(() => query.data?.pages.flat(), [query.data]);
+  // Rows say "Today" and "Yesterday".
+  const day = useDay();
   const [doomed, setDoomed] = useState<RecitationSummary>();
 
   if (!recitations) return <Unloaded query={query} />;
@@ -33,6 +36,7 @@ export function RecitationList({ surah, header, empty }: Props) {
     <>
       <FlatList
         data={recitations}
+        extraData={day}
         keyExtractor={({ id }) => id}
         contentContainerStyle={[listContent, { paddingHorizontal: 0 }]}
         ListHeaderComponent={recitations.length ? header : null}

@@ -11,8 +11,9 @@ export function RecitationRow({
   ...press
 }: { recitation: RecitationSummary } & Omit<TouchableProps, 'style' | 'children'>) {
   const { t } = useTranslation();
-  const { passage, createdAt, score, counts } = recitation;
-  const detail = counts ? dayAndTime(createdAt) : pair(dayAndTime(createdAt), t('history.notCounted'));
+  const { passage, createdAt, score, mistakes, counts } = recitation;
+  const remark = counts ? mistakes > 0 && t('result.mistakes', { count: mistakes }) : t('history.notCounted');
+  const detail = remark ? pair(dayAndTime(createdAt), remark) : dayAndTime(createdAt);
   return (
     <Row
       aria-label={pair(pair(passageName(passage), percent(score)), detail)}

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/state/hooks';
 import { useTodayQuery, useUnfinishedTakesQuery } from '../../app/state/queries';
 import { pair } from '../../i18n/format';
+import { onNewDay } from '../../platform/local-time';
 import type { DailyPlan } from '../../revision';
 import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -80,6 +82,8 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const planMinutes = useAppSelector(({ settings }) => settings.planMinutes);
   const query = useTodayQuery();
+  const { refetch } = query;
+  useEffect(() => onNewDay(() => void refetch()), [refetch]);
   if (!query.data) return <Unloaded query={query} />;
   const { day, streak, recitedToday, recentDays, plan, hasCards, offerCleanUp } = query.data;
   const begun = hasCards || plan.goal !== null;

@@ -82,7 +82,7 @@ function Revision({ part, plan, day }: { part: DuePassage['part']; plan: DailyPl
 }
 
 /** What is left of the day, in the three parts that teachers use. */
-export function TodayPlan({ today: { day, plan, due, next, hasCards } }: { today: Today }) {
+export function TodayPlan({ today: { day, plan, due, next, hasCards, revisedToday } }: { today: Today }) {
   const { t } = useTranslation();
   if (plan.secondsLeft > 0) {
     return (
@@ -99,7 +99,7 @@ export function TodayPlan({ today: { day, plan, due, next, hasCards } }: { today
     );
   }
   const [waiting] = due;
-  const followed = hasCards && (waiting !== undefined || plan.lesson?.state === 'done');
+  const followed = hasCards && (revisedToday || waiting !== undefined || plan.lesson?.state === 'done');
   return (
     <>
       <View>

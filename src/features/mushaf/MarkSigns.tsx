@@ -10,16 +10,18 @@ export const SIGNS: Record<MarkLook | 'extra', { icon: IconName; colour: ColourN
   wrong: { icon: 'close', colour: 'wrong' },
   missed: { icon: 'minus', colour: 'missed' },
   extra: { icon: 'plus', colour: 'wrong' },
+  unsure: { icon: 'unsure', colour: 'muted' },
   prompted: { icon: 'prompt', colour: 'giltInk' },
   corrected: { icon: 'check', colour: 'accent' },
 };
 
 export function Sign({ mark, size }: { mark: keyof typeof SIGNS; size: number }) {
   const { icon, colour } = SIGNS[mark];
+  const colours = useColours();
+  // Only an outline, since it is not a mistake.
+  if (mark === 'unsure') return <Icon name={icon} colour={colour} size={size} strokeWidth={2.5} />;
   return (
-    <View
-      style={[styles.centre, { width: size, height: size, borderRadius: size, backgroundColor: useColours()[colour] }]}
-    >
+    <View style={[styles.centre, { width: size, height: size, borderRadius: size, backgroundColor: colours[colour] }]}>
       <Icon name={icon} colour="page" size={size * 0.75} strokeWidth={mark === 'prompted' ? 3 : 4} />
     </View>
   );

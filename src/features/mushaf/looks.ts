@@ -1,6 +1,6 @@
 import type { LineItem } from '../../quran';
 
-export type MarkLook = 'wrong' | 'missed' | 'corrected' | 'prompted';
+export type MarkLook = 'wrong' | 'missed' | 'unsure' | 'corrected' | 'prompted';
 
 export const HOTTEST = 3;
 
@@ -16,6 +16,7 @@ export interface Look {
   highlighted?: boolean;
   selected?: boolean;
   mark?: MarkLook;
+  /** Or any other short vowel. */
   endingWrong?: boolean;
   /** Framed in gold, whatever its mark. */
   prompted?: boolean;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
 import { useProgressQuery, useTodayQuery } from '../../app/state/queries';
-import { passageLength, spanName, surahName } from '../../i18n/format';
-import { JUZ_COUNT, juzOf, juzPassage, type Passage } from '../../quran';
-import { addDays, goalProgress, heldIn, LEVEL, tally, type Day, type Goal, type Levels } from '../../revision';
+import { passageLength, shortDate, spanName, surahName } from '../../i18n/format';
+import { JUZ_COUNT, juzOf, juzPassage, rangeOf, type Passage } from '../../quran';
+import { addDays, earliestDate, goalProgress, isLearntAt, type Day, type Goal, type Levels } from '../../revision';
 import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { DateField } from '../../ui/DateField';
@@ -17,13 +17,15 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { space } from '../../ui/theme';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
+import { MOST_MINUTES } from './PlanScreen';
 import { minutes, paceNeeded } from './wording';
 
 const FIRST_OFFER_DAYS = 90;
 
 function isLearnt(levels: Levels, passage: Passage): boolean {
-  const counts = tally(levels, passage);
-  return heldIn(counts) === counts.ayahs;
+  const { startIndex, endIndex } = rangeOf(passage);
+  for (let index = startIndex; index <= endIndex; index++) if (!isLearntAt(levels, index)) return false;
+  return true;
 }
 
 /** Most people begin with the last juz, and work back. */
@@ -60,8 +62,26 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
   const passage = route.params?.passage ?? ongoing?.passage ?? usualNext(levels);
   const { start, end } = passage;
   const goal: Goal = { passage, by, fromEnd: chosenOrder ?? juzOf(start.surah, start.ayah) === JUZ_COUNT };
-  const { ayahsLeft, pace } = goalProgress(goal, day, (index) => levels[index] !== LEVEL.none);
+  const learnt = (index: number) => isLearntAt(levels, index);
+  const { ayahsLeft, pace } = goalProgress(goal, day, learnt);
   const save = (next: Goal | null) => attempt(library.updateSettings({ goal: next }).then(() => navigation.goBack()));
+
+  function advice() {
+    if (!pace || by === null || by >= earliestDate(goal, day, planMinutes, learnt)) return null;
+    const earliest = earliestDate(goal, day, MOST_MINUTES, learnt);
+    return by < earliest ? (
+      <Notice
+        icon="calendar"
+        message={t('goal.outOfReach', { time: minutes(MOST_MINUTES), day: shortDate(earliest) })}
+        actions={[{ label: t('goal.moveTo', { day: shortDate(earliest) }), onPress: () => setBy(earliest) }]}
+      />
+    ) : (
+      <Notice
+        message={t('goal.tooFast', { time: minutes(planMinutes) })}
+        actions={[{ label: t('plan.minutesTitle'), onPress: () => navigation.push('Plan') }]}
+      />
+    );
+  }
 
   return (
     <>
@@ -104,12 +124,7 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
           {ayahsLeft === 0 && <Notice icon="check" message={t('goal.nothingLeft')} />}
           {by !== null && by < day && <Notice icon="calendar" message={t('goal.passed')} />}
           {pace && <Notice icon="clock" message={paceNeeded(pace)} />}
-          {pace && pace.minutes > planMinutes && (
-            <Notice
-              message={t('goal.tooFast', { time: minutes(planMinutes) })}
-              actions={[{ label: t('plan.minutesTitle'), onPress: () => navigation.push('Plan') }]}
-            />
-          )}
+          {advice()}
           {saved && <TextButton colour="wrong" label={t('goal.remove')} onPress={() => save(null)} />}
         </View>
       </Body>

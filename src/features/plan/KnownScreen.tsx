@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useAttempt, useServices } from '../../app/state/hooks';
-import { useProgressQuery } from '../../app/state/queries';
+import { useKnownQuery } from '../../app/state/queries';
 import { divisionName, passageLength, surahName } from '../../i18n/format';
-import { JUZ_COUNT, juzPassage, rangeOf, SURAHS, wholeSurah, type Passage } from '../../quran';
-import { heldIn, LEVEL, tally, type Levels } from '../../revision';
+import { JUZ_COUNT, juzPassage, indexOfAyah, passageAyahs, SURAHS, wholeSurah, type Passage } from '../../quran';
+import { LEVEL, type Levels } from '../../revision';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -23,21 +23,23 @@ import { UnsavedGuard } from '../common/UnsavedGuard';
 
 const LISTS = ['juz', 'surah'] as const;
 
-function checkedIn(levels: Levels, passage: Passage): Checked {
-  const counts = tally(levels, passage);
-  const held = heldIn(counts);
-  return held === counts.ayahs || (held > 0 && 'mixed');
+/** Indexes of ayahs. */
+type Ticks = ReadonlySet<number>;
+
+const indexesIn = (passage: Passage) => passageAyahs(passage).map(indexOfAyah);
+
+/** An ayah that has been learnt by reciting it shows as known, with a tick or without. */
+function checkedIn(levels: Levels, ticks: Ticks, passage: Passage): Checked {
+  const known = indexesIn(passage).map(
+    (index) => ticks.has(index) || levels[index] === LEVEL.revising || levels[index] === LEVEL.mastered,
+  );
+  return known.every(Boolean) || (known.some(Boolean) && 'mixed');
 }
 
-/** Ayahs that have been recited stay as they are, either way. */
-function toggled(levels: Levels, passage: Passage): Levels {
-  const { startIndex, endIndex } = rangeOf(passage);
-  const [from, to] = checkedIn(levels, passage) === true ? [LEVEL.untested, LEVEL.none] : [LEVEL.none, LEVEL.untested];
-  return (
-    levels.slice(0, startIndex) +
-    levels.slice(startIndex, endIndex + 1).replaceAll(from, to) +
-    levels.slice(endIndex + 1)
-  );
+function toggled(levels: Levels, ticks: Ticks, passage: Passage): Ticks {
+  const indexes = new Set(indexesIn(passage));
+  const untick = checkedIn(levels, ticks, passage) === true;
+  return new Set(untick ? [...ticks].filter((index) => !indexes.has(index)) : [...ticks, ...indexes]);
 }
 
 function Tick({ checked }: { checked: Checked }) {
@@ -56,32 +58,33 @@ function Tick({ checked }: { checked: Checked }) {
 
 export function KnownScreen({ navigation }: ScreenProps<'Known'>) {
   const { t } = useTranslation();
-  const query = useProgressQuery();
+  const query = useKnownQuery();
   return (
     <Screen>
       <Header title={t('known.title')} onBack={() => navigation.goBack()} />
-      {query.data ? <KnownForm saved={query.data.levels} /> : <Unloaded query={query} />}
+      {query.data ? <KnownForm {...query.data} /> : <Unloaded query={query} />}
     </Screen>
   );
 }
 
-function KnownForm({ saved }: { saved: Levels }) {
+function KnownForm({ levels, known }: { levels: Levels; known: number[] }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { library } = useServices();
   const attempt = useAttempt();
   const [list, setList] = useState<(typeof LISTS)[number]>('juz');
-  const [edited, setEdited] = useState<Levels>();
+  const [edited, setEdited] = useState<Ticks>();
   const [saving, setSaving] = useState(false);
-  const levels = edited ?? saved;
-  const toggle = (passage: Passage) => setEdited(toggled(levels, passage));
-  const known = [...levels].flatMap((level, index) => (level === LEVEL.untested ? index : []));
+  const ticks = edited ?? new Set(known);
+  const toggle = (passage: Passage) => setEdited(toggled(levels, ticks, passage));
+  const changed = ticks.size !== known.length || known.some((index) => !ticks.has(index));
+  const toTest = [...ticks].filter((index) => levels[index] === LEVEL.none || levels[index] === LEVEL.untested);
 
   function save() {
     setSaving(true);
     attempt(
       library
-        .setKnown(known)
+        .setKnown([...ticks])
         .then(() => navigation.goBack())
         .finally(() => setSaving(false)),
     );
@@ -97,7 +100,7 @@ function KnownForm({ saved }: { saved: Levels }) {
           <NumberTiles
             count={JUZ_COUNT}
             labelOf={(juz) => divisionName({ unit: 'juz', first: juz, last: juz })}
-            checked={(juz) => checkedIn(levels, juzPassage(juz))}
+            checked={(juz) => checkedIn(levels, ticks, juzPassage(juz))}
             onToggle={(juz) => toggle(juzPassage(juz))}
           />
           <Text variant="detail" colour="muted" style={styles.note}>
@@ -108,10 +111,10 @@ function KnownForm({ saved }: { saved: Levels }) {
         <FlatList
           data={SURAHS}
           keyExtractor={({ number }) => String(number)}
-          extraData={levels}
+          extraData={ticks}
           contentContainerStyle={listContent}
           renderItem={({ item: { number: surah } }) => {
-            const checked = checkedIn(levels, wholeSurah(surah));
+            const checked = checkedIn(levels, ticks, wholeSurah(surah));
             return (
               <Row
                 role="checkbox"
@@ -129,11 +132,11 @@ function KnownForm({ saved }: { saved: Levels }) {
       )}
       <Dock>
         <Text role="status" variant="detail" colour="muted" centred>
-          {t('known.count', { ayahs: known.length })}
+          {t('known.count', { ayahs: toTest.length })}
         </Text>
-        <Button label={t('plan.save')} busy={saving} disabled={levels === saved} onPress={save} />
+        <Button label={t('plan.save')} busy={saving} disabled={!changed} onPress={save} />
       </Dock>
-      <UnsavedGuard unsaved={levels !== saved && !saving} message={t('known.leaveMessage')} />
+      <UnsavedGuard unsaved={changed && !saving} message={t('known.leaveMessage')} />
     </>
   );
 }

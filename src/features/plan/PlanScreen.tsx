@@ -13,7 +13,8 @@ import { space } from '../../ui/theme';
 import { GoalRow, KnownRow } from './PlanRows';
 import { minutes } from './wording';
 
-const MINUTES = [10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, 120];
+export const MOST_MINUTES = 120;
+const MINUTES = [10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, MOST_MINUTES];
 
 function MinutesChoice() {
   const { t } = useTranslation();

@@ -6,15 +6,17 @@ import type { ScreenProps } from '../../app/routes';
 import { useAttempt, useServices } from '../../app/state/hooks';
 import { useRecitationsBetweenQuery } from '../../app/state/queries';
 import { dateRange } from '../../i18n/format';
-import { localDay } from '../../platform/local-time';
 import { addDays } from '../../revision';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Row, SectionTitle } from '../../ui/Row';
 import { Dock, Header, listContent, Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { column, space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
+import { useDay } from '../common/use-day';
+import { NameForm } from '../profiles/NameForm';
 import { useProfiles } from '../profiles/use-profiles';
 import { writeHistoryCsv } from './history-csv';
 import type { Report } from './report';
@@ -22,6 +24,8 @@ import { reportPage } from './report-page';
 import { wordReport } from './word-report';
 
 const WEEK = 7;
+
+type Way = 'share' | 'print' | 'csv';
 
 function Figures({ figures }: Pick<Report, 'figures'>) {
   return (
@@ -42,12 +46,14 @@ function Figures({ figures }: Pick<Report, 'figures'>) {
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
-  const { exchange, library, outbox } = useServices();
+  const { exchange, household, library, outbox } = useServices();
   const attempt = useAttempt();
-  const { current, shownName } = useProfiles();
-  const [today] = useState(() => localDay(Date.now()));
-  const [to, setTo] = useState(today);
-  const [busy, setBusy] = useState<'share' | 'print' | 'csv'>();
+  const { profiles, current, shownName } = useProfiles();
+  const today = useDay();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const [busy, setBusy] = useState<Way>();
+  const [awaitingName, setAwaitingName] = useState<Way>();
+  const to = addDays(today, -WEEK * weeksAgo);
   const from = addDays(to, 1 - WEEK);
   const query = useRecitationsBetweenQuery({ from, to });
   const recitations = query.currentData;
@@ -56,41 +62,53 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
     [current.name, from, to, recitations],
   );
 
-  function send(way: NonNullable<typeof busy>) {
-    const page = async () => reportPage(report!, await exchange.fontAsDataUrl(quranFont));
-    const ways = {
-      share: async () => exchange.sharePage(await page(), `hifz-report-${to}`),
-      print: async () => exchange.printPage(await page()),
-      csv: () => outbox.shareCsv((append) => writeHistoryCsv(library, current.name, append)),
-    };
-    setBusy(way);
-    attempt(ways[way]().finally(() => setBusy(undefined)));
+  async function deliver(way: Way, newName?: string) {
+    if (newName) await household.rename(current.id, newName);
+    const { name } = household.current;
+    if (way === 'csv') return outbox.shareCsv((append) => writeHistoryCsv(library, name, append));
+    const page = reportPage({ ...report!, name }, await exchange.fontAsDataUrl(quranFont));
+    return way === 'share' ? exchange.sharePage(page, `hifz-report-${to}`) : exchange.printPage(page);
   }
-  const cannotSend = !report?.days.length || busy !== undefined;
+
+  function start(way: Way, newName?: string) {
+    if (busy) return;
+    setBusy(way);
+    // The sheet stays until then: iOS cannot show its share sheet while one is closing.
+    attempt(
+      deliver(way, newName).finally(() => {
+        setBusy(undefined);
+        setAwaitingName(undefined);
+      }),
+    );
+  }
+
+  // Nothing asks the only profile for a name until a teacher needs one.
+  const send = (way: Way) => (current.name ? start(way) : setAwaitingName(way));
+  const cannotSend = !report?.sections.length || busy !== undefined;
 
   return (
     <Screen>
       <Header title={t('report.title')} subtitle={shownName} onBack={navigation.goBack} />
       <View style={[column, styles.week]}>
-        <IconButton icon="previous" label={t('report.earlier')} onPress={() => setTo(addDays(to, -WEEK))} />
+        <IconButton icon="previous" label={t('report.earlier')} onPress={() => setWeeksAgo(weeksAgo + 1)} />
         <Text variant="strong" centred aria-live="polite" style={styles.fill}>
           {dateRange(from, to)}
         </Text>
         <IconButton
           icon="next"
           label={t('report.later')}
-          disabled={to >= today}
-          onPress={() => setTo(addDays(to, WEEK))}
+          disabled={weeksAgo === 0}
+          onPress={() => setWeeksAgo(weeksAgo - 1)}
         />
       </View>
       {report ? (
         <SectionList
-          sections={report.days.map(({ title, entries }) => ({ title, data: entries }))}
+          sections={report.sections.map(({ title, detail, entries }) => ({ title, detail, data: entries }))}
           contentContainerStyle={listContent}
           stickySectionHeadersEnabled={false}
-          ListHeaderComponent={report.days.length > 0 ? <Figures figures={report.figures} /> : null}
+          ListHeaderComponent={report.sections.length > 0 ? <Figures figures={report.figures} /> : null}
           ListEmptyComponent={<Message icon="teacher" title={t('report.empty')} detail={t('report.emptyDetail')} />}
-          renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
+          renderSectionHeader={({ section }) => <SectionTitle title={section.title} detail={section.detail} />}
           renderItem={({ item }) => (
             <Row
               title={item.passage}
@@ -119,6 +137,17 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
           <TextButton icon="table" label={t('report.csv')} disabled={busy !== undefined} onPress={() => send('csv')} />
         </View>
       </Dock>
+      {awaitingName && (
+        <Sheet title={t('report.whose')} onClose={() => setAwaitingName(undefined)}>
+          <NameForm
+            label={t('profiles.name')}
+            action={t('report.withName')}
+            taken={profiles.map(({ name }) => name)}
+            onSubmit={(name) => start(awaitingName, name)}
+          />
+          <TextButton label={t('report.withoutName')} onPress={() => start(awaitingName)} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ const COLUMNS = {
   mode: ({ mode }) => t(`modes.${mode}`),
   clarity: ({ clarityLevel }) => t(`clarity.${clarityLevel}`),
   counted: ({ counts }) => t(counts ? 'report.yes' : 'report.no'),
+  mistakes: ({ mistakes }) => mistakes,
 } satisfies Record<string, (recitation: RecitationSummary) => string | number>;
 
 /** Newest first. */

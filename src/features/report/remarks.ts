@@ -1,36 +1,30 @@
-import type { JudgedMark } from '../../grading';
-import { ayahWords, sameAyah, wordKey, type AyahRef, type WordRef } from '../../quran';
-
-export type RemarkKind = 'wrong' | 'missed' | 'extra' | 'ending' | 'prompted' | 'overruled';
+import type { Graded } from '../../grading';
+import { sameAyah, wordText, type AyahRef, type Passage, type WordRef } from '../../quran';
+import { review, verdictOf, type Verdict } from '../result/review';
 
 export interface Remark extends AyahRef {
-  kind: RemarkKind;
+  kind: Exclude<Verdict, 'ok' | 'corrected'>;
   words: string[];
   heard: string | null;
+  /** Where the text that was added comes from. */
+  source: Passage | undefined;
 }
 
-function kindOf(mark: JudgedMark, prompted: ReadonlySet<number>): RemarkKind | null {
-  if (mark.type !== 'ok') return mark.type;
-  // A teacher will want to hear for themselves what the pupil says was right.
-  if (mark.overruled) return 'overruled';
-  if (mark.endingWrong) return 'ending';
-  return prompted.has(wordKey(mark)) && !mark.added ? 'prompted' : null;
-}
-
-/** What a teacher would note down. Words that were missed one after another in an ayah are one remark. */
-export function remarksOn(marks: readonly JudgedMark[], prompts: readonly WordRef[]): Remark[] {
-  const prompted = new Set(prompts.map(wordKey));
+/** What a teacher would note down. One mistake is one remark, and so are words missed one after another in an ayah. */
+export function remarksOn(grade: Pick<Graded, 'marks' | 'added'>, prompts: readonly WordRef[]): Remark[] {
   const remarks: Remark[] = [];
-  for (const [index, mark] of marks.entries()) {
-    const kind = kindOf(mark, prompted);
-    if (!kind) continue;
-    const { surah, ayah, wordIndex } = mark;
-    const words = mark.added ? [] : ayahWords(surah, ayah).slice(wordIndex - 1, wordIndex);
-    const before = marks[index - 1];
+  for (const entry of review(grade, prompts).entries) {
+    const { mark, group, source, order } = entry;
+    // A teacher will want to hear for themselves what the pupil says was right.
+    const kind = mark.overruled && mark.type === 'ok' ? 'accepted' : verdictOf(entry);
+    if (kind === 'ok' || kind === 'corrected' || mark !== group[0]) continue;
+    const words = mark.added ? [] : group.map(wordText);
+    const before = grade.marks[order - 1];
     if (kind === 'missed' && before?.type === 'missed' && sameAyah(before, mark)) remarks.at(-1)!.words.push(...words);
     else {
       const isOtherWord = mark.added || (kind === 'wrong' && !mark.overruled);
-      remarks.push({ surah, ayah, kind, words, heard: isOtherWord ? mark.heard : null });
+      const heard = isOtherWord ? group.map((each) => each.heard).join(' ') : null;
+      remarks.push({ surah: mark.surah, ayah: mark.ayah, kind, words, heard, source });
     }
   }
   return remarks;

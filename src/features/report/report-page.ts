@@ -55,9 +55,12 @@ const entry = ({ passage, detail, score, notes }: ReportEntry) => markup`<articl
 ${notes.length > 0 ? markup`<table>${notes.map(note)}</table>` : null}
 </article>`;
 
+const section = ({ title, detail, entries }: Report['sections'][number]) => markup`<section><h2>${title}</h2>
+${detail ? markup`<p class="quiet">${detail}</p>` : null}${entries.map(entry)}</section>`;
+
 /** One file that needs nothing else, runs no script and asks no server for anything. */
 export function reportPage(report: Report, quranFont: string): string {
-  const { language, direction, title, name, dates, figures, days, footer } = report;
+  const { language, direction, title, name, dates, figures, sections, footer } = report;
   return markup`<!doctype html>
 <html lang="${language}" dir="${direction}">
 <head>
@@ -74,7 +77,7 @@ ${name ? markup`<p class="quiet">${title}</p>` : null}
 <p>${dates}</p>
 <dl>${figures.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
 </header>
-<main>${days.map((day) => markup`<section><h2>${day.title}</h2>${day.entries.map(entry)}</section>`)}</main>
+<main>${sections.map(section)}</main>
 <footer>${footer.map((line) => markup`<p>${line}</p>`)}</footer>
 </body>
 </html>

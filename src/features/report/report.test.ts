@@ -30,7 +30,7 @@ test('no text adds a tag or an attribute to the page', () => {
     const entry = { id: text, passage: text, score: text, detail: text, notes: [note] };
     const texts = { title: text, name: text, dates: text, footer: [text], figures: [{ label: text, value: text }] };
     const page = reportPage(
-      { ...texts, language: 'ur', direction: 'rtl', days: [{ title: text, entries: [entry] }] },
+      { ...texts, language: 'ur', direction: 'rtl', sections: [{ title: text, detail: text, entries: [entry] }] },
       '',
     );
     assert.match(page, /<html lang="ur" dir="rtl">/);
@@ -44,11 +44,11 @@ test('no text adds a tag or an attribute to the page', () => {
 
 test('remarks join a run of missed words, and show prompts and what the reciter overruled', () => {
   const said = [...words('112:1', 1, 2), ...words('112:1', 4), PAUSE, ...words('112:2'), PAUSE, ...words('112:4')];
-  const { marks } = grade(evidenceOf('112:1-4', said), 'medium', { overrules: { '112:1:3': true } }) as Graded;
+  const graded = grade(evidenceOf('112:1-4', said), 'medium', { overrules: { '112:1:3': true } }) as Graded;
   assert.deepEqual(
-    remarksOn(marks, [{ surah: 112, ayah: 2, wordIndex: 1 }]).map(({ kind, words }) => [kind, words]),
+    remarksOn(graded, [{ surah: 112, ayah: 2, wordIndex: 1 }]).map(({ kind, words }) => [kind, words]),
     [
-      ['overruled', [ayahWords(112, 1)[2]]],
+      ['accepted', [ayahWords(112, 1)[2]]],
       ['prompted', [ayahWords(112, 2)[0]]],
       ['missed', ayahWords(112, 3)],
     ],

@@ -9,7 +9,8 @@ export interface Report {
   name: string;
   dates: string;
   figures: { value: string; label: string }[];
-  days: { title: string; entries: ReportEntry[] }[];
+  /** One for each day, and then one for the takes that do not count. */
+  sections: { title: string; detail?: string; entries: ReportEntry[] }[];
   footer: string[];
 }
 

@@ -1,8 +1,18 @@
 import { currentLanguage, i18n } from '../../i18n';
-import { dateRange, localDigits, longDate, number, pair, passageName, percent, timeOfDay } from '../../i18n/format';
+import {
+  dateRange,
+  shortDate,
+  localDigits,
+  longDate,
+  number,
+  pair,
+  passageName,
+  percent,
+  timeOfDay,
+} from '../../i18n/format';
 import { WRITING } from '../../i18n/languages';
 import { indexOfAyah, passageAyahs } from '../../quran';
-import type { Day } from '../../revision';
+import { OUTCOME, type Day } from '../../revision';
 import type { Recitation } from '../../storage';
 import { remarksOn, type Remark } from './remarks';
 import type { Report, ReportEntry, ReportNote } from './report';
@@ -10,13 +20,19 @@ import type { Report, ReportEntry, ReportNote } from './report';
 const { t } = i18n;
 const MINUTE_MS = 60_000;
 
-function noteOf({ kind, surah, ayah, words, heard }: Remark): ReportNote {
+function noteOf({ kind, surah, ayah, words, heard, source }: Remark): ReportNote {
   return {
-    kind: t(kind === 'overruled' ? 'report.overruled' : `marks.${kind}`),
-    isMistake: kind === 'wrong' || kind === 'missed' || kind === 'extra',
+    kind: t(kind === 'accepted' ? 'report.overruled' : `marks.${kind}`),
+    isMistake: kind === 'wrong' || kind === 'missed' || kind === 'extra' || kind === 'outOfOrder',
     place: localDigits(`${surah}:${ayah}`),
     words: words.join(' '),
-    heard: heard === null ? null : { label: t('report.heard'), spelling: heard },
+    heard:
+      heard === null
+        ? null
+        : {
+            label: source ? t('result.addedFrom', { source: passageName(source) }) : t('report.heard'),
+            spelling: heard,
+          },
   };
 }
 
@@ -26,27 +42,38 @@ function entryOf({
   score,
   createdAt,
   mode,
-  counts,
+  mistakes,
   assistedAyahs,
   grade,
   prompts,
 }: Recitation): ReportEntry {
   const details = [timeOfDay(createdAt), t('result.mode', { mode: t(`modes.${mode}`) })];
+  if (mistakes > 0) details.push(t('result.mistakes', { count: mistakes }));
   if (assistedAyahs.length > 0) details.push(t('report.assisted'));
-  if (!counts) details.push(t('history.notCounted'));
   return {
     id,
     passage: passageName(passage),
     score: percent(score),
     detail: details.reduce((first, second) => pair(first, second)),
-    notes: remarksOn(grade.marks, prompts).map(noteOf),
+    notes: remarksOn(grade, prompts).map(noteOf),
   };
 }
 
-function figuresOf(recitations: Recitation[], days: number): Report['figures'] {
-  const counted = recitations.filter(({ counts }) => counts);
-  const ayahs = new Set(counted.flatMap(({ passage }) => passageAyahs(passage).map(indexOfAyah)));
-  const minutes = Math.ceil(recitations.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
+/** Its score and marks may be the app's own mistakes, so a teacher is not shown them. */
+const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation): ReportEntry => ({
+  id,
+  passage: passageName(passage),
+  score: '–',
+  detail: pair(shortDate(day), timeOfDay(createdAt)),
+  notes: [],
+});
+
+const ayahsReached = ({ passage, outcomes }: Recitation) =>
+  passageAyahs(passage).filter((_, i) => outcomes[i] !== OUTCOME.unreached);
+
+function figuresOf(counted: Recitation[], days: number): Report['figures'] {
+  const ayahs = new Set(counted.flatMap(ayahsReached).map(indexOfAyah));
+  const minutes = Math.ceil(counted.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
   // By words, so that a perfect short surah does not hide a poor page.
   const words = counted.reduce((sum, { grade }) => sum + grade.marks.length, 0);
   const score = counted.reduce((sum, each) => sum + each.score * each.grade.marks.length, 0) / words;
@@ -61,18 +88,22 @@ function figuresOf(recitations: Recitation[], days: number): Report['figures'] {
 /** Puts a week's recitations, oldest first, into words. */
 export function wordReport(name: string, from: Day, to: Day, recitations: Recitation[]): Report {
   const language = currentLanguage();
-  const days = [...new Set(recitations.map(({ day }) => day))].sort();
+  const counted = recitations.filter(({ counts }) => counts);
+  const days = [...new Set(counted.map(({ day }) => day))].sort();
+  const sections: Report['sections'] = days.map((day) => ({
+    title: longDate(day),
+    entries: counted.filter((each) => each.day === day).map(entryOf),
+  }));
+  const entries = recitations.filter(({ counts }) => !counts).map(uncountedEntryOf);
+  if (entries.length > 0) sections.push({ title: t('report.uncounted'), detail: t('report.uncountedDetail'), entries });
   return {
     language,
     direction: WRITING[language].direction,
     title: t('report.pageTitle'),
     name,
     dates: dateRange(from, to),
-    figures: figuresOf(recitations, days.length),
-    days: days.map((day) => ({
-      title: longDate(day),
-      entries: recitations.filter((each) => each.day === day).map(entryOf),
-    })),
+    figures: figuresOf(counted, days.length),
+    sections,
     footer: [t('report.madeBy'), t('common.caution'), t('common.edition')],
   };
 }

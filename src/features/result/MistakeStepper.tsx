@@ -13,8 +13,11 @@ interface Props {
 export function MistakeStepper({ marks, selected, onSelect }: Props) {
   const { t } = useTranslation();
   const total = marks.mistakes.length;
-  const index = selected ? marks.mistakes.indexOf(selected) + 1 : 0;
-  const summary = total ? t('result.toReview', { count: total }) : t('result.perfect');
+  const index = marks.mistakes.findIndex(({ group }) => group === selected?.group) + 1;
+  const allWords = marks.mistakes.every(({ group }) => group.length === 1);
+  const summary = total
+    ? t(allWords ? 'result.toReview' : 'result.placesToReview', { count: total })
+    : t(marks.unsure.length > 0 ? 'result.noneMarked' : 'result.perfect');
   return (
     <View style={styles.row}>
       {total > 0 && (

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useAttempt, useServices } from '../../app/state/hooks';
-import { ayahAt, indexOfAyah, inPassage, sameAyah } from '../../quran';
+import { passageName } from '../../i18n/format';
+import { ayahAt, formatPassage, indexOfAyah, inPassage, passagesOf, sameAyah } from '../../quran';
 import type { MilestoneCode } from '../../revision';
 import type { Recitation } from '../../storage';
 import { Notice } from '../../ui/Notice';
@@ -19,7 +20,7 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
   const { library } = useServices();
   const attempt = useAttempt();
   const { height } = useWindowDimensions();
-  const { id, grade, choices, counts, assistedAyahs, prompts } = recitation;
+  const { id, grade, choices, counts, confirmed, interrupted, assistedAyahs, prompts } = recitation;
   const prompted = prompts.filter((word) => inPassage(grade.passage, word));
   const sawText = assistedAyahs.some(
     (ayah) => inPassage(grade.passage, ayah) && !prompted.some((word) => sameAyah(word, ayah)),
@@ -34,6 +35,14 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
         actions={[{ label: t('result.count'), onPress: () => attempt(library.confirm(id)) }]}
       />
     ),
+    confirmed && (
+      <Notice
+        key="counted"
+        icon="check"
+        message={t('result.counted')}
+        actions={[{ label: t('result.uncount'), onPress: () => attempt(library.unconfirm(id)) }]}
+      />
+    ),
     choices.stoppedOnPurpose && grade.stoppedEarly ? (
       <Notice
         key="shortened"
@@ -45,11 +54,26 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
       !grade.otherPassage && (
         <Notice
           key="stopped"
-          message={t('result.stoppedEarly')}
+          message={t(interrupted ? 'result.interrupted' : 'result.stoppedEarly')}
           actions={[{ label: t('result.stoppedOnPurpose'), onPress: () => setStopped(true) }]}
         />
       )
     ),
+    ...passagesOf(grade.outOfOrder).map((passage) => (
+      <Notice
+        key={`order ${formatPassage(passage)}`}
+        message={t('result.outOfOrder', { passage: passageName(passage) })}
+      />
+    )),
+    ...grade.added
+      .filter(({ markKeys }) => markKeys.some((key) => !choices.overrules?.[key]))
+      .map(({ after, source, markKeys }) => (
+        <Notice
+          key={markKeys[0]}
+          icon="plus"
+          message={t('result.added', { ayah: after.ayah, source: passageName(source) })}
+        />
+      )),
     ...[...new Set(grade.drifts.map(({ from }) => indexOfAyah(from)))].map((index) => (
       <DriftNotice key={index} from={ayahAt(index)} drifts={grade.drifts} />
     )),
@@ -57,7 +81,9 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
       <Notice key="prompted" icon="prompt" message={t('result.prompted', { number: prompted.length })} />
     ),
     sawText && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
-    grade.marks.some(({ endingWrong }) => endingWrong) && <Notice key="endings" message={t('result.endings')} />,
+    grade.marks.some(({ endingWrong, vowelWrong }) => endingWrong || vowelWrong) && (
+      <Notice key="endings" message={t('result.endings')} />
+    ),
     ...newMilestones.map((code) => (
       <Notice key={code} icon="progress" message={t('progress.newMilestone', { name: t(`milestones.${code}`) })} />
     )),

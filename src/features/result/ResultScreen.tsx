@@ -13,6 +13,7 @@ import { ResultActions } from './ResultActions';
 import { ResultNotices } from './ResultNotices';
 import { review, type Entry } from './review';
 import { ScoreCover } from './ScoreCover';
+import { UnsureButton } from './UnsureButton';
 import { useMarkedLooks } from './use-marked-looks';
 import { useWordPlayback } from './use-word-playback';
 import { WordPanel } from './WordPanel';
@@ -32,7 +33,7 @@ export function ResultScreen(props: ScreenProps<'Result'>) {
 function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { recitation: Recitation }) {
   const { grade, prompts } = recitation;
   const { passage } = grade;
-  const marks = useMemo(() => review(grade.marks, prompts), [grade.marks, prompts]);
+  const marks = useMemo(() => review(grade, prompts), [grade, prompts]);
   const ayahs = useMemo(() => passageAyahs(passage), [passage]);
   const { playWord, playAyah } = useWordPlayback(recitation.id);
 
@@ -70,6 +71,7 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
             onClose={() => setPanelOpen(false)}
           />
         )}
+        <UnsureButton unsure={marks.unsure} selected={selected} onListen={onTap} />
         <MistakeStepper marks={marks} selected={selected} onSelect={select} />
         <ResultActions grade={grade} queue={route.params.queue ?? []} compact={selected !== undefined} />
       </Dock>

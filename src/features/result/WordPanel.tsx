@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
+import type { JudgedMark } from '../../grading/types';
+import { passageName } from '../../i18n/format';
 import { ayahWords } from '../../quran';
 import type { Recitation } from '../../storage';
 import { IconButton, TextButton } from '../../ui/Button';
@@ -10,6 +12,7 @@ import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import { Sign } from '../mushaf/MarkSigns';
+import { Overrules } from './Overrules';
 import { verdictOf, type Entry } from './review';
 import { MARK_LOOKS } from './use-marked-looks';
 
@@ -27,27 +30,23 @@ export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, o
   const attempt = useAttempt();
   const playing = useAppSelector(({ player }) => player.word);
   const [comparing, setComparing] = useState(false);
-  const { mark } = entry;
+  const { mark, group, source } = entry;
   const { added } = mark;
   const verdict = verdictOf(entry);
   const sign = verdict === 'extra' ? verdict : MARK_LOOKS[verdict];
-  const mistake = mark.type !== 'ok' || mark.endingWrong;
 
-  function overrule() {
-    attempt(library.setChoices(id, { overrules: { [mark.markKey]: mark.overruled ? null : mistake } }));
-  }
-
-  function overruleLabel() {
-    if (mark.overruled) return t('result.undo');
-    if (!mistake) return t('result.reject');
-    return t(added ? 'result.acceptExtra' : 'result.accept');
+  function overrule(marks: JudgedMark[], wasRight: boolean | null) {
+    attempt(library.setChoices(id, { overrules: Object.fromEntries(marks.map(({ markKey }) => [markKey, wasRight])) }));
   }
 
   function detail() {
     if (playing) return t(`result.playing.${playing}`);
+    if (source) return t('result.addedFrom', { source: passageName(source) });
+    if (verdict === 'outOfOrder' || verdict === 'ending' || verdict === 'vowel' || verdict === 'unsure')
+      return t(`result.${verdict}Detail`);
+    if (verdict === 'missed' && group.length > 1) return t('result.wholeAyah', { ayah: mark.ayah });
     if (mark.heard && (added || (mark.type === 'wrong' && !mark.overruled)))
       return t('result.heard', { word: mark.heard });
-    if (verdict === 'ending') return t('result.endingDetail');
     return t('mushaf.ayah', { ayah: mark.ayah });
   }
 
@@ -79,7 +78,7 @@ export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, o
       <View style={[styles.row, styles.actions]}>
         <TextButton icon="sound" label={t('result.word')} spokenLabel={t('result.playWord')} onPress={onPlayWord} />
         <TextButton icon="play" label={t('result.ayah')} spokenLabel={t('result.playAyah')} onPress={onPlayAyah} />
-        <TextButton label={overruleLabel()} onPress={overrule} />
+        <Overrules entry={entry} onOverrule={overrule} />
       </View>
       {comparing && <LookAlikesSheet ayah={mark} onClose={() => setComparing(false)} />}
     </View>

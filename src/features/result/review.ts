@@ -1,5 +1,5 @@
-import type { JudgedMark } from '../../grading/types';
-import { wordKey, type AyahRef, type WordRef } from '../../quran';
+import { groupMistakes, type Graded, type JudgedMark } from '../../grading';
+import { indexOfAyah, wordKey, type AyahRef, type Passage, type WordRef } from '../../quran';
 
 export interface Entry {
   mark: JudgedMark;
@@ -7,43 +7,75 @@ export interface Entry {
   prompted: boolean;
   /** Its place among all the marks. */
   order: number;
+  /** The marks that make one mistake with it, or that were overruled beside it. It is one of them. */
+  group: JudgedMark[];
+  /** Where the text that was added comes from. */
+  source: Passage | undefined;
 }
 
-export type Verdict = 'ok' | 'wrong' | 'missed' | 'extra' | 'ending' | 'prompted' | 'corrected' | 'accepted';
+export type Verdict =
+  JudgedMark['type'] | 'outOfOrder' | 'ending' | 'vowel' | 'unsure' | 'prompted' | 'corrected' | 'accepted';
 
-export function verdictOf({ mark: { type, endingWrong, overruled, corrected }, prompted }: Entry): Verdict {
-  if (type !== 'ok') return type;
-  if (endingWrong) return 'ending';
+export function verdictOf({ mark, prompted }: Entry): Verdict {
+  if (mark.type !== 'ok') return mark.outOfOrder ? 'outOfOrder' : mark.type;
+  if (mark.endingWrong) return 'ending';
+  if (mark.vowelWrong) return 'vowel';
+  if (mark.unsure) return 'unsure';
   if (prompted) return 'prompted';
-  if (overruled) return 'accepted';
-  return corrected ? 'corrected' : 'ok';
+  if (mark.overruled) return 'accepted';
+  return mark.corrected ? 'corrected' : 'ok';
+}
+
+/** The app found fault with it, whether or not that lowers the score. */
+export const isFaulted = ({ type, endingWrong, vowelWrong }: JudgedMark) => type !== 'ok' || endingWrong || vowelWrong;
+
+/** By ayah, so that what was accepted with one tap can be taken back with one. */
+function groupAccepted(marks: readonly JudgedMark[]): JudgedMark[][] {
+  const groups = new Map<string, JudgedMark[]>();
+  for (const mark of marks.filter(({ overruled, type }) => overruled && type === 'ok')) {
+    const key = `${indexOfAyah(mark)} ${mark.added}`;
+    groups.set(key, [...(groups.get(key) ?? []), mark]);
+  }
+  return [...groups.values()];
 }
 
 const placeOf = ({ surah, ayah }: AyahRef, wordIndex: number) => `${surah}:${ayah}:${wordIndex}`;
 
 /** Arranges a take's marks for the page, and for stepping from mistake to mistake. */
-export function review(marks: readonly JudgedMark[], prompts: readonly WordRef[] = []) {
+export function review({ marks, added }: Pick<Graded, 'marks' | 'added'>, prompts: readonly WordRef[] = []) {
   const promptKeys = new Set(prompts.map(wordKey));
+  const groups = [...groupMistakes({ marks, added }), ...groupAccepted(marks)];
+  const groupOf = new Map(groups.flatMap((group) => group.map((mark) => [mark, group] as const)));
+  const sourceOf = new Map(added.flatMap(({ markKeys, source }) => markKeys.map((key) => [key, source] as const)));
   const places = new Map<string, Entry[]>();
   const entries = marks.map((mark, order) => {
     const place = placeOf(mark, mark.wordIndex);
     const here = places.get(place) ?? [];
-    const entry = { mark, order, prompted: !mark.added && promptKeys.has(wordKey(mark)) };
+    const entry: Entry = {
+      mark,
+      order,
+      prompted: !mark.added && promptKeys.has(wordKey(mark)),
+      group: groupOf.get(mark) ?? [mark],
+      source: sourceOf.get(mark.markKey),
+    };
     places.set(place, [...here, entry]);
     return entry;
   });
-  const mistakes = entries.filter(({ mark, prompted }) => mark.type !== 'ok' || mark.endingWrong || prompted);
+  const mistakes = entries.filter(({ mark, group, prompted }) => (isFaulted(mark) ? mark === group[0] : prompted));
   const at = (ayah: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
 
   return {
-    /** With the wrong endings and the prompts. */
+    entries,
+    /** The first word of each, with the wrong vowels and the prompts. */
     mistakes,
+    unsure: entries.filter((entry) => verdictOf(entry) === 'unsure'),
     find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
     word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ mark }) => !mark.added),
     addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ mark }) => mark.added),
     /** Both go round at the ends. */
     next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
-    previous: (from?: Entry) => mistakes.findLast(({ order }) => order < (from?.order ?? 0)) ?? mistakes.at(-1),
+    previous: (from?: Entry) =>
+      mistakes.findLast(({ order, group }) => order < (from?.order ?? 0) && group !== from?.group) ?? mistakes.at(-1),
   };
 }
 

@@ -6,7 +6,9 @@ import { verdictOf, type Entry, type Review, type Verdict } from './review';
 
 export const MARK_LOOKS: Partial<Record<Verdict, MarkLook>> = {
   wrong: 'wrong',
+  outOfOrder: 'wrong',
   missed: 'missed',
+  unsure: 'unsure',
   prompted: 'prompted',
   corrected: 'corrected',
   accepted: 'corrected',
@@ -50,7 +52,10 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
           label: t('marks.spoken', { mark: t(`marks.${verdictOf(first)}`), word }),
           dismissed: standing.length === 0,
           selected: current >= 0,
-          onPress: () => onTap(current < 0 ? first : (added[(current + 1) % added.length] ?? first)),
+          onPress: () =>
+            onTap(
+              (current < 0 ? undefined : added.slice(current).find(({ group }) => group !== selected?.group)) ?? first,
+            ),
         };
       }
 
@@ -58,7 +63,7 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
       return {
         mark: MARK_LOOKS[verdict],
         prompted: entry.prompted,
-        endingWrong: entry.mark.endingWrong,
+        endingWrong: entry.mark.endingWrong || entry.mark.vowelWrong,
         selected: entry === selected,
         label: verdict === 'ok' ? undefined : t('marks.spoken', { mark: t(`marks.${verdict}`), word: item.text }),
         ...gestures,

@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useToast } from '../../app/state/hooks';
 import type { Entry } from './review';
 
+/** Added text has no word of the reciter's to go with it, and is played as one stretch. */
+const spanOf = ({ mark, group }: Entry): Entry['mark'] =>
+  mark.added ? { ...mark, type: 'extra', segStartMs: group[0]!.segStartMs, segEndMs: group.at(-1)!.segEndMs } : mark;
+
 export function useWordPlayback(recitationId: string) {
   const { t } = useTranslation();
   const { wordPlayer } = useServices();
@@ -12,8 +16,8 @@ export function useWordPlayback(recitationId: string) {
   useFocusEffect(useCallback(() => () => wordPlayer.stop(), [wordPlayer]));
 
   const playWord = useCallback(
-    ({ mark }: Entry) =>
-      void wordPlayer.playWord(recitationId, mark.added ? { ...mark, type: 'extra' } : mark).then((played) => {
+    (entry: Entry) =>
+      void wordPlayer.playWord(recitationId, spanOf(entry)).then((played) => {
         if (played?.own === 'missing') show(t('result.noOwnAudio'), true);
         else if (played?.reference === 'unavailable') show(t('result.noReference'), true);
       }),

@@ -40,7 +40,15 @@ export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Gr
   const score = (100 * marks.filter(({ type }) => type === 'ok').length) / marks.length;
   // A real result marks the first word too, which shows that the first ayah was said from its start.
   const opening = { ...start, wordIndex: 1, markKey: 'opening', type: 'ok' };
-  return { status: 'graded', passage, score, clarityLevel, otherPassage, marks: [opening, ...marks] } as Grade;
+  return {
+    status: 'graded',
+    passage,
+    score,
+    clarityLevel,
+    otherPassage,
+    added: [],
+    marks: [opening, ...marks],
+  } as Grade;
 }
 
 /** A phone's storage on real SQLite and real files, with a clock that the test sets. */
