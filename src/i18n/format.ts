@@ -1,7 +1,27 @@
 import { getLocales } from 'expo-localization';
-import { countAyahs, divisionOf, getSurah, inIndonesian, type AyahRef, type Division, type Passage } from '../quran';
+import {
+  countAyahs,
+  divisionOf,
+  getSurah,
+  inIndonesian,
+  isPagePart,
+  MADINAH,
+  oneOf,
+  paraName,
+  passageBetween,
+  placeOnPage,
+  rukuInSurah,
+  RUKUS,
+  unitsOf,
+  withoutBasmalaCounted,
+  type AyahRef,
+  type Division,
+  type Mushaf,
+  type PagePart,
+  type Passage,
+} from '../quran';
 import { currentLanguage, i18n } from '.';
-import { codeOf } from './languages';
+import { codeOf, WRITING } from './languages';
 import { inDigitsOf, numberIn } from './numbers';
 
 const { t } = i18n;
@@ -105,8 +125,26 @@ export function surahDetail(surah: number): string {
   return meaning ? pair(meaning, length) : length;
 }
 
-export function passageName({ start, end }: Passage): string {
-  const point = ({ surah, ayah }: AyahRef) => t('passage.ayah', { surah: surahName(surah), ayah });
+let countsBasmala = true;
+
+/** Like the digits, al-Fatiha's numbering is a way of writing that every name follows. */
+export function numberAyahsAs(mushaf: Mushaf): void {
+  countsBasmala = mushaf.countsBasmala;
+}
+
+const asNumbered = (passage: Passage) => (countsBasmala ? passage : withoutBasmalaCounted(passage));
+
+/** As the chosen mushaf numbers it: mostly one number, but `6–7` or `basmala` in an IndoPak al-Fatiha. */
+export function ayahNumber(ayah: AyahRef): string {
+  const { start, end } = asNumbered(passageBetween(ayah));
+  if (start.ayah === 0) return t('passage.basmala');
+  return start.ayah === end.ayah ? number(start.ayah) : `${number(start.ayah)}–${number(end.ayah)}`;
+}
+
+export function passageName(passage: Passage): string {
+  const { start, end } = asNumbered(passage);
+  const point = ({ surah, ayah }: AyahRef) =>
+    t('passage.ayah', { surah: surahName(surah), ayah: ayah || t('passage.basmala') });
   if (start.surah !== end.surah) {
     const wholeSurahs = start.ayah === 1 && end.ayah === getSurah(end.surah).ayahCount;
     const name = wholeSurahs ? ({ surah }: AyahRef) => surahName(surah) : point;
@@ -117,22 +155,48 @@ export function passageName({ start, end }: Passage): string {
     : t('passage.range', { surah: surahName(start.surah), from: start.ayah, to: end.ayah });
 }
 
-export function divisionName({ unit, first, last }: Division): string {
-  if (first !== last) return t(`passage.several.${unit}`, { first, last });
-  if (unit !== 'quarter') return t(`passage.single.${unit}`, { number: first });
+export const paraTitle = (para: number) =>
+  paraName(para, WRITING[currentLanguage()].direction === 'rtl' ? 'arabic' : 'latin');
+
+/** A unit that people count within a larger one: the name of that, and its place in it. */
+function placeWithin(unit: 'paraQuarter' | 'ruku' | PagePart, part: number, mushaf: Mushaf) {
+  if (unit === 'ruku') return { whole: surahName(RUKUS.passage(part).start.surah), place: rukuInSurah(part) };
+  if (unit === 'paraQuarter')
+    return { whole: divisionName(oneOf('para', Math.ceil(part / 4)), mushaf), place: ((part - 1) % 4) + 1 };
+  const { page, place } = placeOnPage(unit, part, mushaf);
+  return { whole: t('passage.single.page', { number: page }), place };
+}
+
+export function divisionName({ unit, first, last }: Division, mushaf = MADINAH): string {
+  if (unit === 'paraQuarter' || unit === 'ruku' || isPagePart(unit)) {
+    const [from, to] = [placeWithin(unit, first, mushaf), placeWithin(unit, last, mushaf)];
+    const name = ({ whole, place }: typeof from) => t(`passage.single.${unit}`, { whole, number: place });
+    if (first === last) return name(from);
+    if (from.whole !== to.whole) return t('passage.across', { from: name(from), to: name(to) });
+    return t(`passage.several.${unit}`, { whole: from.whole, first: from.place, last: to.place });
+  }
+  // In a mushaf of paras the two are one thing, which Arabic calls a juz.
+  const isOwnPart = mushaf.style.parts === 'para' && (unit === 'juz' || unit === 'para');
+  const called = isOwnPart ? (currentLanguage() === 'ar' ? 'juz' : 'para') : unit;
+  if (first !== last) return t(`passage.several.${called}`, { first, last });
+  if (called !== 'quarter') return t(`passage.single.${called}`, { number: first });
   return t('passage.single.quarter', { hizb: Math.ceil(first / 4), quarter: ((first - 1) % 4) + 1 });
 }
 
+/** The juz, or the para, that holds an ayah. */
+export const juzName = ({ surah, ayah }: AyahRef, mushaf: Mushaf): string =>
+  divisionName(oneOf('juz', unitsOf(mushaf).juz.holding(surah, ayah)), mushaf);
+
 /** As people would say it: a surah, a juz or some pages where it is exactly that. */
-export function spanName(passage: Passage): string {
+export function spanName(passage: Passage, mushaf = MADINAH): string {
   const { surah, ayah } = passage.start;
   if (ayah === 1 && passage.end.surah === surah && passage.end.ayah === getSurah(surah).ayahCount)
     return surahName(surah);
-  const division = divisionOf(passage);
-  return division ? divisionName(division) : passageName(passage);
+  const division = divisionOf(passage, mushaf);
+  return division ? divisionName(division, mushaf) : passageName(passage);
 }
 
 export const passageLength = (passage: Passage) => t('units.ayahs', { count: countAyahs(passage) });
 
 export const ayahName = ({ surah, ayah }: AyahRef) =>
-  t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah });
+  t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah: ayahNumber({ surah, ayah }) });

@@ -38,7 +38,7 @@ export async function continueDownload(tools: DownloadTools, download: Download)
     await fetchNextRange(tools, download, done);
     const before = done;
     done = await sizeOnDisk();
-    if (done === before) throw new Failure('server', 'The media server sent something other than the model.');
+    if (done === before) throw new Failure('server', 'The media server sent something other than the file.');
     download.onProgress(done);
   }
 }

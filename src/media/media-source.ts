@@ -1,12 +1,15 @@
 import { Failure } from '../platform/failure';
 import type { AyahRef } from '../quran';
-import { parseManifest, type Manifest, type ModelEntry } from './manifest';
+import { parseManifest, type FileEntry, type Manifest, type ModelEntry } from './manifest';
+import { parsePackManifest, type PackEntry } from './pack-manifest';
 import { DEFAULT_RECITER, type ReciterId } from './reciters';
 
 /** Everything that the app ever asks of the network. */
 export interface MediaSource {
   getManifest(signal: AbortSignal): Promise<Manifest>;
   modelUrl(model: ModelEntry): string;
+  getPacks(signal: AbortSignal): Promise<PackEntry[]>;
+  packUrl(pack: PackEntry): string;
   ayahAudioUrl(ayah: AyahRef, reciter?: ReciterId): string;
   /** The JSON that `parseWordTimes` reads. */
   wordTimesUrl(ayah: AyahRef, reciter?: ReciterId): string;
@@ -44,20 +47,24 @@ export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: number, recit
 
 export function httpMediaSource(baseUrl: string): MediaSource {
   const base = baseUrl.replace(/\/*$/, '/');
-  const manifestUrl = `${base}models/manifest.json`;
+  const [modelManifest, packManifest] = [`${base}models/manifest.json`, `${base}packs/manifest.json`];
+  async function getJson(url: string, signal: AbortSignal): Promise<unknown> {
+    const response = await fetch(url, { signal, cache: 'no-cache', credentials: 'omit' });
+    if (!response.ok) throw new HttpFailure(response.status);
+    return response.json();
+  }
+  function urlOf(entry: FileEntry, manifestUrl: string): string {
+    const url = new URL(entry.url, manifestUrl);
+    if (url.protocol !== 'https:' && url.protocol !== new URL(base).protocol) {
+      throw new Failure('server', `The manifest gives an address that is not secure: ${entry.url}`);
+    }
+    return url.href;
+  }
   return {
-    async getManifest(signal) {
-      const response = await fetch(manifestUrl, { signal, cache: 'no-cache', credentials: 'omit' });
-      if (!response.ok) throw new HttpFailure(response.status);
-      return parseManifest(await response.json());
-    },
-    modelUrl(model) {
-      const url = new URL(model.url, manifestUrl);
-      if (url.protocol !== 'https:' && url.protocol !== new URL(base).protocol) {
-        throw new Failure('server', `The manifest gives an address that is not secure: ${model.url}`);
-      }
-      return url.href;
-    },
+    getManifest: (signal) => getJson(modelManifest, signal).then(parseManifest),
+    modelUrl: (model) => urlOf(model, modelManifest),
+    getPacks: (signal) => getJson(packManifest, signal).then(parsePackManifest),
+    packUrl: (pack) => urlOf(pack, packManifest),
     ayahAudioUrl: (ayah, reciter) => base + ayahAudioPath(ayah, reciter),
     wordTimesUrl: (ayah, reciter) => base + wordTimesPath(ayah, reciter),
     wordAudioUrl: (ayah, wordIndex, reciter) => base + wordAudioPath(ayah, wordIndex, reciter),

@@ -8,7 +8,7 @@ import { FakeDevice, until } from '../../test/platform/support/device';
 import { Disk, sha256 } from '../../test/platform/support/disk';
 import { listen } from '../../test/support/server';
 import { rangeFetcher } from '../platform/fetch-range.web';
-import { httpMediaSource, Models, PATIENCE, type ModelRecord, type ModelStatus } from '.';
+import { httpMediaSource, Models, PATIENCE, type DownloadRecord, type DownloadStatus } from '.';
 import { parseManifest } from './manifest';
 
 const MB = 2 ** 20;
@@ -39,11 +39,11 @@ async function setUp(t: TestContext, stallMs = 5000) {
     canLoad: true,
     /** The first byte of each request for the model. */
     asked: [] as number[],
-    statuses: [] as ModelStatus[],
+    statuses: [] as DownloadStatus[],
     disk: new Disk(),
     device: new FakeDevice(),
     models: undefined as unknown as Models,
-    records: {} as Record<string, ModelRecord>,
+    records: {} as Record<string, DownloadRecord>,
     async start() {
       world.models = await Models.open({
         source: httpMediaSource(server.url),

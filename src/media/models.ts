@@ -1,20 +1,38 @@
 import { Emitter } from '../platform/emitter';
-import { Failure } from '../platform/failure';
 import type { FileName } from '../platform/types';
+import { DownloadSlot, type DownloadRecord, type DownloadStatus, type SlotTools } from './download-slot';
 import { MODEL_KINDS, type Manifest, type ModelKind } from './manifest';
-import { ModelSlot, type ModelStatus, type ModelTools } from './model-slot';
-import { unlessStalled } from './patience';
+import type { MediaSource } from './media-source';
+import { unlessOffline, unlessStalled } from './patience';
+
+export interface ModelTools extends SlotTools {
+  source: MediaSource;
+  records: {
+    load(kind: ModelKind): Promise<DownloadRecord>;
+    save(kind: ModelKind, record: DownloadRecord): Promise<void>;
+  };
+  /** Rejects if this version of the app cannot run the file. */
+  tryModel(kind: ModelKind, file: FileName): Promise<void>;
+}
 
 /** The recognition models on this device, and their downloads. */
 export class Models {
-  private readonly changes = new Emitter<[ModelKind, ModelStatus]>();
-  private readonly slots: Record<ModelKind, ModelSlot>;
+  private readonly changes = new Emitter<[ModelKind, DownloadStatus]>();
+  private readonly slots: Record<ModelKind, DownloadSlot>;
   readonly subscribe = this.changes.subscribe;
 
   private constructor(private readonly tools: ModelTools) {
     const slot = (kind: ModelKind) =>
-      new ModelSlot(kind, tools, {
-        fetchManifest: (signal) => this.fetchManifest(signal),
+      new DownloadSlot(tools, {
+        folder: 'models',
+        name: kind,
+        extension: 'onnx',
+        load: () => tools.records.load(kind),
+        save: (record) => tools.records.save(kind, record),
+        fetchEntry: async (signal) => (await this.fetchManifest(signal))[kind],
+        urlOf: (entry) => tools.source.modelUrl(entry),
+        tryFile: (file) => tools.tryModel(kind, file),
+        unusable: 'model-damaged',
         onChange: () => this.changes.emit(kind, this.status(kind)),
       });
     this.slots = { words: slot('words'), endings: slot('endings') };
@@ -31,7 +49,7 @@ export class Models {
     return models;
   }
 
-  status(kind: ModelKind): ModelStatus {
+  status(kind: ModelKind): DownloadStatus {
     return this.slots[kind].status;
   }
 
@@ -41,12 +59,7 @@ export class Models {
 
   /** Asks the server which models it offers. */
   async refresh(): Promise<void> {
-    try {
-      await this.fetchManifest(new AbortController().signal);
-    } catch (error) {
-      if (await this.tools.device.isOnline()) throw error;
-      throw new Failure('offline', 'There is no internet connection.', error);
-    }
+    await unlessOffline(this.tools.device, this.fetchManifest(new AbortController().signal));
   }
 
   /** Starts, resumes, retries or updates. Never rejects: the status tells how it went. */

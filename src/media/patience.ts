@@ -1,4 +1,5 @@
 import { Failure } from '../platform/failure';
+import type { Device } from '../platform/types';
 import { HttpFailure } from './media-source';
 
 export interface Patience {
@@ -36,6 +37,16 @@ export async function unlessStalled<T>(
     clearTimeout(timer);
     cancelled.removeEventListener('abort', abort);
     abort();
+  }
+}
+
+/** A request that fails while there is no connection fails for that reason. */
+export async function unlessOffline<T>(device: Pick<Device, 'isOnline'>, request: Promise<T>): Promise<T> {
+  try {
+    return await request;
+  } catch (error) {
+    if (await device.isOnline()) throw error;
+    throw new Failure('offline', 'There is no internet connection.', error);
   }
 }
 

@@ -9,6 +9,7 @@ export type FailureCode =
   | 'model-missing'
   | 'model-damaged'
   | 'endings-unusable'
+  | 'pack-unusable'
   | 'microphone-denied'
   | 'microphone-unavailable'
   | 'audio-missing'

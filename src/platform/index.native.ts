@@ -5,6 +5,7 @@ import { device } from './device.native';
 import { exchange } from './exchange.native';
 import { fetchRange } from './fetch-range.native';
 import { files, prepareFolders } from './files.native';
+import { loadFont } from './font.native';
 import { toHex } from './hex';
 import { nativeMediaUrl } from './media-url';
 import { microphone } from './microphone.native';
@@ -28,6 +29,7 @@ export async function openPlatform(): Promise<Platform> {
     deleteDatabase,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource).then(toHex),
     openModel,
+    loadFont,
     newId: randomUUID,
   };
 }

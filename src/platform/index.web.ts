@@ -3,6 +3,7 @@ import { device } from './device.web';
 import { exchange } from './exchange.web';
 import { rangeFetcher } from './fetch-range.web';
 import { openFiles } from './files.web';
+import { loadFont } from './font.web';
 import { toHex } from './hex';
 import { microphone } from './microphone.web';
 import { openModel } from './model.web';
@@ -28,6 +29,7 @@ export async function openPlatform(): Promise<Platform> {
     deleteDatabase,
     sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes as BufferSource).then(toHex),
     openModel,
+    loadFont,
     newId: () => crypto.randomUUID(),
   };
 }

@@ -1,7 +1,7 @@
 import type { ModelSession } from '../recognition';
 import type { Unsubscribe } from './emitter';
 
-export const FOLDERS = ['models', 'recordings', 'outbox', 'reference'] as const;
+export const FOLDERS = ['models', 'packs', 'recordings', 'outbox', 'reference'] as const;
 export type Folder = (typeof FOLDERS)[number];
 /** Relative, because iOS moves an app's container when the app is updated. */
 export type FileName = `${Folder}/${string}`;
@@ -137,5 +137,7 @@ export interface Platform {
   /** In lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;
   openModel(file: FileName): Promise<ModelSession>;
+  /** Makes a font file's face usable under this family's name, until the app closes. */
+  loadFont(family: string, bytes: Uint8Array): Promise<void>;
   newId(): string;
 }

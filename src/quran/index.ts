@@ -1,6 +1,13 @@
 export * from './divisions';
 export { inIndonesian } from './indonesian-names';
 export * from './layout';
+export * from './madinah';
+export * from './margin';
+export * from './mushaf';
+export * from './numbering';
+export * from './page';
+export { paraName, searchParas } from './para-names';
+export * from './paras';
 export * from './parse-passage';
 export * from './passage';
 export { searchSurahs } from './search';
@@ -8,9 +15,13 @@ export { ayahAt, ayahCount, ayahIndex, getSurah, hasBasmala, isAyah, SURAHS, TOT
 export type { AyahRef, Surah } from './surahs';
 export * from './spans';
 export * from './text';
+export * from './text-search';
+export * from './translation';
+export { transliterate } from './transliteration';
 export { parseNumber } from './typed';
+export * from './units';
 export * from './word-ref';
-export { ayahMarker } from './words';
+export { ayahMarker, rightToLeft } from './words';
 export * from './pronunciation';
 export * from './similar';
 export * from './similar-ayahs';

@@ -26,3 +26,6 @@ export const PARA_QUARTERS = partsStartingAt(quarterStarts);
 export const RUKUS = partsStartingAt(
   SURAHS.flatMap(({ number }) => [0, ...(RUKU_ENDS[number] ?? [])].map((end) => ayahIndex(number, end + 1))),
 );
+
+/** A ruku's number within its surah, from its number in the Quran. */
+export const rukuInSurah = (ruku: number): number => ruku - RUKUS.holding(RUKUS.passage(ruku).start.surah, 1) + 1;

@@ -5,6 +5,7 @@ import {
   ayahWords,
   divisionOf,
   formatPassage,
+  MADINAH,
   parsePassage,
   passageAt,
   passageAyahs,
@@ -13,14 +14,14 @@ import {
   rangeOf,
   splitPassage,
   TOTAL_AYAHS,
-  UNITS,
+  unitsOf,
 } from '.';
 
 const span = (typed: string) => parsePassage(typed, Infinity);
 const parts = (typed: string) => splitPassage(span(typed)).map(formatPassage);
 
 test('each unit covers the Quran once, in order', () => {
-  for (const { count, passage } of Object.values(UNITS)) {
+  for (const { count, passage } of Object.values(unitsOf(MADINAH))) {
     let next = 0;
     for (let number = 1; number <= count; number++) {
       const { startIndex, endIndex } = rangeOf(passage(number));
@@ -32,9 +33,9 @@ test('each unit covers the Quran once, in order', () => {
 });
 
 test('a passage is measured in the largest unit that fits it', () => {
-  assert.deepEqual(divisionOf(span('67-77')), { unit: 'juz', first: 29, last: 29 });
-  assert.deepEqual(divisionOf(span('3:1-22')), { unit: 'page', first: 50, last: 52 });
-  assert.equal(divisionOf(span('2:255')), null);
+  assert.deepEqual(divisionOf(span('67-77'), MADINAH), { unit: 'juz', first: 29, last: 29 });
+  assert.deepEqual(divisionOf(span('3:1-22'), MADINAH), { unit: 'page', first: 50, last: 52 });
+  assert.equal(divisionOf(span('2:255'), MADINAH), null);
 });
 
 test('a long span is cut at the ends of surahs, or else of pages', () => {

@@ -1,61 +1,16 @@
-import {
-  hizbOf,
-  hizbPassage,
-  hizbQuarterOf,
-  HIZB_COUNT,
-  JUZ_COUNT,
-  juzOf,
-  juzPassage,
-  QUARTER_COUNT,
-  quarterPassage,
-} from './divisions';
-import { PAGE_COUNT, pageOf, pagePassage } from './layout';
-import { PARAS } from './paras';
+import { MADINAH } from './madinah';
+import type { Mushaf } from './mushaf';
 import {
   indexOfAyah,
   MAX_PASSAGE_AYAHS,
   MAX_RECORDING_SECONDS,
   passageAt,
   rangeOf,
-  sameAyah,
   type IndexRange,
   type Passage,
 } from './passage';
 import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
 import { ayahWords } from './text';
-
-/** The ways in which the mushaf is divided, largest first. */
-export const UNITS = {
-  juz: { count: JUZ_COUNT, holding: juzOf, passage: juzPassage },
-  para: PARAS,
-  hizb: { count: HIZB_COUNT, holding: hizbOf, passage: hizbPassage },
-  quarter: { count: QUARTER_COUNT, holding: hizbQuarterOf, passage: quarterPassage },
-  page: { count: PAGE_COUNT, holding: pageOf, passage: pagePassage },
-};
-export type Unit = keyof typeof UNITS;
-
-/** Whole units, from `first` to `last`. */
-export interface Division {
-  unit: Unit;
-  first: number;
-  last: number;
-}
-
-export const divisionPassage = ({ unit, first, last }: Division): Passage => ({
-  start: UNITS[unit].passage(first).start,
-  end: UNITS[unit].passage(last).end,
-});
-
-/** The passage in the largest unit that measures it exactly, if any does. */
-export function divisionOf({ start, end }: Passage): Division | null {
-  for (const unit of Object.keys(UNITS) as Unit[]) {
-    const { holding } = UNITS[unit];
-    const division = { unit, first: holding(start.surah, start.ayah), last: holding(end.surah, end.ayah) };
-    const whole = divisionPassage(division);
-    if (sameAyah(whole.start, start) && sameAyah(whole.end, end)) return division;
-  }
-  return null;
-}
 
 const wordCounts = new Uint8Array(TOTAL_AYAHS);
 
@@ -85,28 +40,29 @@ export function startOf({ startIndex, endIndex }: IndexRange, maxWords: number):
 }
 
 /** Where people stop: at the end of a surah, or else of a page, unless that leaves only a scrap. */
-function naturalEnd({ startIndex, endIndex }: IndexRange): number {
+function naturalEnd({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): number {
   const { surah, ayah } = ayahAt(endIndex + 1);
-  const ends = [ayahIndex(surah, 1) - 1, indexOfAyah(pagePassage(pageOf(surah, ayah)).start) - 1];
+  const ends = [ayahIndex(surah, 1) - 1, indexOfAyah(mushaf.pagePassage(mushaf.pageOf({ surah, ayah })).start) - 1];
   return ends.find((end) => end >= startIndex + (endIndex - startIndex) / 4) ?? endIndex;
 }
 
 /** Cuts a range into parts that each fit one recording: 50 ayahs, and 15 minutes at a slow pace. */
-export function splitRange({ startIndex, endIndex }: IndexRange): IndexRange[] {
+export function splitRange({ startIndex, endIndex }: IndexRange, mushaf = MADINAH): IndexRange[] {
   const parts: IndexRange[] = [];
   for (let next = startIndex; next <= endIndex;) {
     const part = startOf(
       { startIndex: next, endIndex: Math.min(endIndex, next + MAX_PASSAGE_AYAHS - 1) },
       MAX_PASSAGE_WORDS,
     );
-    if (part.endIndex < endIndex) part.endIndex = naturalEnd(part);
+    if (part.endIndex < endIndex) part.endIndex = naturalEnd(part, mushaf);
     parts.push(part);
     next = part.endIndex + 1;
   }
   return parts;
 }
 
-export const splitPassage = (span: Passage): Passage[] => splitRange(rangeOf(span)).map(passageAt);
+export const splitPassage = (span: Passage, mushaf = MADINAH): Passage[] =>
+  splitRange(rangeOf(span), mushaf).map(passageAt);
 
 /** Joins each ayah to the one before it in the list, where it is the next of the same surah. */
 export function runsOf(ayahs: readonly AyahRef[]): IndexRange[] {
@@ -121,4 +77,7 @@ export function runsOf(ayahs: readonly AyahRef[]): IndexRange[] {
 }
 
 /** Groups ayahs into unbroken passages within a surah, each of which fits one recording. */
-export const passagesOf = (ayahs: readonly AyahRef[]): Passage[] => runsOf(ayahs).flatMap(splitRange).map(passageAt);
+export const passagesOf = (ayahs: readonly AyahRef[], mushaf = MADINAH): Passage[] =>
+  runsOf(ayahs)
+    .flatMap((run) => splitRange(run, mushaf))
+    .map(passageAt);

@@ -8,7 +8,7 @@ const FIRST_TESTS_SHARE = 0.4;
 
 /** Gives each ayah the day of its first test: whole passages in the order of the mushaf, from today on. */
 export function spreadKnown(ayahs: readonly AyahRef[], today: Day, minutes: number, pace: number): KnownAyah[] {
-  const passages = runsOf(ayahs).flatMap(splitRange);
+  const passages = runsOf(ayahs).flatMap((run) => splitRange(run));
   const allWords = passages.reduce((sum, passage) => sum + wordsIn(passage), 0);
   const wordsADay = Math.max((minutes * 60 * FIRST_TESTS_SHARE) / pace, allWords / LONGEST_SPREAD_DAYS);
   const known: KnownAyah[] = [];

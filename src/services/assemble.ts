@@ -1,10 +1,11 @@
 import { grade } from '../grading';
-import { httpMediaSource, Models, PATIENCE, type ModelRecord } from '../media';
+import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
 import type { Device, Exchange, Platform } from '../platform/types';
 import { KeptAudio, ListenQueue, Speaker, WordPlayer } from '../playback';
 import { Recorder } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
+import { ChosenTexts } from './chosen-texts';
 import { Outbox } from './outbox';
 import { Reminders } from './reminders';
 import { runSelfCheck, type SelfCheckRequest } from './self-check';
@@ -17,6 +18,8 @@ export interface Services {
   outbox: Outbox;
   exchange: Exchange;
   models: Models;
+  packs: Packs;
+  texts: ChosenTexts;
   recorder: Recorder;
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
@@ -37,15 +40,20 @@ export async function assembleServices(platform: Platform): Promise<Services> {
   // Only space is lost if this fails.
   await outbox.empty().catch(() => undefined);
 
-  const models = await Models.open({
-    source,
-    files,
-    fetchRange,
-    device,
-    newId,
-    patience: PATIENCE,
+  const downloading = { source, files, fetchRange, device, newId, patience: PATIENCE };
+  const packs = await Packs.open({
+    ...downloading,
     records: {
-      load: async (kind) => (await household.readState<ModelRecord>(`${kind}-model`)) ?? {},
+      load: async () => (await household.readState<PackRecords>('packs')) ?? {},
+      save: (records) => household.writeState('packs', records),
+    },
+  });
+  const texts = await ChosenTexts.open(library, packs, platform.loadFont);
+
+  const models = await Models.open({
+    ...downloading,
+    records: {
+      load: async (kind) => (await household.readState<DownloadRecord>(`${kind}-model`)) ?? {},
       save: (kind, record) => household.writeState(`${kind}-model`, record),
     },
     async tryModel(kind, file) {
@@ -62,6 +70,8 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     outbox,
     exchange: platform.exchange,
     models,
+    packs,
+    texts,
     recorder: new Recorder({
       engine: createEngine(models, openModel, () => library.settings),
       takes: library.takes,

@@ -1,4 +1,5 @@
 import type { Mode } from '../grading/types';
+import { MADINAH } from '../quran';
 import type { Goal } from '../revision';
 import type { Db } from './schema';
 
@@ -21,6 +22,19 @@ export interface Settings {
   listenGap: boolean;
   planMinutes: number;
   goal: Goal | null;
+  /** The id of a pack, or of the bundled mushaf. */
+  mushaf: string;
+  /** Numbers al-Fatiha's basmala as ayah 1 even where the print does not. */
+  countBasmala: boolean;
+  /** Above 1, the text is this much larger than the print's, and its lines are broken afresh. */
+  textScale: number;
+  /** The id of a pack, or empty for none. */
+  translation: string;
+  transliteration: boolean;
+  /** The `wordKey` of the first word on the page that the reader last showed. */
+  readerPlace: number;
+  readerShowsMeaning: boolean;
+  readerShowsWeakWords: boolean;
   theme: 'system' | 'light' | 'dark';
   language: 'system' | 'en' | 'ar' | 'ur' | 'id';
   /** The user has read that the app can be wrong and does not replace a teacher. */
@@ -42,6 +56,14 @@ export const DEFAULT_SETTINGS: Settings = {
   listenGap: false,
   planMinutes: 20,
   goal: null,
+  mushaf: MADINAH.id,
+  countBasmala: false,
+  textScale: 1,
+  translation: '',
+  transliteration: false,
+  readerPlace: 1,
+  readerShowsMeaning: false,
+  readerShowsWeakWords: false,
   theme: 'system',
   language: 'system',
   noticeAccepted: false,

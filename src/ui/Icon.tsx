@@ -1,8 +1,10 @@
 // One import an icon: Metro would bundle the whole set from the package's index.
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -58,6 +60,7 @@ const ICONS = {
   back: ArrowLeft,
   bell: Bell,
   book: BookOpen,
+  bookmark: Bookmark,
   calendar: Calendar,
   check: Check,
   clock: Clock,
@@ -101,6 +104,7 @@ const ICONS = {
   stop: Square,
   table: Table,
   teacher: Users,
+  textSize: ALargeSmall,
   today: Sunrise,
   voice: AudioLines,
   unsure: CircleQuestionMark,

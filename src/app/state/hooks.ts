@@ -1,4 +1,4 @@
-import { createContext, use, useCallback } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { failureCode } from '../../platform/failure';
@@ -17,6 +17,14 @@ export function useServices(): Services {
   if (!services) throw new Error('The services are not open yet');
   return services;
 }
+
+/** The current profile's mushaf and translation. */
+export function useTexts() {
+  const { texts } = useServices();
+  return useSyncExternalStore(texts.subscribe, () => texts.current);
+}
+
+export const useMushaf = () => useTexts().mushaf;
 
 export function useToast() {
   const dispatch = useAppDispatch();

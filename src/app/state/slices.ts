@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ModelKind, ModelStatus } from '../../media';
+import type { ModelKind, DownloadStatus } from '../../media';
 import { NOT_LISTENING, type ListenState } from '../../playback';
 import { passageAyahs, wholeSurah, type AyahRef } from '../../quran';
 import { DEFAULT_SETTINGS, type Profile, type Settings } from '../../storage';
@@ -16,7 +16,7 @@ export const household = createSlice({
   reducers: { changed: (_, { payload }: PayloadAction<{ profiles: Profile[]; current: Profile }>) => payload },
 });
 
-const absent: ModelStatus = {
+const absent: DownloadStatus = {
   state: 'absent',
   installed: null,
   offered: null,
@@ -30,7 +30,7 @@ export const downloads = createSlice({
   name: 'downloads',
   initialState: { words: absent, endings: absent },
   reducers: {
-    changed(state, { payload }: PayloadAction<{ kind: ModelKind; status: ModelStatus }>) {
+    changed(state, { payload }: PayloadAction<{ kind: ModelKind; status: DownloadStatus }>) {
       state[payload.kind] = payload.status;
     },
   },

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fileSize, timeLeft } from '../../i18n/format';
-import type { ModelKind, ModelStatus } from '../../media';
+import type { ModelKind, DownloadStatus } from '../../media';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
-export function DownloadProgress({ kind, status }: { kind: ModelKind; status: ModelStatus }) {
+export function DownloadProgress({ kind, status }: { kind: ModelKind; status: DownloadStatus }) {
   const { t } = useTranslation();
   const { state, offered, bytesDone, secondsLeft, failure } = status;
   const offline = failure === 'offline';

@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMushaf } from '../../app/state/hooks';
 import { ayahName, pair } from '../../i18n/format';
-import { ayahMarker, ayahWords, differenceBetween, type AyahRef } from '../../quran';
+import { differenceBetween, lastWordOf, type AyahRef, type LineItem } from '../../quran';
 import { Directed } from '../../ui/direction';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { QuranText } from '../mushaf/QuranText';
 
 function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; caption?: string }) {
   const { t } = useTranslation();
   const colours = useColours();
-  const words = ayahWords(ayah.surah, ayah.ayah);
-  const different = words.filter((_, index) => differs[index]).join(' ');
+  const items = useMushaf().items(ayah);
+  const isDifferent = (item: LineItem) =>
+    item.kind === 'word' && (differs[item.wordIndex - 1] || differs[lastWordOf(item) - 1]);
+  const textOf = (some: LineItem[]) => some.map(({ text }) => text).join(' ');
+  const [words, different] = [textOf(items.filter(({ kind }) => kind === 'word')), textOf(items.filter(isDifferent))];
   const marked = { backgroundColor: colours.giltWash, borderColor: colours.giltInk };
   return (
     <View style={styles.ayah}>
@@ -29,18 +34,17 @@ function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; c
         direction="rtl"
         accessible
         role="img"
-        aria-label={different ? pair(words.join(' '), t('lookAlikes.differs', { words: different })) : words.join(' ')}
+        aria-label={different ? pair(words, t('lookAlikes.differs', { words: different })) : words}
         style={styles.words}
       >
-        {[...words, ayahMarker(ayah.ayah)].map((word, index) => (
-          <Text
+        {items.map((item, index) => (
+          <QuranText
             key={index}
-            variant="quran"
-            colour={index === words.length ? 'giltInk' : 'ink'}
-            style={[styles.word, differs[index] && marked]}
+            colour={item.kind === 'marker' ? 'giltInk' : 'ink'}
+            style={[styles.word, isDifferent(item) && marked]}
           >
-            {word}
-          </Text>
+            {item.text}
+          </QuranText>
         ))}
       </Directed>
     </View>

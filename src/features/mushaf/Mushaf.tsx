@@ -1,10 +1,12 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { getPage, pageOf, type AyahRef, type Page } from '../../quran';
+import { useAppSelector, useMushaf } from '../../app/state/hooks';
+import { passageBetween, type AyahRef, type Page } from '../../quran';
 import { size } from '../../ui/theme';
-import { pageGeometry } from './geometry';
+import { LARGE_PHONE, PAGE_MARGIN, pageGeometry, pageHeight, reflowedGeometry, widthToFit } from './geometry';
 import type { LiveLooks, LookOf } from './looks';
 import { MushafPage } from './MushafPage';
+import { pageIn } from './reflow';
 import { useFollow, type Focus } from './use-follow';
 
 interface Props {
@@ -17,12 +19,9 @@ interface Props {
   live?: LiveLooks;
 }
 
-const MARGIN = 6;
 const FOUR_LINES = 140;
-/** The header and dock around the page, and a page's height for each unit of its width. */
+/** The header and dock around the page. */
 const CHROME_HEIGHT = 280;
-const PAGE_ASPECT = 1.6;
-const LARGE_PHONE = 430;
 
 const keyOf = ({ number }: Page) => String(number);
 
@@ -41,24 +40,34 @@ export const Mushaf = memo(function Mushaf(props: Props) {
 
 function Pages({ ayahs, focus, basmalaHighlighted, lookOf, live, frame }: Props & { frame: LayoutRectangle }) {
   const screen = useWindowDimensions();
-  const wholePageFits = Math.max(LARGE_PHONE, (screen.height - CHROME_HEIGHT) / PAGE_ASPECT);
-  const width = Math.floor(Math.min(frame.width - 2 * MARGIN, size.content, wholePageFits));
-  const geometry = useMemo(() => pageGeometry(width), [width]);
-  const pages = useMemo(() => [...new Set(ayahs.map(({ surah, ayah }) => pageOf(surah, ayah)))].map(getPage), [ayahs]);
+  const mushaf = useMushaf();
+  const textScale = useAppSelector(({ settings }) => settings.textScale);
+  const wholePageFits = Math.max(LARGE_PHONE, widthToFit(screen.height - CHROME_HEIGHT, mushaf.style));
+  const width = Math.floor(Math.min(frame.width - 2 * PAGE_MARGIN, size.content, wholePageFits));
+  const pageList = useMemo(() => {
+    const geometry =
+      textScale > 1 ? reflowedGeometry(width, mushaf.style, textScale) : pageGeometry(width, mushaf.style);
+    const numbers = new Set(ayahs.flatMap((ayah) => mushaf.pagesOf(passageBetween(ayah))));
+    const pages = [...numbers].map((number) => pageIn(mushaf, number, geometry));
+    const offsets = [0];
+    for (const page of pages) offsets.push(offsets.at(-1)! + pageHeight(page, geometry));
+    return { mushaf, pages, offsets, geometry };
+  }, [mushaf, ayahs, width, textScale]);
+  const { pages, offsets, geometry } = pageList;
   const surahs = useMemo(() => [...new Set(ayahs.map(({ surah }) => surah))], [ayahs]);
 
-  const { list, onScroll } = useFollow(pages, focus, geometry, frame.height);
-  const { height } = geometry;
+  const { list, onScroll } = useFollow(pageList, focus, frame.height);
   const highlightedBasmala = basmalaHighlighted ? focus.surah : undefined;
 
   // The focus moves with every word that is recited. With these unchanged, the list is not drawn again for that.
   const getItemLayout = useCallback(
-    (_: unknown, index: number) => ({ index, length: height, offset: index * height }),
-    [height],
+    (_: unknown, index: number) => ({ index, length: offsets[index + 1]! - offsets[index]!, offset: offsets[index]! }),
+    [offsets],
   );
   const renderItem = useCallback(
     ({ item }: { item: Page }) => (
       <MushafPage
+        mushaf={mushaf}
         page={item}
         geometry={geometry}
         surahs={surahs}
@@ -67,7 +76,7 @@ function Pages({ ayahs, focus, basmalaHighlighted, lookOf, live, frame }: Props 
         live={live}
       />
     ),
-    [geometry, surahs, highlightedBasmala, lookOf, live],
+    [mushaf, geometry, surahs, highlightedBasmala, lookOf, live],
   );
 
   return (

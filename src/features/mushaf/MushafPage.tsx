@@ -1,117 +1,124 @@
-import { memo } from 'react';
+import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
-import { surahName } from '../../i18n/format';
-import { BASMALA, type Page, type TextLine } from '../../quran';
+import { juzName, surahName } from '../../i18n/format';
+import { indexOfAyah, lastWordOf, wordsAt, type AyahRef, type Mushaf, type Page, type PageLine } from '../../quran';
 import { Directed } from '../../ui/direction';
 import { Lattice } from '../../ui/ornaments/Lattice';
 import { Text } from '../../ui/Text';
 import { fonts, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import { isOpening, openingGeometry, setLine, type Geometry } from './geometry';
+import { FOOT_HEIGHT, frameHeight, HEAD_HEIGHT, isOpening, textGeometry, type Geometry } from './geometry';
+import { Line } from './Line';
 import type { LiveLooks, LookOf } from './looks';
-import { SurahHeader } from './SurahHeader';
-import { Word } from './Word';
+import { Rulings } from './Rulings';
+import { SurahHeader, titleSize } from './SurahHeader';
 
 interface Props {
+  mushaf: Mushaf;
   page: Page;
   geometry: Geometry;
-  /** The surahs being read. Other surahs' headers are dimmed. */
-  surahs: readonly number[];
+  /** The surahs being read. Other surahs' headers are dimmed. Left out, none is. */
+  surahs?: readonly number[];
   /** The surah whose basmala is playing. */
   highlightedBasmala?: number;
   lookOf: LookOf;
   live?: LiveLooks;
+  /** Drawn under each ayah of a page that is reflowed ayah by ayah. */
+  below?: (ayah: AyahRef) => ReactNode;
 }
 
-/** The outer words of a line reach this far into the margin. */
-const EDGE = 2;
+const BORDER = 1.5;
 
-function Line({ line, geometry, lookOf, live }: { line: TextLine } & Pick<Props, 'geometry' | 'lookOf' | 'live'>) {
-  const { fontSize, gap } = setLine(line, geometry);
-  return (
-    <View style={styles.line}>
-      {line.items.map((item, index) => (
-        <Word
-          key={index}
-          item={item}
-          look={lookOf(item)}
-          live={live}
-          fontSize={fontSize}
-          height={geometry.lineHeight}
-          before={index === 0 ? EDGE : gap / 2}
-          after={index === line.items.length - 1 ? EDGE : gap / 2}
-        />
-      ))}
-    </View>
-  );
-}
+/** The last word of an ayah, if the line has one. */
+const ayahEndingOn = (line: PageLine) =>
+  line.kind === 'text'
+    ? line.items.find((item) => item.kind === 'word' && lastWordOf(item) === wordsAt(indexOfAyah(item)))
+    : undefined;
 
-export const MushafPage = memo(function MushafPage({
-  page,
-  geometry: outer,
-  surahs,
-  highlightedBasmala,
-  lookOf,
-  live,
-}: Props) {
+export const MushafPage = memo(function MushafPage(props: Props) {
+  const { mushaf, page, geometry: outer, surahs, highlightedBasmala, lookOf, live, below } = props;
   const { t } = useTranslation();
   const colours = useColours();
-  const opening = isOpening(page);
-  const geometry = opening ? openingGeometry(outer) : outer;
-  const paper = { backgroundColor: colours.page, borderColor: colours.gilt };
+  const opening = isOpening(page, outer);
+  const geometry = useMemo(() => textGeometry(page, outer), [page, outer]);
+  const fontFamily = mushaf.font ?? fonts.quran;
+  const paper = { backgroundColor: colours.page, borderColor: colours.gilt, paddingVertical: outer.inset - BORDER };
+  const innerRule = <View style={[styles.innerRule, { borderColor: colours.gilt }]} />;
 
-  const surah = surahs.find((each) => each >= page.surah) ?? page.surah;
+  const surah = surahs?.find((each) => each >= page.surah) ?? page.surah;
 
-  const lines = page.lines.map((line, index) => {
-    if (line.kind === 'text') return <Line key={index} line={line} geometry={geometry} lookOf={lookOf} live={live} />;
-    const dimmed = !surahs.includes(line.surah);
+  function draw(line: PageLine) {
+    if (line.kind === 'text')
+      return <Line line={line} geometry={geometry} fontFamily={fontFamily} lookOf={lookOf} live={live} />;
+    const dimmed = surahs !== undefined && !surahs.includes(line.surah);
+    const playing = line.surah === highlightedBasmala;
     if (line.kind === 'header')
-      return <SurahHeader key={index} surah={line.surah} dimmed={dimmed} geometry={geometry} />;
+      return <SurahHeader mushaf={mushaf} line={line} dimmed={dimmed} playing={playing} geometry={geometry} />;
     return (
       <NativeText
-        key={index}
         aria-hidden={dimmed}
         allowFontScaling={false}
         style={[
           styles.basmala,
-          { fontSize: geometry.fontSize, lineHeight: geometry.lineHeight, color: colours[dimmed ? 'dimmed' : 'ink'] },
-          line.surah === highlightedBasmala && { backgroundColor: colours.accentWash },
+          { fontFamily, fontSize: titleSize(geometry), lineHeight: geometry.lineHeight },
+          { color: colours[dimmed ? 'dimmed' : 'ink'] },
+          playing && { backgroundColor: colours.accentWash },
         ]}
       >
-        {BASMALA}
+        {mushaf.basmala}
       </NativeText>
     );
-  });
+  }
+
+  const text = (
+    <>
+      {innerRule}
+      {!below && (outer.style.ruled || outer.style.parts === 'para') && <Rulings page={page} geometry={geometry} />}
+      {page.lines.map((line, index) => {
+        const ended = below && ayahEndingOn(line);
+        return (
+          <Fragment key={index}>
+            {draw(line)}
+            {ended && below(ended)}
+          </Fragment>
+        );
+      })}
+    </>
+  );
 
   return (
     // The page is laid out the same whatever the app's language.
-    <Directed direction="ltr" style={[styles.page, { width: outer.width, height: outer.height }]}>
-      <View style={[styles.head, { height: outer.headHeight }]}>
-        {[t('mushaf.juz', { juz: page.juz }), t('mushaf.page', { page: page.number }), surahName(surah)].map(
-          (text, index) => (
-            <Text
-              key={text}
-              variant="caption"
-              colour="muted"
-              allowFontScaling={false}
-              style={index !== 1 && [styles.side, index > 0 && styles.end]}
-            >
-              {text}
-            </Text>
-          ),
-        )}
+    <Directed direction="ltr" testID={`page-${page.number}`} style={[styles.page, { width: outer.width }]}>
+      <View style={styles.head}>
+        {[juzName(page, mushaf), t('mushaf.page', { page: page.number }), surahName(surah)].map((text, index) => (
+          <Text
+            key={text}
+            variant="caption"
+            colour="muted"
+            allowFontScaling={false}
+            style={index !== 1 && [styles.side, index > 0 && styles.end]}
+          >
+            {text}
+          </Text>
+        ))}
       </View>
-      <View style={[styles.frame, paper, { height: outer.frameHeight }, opening && { backgroundColor: colours.cover }]}>
-        {opening && <Lattice colour={colours.coverGilt} tile={(outer.width - 3) / 9} opacity={0.55} />}
-        <View style={[styles.innerRule, { borderColor: colours.gilt }]} />
+      <View
+        style={[
+          styles.frame,
+          paper,
+          !below && { height: frameHeight(page, outer) },
+          opening && { backgroundColor: colours.cover },
+        ]}
+      >
         {opening ? (
-          <View style={[styles.frame, paper, { padding: outer.inset }]}>
-            <View style={[styles.innerRule, { borderColor: colours.gilt }]} />
-            {lines}
-          </View>
+          <>
+            <Lattice colour={colours.coverGilt} tile={(outer.width - 2 * BORDER) / 9} opacity={0.55} />
+            {innerRule}
+            <View style={[styles.frame, paper, { width: geometry.lineWidth + 2 * outer.inset }]}>{text}</View>
+          </>
         ) : (
-          lines
+          text
         )}
       </View>
     </Directed>
@@ -119,12 +126,11 @@ export const MushafPage = memo(function MushafPage({
 });
 
 const styles = StyleSheet.create({
-  page: { alignSelf: 'center' },
-  line: { flexDirection: 'row-reverse' },
-  head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
+  page: { alignSelf: 'center', paddingBottom: FOOT_HEIGHT },
+  head: { height: HEAD_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
   side: { flex: 1 },
   end: { textAlign: 'right' },
-  frame: { borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
+  frame: { borderWidth: BORDER, alignItems: 'center', justifyContent: 'center' },
   innerRule: { position: 'absolute', inset: 2, borderWidth: 0.5, opacity: 0.7, pointerEvents: 'none' },
-  basmala: { fontFamily: fonts.quran, writingDirection: 'rtl', textAlign: 'center', paddingHorizontal: space.lg },
+  basmala: { writingDirection: 'rtl', textAlign: 'center', paddingHorizontal: space.lg },
 });

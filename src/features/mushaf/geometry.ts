@@ -1,63 +1,93 @@
-import { SPACE_WIDTH_EM, type Page, type TextLine } from '../../quran';
+import { OPENING_PAGES, type Page, type PrintStyle, type TextLine } from '../../quran';
 
-const LINES = 15;
-/** All but 4% of the mushaf's lines fit in this many em. The rest are set a little smaller. */
-const LINE_EM = 19;
-/** Room for pause marks above a word and for a mark's underline below it. */
-const LINE_HEIGHT_EM = 2;
+/**
+ * A calligrapher fills each line by drawing letters wider or narrower, and leaves their height alone. So do these
+ * limits. Past them, a short line has wider spaces and a long one is set smaller.
+ */
+const NARROWEST = 0.86;
+const WIDEST = 1.14;
+/** Added to each space of a centred line, where there is room. */
+const CENTRED_SPACING_EM = 0.15;
+
+/** On each side of a page. */
+export const PAGE_MARGIN = 6;
+/** A page may be this wide even where it is then too tall for the screen. */
+export const LARGE_PHONE = 430;
+/** The running head: juz, page and surah. */
+export const HEAD_HEIGHT = 26;
+export const FOOT_HEIGHT = 6;
+/** How far lines may be spread to fill a tall screen. */
+const MOST_SPREAD = 1.25;
 
 export interface Geometry {
+  style: PrintStyle;
   width: number;
   /** From the frame's outer edge to the text. */
   inset: number;
   lineWidth: number;
   lineHeight: number;
   fontSize: number;
-  /** The running head: surah, page and juz. */
-  headHeight: number;
-  frameHeight: number;
-  height: number;
+  /** Its lines are broken afresh, so each page is as tall as its text needs. */
+  reflowed: boolean;
 }
 
-export function pageGeometry(width: number): Geometry {
-  const inset = Math.round(width / 30);
+const insetOf = (width: number) => Math.round(width / 30);
+
+/** A page as it is printed. Given a height, its lines spread towards filling it. */
+export function pageGeometry(width: number, style: PrintStyle, height = 0): Geometry {
+  const inset = insetOf(width);
   const lineWidth = width - 2 * inset;
-  const fontSize = lineWidth / LINE_EM;
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
-  const headHeight = 26;
-  const frameHeight = LINES * lineHeight + 2 * inset;
-  return {
-    width,
-    inset,
-    lineWidth,
-    lineHeight,
-    fontSize,
-    headHeight,
-    frameHeight,
-    height: headHeight + frameHeight + 6,
-  };
+  const fontSize = lineWidth / style.lineEm;
+  const usual = Math.round(fontSize * style.lineHeightEm);
+  const filling = (height - HEAD_HEIGHT - FOOT_HEIGHT - 2 * inset) / style.linesAPage;
+  const lineHeight = Math.max(usual, Math.floor(Math.min(filling, usual * MOST_SPREAD)));
+  return { style, width, inset, lineWidth, lineHeight, fontSize, reflowed: false };
 }
 
-/** Pages 1 and 2 hold eight short lines, which the print sets larger, in a panel. */
-export function openingGeometry(page: Geometry): Geometry {
-  const fontSize = page.fontSize * 1.12;
-  return { ...page, fontSize, lineWidth: page.lineWidth * 0.88, lineHeight: Math.round(fontSize * 2.25) };
+/** A page whose text is `scale` times the printed size. */
+export function reflowedGeometry(width: number, style: PrintStyle, scale: number): Geometry {
+  const printed = pageGeometry(width, style);
+  const fontSize = printed.fontSize * scale;
+  return { ...printed, fontSize, lineHeight: Math.round(fontSize * style.lineHeightEm), reflowed: true };
 }
 
-export const isOpening = (page: Page) => page.number <= 2;
+/** The widest printed page that is no taller than this. */
+export function widthToFit(height: number, { linesAPage, lineHeightEm, lineEm }: PrintStyle): number {
+  const aspect = (2 + (28 * linesAPage * lineHeightEm) / lineEm) / 30;
+  // Rounding can add up to half a point to each line.
+  return Math.floor((height - HEAD_HEIGHT - FOOT_HEIGHT - linesAPage / 2 - 2) / aspect);
+}
+
+export const isOpening = (page: Page, { reflowed }: Geometry) => page.number <= OPENING_PAGES && !reflowed;
+
+/** Of a page's lines. The first two pages hold a few short ones, which prints set larger, in a panel. */
+export function textGeometry(page: Page, outer: Geometry): Geometry {
+  if (!isOpening(page, outer)) return outer;
+  const lineWidth = outer.lineWidth * 0.88;
+  const fontSize = lineWidth / outer.style.openingLineEm;
+  return { ...outer, fontSize, lineWidth, lineHeight: Math.round(fontSize * 2.25) };
+}
+
+export const frameHeight = (page: Page, { reflowed, style, lineHeight, inset }: Geometry): number =>
+  (reflowed ? page.lines.length : style.linesAPage) * lineHeight + 2 * inset;
+
+export const pageHeight = (page: Page, geometry: Geometry): number =>
+  HEAD_HEIGHT + frameHeight(page, geometry) + FOOT_HEIGHT;
 
 /** From the top of a page to the top and bottom of one of its lines. */
 export function lineSpan(page: Page, line: number, outer: Geometry): [number, number] {
-  const { lineHeight, headHeight, frameHeight } = isOpening(page) ? openingGeometry(outer) : outer;
-  const top = headHeight + (frameHeight - page.lines.length * lineHeight) / 2 + line * lineHeight;
+  const { lineHeight } = textGeometry(page, outer);
+  const top = HEAD_HEIGHT + (frameHeight(page, outer) - page.lines.length * lineHeight) / 2 + line * lineHeight;
   return [top, top + lineHeight];
 }
 
-/** The font size of a line, and the space between its words. */
-export function setLine(line: TextLine, { lineWidth, fontSize: usual }: Geometry) {
-  const fontSize = Math.min(usual, lineWidth / line.widthEm);
+/** A line's font size, how much wider than usual its letters are drawn, and the space between its words. */
+export function setLine(line: TextLine, { lineWidth, fontSize: usual, style }: Geometry) {
+  const room = lineWidth / (usual * line.widthEm);
+  const stretch = Math.max(NARROWEST, Math.min(room, line.centred ? 1 : WIDEST));
+  const fontSize = usual * Math.min(1, room / NARROWEST);
   const gaps = line.items.length - 1;
-  const natural = line.widthEm * fontSize;
-  const spread = line.centred ? Math.min(lineWidth - natural, gaps * fontSize * 0.15) : lineWidth - natural;
-  return { fontSize, gap: SPACE_WIDTH_EM * fontSize + (gaps ? spread / gaps : 0) };
+  const spare = lineWidth - line.widthEm * fontSize * stretch;
+  const spread = line.centred ? Math.min(spare, gaps * fontSize * CENTRED_SPACING_EM) : spare;
+  return { fontSize, stretch, gap: style.spaceEm * fontSize * stretch + (gaps ? spread / gaps : 0) };
 }

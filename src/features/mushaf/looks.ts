@@ -14,6 +14,9 @@ export interface Look {
   /** From 1 to HOTTEST. */
   heat?: number;
   highlighted?: boolean;
+  /** The word now sounding, within what is highlighted. */
+  playing?: boolean;
+  bookmarked?: boolean;
   selected?: boolean;
   mark?: MarkLook;
   /** Or any other short vowel. */
@@ -25,6 +28,8 @@ export interface Look {
   /** A word is drawn again only when its look changes, so these should be the same functions each time. */
   onPress?: (item: LineItem) => void;
   onLongPress?: (item: LineItem) => void;
+  /** A press on a hidden word. */
+  onUncover?: (item: LineItem) => void;
   extraBefore?: ExtraLook;
   extraAfter?: ExtraLook;
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { inPassage, pageOf, type AyahRef, type Page } from '../../quran';
+import { inPassage, lastWordOf, type AyahRef, type LineItem, type Mushaf, type Page } from '../../quran';
 import { lineSpan, type Geometry } from './geometry';
 
 /** One word, one ayah, or the ayahs up to `last`. */
@@ -10,38 +10,45 @@ export interface Focus extends AyahRef {
   last?: AyahRef;
 }
 
+/** A list of pages, and how far down it each one starts. The last offset is the list's end. */
+export interface PageList {
+  mushaf: Mushaf;
+  pages: Page[];
+  offsets: number[];
+  geometry: Geometry;
+}
+
 /** Enough for a surah's header and basmala to show above its first ayah. */
 const LINES_ABOVE = 3.2;
 
 /** Where the focus starts and ends, measured down the list of pages. */
-function extentOf(pages: Page[], focus: Focus, geometry: Geometry) {
-  const { wordIndex, last = focus } = focus;
-  const passage = { start: focus, end: last };
-  const [firstPage, lastPage] = [pageOf(focus.surah, focus.ayah), pageOf(last.surah, last.ayah)];
+function extentOf({ mushaf, pages, offsets, geometry }: PageList, focus: Focus) {
+  const passage = { start: focus, end: focus.last ?? focus };
+  const word = focus.wordIndex === undefined ? null : Math.max(1, focus.wordIndex);
+  const isFocus = (item: LineItem) =>
+    inPassage(passage, item) &&
+    (word === null || (item.kind === 'word' && item.wordIndex <= word && word <= lastWordOf(item)));
+  const holding = mushaf.pagesOf(passage);
   const edges = pages.flatMap((page, index) =>
-    page.number < firstPage || page.number > lastPage
-      ? []
-      : page.lines.flatMap((line, number) => {
-          const held =
-            line.kind === 'text' &&
-            line.items.some(
-              (item) =>
-                inPassage(passage, item) &&
-                (wordIndex === undefined || (item.kind === 'word' && item.wordIndex === Math.max(1, wordIndex))),
-            );
-          return held ? lineSpan(page, number, geometry).map((y) => index * geometry.height + y) : [];
-        }),
+    holding.includes(page.number)
+      ? page.lines.flatMap((line, number) =>
+          line.kind === 'text' && line.items.some(isFocus)
+            ? lineSpan(page, number, geometry).map((y) => offsets[index]! + y)
+            : [],
+        )
+      : [],
   );
   return { top: edges[0] ?? 0, bottom: edges.at(-1) ?? 0 };
 }
 
 /** Scrolls the pages when the focus moves, or when something covers it. Otherwise they stay where the reader put them. */
-export function useFollow(pages: Page[], focus: Focus, geometry: Geometry, height: number) {
+export function useFollow(pageList: PageList, focus: Focus, height: number) {
+  const { pages, geometry } = pageList;
   const animated = !useReducedMotion();
   const list = useRef<FlatList<Page>>(null);
   const scrolled = useRef(0);
   const before = useRef<{ top: number; height: number; pages: Page[] }>(null);
-  const { top, bottom } = extentOf(pages, focus, geometry);
+  const { top, bottom } = extentOf(pageList, focus);
   const { lineHeight } = geometry;
 
   useEffect(() => {

@@ -1,17 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { localDigits } from '../../i18n/format';
-import { ayahWords, parseNumber, type AyahRef } from '../../quran';
+import { parseNumber } from '../../quran';
 import { IconButton } from '../../ui/Button';
 import { Input } from '../../ui/Input';
 import { Text } from '../../ui/Text';
 import { size, space, typeScale } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { QuranText } from '../mushaf/QuranText';
 
 interface Props {
   /** It runs from 1 to this. */
   last: number;
-  /** The ayah that a number leads to, and a name for the place where the number is not enough. */
-  placeOf: (value: number) => AyahRef & { name?: string };
+  /** The words of the mushaf that a number leads to, and a name for the place where the number is not enough. */
+  placeOf: (value: number) => { words: string; name?: string };
   label: string;
   lessLabel: string;
   moreLabel: string;
@@ -19,9 +20,6 @@ interface Props {
   problem?: string;
   onChange: (value: string) => void;
 }
-
-/** Enough to know an ayah by, since few people know their place by its number. */
-const OPENING_WORDS = 4;
 
 export function NumberField({ last, placeOf, label, lessLabel, moreLabel, value, problem, onChange }: Props) {
   const colours = useColours();
@@ -64,9 +62,9 @@ export function NumberField({ last, placeOf, label, lessLabel, moreLabel, value,
                   {place.name}
                 </Text>
               )}
-              <Text variant="quran" colour="muted" style={styles.opening}>
-                {ayahWords(place.surah, place.ayah).slice(0, OPENING_WORDS).join(' ')}
-              </Text>
+              <QuranText colour="muted" style={styles.opening}>
+                {place.words}
+              </QuranText>
             </>
           )
         )}

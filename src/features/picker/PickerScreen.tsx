@@ -3,21 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/routes';
-import { divisionName, pair, passageLength, passageName, surahDetail, surahName } from '../../i18n/format';
-import { divisionPassage } from '../../quran';
-import { IconButton } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Input } from '../../ui/Input';
+import { useMushaf } from '../../app/state/hooks';
+import { divisionName, pair, paraTitle, passageLength, passageName, surahDetail, surahName } from '../../i18n/format';
+import { divisionPassage, isPagePart, placeOnPage, type Division, type Mushaf } from '../../quran';
 import { Message } from '../../ui/Message';
 import { Row } from '../../ui/Row';
 import { Header, listContent, Screen } from '../../ui/Screen';
-import { column, size, space } from '../../ui/theme';
-import { useColours } from '../../ui/use-theme';
+import { column, space } from '../../ui/theme';
 import { ListChoice } from '../common/ListChoice';
+import { SearchBar } from '../common/SearchBar';
 import { SurahNumber, SurahRow } from '../common/SurahRow';
 import { find, listsIn, type Found, type List } from './find';
 
+function describe(division: Division, mushaf: Mushaf): [number: number, title: string, detail: string] {
+  const { unit, first, last } = division;
+  const ayahs = passageName(divisionPassage(division, mushaf));
+  return [
+    isPagePart(unit) ? placeOnPage(unit, first, mushaf).page : first,
+    divisionName(division, mushaf),
+    unit === 'para' && first === last ? pair(paraTitle(first), ayahs) : ayahs,
+  ];
+}
+
 function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
+  const mushaf = useMushaf();
   if ('surah' in found) {
     const { surah } = found;
     return <SurahRow surah={surah} detail={surahDetail(surah)} onPress={onPress} />;
@@ -25,7 +34,7 @@ function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
   const [number, title, detail] =
     'passage' in found
       ? [found.passage.start.surah, passageName(found.passage), passageLength(found.passage)]
-      : [found.division.first, divisionName(found.division), passageName(divisionPassage(found.division))];
+      : describe(found.division, mushaf);
   return (
     <Row
       aria-label={pair(title, detail)}
@@ -39,11 +48,11 @@ function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
 
 export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
   const { t, i18n } = useTranslation();
-  const colours = useColours();
+  const mushaf = useMushaf();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const [list, setList] = useState<List>('surah');
-  const { found, problem, misnumbered } = useMemo(() => find(query, list), [query, list]);
+  const { found, problem, misnumbered } = useMemo(() => find(query, list, mushaf), [query, list, mushaf]);
   const { purpose } = route.params;
 
   function open(item: Found) {
@@ -59,31 +68,16 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
   return (
     <Screen>
       <Header title={t('picker.title')} onBack={() => navigation.goBack()} />
-      <View style={[column, styles.searchBar]}>
-        <Input
-          role="searchbox"
-          aria-label={t('picker.search')}
-          placeholder={t('picker.searchHint')}
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() => query.trim() && found[0] && open(found[0])}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          maxLength={60}
-          style={[styles.input, { backgroundColor: colours.page, borderColor: colours.gilt }]}
-        />
-        <View style={styles.searchIcon}>
-          <Icon name="search" colour="muted" size={20} />
-        </View>
-        {query !== '' && (
-          <View style={styles.clear}>
-            <IconButton icon="close" colour="muted" label={t('picker.clear')} onPress={() => setQuery('')} />
-          </View>
-        )}
-      </View>
+      <SearchBar
+        aria-label={t('picker.search')}
+        placeholder={t('picker.searchHint')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => query.trim() && found[0] && open(found[0])}
+        maxLength={60}
+      />
       <View style={[column, styles.lists]}>
-        <ListChoice lists={listsIn(i18n.language)} value={list} onChange={setList} />
+        <ListChoice lists={listsIn(i18n.language, mushaf)} value={list} onChange={setList} />
       </View>
       <FlatList
         key={list}
@@ -110,10 +104,4 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  searchBar: { justifyContent: 'center', paddingHorizontal: space.gutter, paddingVertical: space.md },
-  lists: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  input: { minHeight: 48, paddingHorizontal: size.touch, borderWidth: 1, borderRadius: size.radius },
-  searchIcon: { position: 'absolute', start: space.gutter + space.md, pointerEvents: 'none' },
-  clear: { position: 'absolute', end: space.gutter },
-});
+const styles = StyleSheet.create({ lists: { paddingHorizontal: space.gutter, paddingBottom: space.sm } });

@@ -2,8 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
+import { useMushaf } from '../../app/state/hooks';
 import { pair, surahDetail, surahName } from '../../i18n/format';
-import { ayahCount, MAX_PASSAGE_AYAHS, parseNumber, passageProblem, SURAHS } from '../../quran';
+import {
+  ayahCount,
+  MAX_PASSAGE_AYAHS,
+  parseNumber,
+  passageBetween,
+  passageProblem,
+  SURAHS,
+  withBasmalaCounted,
+  withoutBasmalaCounted,
+  type AyahRef,
+  type Passage,
+} from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -11,6 +23,7 @@ import { Header, Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { ArabicName, SurahRow } from '../common/SurahRow';
+import { openingWords } from './counting';
 import { NumberField } from './NumberField';
 import { SpanForm } from './SpanForm';
 
@@ -19,7 +32,12 @@ const FIRST_PORTION = 10;
 
 export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
   const { t } = useTranslation();
-  const { surah, purpose, passage: typed } = route.params;
+  const mushaf = useMushaf();
+  const { surah, purpose, passage } = route.params;
+  // The fields hold the mushaf's own numbers.
+  const typed = passage && (mushaf.countsBasmala ? passage : withoutBasmalaCounted(passage));
+  const inRecord = (shown: Passage) => (mushaf.countsBasmala ? shown : withBasmalaCounted(shown));
+  const placeOf = (ayah: AyahRef) => ({ words: openingWords(inRecord(passageBetween(ayah)).start, mushaf) });
   const [start, setStart] = useState(String(typed?.start.ayah ?? 1));
   const [typedEnd, setEnd] = useState(typed && String(typed.end.ayah));
   const [endSurah, setEndSurah] = useState(typed?.end.surah ?? surah);
@@ -64,12 +82,12 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
       />
       <SpanForm
         purpose={purpose}
-        span={problem ? null : span}
+        span={problem ? null : inRecord(span)}
         shortcut={<TextButton icon="book" label={t('picker.wholeSurah')} onPress={setWholeSurah} />}
       >
         <NumberField
           last={ayahCount(surah)}
-          placeOf={(ayah) => ({ surah, ayah })}
+          placeOf={(ayah) => placeOf({ surah, ayah })}
           label={t('picker.start')}
           lessLabel={t('picker.startLess')}
           moreLabel={t('picker.startMore')}
@@ -79,7 +97,7 @@ export function RangeScreen({ navigation, route }: ScreenProps<'Range'>) {
         />
         <NumberField
           last={ayahCount(endSurah)}
-          placeOf={(ayah) => ({ surah: endSurah, ayah })}
+          placeOf={(ayah) => placeOf({ surah: endSurah, ayah })}
           label={t('picker.end')}
           lessLabel={t('picker.endLess')}
           moreLabel={t('picker.endMore')}

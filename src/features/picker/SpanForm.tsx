@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Purpose } from '../../app/routes';
+import { useMushaf } from '../../app/state/hooks';
 import { pair, passageLength, passageName } from '../../i18n/format';
 import { splitPassage, surahsOf, type Passage } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
@@ -23,8 +24,9 @@ interface Props {
 export function SpanForm({ purpose, span, shortcut, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mushaf = useMushaf();
   const goOn = useChosenSpan();
-  const parts = span && purpose === 'test' ? splitPassage(span) : [];
+  const parts = span && purpose === 'test' ? splitPassage(span, mushaf) : [];
   const [firstPart] = parts;
   return (
     <>

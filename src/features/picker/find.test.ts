@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { passageIn, SURAHS } from '../../quran';
-import { find } from './find';
+import { MADINAH, passageIn, SURAHS } from '../../quran';
+import { find as findIn, type List } from './find';
+
+const find = (query: string, list: List) => findIn(query, list, MADINAH);
 
 test('a bare number is looked up in the open list', () => {
   assert.deepEqual(find('٥٠', 'surah').found, [{ surah: 50 }]);

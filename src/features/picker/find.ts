@@ -1,19 +1,28 @@
 import {
+  oneOf,
   parseNumber,
   parseReference,
   PassageError,
   sameAyah,
+  searchParas,
   searchSurahs,
-  UNITS,
+  unitsOf,
   wholeSurah,
+  withBasmalaCounted,
   type Division,
+  type Mushaf,
   type Passage,
 } from '../../quran';
 
-export type List = 'surah' | 'juz' | 'para' | 'quarter' | 'page';
+export type List = 'surah' | 'juz' | 'para' | 'quarter' | 'paraQuarter' | 'ruku' | 'page';
 
-/** Urdu's only word for a juz is para, so its list has the bounds that typing that word gives. */
-export const listsIn = (language: string): List[] => ['surah', language === 'ur' ? 'para' : 'juz', 'quarter', 'page'];
+/** Urdu's only word for a juz is para, so its lists have the bounds that typing that word gives, in any mushaf. */
+export const listsIn = (language: string, { style }: Mushaf): List[] =>
+  style.parts === 'para' || language === 'ur'
+    ? ['surah', 'para', 'paraQuarter', 'ruku', 'page']
+    : ['surah', 'juz', 'quarter', 'page'];
+
+const surahsFor = (query: string): Found[] => searchSurahs(query).map(({ number: surah }) => ({ surah }));
 
 export type Found = { surah: number } | { division: Division } | { passage: Passage };
 
@@ -25,10 +34,12 @@ export interface Findings {
   misnumbered?: number;
 }
 
-function asPassage(query: string): Findings | undefined {
+function asPassage(query: string, mushaf: Mushaf): Findings | undefined {
   try {
-    const { passage, division } = parseReference(query);
-    if (division) return { found: [{ division }] };
+    const { passage: typed, division } = parseReference(query, mushaf);
+    // A para's name may also be the start of a surah's: الم.
+    if (division) return { found: [{ division }, ...(/\p{N}/u.test(query) ? [] : surahsFor(query))] };
+    const passage = mushaf.countsBasmala ? typed : withBasmalaCounted(typed);
     const { surah } = passage.start;
     if (passage.start.ayah > 1 || !sameAyah(passage.end, wholeSurah(surah).end)) return { found: [{ passage }] };
     // A surah's name or number may also be the start of another's.
@@ -43,15 +54,16 @@ function asPassage(query: string): Findings | undefined {
 }
 
 /** What the picker lists. A bare number is looked up in the open list, and any other text anywhere. */
-export function find(query: string, list: List): Findings {
+export function find(query: string, list: List, mushaf: Mushaf): Findings {
   const number = parseNumber(query);
   if (list !== 'surah' && (number !== null || query.trim() === '')) {
-    const numbers = Array.from({ length: UNITS[list].count }, (_, index) => index + 1);
+    const numbers = Array.from({ length: unitsOf(mushaf)[list].count }, (_, index) => index + 1);
     const matching = numbers.filter((each) => String(each).startsWith(String(number ?? '')));
     return {
-      found: matching.map((each) => ({ division: { unit: list, first: each, last: each } })),
+      found: matching.map((each) => ({ division: oneOf(list, each) })),
       problem: 'missing',
     };
   }
-  return asPassage(query) ?? { found: searchSurahs(query).map(({ number: surah }) => ({ surah })) };
+  const paras = searchParas(query).map((para) => ({ division: oneOf('para', para) }));
+  return asPassage(query, mushaf) ?? { found: [...surahsFor(query), ...paras] };
 }

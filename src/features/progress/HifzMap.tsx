@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMushaf } from '../../app/state/hooks';
 import { divisionName, number, percent, surahName } from '../../i18n/format';
-import { JUZ_COUNT, juzPassage, SURAHS, wholeSurah } from '../../quran';
+import { JUZ_COUNT, oneOf, pagesOfEachJuz, SURAHS, unitsOf, wholeSurah } from '../../quran';
 import { tally, type Levels, type Tally } from '../../revision';
 import { Star } from '../../ui/ornaments/Star';
 import { Text } from '../../ui/Text';
@@ -14,22 +15,28 @@ import { starCell, StarGrid, StarNumber, withUntested } from './MasteryStar';
 import { PageStrip } from './PageStrip';
 import { masteredPercent, SHADES } from './shades';
 
-const VIEWS = ['surah', 'juz', 'page'] as const;
 const JUZ = Array.from({ length: JUZ_COUNT }, (_, index) => index + 1);
 const JUZ_NUMBER_WIDTH = 24;
 
 export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('surah');
+  const mushaf = useMushaf();
+  const views = ['surah', mushaf.style.parts, 'page'] as const;
+  const [chosen, setChosen] = useState(0);
+  const view = views[chosen] ?? 'surah';
   const width = Math.min(useWindowDimensions().width, size.content) - 2 * space.gutter;
-  const columns = Math.min(10, view === 'juz' && width < 500 ? 5 : Math.floor(width / size.touch));
+  const columns = Math.min(10, view === mushaf.style.parts && width < 500 ? 5 : Math.floor(width / size.touch));
   const tile = Math.floor(width / columns);
 
   const tallies =
     view === 'surah'
       ? SURAHS.map((surah) => tally(levels, wholeSurah(surah.number)))
-      : JUZ.map((juz) => tally(levels, juzPassage(juz)));
+      : JUZ.map((juz) => tally(levels, unitsOf(mushaf).juz.passage(juz)));
+  const strips = (view === 'page' ? pagesOfEachJuz(mushaf) : []).map((pages) =>
+    pages.map((page) => tally(levels, mushaf.pagePassage(page))),
+  );
+  const mostPages = Math.max(...strips.map(({ length }) => length));
 
   function cell(counts: Tally, index: number) {
     const place = index + 1;
@@ -37,7 +44,7 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
     const label =
       view === 'surah'
         ? t('progress.tile', { number: place, name: surahName(place), percent: mastered })
-        : t('progress.juzTile', { name: divisionName({ unit: 'juz', first: place, last: place }), percent: mastered });
+        : t('progress.juzTile', { name: divisionName(oneOf('juz', place), mushaf), percent: mastered });
     const open = () =>
       view === 'surah' ? navigation.navigate('Surah', { surah: place }) : navigation.navigate('Juz', { juz: place });
     return (
@@ -52,7 +59,7 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
             <Text variant="caption" colour="muted" allowFontScaling={false} style={{ width: JUZ_NUMBER_WIDTH }}>
               {number(place)}
             </Text>
-            <PageStrip juz={place} levels={levels} width={tile * columns - JUZ_NUMBER_WIDTH} />
+            <PageStrip pages={strips[index] ?? []} mostPages={mostPages} width={tile * columns - JUZ_NUMBER_WIDTH} />
           </>
         ) : (
           <StarNumber number={place} counts={counts} />
@@ -64,7 +71,7 @@ export const HifzMap = memo(function HifzMap({ levels }: { levels: Levels }) {
   return (
     <>
       <View style={styles.note}>
-        <ListChoice lists={VIEWS} value={view} onChange={setView} />
+        <ListChoice lists={views} value={view} onChange={(list) => setChosen(views.indexOf(list))} />
       </View>
       <View style={styles.key}>
         {[...SHADES].reverse().map(({ name, colour }) => (

@@ -1,39 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/routes';
+import { useMushaf } from '../../app/state/hooks';
 import { useProgressQuery } from '../../app/state/queries';
 import { divisionName, pair, passageName } from '../../i18n/format';
-import { juzPassage, pagePassage, type Unit } from '../../quran';
+import { oneOf, pagesOfEachJuz, unitsOf, type Unit } from '../../quran';
 import { tally } from '../../revision';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Unloaded } from '../common/Unloaded';
 import { masteryDetail, MasteryStar } from './MasteryStar';
-import { pagesInJuz } from './PageStrip';
-
-const one = (unit: Unit, number: number) => ({ unit, first: number, last: number });
 
 /** A juz, page by page. */
 export function JuzScreen({ navigation, route }: ScreenProps<'Juz'>) {
   const { t } = useTranslation();
   const { juz } = route.params;
+  const mushaf = useMushaf();
   const query = useProgressQuery();
   const levels = query.data?.levels;
   const test = (unit: Unit, number: number) =>
-    navigation.navigate('Span', { purpose: 'test', division: one(unit, number) });
+    navigation.navigate('Span', { purpose: 'test', division: oneOf(unit, number) });
   return (
     <Screen>
       <Header
-        title={divisionName(one('juz', juz))}
-        subtitle={levels && masteryDetail(tally(levels, juzPassage(juz)))}
+        title={divisionName(oneOf('juz', juz), mushaf)}
+        subtitle={levels && masteryDetail(tally(levels, unitsOf(mushaf).juz.passage(juz)))}
         onBack={() => navigation.goBack()}
       />
       {levels ? (
         <Body>
-          {pagesInJuz(juz).map((page) => {
-            const counts = tally(levels, pagePassage(page));
+          {pagesOfEachJuz(mushaf)[juz - 1]?.map((page) => {
+            const counts = tally(levels, mushaf.pagePassage(page));
             const [title, detail] = [
-              pair(divisionName(one('page', page)), passageName(pagePassage(page))),
+              pair(divisionName(oneOf('page', page), mushaf), passageName(mushaf.pagePassage(page))),
               masteryDetail(counts),
             ];
             return (
@@ -52,7 +51,7 @@ export function JuzScreen({ navigation, route }: ScreenProps<'Juz'>) {
         <Unloaded query={query} />
       )}
       <Dock>
-        <Button icon="microphone" label={t('progress.testJuz')} onPress={() => test('juz', juz)} />
+        <Button icon="microphone" label={t('progress.testJuz')} onPress={() => test(mushaf.style.parts, juz)} />
       </Dock>
     </Screen>
   );

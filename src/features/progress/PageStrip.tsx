@@ -1,28 +1,24 @@
 import Svg, { Path } from 'react-native-svg';
-import { JUZ_COUNT, PAGE_COUNT, pagePassage } from '../../quran';
-import { tally, type Levels } from '../../revision';
+import type { Tally } from '../../revision';
 import { useDirection } from '../../ui/direction';
 import { useColours } from '../../ui/use-theme';
 import { SHADES } from './shades';
 
 const HEIGHT = 24;
 const GAP = 2;
-/** Of the last juz. */
-const MOST_PAGES = 23;
 
-/** As the print counts them: twenty to a juz, with the first and the last a little longer. */
-export function pagesInJuz(juz: number): number[] {
-  const first = juz === 1 ? 1 : 20 * juz - 18;
-  const last = juz === JUZ_COUNT ? PAGE_COUNT : 20 * juz + 1;
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+interface Props {
+  pages: Tally[];
+  /** Of the longest juz, which fills the width. */
+  mostPages: number;
+  width: number;
 }
 
-/** A juz as a row of small pages, each filled from the bottom. One path a colour keeps 604 of them quick to draw. */
-export function PageStrip({ juz, levels, width }: { juz: number; levels: Levels; width: number }) {
+/** A juz as a row of small pages, each filled from the bottom. One path a colour keeps hundreds of them quick to draw. */
+export function PageStrip({ pages, mostPages, width }: Props) {
   const colours = useColours();
   const mirrored = useDirection() === 'rtl';
-  const pages = pagesInJuz(juz).map((page) => tally(levels, pagePassage(page)));
-  const step = width / MOST_PAGES;
+  const step = width / mostPages;
   const boxes = (shares: number[]) =>
     shares
       .map((share, index) => {

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { i18n } from '../../i18n';
 import { fileSize, localDigits } from '../../i18n/format';
-import type { ModelStatus } from '../../media';
+import type { DownloadStatus } from '../../media';
 import { CHECKS, type Check, type Finding } from '../../services';
 
 const { t } = i18n;
@@ -27,7 +27,7 @@ function deviceName(): string {
 }
 
 /** Names the kind of device, and nothing about its user. */
-export function report(findings: Findings, { installed }: ModelStatus): string {
+export function report(findings: Findings, { installed }: DownloadStatus): string {
   const model = installed
     ? t('settings.modelInstalled', { version: localDigits(installed.version), size: fileSize(installed.sizeBytes) })
     : t('settings.modelAbsent');

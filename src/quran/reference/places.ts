@@ -61,7 +61,9 @@ function takeEdge(tokens: Token[]): { edge?: Place['edge']; rest: Token[] } {
     const [label, next] = [tokens[index + offset], tokens[index + offset + 1]];
     const isNextOnes =
       offset > 0 && label?.kind === 'label' && label.level === 'surah' && next && next.kind !== 'label';
-    return label?.kind === 'label' && !isNextOnes ? label : undefined;
+    // In النصف الأول من الصفحة ٣ the page has a number of its own.
+    const isNumbered = offset === 1 && isNumber(next) && tokens[index - 1]?.kind === 'label';
+    return label?.kind === 'label' && !isNextOnes && !isNumbered ? label : undefined;
   };
   const numberAt = (offset: number) => [tokens[index + offset]].find(isNumber);
   const orders = [
@@ -153,7 +155,8 @@ function levelOfBare(phrases: Phrase[], index: number, value: number): Level {
   if (name !== undefined) {
     // The 3 of `2:285 - 3 Ali Imran`, but not the 2 of `ayahs 1-2 of al-Baqarah`.
     const opensNextSurah = value === name && (before?.place.surah ?? name) !== name;
-    return before?.level === 'ayah' && names.size === 1 && !opensNextSurah ? 'ayah' : 'surah';
+    const within = before?.level === 'ayah' || before?.level === 'ruku' ? before.level : undefined;
+    return within && names.size === 1 && !opensNextSurah ? within : 'surah';
   }
   if (!before) {
     const next = phrases.find(({ place }) => Object.keys(place).length > 0);

@@ -1,4 +1,5 @@
 // From places to a passage: looks up what they name, and checks that their parts agree.
+import type { Mushaf } from '../mushaf';
 import {
   formatPassage,
   indexOfAyah,
@@ -6,11 +7,21 @@ import {
   passageAt,
   passageBetween,
   passageIn,
+  sameAyah,
   wholeSurah,
   type Passage,
 } from '../passage';
-import { divisionPassage, UNITS, type Division, type Unit } from '../spans';
 import { ayahAt, ayahIndex, getSurah, isAyah, SURAHS, TOTAL_AYAHS } from '../surahs';
+import {
+  divisionPassage,
+  isPagePart,
+  numberInMushaf,
+  UNITS,
+  unitsOf,
+  type Division,
+  type Parts,
+  type Unit,
+} from '../units';
 import { PassageError, unreadable } from './error';
 import type { Place } from './places';
 import type { Level } from './vocabulary';
@@ -21,45 +32,88 @@ export interface Reference {
   division?: Division;
 }
 
-/** Every level as parts that are numbered from 1 through the whole Quran. */
-const partsOf = (level: Level) =>
-  ({
-    ...UNITS,
-    surah: { holding: (surah: number) => surah, passage: wholeSurah },
+/** Every level as parts that are numbered from 1 through the whole Quran. Halves and lines are counted on a page. */
+function partsOf(level: Level, mushaf: Mushaf): Parts {
+  if (isPagePart(level)) throw new PassageError('unreadable', 'Name the page too, as in page 50 lines 1-5.');
+  return {
+    ...unitsOf(mushaf),
+    surah: { count: SURAHS.length, holding: (surah: number) => surah, passage: wholeSurah },
     ayah: {
+      count: TOTAL_AYAHS,
       holding: (surah: number, ayah: number) => ayahIndex(surah, ayah) + 1,
       passage: (number: number) => passageBetween(ayahAt(number - 1)),
     },
-  })[level];
+  }[level];
+}
 
-const isUnit = (level: string): level is Unit => level in UNITS;
+const isUnit = (level: string): level is Unit => UNITS.some((unit) => unit === level);
 
 /** Units that are counted afresh in each of a larger part, when both are given: `hizb 3 quarter 2`. */
-const COUNTED_WITHIN: Partial<Record<Unit, Level[]>> = { quarter: ['hizb'] };
+const COUNTED_WITHIN: Partial<Record<Unit, Level[]>> = {
+  quarter: ['hizb', 'juz', 'para'],
+  paraQuarter: ['para', 'juz'],
+  ruku: ['surah', 'para', 'juz'],
+  halfPage: ['page'],
+  line: ['page'],
+};
 
-function wholeParts(level: Level, first: number, last = first): Reference {
-  const { passage } = partsOf(level);
-  if (!isUnit(level)) return { passage: passageBetween(passage(first).start, passage(last).end) };
-  const division = { unit: level, first, last };
-  return { division, passage: divisionPassage(division) };
+const PLURALS: Partial<Record<Level, string>> = { paraQuarter: 'quarters', halfPage: 'halves' };
+const plural = (level: Level) => PLURALS[level] ?? `${level}s`;
+
+function wholeParts(level: Level, first: number, last: number, mushaf: Mushaf): Reference {
+  if (isUnit(level)) {
+    const division = { unit: level, first, last };
+    return { division, passage: divisionPassage(division, mushaf) };
+  }
+  const { passage } = partsOf(level, mushaf);
+  return { passage: passageBetween(passage(first).start, passage(last).end) };
 }
 
-/** The first and last of the parts that a passage touches. */
-function partsIn(level: Level, { start, end }: Passage): [first: number, last: number] {
-  const { holding } = partsOf(level);
-  return [holding(start.surah, start.ayah), holding(end.surah, end.ayah)];
+/** The first and last of the parts that a reference touches. */
+function partsIn(
+  level: Level,
+  { passage: { start, end }, division }: Reference,
+  mushaf: Mushaf,
+): [first: number, last: number] {
+  if (isPagePart(level) && division?.unit === 'page') {
+    const onLast = level === 'line' ? mushaf.lineCount(division.last) : 2;
+    return [numberInMushaf(level, division.first, 1, mushaf), numberInMushaf(level, division.last, onLast, mushaf)];
+  }
+  const { holding, passage } = partsOf(level, mushaf);
+  const [first, last] = [holding(start.surah, start.ayah), holding(end.surah, end.ayah)];
+  if (level !== 'ruku' || !division || first === last) return [first, last];
+  // A ruku is counted in the para in which it ends, and the first para's count starts after al-Fatiha.
+  return [Math.max(first, 2), sameAyah(passage(last).end, end) ? last : last - 1];
 }
 
-function numbered(unit: Unit, number: number): Reference {
-  const { count } = UNITS[unit];
-  if (number >= 1 && number <= count) return wholeParts(unit, number);
-  throw new PassageError('noSuchDivision', `There is no ${unit} ${number}: they are numbered 1 to ${count}.`);
+function numbered(unit: Unit, number: number, mushaf: Mushaf): Reference {
+  const { count } = partsOf(unit, mushaf);
+  if (number >= 1 && number <= count) return wholeParts(unit, number, number, mushaf);
+  const name = unit === 'paraQuarter' ? 'quarter' : unit;
+  throw new PassageError('noSuchDivision', `There is no ${name} ${number}: they are numbered 1 to ${count}.`);
 }
 
-function numberedWithin(unit: Unit, number: number, outer: Level, { passage }: Reference): Reference {
-  const [first, last] = partsIn(unit, passage);
-  if (number >= 1 && first + number - 1 <= last) return wholeParts(unit, first + number - 1);
-  throw new PassageError('noSuchDivision', `That ${outer} has ${unit}s 1 to ${last - first + 1}.`);
+function numberedWithin(unit: Unit, number: number, outer: Level, whole: Reference, mushaf: Mushaf): Reference {
+  const [first, last] = partsIn(unit, whole, mushaf);
+  const part = first + number - 1;
+  if (number >= 1 && part <= last) return wholeParts(unit, part, part, mushaf);
+  throw new PassageError('noSuchDivision', `That ${outer} has ${plural(unit)} 1 to ${last - first + 1}.`);
+}
+
+/** Within a para, a quarter is one of its four and not a hizb's, and a half is two of those. */
+function inParaQuarters(place: Place, mushaf: Mushaf): Place {
+  const { juz, quarter, halfPage, edge, ...rest } = place;
+  const isPara = juz === undefined ? place.para !== undefined : mushaf.style.parts === 'para' || 'paraQuarter' in place;
+  if (!isPara) return place;
+  if (juz !== undefined && place.para !== undefined) throw unreadable();
+  const para: Place = { ...rest, para: juz ?? place.para, ...(edge && { edge }) };
+  if (quarter !== undefined) para.paraQuarter = quarter;
+  if (edge?.level === 'quarter') para.edge = { ...edge, level: 'paraQuarter' };
+  if (edge?.level === 'halfPage') para.edge = { ...edge, level: 'paraQuarter', count: 2 * edge.count };
+  if (halfPage === undefined) return para;
+  if (edge) throw unreadable();
+  if (halfPage !== 1 && halfPage !== 2) throw new PassageError('noSuchDivision', 'That para has halves 1 to 2.');
+  return { ...para, edge: { side: halfPage === 1 ? 'first' : 'last', count: 2, level: 'paraQuarter' } };
 }
 
 function surahOf({ name, surah = name }: Place): number | undefined {
@@ -97,21 +151,21 @@ function narrowed(outer: Reference | undefined, inner: Reference | undefined): R
   throw new PassageError('disagreement', `${formatPassage(inner.passage)} is not in ${place}.`);
 }
 
-function wholeOf(place: Place): Reference | undefined {
+function wholeOf(place: Place, mushaf: Mushaf): Reference | undefined {
   const units = Object.keys(place).filter(isUnit);
   const ayahs = narrowed(ayahsOf(place), place.known && { passage: place.known });
   for (const unit of units) {
     const outer = COUNTED_WITHIN[unit]?.find((level) => place[level] !== undefined);
     const { [unit]: number = 0, ...rest } = place;
-    if (outer) return numberedWithin(unit, number, outer, wholeOf(rest)!);
+    if (outer) return numberedWithin(unit, number, outer, wholeOf(rest, mushaf)!, mushaf);
   }
   const [unit, another] = units;
   if (another) throw unreadable();
-  return narrowed(unit && numbered(unit, place[unit]!), ayahs);
+  return narrowed(unit && numbered(unit, place[unit]!, mushaf), ayahs);
 }
 
-function referenceAt(place: Place): Reference {
-  const whole = wholeOf(place);
+function referenceAt(place: Place, mushaf: Mushaf): Reference {
+  const whole = wholeOf(place, mushaf);
   const { side, count = 0, level } = place.edge ?? {};
   if (!level) {
     if (whole) return whole;
@@ -119,13 +173,15 @@ function referenceAt(place: Place): Reference {
   }
   if (!whole && level === 'ayah') throw unreadable();
   const passage = whole?.passage ?? passageAt({ startIndex: 0, endIndex: TOTAL_AYAHS - 1 });
-  const [first, last] = partsIn(level, passage);
+  const [first, last] = partsIn(level, whole ?? { passage }, mushaf);
   if (count < 1 || count > last - first + 1)
     throw new PassageError(
       'noSuchDivision',
-      `${formatPassage(passage)} has ${last - first + 1} ${level}s, not ${count}.`,
+      `${formatPassage(passage)} has ${last - first + 1} ${plural(level)}, not ${count}.`,
     );
-  return side === 'first' ? wholeParts(level, first, first + count - 1) : wholeParts(level, last - count + 1, last);
+  return side === 'first'
+    ? wholeParts(level, first, first + count - 1, mushaf)
+    : wholeParts(level, last - count + 1, last, mushaf);
 }
 
 /** Gives a place the surah, or the hizb, that is said only once: `2:1-5`, `ayahs 1 to 5 of al-Baqarah`. */
@@ -142,11 +198,13 @@ function shareOuterParts(places: Place[]) {
   places.reduceRight(share);
 }
 
-function spanning(from: Reference, to: Reference): Reference {
+function spanning(from: Reference, to: Reference, mushaf: Mushaf): Reference {
   const { unit, first = 0 } = from.division ?? {};
   if (unit && unit === to.division?.unit) {
     const { last } = to.division;
-    if (first <= last) return wholeParts(unit, first, last);
+    if (first <= last) return wholeParts(unit, first, last, mushaf);
+    if (unit !== 'quarter' && unit in COUNTED_WITHIN)
+      throw new PassageError('startAfterEnd', `The ${plural(unit)} run backwards.`);
     throw new PassageError('startAfterEnd', `The passage starts at ${unit} ${first}, after it ends at ${last}.`);
   }
   const passage = passageBetween(from.passage.start, to.passage.end);
@@ -154,23 +212,25 @@ function spanning(from: Reference, to: Reference): Reference {
   throw new PassageError('startAfterEnd', `The passage ${formatPassage(passage)} starts after it ends.`);
 }
 
-function joined(one: Reference, next: Reference): Reference {
+function joined(one: Reference, next: Reference, mushaf: Mushaf): Reference {
   const gap = { startIndex: indexOfAyah(one.passage.end) + 1, endIndex: indexOfAyah(next.passage.start) - 1 };
   if (gap.startIndex <= gap.endIndex)
     throw new PassageError('gap', `It leaves out ${formatPassage(passageAt(gap))}, and a passage has no gaps.`);
-  return inPassage(one.passage, next.passage.end) ? one : spanning(one, next);
+  return inPassage(one.passage, next.passage.end) ? one : spanning(one, next, mushaf);
 }
 
 /** The one unbroken passage that a list of ranges covers. */
-export function resolve(ranges: Place[][]): Reference {
+export function resolve(ranges: Place[][], mushaf: Mushaf): Reference {
   shareOuterParts(ranges.flat());
   return ranges
     .map((range) => {
       // `The end of al-Baqarah` does not say how much of it.
       const [from, to] = range.map(({ edge }) => (edge?.level ? undefined : edge?.side));
       if (from === 'last' || to === 'first' || (from && range.length === 1)) throw unreadable();
-      return range.map(referenceAt).reduce(spanning);
+      return range
+        .map((place) => referenceAt(inParaQuarters(place, mushaf), mushaf))
+        .reduce((from, to) => spanning(from, to, mushaf));
     })
     .sort((a, b) => indexOfAyah(a.passage.start) - indexOfAyah(b.passage.start))
-    .reduce(joined);
+    .reduce((one, next) => joined(one, next, mushaf));
 }

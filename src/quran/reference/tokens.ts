@@ -1,3 +1,5 @@
+import { namesOfPara } from '../para-names';
+import { PARAS } from '../paras';
 import type { Passage } from '../passage';
 import { surahNamed, surahSpelled } from '../search';
 import { foldLetters, plain, sound } from '../spelling';
@@ -23,7 +25,7 @@ export type Join = (typeof JOINS)[number];
 export interface NumberToken {
   kind: 'number';
   value: number;
-  written: 'digits' | 'ordinal' | 'bracketed' | 'words';
+  written: 'digits' | 'ordinal' | 'bracketed' | 'words' | 'paraName';
 }
 
 export type Token =
@@ -37,6 +39,9 @@ function buildDictionary() {
   const listed = (phrases: string, token: Token) => phrases.split(',').map((each) => [plain(each), token] as const);
   const number = (phrases: string, value: number) => listed(phrases, { kind: 'number', value, written: 'words' });
   const passages = KNOWN_PASSAGES.flatMap(([passage, names]) => listed(names, { kind: 'passage', passage }));
+  const paras = Array.from({ length: PARAS.count }, (_, index) => index + 1).flatMap((value) =>
+    listed(namesOfPara(value).join(), { kind: 'number', value, written: 'paraName' }),
+  );
   return {
     bySpelling: new Map([
       ...Object.entries(LABELS).flatMap(([level, words]) => listed(words, { kind: 'label', level: level as Level })),
@@ -46,7 +51,7 @@ function buildDictionary() {
       ...SMALL_NUMBERS.flatMap((words, index) => number(words, index + 1)),
       ...Object.entries(LARGE_NUMBERS).flatMap(([value, words]) => number(words, +value)),
     ]),
-    bySound: new Map(passages.map(([name, token]) => [sound(name), token])),
+    bySound: new Map([...passages, ...paras].map(([name, token]) => [sound(name), token])),
   };
 }
 let dictionary: ReturnType<typeof buildDictionary> | undefined;
@@ -144,11 +149,18 @@ function sumNumberWords(tokens: Token[]): Token[] {
   return summed;
 }
 
+const isJuz = (label?: Token) => label?.kind === 'label' && (label.level === 'juz' || label.level === 'para');
+
+/** A para's name needs no label: `Sayaqul`, `Sayaqul ruku 3`. */
+function labelParaName(token: Token, index: number, tokens: Token[]): Token[] {
+  if (token.kind !== 'number' || token.written !== 'paraName') return [token];
+  return isJuz(tokens[index - 1]) || isJuz(tokens[index + 1]) ? [token] : [{ kind: 'label', level: 'para' }, token];
+}
+
 /** A surah's name that stands for a number: `juz amma`, and the three of `آخری تین آیات`. */
 function nameAsNumber(token: Token, index: number, tokens: Token[]): Token {
   if (token.kind !== 'name') return token;
   const [before, after, later] = [-1, 1, 2].map((offset) => tokens[index + offset]);
-  const isJuz = (label?: Token) => label?.kind === 'label' && (label.level === 'juz' || label.level === 'para');
   const namesJuz = isJuz(before) || (isJuz(after) && later?.kind !== 'number');
   const counts = (before?.kind === 'first' || before?.kind === 'last') && after?.kind === 'label';
   const value = counts && token.surah === AT_TIN ? 3 : namesJuz ? JUZ_OF_NAME[token.surah] : undefined;
@@ -163,5 +175,5 @@ export function tokenise(typed: string): Token[] {
   const tokens = sumNumberWords(all.slice(start).filter(({ kind }) => kind !== 'filler'));
   // A number word alone is more likely the start of a name: نو of نوح.
   if (tokens.every(inWords)) throw unreadable();
-  return tokens.map(nameAsNumber);
+  return tokens.map(nameAsNumber).flatMap(labelParaName);
 }

@@ -1,6 +1,6 @@
 // The words of a reference, in English, Arabic, Urdu (in either script) and Indonesian.
 import { passageIn, type Passage } from '../passage';
-import type { Unit } from '../spans';
+import type { Unit } from '../units';
 
 /** What a number can count. */
 export type Level = 'surah' | 'ayah' | Unit;
@@ -16,6 +16,10 @@ export const LABELS: Record<Level, string> = {
   quarter: `quarter, quarters, hizb quarter, hizb quarters, quarter hizb, rub, rubu, rub el hizb, rub al hizb, rubu al hizb,
     rubul hizb, seperempat, seperempat hizb, ربع, الربع, ربع حزب, ربع الحزب, الأرباع`,
   page: 'page, pages, pg, pgs, p, pp, halaman, hal, hlm, safha, safhah, safah, صفحة, الصفحة, صفحات, الصفحات',
+  paraQuarter: 'pao, paao, pau, paau, پاؤ',
+  ruku: 'ruku, rukus, rukoo, rukoos, rukuk, ركوع, الركوع, ركوعات',
+  halfPage: 'half, nisf, adha, aadha, setengah, separuh, paruh, نصف, النصف, آدھا',
+  line: 'line, lines, satar, satr, baris, سطر, السطر, أسطر, الأسطر, سطور, السطور, سطریں, لائن, لائنیں',
 };
 
 /** After a number these count ayahs: `10 verses` is not verse 10. */

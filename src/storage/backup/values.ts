@@ -1,7 +1,7 @@
 // What a backup's rows may hold. Checksums catch accidents; these stop a forged file from leaving the app unable to open.
 import * as z from 'zod/mini';
 import { MODES } from '../../grading/types';
-import { isAyah, passageProblem, TOTAL_AYAHS } from '../../quran';
+import { isAyah, passageProblem, TOTAL_AYAHS, wordKey } from '../../quran';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
 import type { Column, Row, Table } from './tables';
@@ -42,6 +42,10 @@ const SETTINGS = new Map<unknown, z.ZodMiniType>(
     reminderTime: z.iso.time({ precision: -1 }),
     playbackSpeed: between(0.25, 4),
     repeatCount: z.custom((count) => count === 'forever' || Repeats.safeParse(count).success),
+    mushaf: z.string().check(z.regex(/^[a-z0-9-]{1,64}$/)),
+    translation: z.string().check(z.regex(/^[a-z0-9-]{0,64}$/)),
+    textScale: between(1, 3),
+    readerPlace: wholeBetween(1, wordKey({ surah: 114, ayah: 6, wordIndex: 3 })),
     ayahRepeats: Repeats,
     planMinutes: between(1, 24 * 60),
     goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),

@@ -1,6 +1,6 @@
 import { randomUUID, webcrypto } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { unlink } from 'node:fs/promises';
+import { readFile, unlink } from 'node:fs/promises';
 import Module, { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import type { Platform } from '../../../src/platform/types';
@@ -57,10 +57,15 @@ export function phoneLibraries(os: 'android' | 'ios') {
  */
 export async function openPhone(os: 'android' | 'ios') {
   const appState = new EventEmitter();
+  const fonts = new Map<string, Buffer>();
   const { pathOf, audio, blobUtil, notifications, exchange, ...phone } = phoneLibraries(os);
   const libraries: Record<string, object> = {
     ...phone.libraries,
     'expo-asset': { Asset: { fromModule: (localUri: string) => ({ downloadAsync: async () => ({ localUri }) }) } },
+    'expo-font': {
+      isLoaded: (family: string) => fonts.has(family),
+      loadAsync: async (family: string, uri: string) => void fonts.set(family, await readFile(new URL(uri))),
+    },
     'react-native': {
       Platform: { OS: os },
       Linking: { openSettings: async () => undefined },
@@ -79,5 +84,5 @@ export async function openPhone(os: 'android' | 'ios') {
   } as typeof load;
   Object.assign(globalThis, { __DEV__: true });
   const platform: Platform = await createRequire(__filename)('../../../src/platform/index.native').openPlatform();
-  return { platform, pathOf, appState, audio: audio.phone, blobUtil, notifications, exchange };
+  return { platform, pathOf, fonts, appState, audio: audio.phone, blobUtil, notifications, exchange };
 }

@@ -1,24 +1,23 @@
 import pLimit from 'p-limit';
 import { Failure, failureCode, type FailureCode } from '../platform/failure';
-import type { Device, FileName } from '../platform/types';
+import type { Device, FileName, Folder } from '../platform/types';
 import { continueDownload, type DownloadTools } from './download';
-import type { Manifest, ModelEntry, ModelKind } from './manifest';
-import type { MediaSource } from './media-source';
+import type { FileEntry } from './manifest';
 import { isNetworkFault, mayPassByItself, pause, type Patience } from './patience';
 import { TimeLeft } from './time-left';
 
 const REPORT_EVERY_MS = 200;
 
-export interface ModelVersion {
+export interface FileVersion {
   version: string;
   sizeBytes: number;
 }
 
-export interface ModelStatus {
+export interface DownloadStatus {
   state: 'absent' | 'downloading' | 'verifying' | 'paused' | 'ready' | 'failed';
   /** Usable whenever it is set, also while an update downloads or after one has failed. */
-  installed: ModelVersion | null;
-  offered: ModelVersion | null;
+  installed: FileVersion | null;
+  offered: FileVersion | null;
   updateAvailable: boolean;
   bytesDone: number;
   secondsLeft: number | null;
@@ -26,48 +25,50 @@ export interface ModelStatus {
 }
 
 /** What outlives the app. How much has been downloaded is always read from the file itself. */
-export interface ModelRecord {
-  installed?: ModelEntry;
-  pending?: ModelEntry;
+export interface DownloadRecord<Entry extends FileEntry = FileEntry> {
+  installed?: Entry;
+  pending?: Entry;
   paused?: boolean;
 }
 
-export interface ModelTools extends DownloadTools {
-  source: MediaSource;
+export interface SlotTools extends DownloadTools {
   device: Pick<Device, 'isOnline' | 'onConnectionChange'>;
-  records: {
-    load(kind: ModelKind): Promise<ModelRecord>;
-    save(kind: ModelKind, record: ModelRecord): Promise<void>;
-  };
-  /** Rejects if this version of the app cannot run the file. */
-  tryModel(kind: ModelKind, file: FileName): Promise<void>;
   patience: Patience;
 }
 
-interface Owner {
-  fetchManifest(signal: AbortSignal): Promise<Manifest>;
+interface Owner<Entry extends FileEntry> {
+  /** Its files are `folder/name-SHA256.extension`. */
+  folder: Folder;
+  name: string;
+  extension: string;
+  load(): Promise<DownloadRecord<Entry>>;
+  save(record: DownloadRecord<Entry>): Promise<void>;
+  fetchEntry(signal: AbortSignal): Promise<Entry | undefined>;
+  urlOf(entry: Entry): string;
+  /** Rejects if this version of the app cannot use the file. The download then fails as `unusable`. */
+  tryFile(file: FileName, entry: Entry): Promise<void>;
+  unusable: FailureCode;
   onChange(): void;
 }
 
-type Activity = Pick<ModelStatus, 'state' | 'bytesDone' | 'secondsLeft' | 'failure'>;
+type Activity = Pick<DownloadStatus, 'state' | 'bytesDone' | 'secondsLeft' | 'failure'>;
 
-const versionOf = (entry?: ModelEntry) => (entry ? { version: entry.version, sizeBytes: entry.sizeBytes } : null);
+const versionOf = (entry?: FileEntry) => (entry ? { version: entry.version, sizeBytes: entry.sizeBytes } : null);
 
-/** One kind of model: the copy in use, and the download that may replace it. */
-export class ModelSlot {
-  private record: ModelRecord = {};
-  private offered: ModelEntry | undefined;
+/** One model or one pack: the copy in use, and the download that may replace it. */
+export class DownloadSlot<Entry extends FileEntry = FileEntry> {
+  private record: DownloadRecord<Entry> = {};
+  private offered: Entry | undefined;
   private activity: Activity = { state: 'absent', bytesDone: 0, secondsLeft: null, failure: null };
   private cancelDownload: AbortController | null = null;
   private readonly inTurn = pLimit(1);
 
   constructor(
-    private readonly kind: ModelKind,
-    private readonly tools: ModelTools,
-    private readonly owner: Owner,
+    private readonly tools: SlotTools,
+    private readonly owner: Owner<Entry>,
   ) {}
 
-  get status(): ModelStatus {
+  get status(): DownloadStatus {
     const { installed, pending } = this.record;
     const offered = this.offered ?? pending;
     return {
@@ -78,13 +79,18 @@ export class ModelSlot {
     };
   }
 
+  /** What is known of it: from the copy in use, or else from the server. */
+  get entry(): Entry | undefined {
+    return this.record.installed ?? this.offered ?? this.record.pending;
+  }
+
   get installedFile(): FileName | null {
     return this.record.installed ? this.fileOf(this.record.installed) : null;
   }
 
   /** Picks up where the last run of the app left off. */
   async restore(): Promise<void> {
-    this.record = await this.tools.records.load(this.kind);
+    this.record = await this.owner.load();
     const { installed, pending, paused } = this.record;
     // A browser that is short of space can evict files.
     if (installed && (await this.tools.files.size(this.fileOf(installed))) !== installed.sizeBytes) {
@@ -95,7 +101,7 @@ export class ModelSlot {
     if (pending && !paused) void this.download();
   }
 
-  offer(entry: ModelEntry | undefined): void {
+  offer(entry: Entry | undefined): void {
     this.offered = entry;
     this.owner.onChange();
   }
@@ -135,7 +141,7 @@ export class ModelSlot {
     });
   }
 
-  /** For when the model will not load. Resolves true if its file had changed on disk and has been removed. */
+  /** For when the file will not load. Resolves true if it had changed on disk and has been removed. */
   async removeIfDamaged(): Promise<boolean> {
     const { installed } = this.record;
     if (!installed || (await this.isIntact(installed))) return false;
@@ -144,36 +150,36 @@ export class ModelSlot {
   }
 
   private async install(signal: AbortSignal): Promise<void> {
-    const entry = await this.withRetries(signal, async () => (await this.owner.fetchManifest(signal))[this.kind]);
-    if (!entry) throw new Failure('not-offered', `The media server has no ${this.kind} model.`);
+    const entry = await this.withRetries(signal, () => this.owner.fetchEntry(signal));
+    if (!entry) throw new Failure('not-offered', `The media server does not offer ${this.owner.name}.`);
     const { installed } = this.record;
     const isNew = installed?.sha256 !== entry.sha256;
     await this.remember({ installed, pending: isNew ? entry : undefined });
     await this.removeUnusedFiles();
     if (!isNew) return;
 
-    const url = this.tools.source.modelUrl(entry);
+    const url = this.owner.urlOf(entry);
     await this.withRetries(signal, () => this.fetch(url, entry, signal));
 
     this.show({ state: 'verifying', bytesDone: entry.sizeBytes, secondsLeft: null });
     if (!(await this.isIntact(entry))) {
       await this.remember({ installed });
       await this.removeUnusedFiles();
-      throw new Failure('checksum', 'The downloaded model does not match its checksum.');
+      throw new Failure('checksum', 'The downloaded file does not match its checksum.');
     }
     try {
-      await this.tools.tryModel(this.kind, this.fileOf(entry));
+      await this.owner.tryFile(this.fileOf(entry), entry);
     } catch (error) {
       // The file is what the server meant, so it is kept for a retry, but it is not tried again at every start.
       await this.remember({ installed, pending: entry, paused: true });
-      throw new Failure('model-damaged', 'The downloaded model could not be loaded.', error);
+      throw new Failure(this.owner.unusable, 'The downloaded file could not be loaded.', error);
     }
-    // Only now does the old model go.
+    // Only now does the old copy go.
     await this.remember({ installed: entry });
     await this.removeUnusedFiles();
   }
 
-  private fetch(url: string, entry: ModelEntry, signal: AbortSignal): Promise<void> {
+  private fetch(url: string, entry: Entry, signal: AbortSignal): Promise<void> {
     const { sizeBytes } = entry;
     const timeLeft = new TimeLeft();
     let reportedAt = 0;
@@ -229,13 +235,14 @@ export class ModelSlot {
     this.owner.onChange();
   }
 
-  private async remember(record: ModelRecord): Promise<void> {
-    await this.tools.records.save(this.kind, record);
+  private async remember(record: DownloadRecord<Entry>): Promise<void> {
+    await this.owner.save(record);
     this.record = record;
   }
 
-  private fileOf(entry: ModelEntry): FileName {
-    return `models/${this.kind}-${entry.sha256}.onnx`;
+  private fileOf(entry: Entry): FileName {
+    const { folder, name, extension } = this.owner;
+    return `${folder}/${name}-${entry.sha256}.${extension}`;
   }
 
   private async pendingBytes(): Promise<number> {
@@ -243,7 +250,7 @@ export class ModelSlot {
     return pending ? ((await this.tools.files.size(this.fileOf(pending))) ?? 0) : 0;
   }
 
-  private async isIntact(entry: ModelEntry): Promise<boolean> {
+  private async isIntact(entry: Entry): Promise<boolean> {
     const { files } = this.tools;
     const file = this.fileOf(entry);
     return (await files.size(file)) === entry.sizeBytes && (await files.sha256(file)) === entry.sha256;
@@ -251,8 +258,10 @@ export class ModelSlot {
 
   private async removeUnusedFiles(): Promise<void> {
     const inUse = [this.record.installed, this.record.pending].map((entry) => entry && this.fileOf(entry));
-    for (const file of await this.tools.files.list('models')) {
-      if (file.startsWith(`models/${this.kind}-`) && !inUse.includes(file)) await this.tools.files.remove(file);
+    const { folder, name } = this.owner;
+    for (const file of await this.tools.files.list(folder)) {
+      const isOwn = file.replace(/-[0-9a-f]{64}\..*/, '') === `${folder}/${name}`;
+      if (isOwn && !inUse.includes(file)) await this.tools.files.remove(file);
     }
   }
 }

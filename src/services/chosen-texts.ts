@@ -1,0 +1,87 @@
+import pLimit from 'p-limit';
+import type { PackKind, Packs } from '../media';
+import { readMushafPack, readTranslationPack, type MushafPack } from '../media/pack-file';
+import { Emitter } from '../platform/emitter';
+import type { FileName, Platform } from '../platform/types';
+import { MADINAH, type Mushaf, type Translation } from '../quran';
+import type { Library } from '../storage';
+
+export interface Texts {
+  /** The bundled one, while the chosen one is not on this device. */
+  mushaf: Mushaf;
+  /** The print does not count al-Fatiha's basmala, so the user has a choice. */
+  canCountBasmala: boolean;
+  translation: Translation | null;
+}
+
+interface Opened<Content> {
+  file: FileName | null;
+  content: Content | null;
+}
+
+const NOTHING = { file: null, content: null };
+
+/** The mushaf and the translation of the current profile, kept in step with its settings and with the packs. */
+export class ChosenTexts {
+  current: Texts = { mushaf: MADINAH, canCountBasmala: false, translation: null };
+  private mushafPack: Opened<MushafPack> = NOTHING;
+  private translationPack: Opened<Translation> = NOTHING;
+  private readonly inTurn = pLimit(1);
+  private readonly changes = new Emitter();
+  readonly subscribe = this.changes.subscribe;
+
+  private constructor(
+    private readonly library: Pick<Library, 'settings' | 'subscribe'>,
+    private readonly packs: Packs,
+    private readonly loadFont: Platform['loadFont'],
+  ) {}
+
+  static async open(
+    library: Pick<Library, 'settings' | 'subscribe'>,
+    packs: Packs,
+    loadFont: Platform['loadFont'],
+  ): Promise<ChosenTexts> {
+    const texts = new ChosenTexts(library, packs, loadFont);
+    const follow = () => texts.inTurn(() => texts.update());
+    for (const { subscribe } of [library, packs]) subscribe(() => void follow());
+    await follow();
+    return texts;
+  }
+
+  private async update(): Promise<void> {
+    const { settings } = this.library;
+    [this.mushafPack, this.translationPack] = await Promise.all([
+      this.open(settings.mushaf, 'mushaf', this.mushafPack, async (bytes) => {
+        const { font, ...pack } = readMushafPack(bytes);
+        // The text is shown only once its font is there: another font would draw its signs wrongly.
+        if (font) await this.loadFont(font.family, font.bytes);
+        return { ...pack, font: null };
+      }),
+      this.open(settings.translation, 'translation', this.translationPack, readTranslationPack),
+    ]);
+    const pack = this.mushafPack.content;
+    const mushaf = pack?.[settings.countBasmala ? 'basmalaCounted' : 'asPrinted'] ?? MADINAH;
+    const translation = this.translationPack.content;
+    if (mushaf === this.current.mushaf && translation === this.current.translation) return;
+    this.current = { mushaf, canCountBasmala: pack?.asPrinted !== pack?.basmalaCounted, translation };
+    this.changes.emit();
+  }
+
+  /** A pack that cannot be opened must not stop the app. If it has changed on disk it goes, to be fetched again. */
+  private async open<Content>(
+    id: string,
+    kind: PackKind,
+    before: Opened<Content>,
+    read: (bytes: Uint8Array) => Content | Promise<Content>,
+  ): Promise<Opened<Content>> {
+    const file = this.packs.installedFile(id, kind);
+    if (!file) return NOTHING;
+    if (file === before.file) return before;
+    try {
+      return { file, content: await read(await this.packs.read(file)) };
+    } catch {
+      await this.packs.removeIfDamaged(id).catch(() => false);
+      return NOTHING;
+    }
+  }
+}
