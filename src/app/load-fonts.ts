@@ -7,11 +7,13 @@ import uthmanicHafs from '../../assets/fonts/uthmanic-hafs-v22.ttf';
 import type { Language } from '../i18n/languages';
 import { fonts } from '../ui/theme';
 
+export const URDU_FONT = { [fonts.urduDisplay]: nastaliq };
+
 export const loadFonts = (language: Language) =>
   loadAsync({
     [fonts.display]: markazi,
     [fonts.regular]: plexRegular,
     [fonts.strong]: plexSemiBold,
     [fonts.quran]: uthmanicHafs,
-    ...(language === 'ur' && { [fonts.urduDisplay]: nastaliq }),
+    ...(language === 'ur' && URDU_FONT),
   });

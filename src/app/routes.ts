@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AyahRef, Division, Passage } from '../quran';
+import type { PackKind } from '../media';
+import type { AyahRef, Division, Passage, WordRef } from '../quran';
 import type { MilestoneCode } from '../revision';
 
 export type Purpose = 'test' | 'listen' | 'goal';
@@ -22,7 +23,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** With a passage, it goes on to Recite once the model is there. */
   Download: Turns | undefined;
-  Picker: { purpose: Purpose };
+  Picker: { purpose: Purpose | 'read' };
   /** With a passage that was typed, it starts out as that. */
   Range: { purpose: Purpose; surah: number; passage?: Passage };
   Span: { purpose: Purpose; division: Division };
@@ -45,6 +46,10 @@ export type StackRoutes = {
   Profiles: undefined;
   AddProfile: undefined;
   Profile: { id: string };
+  /** Without a place, it opens where the profile left it. */
+  Reader: { place: WordRef; chosen?: Passage } | undefined;
+  Search: undefined;
+  Packs: { kind: PackKind };
   Report: undefined;
 };
 

@@ -28,6 +28,7 @@ const READERS = { mushaf: readMushafPack, translation: readTranslationPack };
 export class Packs {
   private readonly changes = new Emitter();
   private slots = new Map<string, DownloadSlot<PackEntry>>();
+  private states: PackState[] | undefined;
   private readonly oneSaveAtATime = pLimit(1);
   readonly subscribe = this.changes.subscribe;
 
@@ -45,8 +46,9 @@ export class Packs {
     return packs;
   }
 
-  get all(): PackState[] {
-    return [...this.slots].map(([id, { entry = null, status }]) => ({ id, entry, status }));
+  /** The same array until something changes. */
+  get all(): readonly PackState[] {
+    return (this.states ??= [...this.slots].map(([id, { entry = null, status }]) => ({ id, entry, status })));
   }
 
   /** Its name changes whenever its content does. */
@@ -95,7 +97,10 @@ export class Packs {
         urlOf: (entry) => this.tools.source.packUrl(entry),
         tryFile: async (file, { kind }) => void READERS[kind](await this.read(file)),
         unusable: 'pack-unusable',
-        onChange: () => this.changes.emit(),
+        onChange: () => {
+          this.states = undefined;
+          this.changes.emit();
+        },
       });
     this.slots.set(id, slot);
     return slot;

@@ -11,6 +11,8 @@ export interface FoundWords extends AyahRef {
 export interface TextSearch {
   /** The indexes of the ayahs found, in the mushaf's order. */
   found: number[];
+  /** They hold the phrase as it was typed, and not only something like it. */
+  isExact: boolean;
   /** Which words matched in one of them. */
   wordsIn(index: number): FoundWords;
 }
@@ -75,12 +77,14 @@ function wordsMatching(pattern: RegExp | undefined, index: number): FoundWords {
 /** Finds Arabic words, typed with or without vowels and in everyday spelling, on an Arabic or an Urdu keyboard. */
 export function searchText(typed: string): TextSearch {
   let patterns: RegExp[] = [];
+  let isExact = true;
   const found: number[] = [];
   for (const attempt of attemptsFor(typedWords(typed))) {
     // The longest is the rarest, and so rules most ayahs out.
     patterns = attempt.sort((a, b) => b.length - a.length).map((source) => new RegExp(source));
     everyday.forEach((text, index) => patterns.every((pattern) => pattern.test(text)) && found.push(index));
     if (found.length > 0) break;
+    isExact = false;
   }
-  return { found, wordsIn: (index) => wordsMatching(patterns[0], index) };
+  return { found, isExact, wordsIn: (index) => wordsMatching(patterns[0], index) };
 }

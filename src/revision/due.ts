@@ -1,4 +1,4 @@
-import { indexOfAyah, passageAt, splitRange, wordsIn, type IndexRange, type Passage } from '../quran';
+import { indexOfAyah, MADINAH, passageAt, splitRange, wordsIn, type IndexRange, type Passage } from '../quran';
 import type { Card } from './cards';
 import { addDays, dayNumber, remembering, type Day } from './days';
 
@@ -27,7 +27,7 @@ type Run = IndexRange & Pick<DuePassage, 'part'>;
  * Runs of due ayahs within a surah, cut to fit one recording. Recent lessons fade fastest, so they lead, and within each
  * part the weakest and most overdue come first. Give the cards in the order of the mushaf.
  */
-export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassage[] {
+export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = MADINAH): DuePassage[] {
   const recentSince = addDays(day, -RECENT_DAYS);
   const due = new Map<number, ScheduledAyah>();
   const runs: Run[] = [];
@@ -66,7 +66,7 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day): DuePassa
   }
 
   return runs
-    .flatMap((run) => splitRange(run).map((range) => weigh(range, run.part)))
+    .flatMap((run) => splitRange(run, mushaf).map((range) => weigh(range, run.part)))
     .filter(({ startIndex }) => startIndex !== Infinity)
     .sort(
       (a, b) =>
@@ -82,10 +82,11 @@ export function forecast(
   cards: readonly ScheduledAyah[],
   from: Day,
   days: number,
+  mushaf = MADINAH,
 ): { day: Day; passage: DuePassage | null }[] {
   return Array.from({ length: days }, (_, offset) => {
     const day = addDays(from, offset);
-    const [first = null] = duePassages(cards, day).sort(
+    const [first = null] = duePassages(cards, day, mushaf).sort(
       (a, b) => dayNumber(a.dueDate) - dayNumber(b.dueDate) || indexOfAyah(a.start) - indexOfAyah(b.start),
     );
     return { day, passage: first };

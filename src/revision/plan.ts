@@ -1,4 +1,13 @@
-import { indexOfAyah, inPassage, passageAt, rangeOf, startOf, type IndexRange, type Passage } from '../quran';
+import {
+  indexOfAyah,
+  inPassage,
+  passageAt,
+  rangeOf,
+  startOf,
+  type IndexRange,
+  type Mushaf,
+  type Passage,
+} from '../quran';
 import { isLearnt } from './cards';
 import type { Day } from './days';
 import { duePassages, type DuePassage, type ScheduledAyah } from './due';
@@ -28,6 +37,8 @@ export interface PlanRequest {
   pace: number;
   goal: Goal | null;
   recitedToday: readonly IndexRange[];
+  /** Long passages are cut at the ends of its pages. */
+  mushaf?: Mushaf;
 }
 
 /** What is left to do today. It is made again after each recitation, and loses only what has been done. */
@@ -64,7 +75,7 @@ function fit(due: readonly DuePassage[], seconds: number, pace: number): DailyPl
 const PAUSED = { lesson: { state: 'paused', passages: [], seconds: 0 } satisfies Lesson, secondsDone: 0 };
 
 /** The plan, and all that is due, whether it fits today or not. */
-export function planDay({ day, cards, minutes, pace, goal, recitedToday }: PlanRequest): {
+export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf }: PlanRequest): {
   plan: DailyPlan;
   due: DuePassage[];
 } {
@@ -87,6 +98,7 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday }: PlanR
   const due = duePassages(
     cards.filter((card) => isLearnt(card) || !longestLesson.has(indexOfAyah(card))),
     day,
+    mushaf,
   );
 
   const isLesson = ({ endIndex }: IndexRange) => longestLesson.has(endIndex);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Mushaf } from '../quran';
 import {
   currentStreak,
   duePassages,
@@ -63,24 +64,25 @@ export async function usualPace(db: Db, day: Day): Promise<number> {
   );
 }
 
-function soonest(cards: readonly ScheduledAyah[]): DuePassage | null {
+function soonest(cards: readonly ScheduledAyah[], mushaf?: Mushaf): DuePassage | null {
   if (cards.length === 0) return null;
   const first = cards.reduce((one, other) => (other.dueDate < one.dueDate ? other : one));
   return (
     duePassages(
       cards.filter(({ surah }) => surah === first.surah),
       first.dueDate,
+      mushaf,
     )[0] ?? null
   );
 }
 
-export async function today(db: Db, day: Day): Promise<Today> {
+export async function today(db: Db, day: Day, mushaf?: Mushaf): Promise<Today> {
   const days = await activeDays(db);
   const cards = await schedule(db);
   const { planMinutes: minutes, goal } = await readSettings(db);
   const recitedToday = await latestCounted(db).where(madeBetween(day, day)).execute();
   const revised = await db.selectFrom('card').select('surah').where('revisedOn', '=', day).limit(1).executeTakeFirst();
-  const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, pace: await usualPace(db, day) });
+  const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, mushaf, pace: await usualPace(db, day) });
   return {
     day,
     streak: currentStreak(days, day),
@@ -89,12 +91,17 @@ export async function today(db: Db, day: Day): Promise<Today> {
     recentDays: days.slice(-7),
     plan,
     due,
-    next: due.length === 0 ? soonest(cards) : null,
+    next: due.length === 0 ? soonest(cards, mushaf) : null,
     hasCards: cards.length > 0,
   };
 }
 
-export async function dueForecast(db: Db, from: Day, days: number): Promise<ReturnType<typeof forecast>> {
+export async function dueForecast(
+  db: Db,
+  from: Day,
+  days: number,
+  mushaf?: Mushaf,
+): Promise<ReturnType<typeof forecast>> {
   // The longest-waiting card is named on every day, so no other surah matters.
   const first = await db
     .selectFrom('card')
@@ -103,5 +110,5 @@ export async function dueForecast(db: Db, from: Day, days: number): Promise<Retu
     .orderBy('surah')
     .limit(1)
     .executeTakeFirst();
-  return forecast(first ? await cardsOf(db, first.surah) : [], from, days);
+  return forecast(first ? await cardsOf(db, first.surah) : [], from, days, mushaf);
 }

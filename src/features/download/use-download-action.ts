@@ -1,20 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
-import type { ModelKind } from '../../media';
+import type { DownloadStatus, ModelKind } from '../../media';
 import type { Action } from '../../ui/Button';
 
-/** The next thing that can be done about a model's download. */
 export function useDownloadAction(kind: ModelKind): Action | null {
-  const { t } = useTranslation();
   const { models } = useServices();
+  const status = useAppSelector(({ downloads }) => downloads[kind]);
+  return useNextAction(status, { download: () => models.download(kind), pause: () => models.pause(kind) });
+}
+
+/** The next thing that can be done about a download. */
+export function useNextAction(
+  { state, updateAvailable }: DownloadStatus,
+  steps: Record<'download' | 'pause', () => Promise<void>>,
+): Action | null {
+  const { t } = useTranslation();
   const attempt = useAttempt();
-  const { state, updateAvailable } = useAppSelector(({ downloads }) => downloads[kind]);
-  const download = () => attempt(models.download(kind));
+  const download = () => attempt(steps.download());
   switch (state) {
     case 'absent':
       return { label: t('download.start'), icon: 'download', onPress: download };
     case 'downloading':
-      return { label: t('download.pause'), icon: 'pause', onPress: () => attempt(models.pause(kind)) };
+      return { label: t('download.pause'), icon: 'pause', onPress: () => attempt(steps.pause()) };
     case 'paused':
       return { label: t('download.resume'), icon: 'play', onPress: download };
     case 'failed':

@@ -11,12 +11,12 @@ import { space } from '../../ui/theme';
 import { AyahPair } from './AyahPair';
 
 /** An ayah's look-alikes, with one of them at a time opened beside it. */
-export function LookAlikesSheet({ ayah, onClose }: { ayah: AyahRef; onClose: () => void }) {
+export function LookAlikes({ ayah }: { ayah: AyahRef }) {
   const { t } = useTranslation();
   const lookAlikes = useMemo(() => lookAlikesOf(ayah), [ayah]);
   const [opened, setOpened] = useState(0);
   return (
-    <Sheet title={t('lookAlikes.title')} onClose={onClose}>
+    <>
       <Text variant="detail" colour="muted">
         {t(lookAlikes.length > 0 ? 'lookAlikes.of' : 'lookAlikes.none', { ayah: ayahName(ayah) })}
       </Text>
@@ -34,6 +34,15 @@ export function LookAlikesSheet({ ayah, onClose }: { ayah: AyahRef; onClose: () 
           </View>
         ))}
       </View>
+    </>
+  );
+}
+
+export function LookAlikesSheet({ ayah, onClose }: { ayah: AyahRef; onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('lookAlikes.title')} onClose={onClose}>
+      <LookAlikes ayah={ayah} />
     </Sheet>
   );
 }

@@ -26,6 +26,8 @@ interface Props {
   live?: LiveLooks;
   /** Drawn under each ayah of a page that is reflowed ayah by ayah. */
   below?: (ayah: AyahRef) => ReactNode;
+  /** Told how far down the frame one of the lines lies. */
+  anchor?: { line: number; onPlaced: (y: number) => void };
 }
 
 const BORDER = 1.5;
@@ -37,7 +39,7 @@ const ayahEndingOn = (line: PageLine) =>
     : undefined;
 
 export const MushafPage = memo(function MushafPage(props: Props) {
-  const { mushaf, page, geometry: outer, surahs, highlightedBasmala, lookOf, live, below } = props;
+  const { mushaf, page, geometry: outer, surahs, highlightedBasmala, lookOf, live, below, anchor } = props;
   const { t } = useTranslation();
   const colours = useColours();
   const opening = isOpening(page, outer);
@@ -79,6 +81,9 @@ export const MushafPage = memo(function MushafPage(props: Props) {
         const ended = below && ayahEndingOn(line);
         return (
           <Fragment key={index}>
+            {anchor?.line === index && (
+              <View style={styles.anchor} onLayout={({ nativeEvent }) => anchor.onPlaced(nativeEvent.layout.y)} />
+            )}
             {draw(line)}
             {ended && below(ended)}
           </Fragment>
@@ -128,6 +133,7 @@ export const MushafPage = memo(function MushafPage(props: Props) {
 const styles = StyleSheet.create({
   page: { alignSelf: 'center', paddingBottom: FOOT_HEIGHT },
   head: { height: HEAD_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
+  anchor: { alignSelf: 'stretch' },
   side: { flex: 1 },
   end: { textAlign: 'right' },
   frame: { borderWidth: BORDER, alignItems: 'center', justifyContent: 'center' },

@@ -13,7 +13,7 @@ import { column, space } from '../../ui/theme';
 import { ListChoice } from '../common/ListChoice';
 import { SearchBar } from '../common/SearchBar';
 import { SurahNumber, SurahRow } from '../common/SurahRow';
-import { find, listsIn, type Found, type List } from './find';
+import { find, listsIn, readerAt, type Found, type List } from './find';
 
 function describe(division: Division, mushaf: Mushaf): [number: number, title: string, detail: string] {
   const { unit, first, last } = division;
@@ -56,7 +56,8 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
   const { purpose } = route.params;
 
   function open(item: Found) {
-    if ('division' in item) navigation.navigate('Span', { purpose, ...item });
+    if (purpose === 'read') navigation.popTo('Reader', readerAt(item, mushaf));
+    else if ('division' in item) navigation.navigate('Span', { purpose, ...item });
     else
       navigation.navigate('Range', {
         purpose,
@@ -67,7 +68,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>) {
 
   return (
     <Screen>
-      <Header title={t('picker.title')} onBack={() => navigation.goBack()} />
+      <Header title={t(purpose === 'read' ? 'picker.goTo' : 'picker.title')} onBack={() => navigation.goBack()} />
       <SearchBar
         aria-label={t('picker.search')}
         placeholder={t('picker.searchHint')}

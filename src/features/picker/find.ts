@@ -1,8 +1,11 @@
 import {
+  divisionPassage,
+  isPagePart,
   oneOf,
   parseNumber,
   parseReference,
   PassageError,
+  placeOnPage,
   sameAyah,
   searchParas,
   searchSurahs,
@@ -12,6 +15,7 @@ import {
   type Division,
   type Mushaf,
   type Passage,
+  type WordRef,
 } from '../../quran';
 
 export type List = 'surah' | 'juz' | 'para' | 'quarter' | 'paraQuarter' | 'ruku' | 'page';
@@ -66,4 +70,14 @@ export function find(query: string, list: List, mushaf: Mushaf): Findings {
   }
   const paras = searchParas(query).map((para) => ({ division: oneOf('para', para) }));
   return asPassage(query, mushaf) ?? { found: [...surahsFor(query), ...paras] };
+}
+
+/** Where the reader opens. Pages open at their first word, which may lie within an ayah, and ayahs open chosen. */
+export function readerAt(found: Found, mushaf: Mushaf): { place: WordRef; chosen?: Passage } {
+  if ('surah' in found) return { place: { surah: found.surah, ayah: 1, wordIndex: 1 } };
+  if ('passage' in found) return { place: { ...found.passage.start, wordIndex: 1 }, chosen: found.passage };
+  const { unit, first } = found.division;
+  const passage = divisionPassage(found.division, mushaf);
+  if (isPagePart(unit)) return { place: mushaf.firstWordOn(placeOnPage(unit, first, mushaf).page), chosen: passage };
+  return { place: unit === 'page' ? mushaf.firstWordOn(first) : { ...passage.start, wordIndex: 1 } };
 }

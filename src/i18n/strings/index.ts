@@ -6,10 +6,12 @@ import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
 import { listen } from './listen';
+import { packs } from './packs';
 import { picker } from './picker';
 import { planning } from './planning';
 import { profiles } from './profiles';
 import { progress } from './progress';
+import { reader } from './reader';
 import { recite } from './recite';
 import { report } from './report';
 import { result } from './result';
@@ -25,10 +27,12 @@ export const AREAS = [
   history,
   home,
   listen,
+  packs,
   picker,
   planning,
   profiles,
   progress,
+  reader,
   recite,
   report,
   result,
