@@ -33,6 +33,9 @@ async function buildIfStale(name, sources, build) {
   return folder;
 }
 
+/** What `hifz` runs in processes of their own. See src/node/program.ts. */
+const CHILD_PROGRAMS = ['src/node/audio/decoder-process.ts'];
+
 /** Returns the path of the `hifz` executable. */
 export async function buildCli() {
   const sources = ['src', 'package.json'];
@@ -40,8 +43,10 @@ export async function buildCli() {
     const { build } = await import('esbuild');
     const { outputFiles } = await build({
       absWorkingDir: root,
-      entryPoints: ['src/cli/hifz.ts'],
-      outfile: join(outdir, 'hifz.cjs'),
+      entryPoints: ['src/cli/hifz.ts', ...CHILD_PROGRAMS],
+      entryNames: '[name]',
+      outdir,
+      outExtension: { '.js': '.cjs' },
       bundle: true,
       // Any other library is bundled, and loses what the command does not use.
       external: Object.keys(JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')).dependencies),

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { cpSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { describe, test } from 'node:test';
-import { joinAudio, needs, quiet, recitation, sampleFile, tempFile, tempFolder, writeAudio } from '../../test/support';
+import {
+  ffmpeg,
+  joinAudio,
+  needs,
+  quiet,
+  recitation,
+  sampleFile,
+  tempFile,
+  tempFolder,
+  writeAudio,
+} from '../../test/support';
 import { hifz } from '../../test/support/cli';
 import { BUNDLED_MODELS, loadWordsModel, modelFile } from '../node/model';
 import { ayahWords } from '../quran';
@@ -28,7 +38,6 @@ test('bad arguments get one line that names the cause', async () => {
   await assertRefused(['check', tempFile('a.wav', ''), '112'], /is empty/);
   await assertRefused(['check', 'package.json', '112'], /not an audio file/);
   await assertRefused(['check', 'a.wav', '112:9'], /no ayah 112:9/);
-  await assertRefused(['check', 'a.wav', '2'], /286 ayahs, and the limit is 50/);
   await assertRefused(['check', 'a.wav', '112', '--mode', 'strict'], /easy, medium, hard/);
   await assertRefused(['check', '--batch', 'gone.jsonl'], /does not exist/);
   await assertRefused(['check', '--batch', tempFile('a.jsonl', '\n\n')], /is empty/);
@@ -95,6 +104,16 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.match(stdout, /^Al-Ikhlas, Al-Falaq, An-Nas 112:1-114:6\n\n +112:1 [^]*Score 100%/);
   });
 
+  test('takes a passage of any length', async () => {
+    const { stdout } = await hifz(['check', writeAudio(recitation('1')), '1:1-2:141', '--json']);
+    const [{ passage, marks, stoppedEarly }] = jsonLines(stdout);
+    assert.deepEqual([passage, stoppedEarly], ['1:1-2:141', true]);
+    assert.deepEqual(
+      marks.filter(({ surah, type }) => type !== (surah === 1 ? 'ok' : 'missed')),
+      [],
+    );
+  });
+
   test('names and shows the ayah that the reciter slipped into', async () => {
     const { stdout } = await hifz(['check', sampleFile(1, 2), '37:182']);
     const [first, ...rest] = ayahWords(1, 2);
@@ -106,11 +125,29 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
 
   test('gives the same result for each format', async () => {
     const samples = recitation('112');
-    const jobs = ['wav', 'mp3', 'm4a', 'opus', 'flac'].map((id) => ({
-      id,
-      audio: writeAudio(samples, `take.${id}`, ['-ar', '48000', '-ac', '2']),
-      passage: '112',
-    }));
+    const forms = {
+      wav: '-ar 48000 -ac 2',
+      mp3: '-ar 48000 -ac 2',
+      m4a: '-ar 48000 -ac 2',
+      opus: '-ac 2',
+      flac: '-ar 48000 -ac 2',
+      webm: '-ac 1',
+      ogg: '-c:a libvorbis',
+      caf: '-c:a alac',
+      aiff: '-ar 44100',
+      'adpcm.wav': '-c:a adpcm_ima_wav',
+      'gsm.wav': '-ar 8000 -c:a libgsm_ms',
+      'inverted.wav': '-af pan=stereo|c0=c0|c1=-1*c0',
+    };
+    const joined = (name: string, rates: string[]) => {
+      const parts = ['112:1-2', '112:3-4'].map((part, i) => writeAudio(recitation(part), name, ['-ar', rates[i]]));
+      return tempFile(name, Buffer.concat(parts.map((part) => readFileSync(part))));
+    };
+    const jobs = [
+      ...Object.entries(forms).map(([type, options]) => writeAudio(samples, `take.${type}`, options.split(' '))),
+      joined('joined.opus', ['48000', '16000']),
+      joined('joined.mp3', ['44100', '22050']),
+    ].map((audio) => ({ id: basename(audio), audio, passage: '112' }));
     const results = jsonLines((await hifz(['check', '--batch', batchOf(jobs), '--json'])).stdout);
     assert.deepEqual(
       results.map(({ id, score }) => [id, score]),
@@ -126,10 +163,12 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.deepEqual([result.status, result.message], ['unclear', message]);
   });
 
-  test('a cut-off file, one over 15 minutes and a damaged model each get one line', async () => {
+  test('a cut-off file, one over three hours and a damaged model each get one line', async () => {
     const flac = readFileSync(writeAudio(recitation('112:1'), 'a.flac'));
     await assertRefused(['check', tempFile('a.flac', flac.subarray(0, -9)), '112:1'], /cut off/);
-    await assertRefused(['check', writeAudio(new Float32Array(16000 * 910)), '112'], /15 minutes/);
+    const long = tempFile('long.wav', ffmpeg(['-i', writeAudio(quiet(1)), '-f', 'wav', '-']));
+    truncateSync(long, 10_810 * 32_000);
+    await assertRefused(['check', long, '112'], /3 hours/);
     const model = tempFile('words.onnx', readFileSync(join(BUNDLED_MODELS, 'words.onnx')).subarray(0, 1 << 20));
     await assertRefused(['check', sampleFile(112, 1), '112:1', '--model', model], /words\.onnx is damaged/);
   });

@@ -38,4 +38,6 @@ async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: 
 
 /** With no passage typed, the place is found from the first words. */
 export const checkFile = (file: string, typedPassage: string, checker: Checker): Promise<Outcome> =>
-  typedPassage.trim() ? checkPassage(file, parsePassage(typedPassage), checker) : checkAnywhere(file, checker);
+  typedPassage.trim()
+    ? checkPassage(file, parsePassage(typedPassage, Infinity), checker)
+    : checkAnywhere(file, checker);

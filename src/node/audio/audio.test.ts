@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { ffmpeg, joinAudio, needs, RATE, tempFile, tempFolder, writeAudio } from '../../../test/support';
-import { atModelRate, readMono } from '.';
+import { ffmpeg, joinAudio, needs, RATE, root, tempFile, tempFolder, writeAudio } from '../../../test/support';
+import { AdpcmEncoder, BLOCK_SAMPLES } from '../../recording/adpcm';
+import { ADPCM_HEADER } from '../../recording/wav';
+import { readMono } from '.';
 
 const SECONDS = 30;
 /** A rising tone, so that any shift in time or lost block shows. */
@@ -14,7 +16,7 @@ const sweep = Float32Array.from(
 
 async function read(file: string): Promise<Float32Array> {
   const blocks: Float32Array[] = [];
-  for await (const { samples } of atModelRate(readMono(file))) blocks.push(samples);
+  for await (const { samples } of readMono(file)) blocks.push(samples);
   return joinAudio(...blocks);
 }
 
@@ -33,7 +35,13 @@ function worstCorrelation(samples: Float32Array): number {
   return worst;
 }
 
-const refusal = (file: string, message: RegExp) => assert.rejects(read(file), { name: 'InputError', message });
+/** In hertz, to the nearest ten, over the second from `start`. */
+function pitchAt(samples: Float32Array, start: number): number {
+  const second = samples.subarray(start * RATE, (start + 1) * RATE);
+  return 10 * Math.round(second.filter((sample, i) => sample >= 0 && second[i - 1] < 0).length / 10);
+}
+
+const refusal = (file: string, message: RegExp) => assert.rejects(read(file), { name: 'InputError', message }, file);
 
 const FORMS = {
   '16-bit.wav': '',
@@ -52,6 +60,20 @@ const FORMS = {
   'stereo.ogg': '-ac 2 -c:a libopus',
   '16-bit.flac': '-ar 44100 -sample_fmt s16',
   '24-bit-stereo.flac': '-ar 48000 -ac 2',
+  'inverted-channel.wav': '-af pan=stereo|c0=c0|c1=-1*c0',
+  'inverted-channel.mp3': '-af pan=stereo|c0=c0|c1=-1*c0',
+  'inverted-channel.opus': '-af pan=stereo|c0=c0|c1=-1*c0',
+  'ima-adpcm.wav': '-c:a adpcm_ima_wav -block_size 256',
+  'microsoft-adpcm.wav': '-c:a adpcm_ms',
+  'gsm.wav': '-ar 8000 -c:a libgsm_ms',
+  'vorbis.ogg': '-ar 44100 -c:a libvorbis',
+  'lossless.m4a': '-c:a alac',
+  'pcm.caf': '',
+  'lossless.caf': '-c:a alac',
+  'pcm.aiff': '-ar 44100',
+  'aac.3gp': '-c:a aac',
+  'opus.webm': '',
+  'vorbis.webm': '-c:a libvorbis',
 };
 const encode = (name: string, options: string) => writeAudio(sweep, name, options.split(' ').filter(Boolean));
 
@@ -63,7 +85,9 @@ describe('audio files', needs('ffmpeg'), () => {
       assert.ok(Math.abs(samples.length - sweep.length) < RATE / 10, `${samples.length} samples`);
       assert.ok(worstCorrelation(samples) > 0.95, `correlation ${worstCorrelation(samples)}`);
       const bytes = readFileSync(file);
-      for (const length of [40, Math.floor(bytes.length * 0.1), Math.floor(bytes.length * 0.6), bytes.length - 7]) {
+      // WebM ends with an index that nothing needs.
+      const nearEnd = bytes.length - (name.endsWith('.webm') ? 300 : 7);
+      for (const length of [40, Math.floor(bytes.length * 0.1), Math.floor(bytes.length * 0.6), nearEnd]) {
         await refusal(tempFile(name, bytes.subarray(0, length)), /cut off/);
       }
     });
@@ -101,18 +125,92 @@ describe('audio files', needs('ffmpeg'), () => {
     assert.ok((await read(file)).subarray(100, -100).every((sample) => Math.abs(sample) < 0.01));
   });
 
-  test('15 minutes are read, and more is refused before any is decoded', async () => {
-    const silence = (seconds: number, name: string) => {
-      const file = join(tempFolder(), name);
-      ffmpeg(['-f', 'lavfi', '-i', `anullsrc=r=8000:cl=mono:d=${seconds}`, file]);
+  test('files that were joined are read whole, each at its own rate', async () => {
+    const tone = (hertz: number) =>
+      Float32Array.from({ length: 5 * RATE }, (_, i) => 0.4 * Math.sin((2 * Math.PI * hertz * i) / RATE));
+    for (const [name, first, second] of [
+      ['a.opus', '-ac 1', '-ac 1'],
+      ['a.opus', '-ac 1', '-ac 2'],
+      ['a.ogg', '-c:a libvorbis', '-c:a libvorbis'],
+      ['a.ogg', '-c:a libvorbis -ar 44100', '-c:a libvorbis -ar 22050'],
+      ['a.mp3', '-ar 44100 -ac 2', '-ar 22050'],
+      ['a.mp3', '-ar 16000', '-ar 48000 -ac 2'],
+    ]) {
+      const parts = [writeAudio(tone(300), name, first.split(' ')), writeAudio(tone(500), name, second.split(' '))];
+      const samples = await read(tempFile(name, Buffer.concat(parts.map((part) => readFileSync(part)))));
+      assert.ok(Math.abs(samples.length / RATE - 10) < 0.25, `${name} ${second}: ${samples.length / RATE} s`);
+      assert.deepEqual([pitchAt(samples, 2), pitchAt(samples, 8)], [300, 500], `${name} ${second}`);
+    }
+  });
+
+  test("the app's own recordings are read", async () => {
+    const encoder = new AdpcmEncoder();
+    const blocks = Array.from({ length: Math.floor(sweep.length / BLOCK_SAMPLES) }, (_, i) =>
+      encoder.encodeBlock(sweep.subarray(i * BLOCK_SAMPLES, (i + 1) * BLOCK_SAMPLES)),
+    );
+    const samples = await read(tempFile('take.wav', Buffer.concat([ADPCM_HEADER, ...blocks])));
+    assert.equal(samples.length, blocks.length * BLOCK_SAMPLES);
+    assert.ok(worstCorrelation(samples) > 0.95, `correlation ${worstCorrelation(samples)}`);
+  });
+
+  test('AMR is read, bare and in 3GP', async () => {
+    // Most builds of ffmpeg cannot encode it. Made by: sox -n -r 8000 -C 7 -t amr-nb tone.amr synth 2 sine 300 vol 0.4
+    const amr = join(root, 'test/fixtures/tone.amr');
+    const in3gp = join(tempFolder(), 'tone.3gp');
+    ffmpeg(['-i', amr, '-c', 'copy', in3gp]);
+    for (const file of [amr, in3gp]) {
+      const samples = await read(file);
+      assert.deepEqual([samples.length / RATE, pitchAt(samples, 0.5)], [2, 300]);
+    }
+  });
+
+  test("a video's sound is read, and a browser's WebM that gives no length", async () => {
+    const source = encode('a.wav', '');
+    const video = join(tempFolder(), 'video.mp4');
+    ffmpeg(['-f', 'lavfi', '-i', 'color=s=16x16:r=1:d=40', '-i', source, '-c:v', 'mpeg4', video]);
+    for (const file of [video, tempFile('live.webm', ffmpeg(['-i', source, '-live', '1', '-f', 'webm', '-']))]) {
+      assert.ok(worstCorrelation(await read(file)) > 0.95, file);
+    }
+  });
+
+  test('a file with a damaged stretch is refused, since its words would be marked as missed', async () => {
+    for (const name of ['a.opus', 'a.m4a', 'a.flac', 'a.mp3', 'a.webm']) {
+      const bytes = readFileSync(encode(name, ''));
+      await refusal(tempFile(name, bytes.fill(0, bytes.length >> 2, bytes.length >> 1)), /is damaged|is cut off/);
+    }
+  });
+
+  test('three hours are read, and more is refused before any is decoded', async () => {
+    const silence = (seconds: number, options: string) =>
+      ffmpeg(['-f', 'lavfi', '-i', `anullsrc=r=8000:cl=mono:n=32768:d=${seconds}`, ...options.split(' '), '-']);
+    const wavOf = (seconds: number) => {
+      const file = tempFile('a.wav', silence(1, '-f wav'));
+      truncateSync(file, seconds * 16_000);
       return file;
     };
-    for (const name of ['a.wav', 'a.mp3', 'a.flac']) {
-      await assert.rejects(readMono(silence(902, name)).next(), /longer than the limit of 15 minutes/);
-    }
+    const minuteOfMp3 = silence(60, '-write_xing 0 -id3v2_version 0 -f mp3');
+    const tooLong = [
+      wavOf(10_802),
+      tempFile('no-length.mp3', Buffer.concat(Array(181).fill(minuteOfMp3))),
+      tempFile('no-length.flac', silence(10_820, '-frame_size 32768 -f flac')),
+    ];
+    for (const file of tooLong) await assert.rejects(readMono(file).next(), /longer than the limit of 3 hours/);
     let seconds = 0;
-    for await (const block of readMono(silence(900, 'a.wav'))) seconds += block.samples.length / block.sampleRate;
-    assert.equal(Math.round(seconds), 900);
+    for await (const { samples } of readMono(wavOf(10_800), { sampleRate: 8000 })) seconds += samples.length / 8000;
+    assert.equal(Math.round(seconds), 10_800);
+  });
+
+  test('a file that is left half read spoils no other, and several can be read at once', async () => {
+    const file = encode('a.flac', '');
+    const abandoned = readMono(file);
+    await abandoned.next();
+    await abandoned.return(undefined);
+    const lengths = (await Promise.all([read(file), read(file)])).map(({ length }) => length);
+    assert.deepEqual(lengths, [sweep.length, sweep.length]);
+  });
+
+  test('a playlist cannot make it read another file', async () => {
+    await refusal(tempFile('list.mp3', `ffconcat version 1.0\nfile '${encode('a.wav', '')}'\n`), /not an audio file/);
   });
 
   test('a sample rate that no recording has is refused', async () => {
@@ -123,7 +221,9 @@ describe('audio files', needs('ffmpeg'), () => {
 
   test('a header with no audio, and a codec with no decoder, are named', async () => {
     await refusal(writeAudio(new Float32Array(), 'none.wav'), /no audio/);
-    await refusal(encode('vorbis.ogg', '-c:a libvorbis'), /format that cannot be read/);
+    const unknown = readFileSync(encode('a.wav', ''));
+    unknown.writeUInt16LE(0x7777, 20);
+    await refusal(tempFile('a.wav', unknown), /format that cannot be read/);
   });
 });
 
