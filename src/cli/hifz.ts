@@ -2,7 +2,9 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { description, version } from '../../package.json';
 import { MODES, type Mode } from '../grading/types';
+import { DEFAULT_RECITER, RECITER_IDS, type ReciterId } from '../media/reciters';
 import { codeOf, messageOf } from '../node/errors';
+import { DEFAULT_UPSTREAMS, type UpstreamOptions } from '../server/reciter-upstreams';
 import { printError } from './terminal';
 
 function parseMode(text: string): Mode {
@@ -23,10 +25,30 @@ function parseUpstream(text: string): string {
   return url.href;
 }
 
-const upstream = new Option('--upstream <url>', 'where ayahs are fetched from, as SSSAAA.mp3')
+function parseReciter(text: string): ReciterId {
+  const reciter = RECITER_IDS.find((id) => id === text.trim().toLowerCase());
+  if (!reciter) throw new InvalidArgumentError(`The reciters are ${RECITER_IDS.join(', ')}.`);
+  return reciter;
+}
+
+function addReciters(text: string, earlier: ReciterId[] = []): ReciterId[] {
+  return [...new Set([...earlier, ...(text === 'all' ? RECITER_IDS : text.split(',').map(parseReciter))])];
+}
+
+function addReciterUpstream(text: string, earlier: UpstreamOptions['reciterUpstream']) {
+  const [, id, url] = /^([^=]+)=(.+)$/.exec(text) ?? [];
+  if (!id || !url) throw new InvalidArgumentError('Write it like husary=https://example.org/husary/.');
+  return { ...earlier, [parseReciter(id)]: parseUpstream(url) };
+}
+
+const upstream = new Option('--upstream <url>', "where the default reciter's ayahs are fetched from, as SSSAAA.mp3")
   .env('HIFZ_UPSTREAM')
-  .default('https://everyayah.com/data/Alafasy_128kbps/')
+  .default(DEFAULT_UPSTREAMS[DEFAULT_RECITER])
   .argParser(parseUpstream);
+const reciterUpstream = new Option(
+  '--reciter-upstream <id=url>',
+  'the same for another reciter; may be repeated',
+).argParser(addReciterUpstream);
 const models = new Option(
   '--models <folder>',
   'a folder with manifest.json and its models, instead of the bundled one',
@@ -39,8 +61,8 @@ program.configureOutput({ outputError: (text) => printError(messageOf(text).repl
 program
   .command('check')
   .description('grade a recording')
-  .argument('[file]', 'WAV, MP3, M4A, Ogg Opus or FLAC, up to 15 minutes')
-  .argument('[passage...]', '112:1-4, 2:255, 112-114 or page 50; up to 50 ayahs. Without one, the place is found.')
+  .argument('[file]', 'a recording in any common format, up to 3 hours')
+  .argument('[passage...]', '112:1-4, 2:255, 112-114, page 50 or juz 30. Without one, the place is found.')
   .option('--batch <list>', 'grade each line of a JSON Lines file: {"id", "audio", "passage"}')
   .option('--mode <mode>', MODES.join(', '), parseMode, 'medium')
   .option('--endings', 'also check the last vowel of each word')
@@ -54,6 +76,7 @@ program
   .addOption(new Option('--port <number>', '0 picks a free one').env('PORT').default(4114).argParser(parsePort))
   .option('--host <address>', '0.0.0.0 lets other devices connect', '127.0.0.1')
   .addOption(upstream)
+  .addOption(reciterUpstream)
   .option('--cache <folder>', 'where fetched audio and word clips are kept (default: under ~/.cache/hifz)')
   .addOption(models)
   .option('--app <folder>', 'a build of the web app, instead of the bundled one')
@@ -64,8 +87,14 @@ program
   .description('fill a folder with everything that a static host must serve')
   .argument('<folder>', 'files that are already there are kept')
   .argument('[passages...]', 'such as 1 78 2:1-5 juz30; the whole Quran if none is given')
+  .option(
+    '--reciter <ids>',
+    `all, or some of ${RECITER_IDS.join(',')} (default: ${DEFAULT_RECITER}, and any with --reciter-upstream)`,
+    addReciters,
+  )
   .option('--no-audio', 'only the models')
   .addOption(upstream)
+  .addOption(reciterUpstream)
   .addOption(models)
   .action(async (folder, passages, options) => (await import('./media')).media(folder, passages, options));
 

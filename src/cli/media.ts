@@ -1,15 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { basename, join } from 'node:path';
-import { InputError } from '../node/errors';
+import { DEFAULT_RECITER, RECITER_IDS, type ReciterId } from '../media/reciters';
 import { BUNDLED_MODELS, readManifest, verifiedModelFile } from '../node/model';
-import { ayahWords, parsePassage, passageAyahs, SURAHS, wholeSurah } from '../quran';
-import { publish } from '../server/files';
+import { parsePassage, passageAyahs, SURAHS, wholeSurah } from '../quran';
+import { keepFreeOfDrafts, publish } from '../server/files';
+import { upstreamOf, type UpstreamOptions } from '../server/reciter-upstreams';
 import { ReferenceAudio } from '../server/reference-audio';
-import { UpstreamError } from '../server/upstream';
-import { printError, progressBar } from './terminal';
-
-/** This many in a row mean that the host is down, not that a file is missing. */
-const MAX_FAILURES_IN_A_ROW = 5;
+import { fillAudio } from './media-audio';
 
 /** The manifest goes last, so that a folder being served never names a model that is not there. */
 async function copyModels(from: string, to: string): Promise<void> {
@@ -22,48 +19,30 @@ async function copyModels(from: string, to: string): Promise<void> {
   await publish(join(to, 'manifest.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
-interface MediaOptions {
-  upstream: string;
+interface MediaOptions extends UpstreamOptions {
+  reciter?: ReciterId[];
   audio: boolean;
   models?: string;
 }
 
 export async function media(folder: string, typed: string[], options: MediaOptions) {
-  const { upstream, models: modelsFolder = BUNDLED_MODELS } = options;
+  const { models: modelsFolder = BUNDLED_MODELS } = options;
   const passages =
     typed.length > 0
       ? typed.map((text) => parsePassage(text, Infinity))
       : SURAHS.map(({ number }) => wholeSurah(number));
   const ayahs = passages.flatMap(passageAyahs);
-  const audio = new ReferenceAudio({ folder, upstream, modelsFolder });
+  await keepFreeOfDrafts(folder);
   await copyModels(modelsFolder, join(folder, 'models'));
   if (!options.audio) return console.log(`${folder} holds the models.`);
 
-  const bar = progressBar('Fetching and cutting');
-  const fault = (message: string) => {
-    bar.clear();
-    printError(message);
-    process.exitCode = 1;
-  };
-  let [ayahsDone, clipsDone, failuresInARow] = [0, 0, 0];
-  for (const [index, ayah] of ayahs.entries()) {
-    bar.update(index / ayahs.length);
-    try {
-      await audio.ayahFile(ayah);
-    } catch (error) {
-      if (!(error instanceof UpstreamError)) throw error;
-      fault(error.message);
-      if (++failuresInARow < MAX_FAILURES_IN_A_ROW) continue;
-      throw new InputError('The upstream keeps failing. Run this again later: what is done is kept.');
-    }
-    failuresInARow = 0;
-    ayahsDone++;
-    const clips = await Promise.all(ayahWords(ayah.surah, ayah.ayah).map((_, word) => audio.wordFile(ayah, word + 1)));
-    const unplaced = clips.flatMap((clip, word) => (clip ? [] : [word + 1]));
-    clipsDone += clips.length - unplaced.length;
-    if (unplaced.length > 0)
-      fault(`${ayah.surah}:${ayah.ayah} has no clip for word ${unplaced.join(', ')}: it could not be placed.`);
+  const reciters =
+    options.reciter ?? RECITER_IDS.filter((id) => id === DEFAULT_RECITER || options.reciterUpstream?.[id]);
+  const counts: string[] = [];
+  for (const reciter of reciters) {
+    const audio = new ReferenceAudio({ folder, reciter, upstream: upstreamOf(reciter, options), modelsFolder });
+    const done = await fillAudio(audio, ayahs);
+    counts.push(`${done.ayahs} of ${ayahs.length} ayahs and their ${done.clips} word clips by ${reciter}`);
   }
-  bar.clear();
-  console.log(`${folder} holds the models, ${ayahsDone} of ${ayahs.length} ayahs and their ${clipsDone} word clips.`);
+  console.log(`${folder} holds the models, ${counts.join('; ')}.`);
 }

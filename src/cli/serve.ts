@@ -3,16 +3,18 @@ import { stat } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { RECITER_IDS } from '../media/reciters';
 import { codeOf, InputError, unreadable } from '../node/errors';
 import { BUNDLED_MODELS } from '../node/model';
+import { keepFreeOfDrafts } from '../server/files';
+import { upstreamOf, type UpstreamOptions } from '../server/reciter-upstreams';
 import { ReferenceAudio } from '../server/reference-audio';
 import { startServer } from '../server/server';
 import { printError } from './terminal';
 
-export interface ServeOptions {
+export interface ServeOptions extends UpstreamOptions {
   port: number;
   host: string;
-  upstream: string;
   cache?: string;
   models?: string;
   app?: string;
@@ -29,12 +31,17 @@ function defaultCache(upstream: string): string {
 }
 
 export async function serve(options: ServeOptions): Promise<void> {
-  const { port, host, upstream, cache = defaultCache(upstream), models: modelsFolder = BUNDLED_MODELS } = options;
+  const { port, host, models: modelsFolder = BUNDLED_MODELS } = options;
   const app = options.app ?? (existsSync(join(BUNDLED_APP, 'index.html')) ? BUNDLED_APP : undefined);
   for (const file of [join(modelsFolder, 'manifest.json'), ...(app ? [join(app, 'index.html')] : [])]) {
     await stat(file).catch(unreadable(file));
   }
-  const audio = new ReferenceAudio({ folder: cache, upstream, modelsFolder });
+  const sources = RECITER_IDS.map((reciter) => {
+    const upstream = upstreamOf(reciter, options);
+    return { reciter, upstream, folder: options.cache ?? defaultCache(upstream) };
+  });
+  for (const folder of new Set(sources.map((source) => source.folder))) await keepFreeOfDrafts(folder);
+  const audio = sources.map((source) => new ReferenceAudio({ ...source, modelsFolder }));
   const server = await startServer({ host, port, modelsFolder, audio, appFolder: app, onFault: printError }).catch(
     (error: unknown) => {
       if (codeOf(error) !== 'EADDRINUSE') throw error;

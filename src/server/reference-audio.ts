@@ -1,65 +1,73 @@
 import { existsSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
+import { readFile, rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import pLimit from 'p-limit';
-import { ayahAudioPath, wordAudioPath } from '../media/media-source';
-import { readMono } from '../node/audio';
-import { loadWordsModel } from '../node/model';
-import type { Recogniser } from '../recognition';
-import type { AyahRef } from '../quran';
+import { ayahAudioPath, ayahFileStem, wordAudioPath, wordTimesPath } from '../media/media-source';
+import { DEFAULT_RECITER, type ReciterId } from '../media/reciters';
+import { parseWordTimes, type WordTimes } from '../media/word-times';
+import { ayahWords, type AyahRef } from '../quran';
+import { ayahTasks, type AyahTasks } from './ayah-tasks';
 import { publish } from './files';
 import { download, UpstreamError } from './upstream';
-import { cutWordClips, type Recording } from './word-clips';
 
 export interface ReferenceAudioOptions {
-  /** Laid out as it is served: audio/SSSAAA.mp3 and audio/words/. */
+  /** Laid out as it is served. */
   folder: string;
   upstream: string;
   modelsFolder: string;
+  reciter?: ReciterId;
+  tasks?: AyahTasks;
   stallMs?: number;
+  deadlineMs?: number;
 }
+
+/** The host works, but its recording of this ayah is faulty. */
+export class IncompleteAyahError extends UpstreamError {}
 
 /** More wait their turn, which spares the upstream host and bounds memory. */
 const FETCHES_AT_ONCE = 16;
 
-async function decode(file: string, allowRaggedEnd: boolean): Promise<Recording> {
-  const blocks: Uint8Array[] = [];
-  let sampleRate = 0;
-  for await (const block of readMono(file, { allowRaggedEnd })) {
-    blocks.push(new Uint8Array(block.samples.buffer));
-    sampleRate = block.sampleRate;
-  }
-  return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate };
-}
-
-/** Reference audio in a folder. On a miss, an ayah is fetched from the upstream host and its words are cut from it. */
+/**
+ * One reciter's audio in a folder. On a miss, an ayah is fetched from the upstream host and graded, and is kept only if
+ * it holds its text. Its word times are kept beside it, and show that it has passed.
+ */
 export class ReferenceAudio {
+  readonly reciter: ReciterId;
+  private readonly tasks: AyahTasks;
   private readonly inFlight = new Map<string, Promise<void>>();
-  /** Clips that the aligner could not place, so that asking again costs nothing. */
-  private readonly unplaced = new Set<string>();
   private readonly fetches = pLimit(FETCHES_AT_ONCE);
-  /** Cutting keeps the one thread busy, so two at once would both finish late. */
-  private readonly cuts = pLimit(1);
-  private recogniser: Promise<Recogniser> | undefined;
 
-  constructor(private readonly options: ReferenceAudioOptions) {}
+  constructor(private readonly options: ReferenceAudioOptions) {
+    this.reciter = options.reciter ?? DEFAULT_RECITER;
+    this.tasks = options.tasks ?? ayahTasks;
+  }
 
-  async ayahFile(ayah: AyahRef): Promise<string> {
-    const file = resolve(this.options.folder, ayahAudioPath(ayah));
-    if (!existsSync(file)) await this.once(`fetch ${file}`, () => this.fetches(() => this.fetchAyah(file)));
-    return file;
+  async ayahFiles(ayah: AyahRef): Promise<{ audio: string; times: string }> {
+    const { audio, times } = this.paths(ayah);
+    if (!existsSync(audio) || !existsSync(times)) await this.once(`fetch ${audio}`, () => this.fillMiss(ayah));
+    return { audio, times };
   }
 
   /** Null if the word could not be placed in the recording: no clip is better than a neighbour's. */
   async wordFile(ayah: AyahRef, wordIndex: number): Promise<string | null> {
-    const file = this.wordPath(ayah, wordIndex);
-    if (!existsSync(file) && !this.unplaced.has(file)) {
-      await this.once(`cut ${ayahAudioPath(ayah)}`, () => this.cutWords(ayah));
-    }
-    return existsSync(file) ? file : null;
+    const files = await this.ayahFiles(ayah);
+    const clip = this.clipPath(ayah, wordIndex);
+    if (existsSync(clip)) return clip;
+    const times = parseWordTimes(JSON.parse(await readFile(files.times, 'utf8')));
+    if (!times.words[wordIndex - 1]) return null;
+    if (!existsSync(clip)) await this.once(`cut ${files.audio}`, () => this.cutClips(ayah, times));
+    return clip;
   }
 
-  private wordPath(ayah: AyahRef, wordIndex: number): string {
-    return resolve(this.options.folder, wordAudioPath(ayah, wordIndex));
+  private paths(ayah: AyahRef) {
+    return {
+      audio: resolve(this.options.folder, ayahAudioPath(ayah, this.reciter)),
+      times: resolve(this.options.folder, wordTimesPath(ayah, this.reciter)),
+    };
+  }
+
+  private clipPath(ayah: AyahRef, wordIndex: number): string {
+    return resolve(this.options.folder, wordAudioPath(ayah, wordIndex, this.reciter));
   }
 
   /** Requests that arrive together share one piece of work. A failure is not remembered. */
@@ -69,33 +77,38 @@ export class ReferenceAudio {
     return promise;
   }
 
-  private async fetchAyah(file: string): Promise<void> {
-    const url = new URL(this.options.upstream);
-    url.pathname = url.pathname.replace(/\/*$/, `/${basename(file)}`);
-    const { bytes, isWhole } = await download(url.href, this.options.stallMs);
-    await publish(file, bytes, async (draft) => {
-      const recording = await decode(draft, isWhole).catch(() => undefined);
-      if (!recording?.samples.length) throw new UpstreamError(`${url.href} is not a whole audio file.`);
+  /** Audio that is there without its word times has not been graded. It stays if it passes. */
+  private async fillMiss(ayah: AyahRef): Promise<void> {
+    const { audio, times } = this.paths(ayah);
+    if (existsSync(audio)) {
+      const alignment = await this.align(audio, ayah, true);
+      if ('times' in alignment) return publish(times, JSON.stringify(alignment.times));
+    }
+    const clips = ayahWords(ayah.surah, ayah.ayah).map((_, index) => this.clipPath(ayah, index + 1));
+    await Promise.all([audio, times, ...clips].filter(existsSync).map((file) => rm(file, { force: true })));
+    await this.fetches(() => this.fetchAyah(ayah));
+  }
+
+  private async fetchAyah(ayah: AyahRef): Promise<void> {
+    const { upstream, stallMs, deadlineMs } = this.options;
+    const { audio, times } = this.paths(ayah);
+    const url = new URL(upstream);
+    url.pathname = url.pathname.replace(/\/*$/, `/${ayahFileStem(ayah)}.mp3`);
+    const { bytes, isWhole } = await download(url.href, stallMs, deadlineMs);
+    await publish(audio, bytes, async (draft) => {
+      const alignment = await this.align(draft, ayah, isWhole);
+      if ('times' in alignment) return publish(times, JSON.stringify(alignment.times));
+      const message = `${url.href} ${alignment.fault}.`;
+      throw alignment.isAudio ? new IncompleteAyahError(message) : new UpstreamError(message);
     });
   }
 
-  private getRecogniser(): Promise<Recogniser> {
-    return (this.recogniser ??= loadWordsModel(this.options.modelsFolder).catch((error: unknown) => {
-      this.recogniser = undefined;
-      throw error;
-    }));
+  private align(file: string, ayah: AyahRef, isWhole: boolean) {
+    return this.tasks.align({ file, ayah, isWhole, modelsFolder: this.options.modelsFolder });
   }
 
-  private async cutWords(ayah: AyahRef): Promise<void> {
-    const whole = await this.ayahFile(ayah);
-    const clips = await this.cuts(async () =>
-      cutWordClips(await decode(whole, true), ayah, () => this.getRecogniser()),
-    );
-    await Promise.all(
-      clips.map((clip, index) => {
-        const file = this.wordPath(ayah, index + 1);
-        return clip ? publish(file, clip) : this.unplaced.add(file);
-      }),
-    );
+  private async cutClips(ayah: AyahRef, times: WordTimes): Promise<void> {
+    const clips = await this.tasks.cutClips(this.paths(ayah).audio, times);
+    await Promise.all(clips.map((clip, index) => clip && publish(this.clipPath(ayah, index + 1), clip)));
   }
 }

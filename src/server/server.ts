@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import express, { type ErrorRequestHandler, type Express, type Response } from 'express';
+import express, { type ErrorRequestHandler, type Express, type Response, type Router } from 'express';
+import { audioFolder } from '../media/media-source';
 import { ayahWords, isAyah } from '../quran';
 import type { ReferenceAudio } from './reference-audio';
 import { UpstreamError } from './upstream';
@@ -10,7 +11,8 @@ export interface ServerOptions {
   /** 0 picks a free one. */
   port: number;
   modelsFolder: string;
-  audio: ReferenceAudio;
+  /** One for each reciter. */
+  audio: ReferenceAudio[];
   /** The built web app, served at the root. */
   appFolder?: string | undefined;
   /** Told of faults on the server's side. Never told who asked. */
@@ -30,6 +32,27 @@ function sendStatus(response: Response, status: number, message: string) {
   response.status(status).set('Cache-Control', 'no-store').type('text/plain').send(`${message}\n`);
 }
 
+function audioRoutes(audio: ReferenceAudio): Router {
+  const routes = express.Router();
+
+  routes.get(/^\/(\d{3})(\d{3})\.(?:mp3|json)$/, async (request, response, next) => {
+    const [surah = 0, ayah = 0] = Object.values(request.params).map(Number);
+    if (!isAyah(surah, ayah)) return next();
+    const files = await audio.ayahFiles({ surah, ayah });
+    response.sendFile(request.path.endsWith('.json') ? files.times : files.audio, AUDIO_CACHING);
+  });
+
+  routes.get(/^\/words\/([1-9]\d*)_([1-9]\d*)_([1-9]\d*)\.mp3$/, async (request, response, next) => {
+    const [surah = 0, ayah = 0, wordIndex = 0] = Object.values(request.params).map(Number);
+    const isWord = isAyah(surah, ayah) && wordIndex <= ayahWords(surah, ayah).length;
+    const file = isWord && (await audio.wordFile({ surah, ayah }, wordIndex));
+    if (file) response.sendFile(file, AUDIO_CACHING);
+    else next();
+  });
+
+  return routes;
+}
+
 function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): Express {
   const app = express().disable('x-powered-by');
 
@@ -42,19 +65,7 @@ function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): 
   // Revalidated at each use, since a better model can replace one under the same name.
   app.use('/models', express.static(modelsFolder, { index: false, redirect: false }));
 
-  app.get(/^\/audio\/(\d{3})(\d{3})\.mp3$/, async (request, response, next) => {
-    const [surah = 0, ayah = 0] = Object.values(request.params).map(Number);
-    if (isAyah(surah, ayah)) response.sendFile(await audio.ayahFile({ surah, ayah }), AUDIO_CACHING);
-    else next();
-  });
-
-  app.get(/^\/audio\/words\/([1-9]\d*)_([1-9]\d*)_([1-9]\d*)\.mp3$/, async (request, response, next) => {
-    const [surah = 0, ayah = 0, wordIndex = 0] = Object.values(request.params).map(Number);
-    const isWord = isAyah(surah, ayah) && wordIndex <= ayahWords(surah, ayah).length;
-    const file = isWord && (await audio.wordFile({ surah, ayah }, wordIndex));
-    if (file) response.sendFile(file, AUDIO_CACHING);
-    else next();
-  });
+  for (const each of audio) app.use(`/${audioFolder(each.reciter)}`, audioRoutes(each));
 
   if (appFolder) {
     const setHeaders = (response: Response, path: string) => {

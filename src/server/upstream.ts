@@ -7,6 +7,8 @@ export class UpstreamError extends Error {
 /** The longest ayah is about 4 MB at a slow pace and a high bit rate. */
 const MAX_BYTES = 32 << 20;
 const STALL_MS = 20_000;
+/** For the whole file, since a host that drips bytes never stalls. */
+const DEADLINE_MS = 60_000;
 
 export interface Download {
   bytes: Buffer;
@@ -15,9 +17,10 @@ export interface Download {
 }
 
 /** Sends nothing about whoever asked for the file. */
-export async function download(url: string, stallMs = STALL_MS): Promise<Download> {
+export async function download(url: string, stallMs = STALL_MS, deadlineMs = DEADLINE_MS): Promise<Download> {
   const controller = new AbortController();
   const stall = setTimeout(() => controller.abort(new Error('it stopped answering')), stallMs);
+  const deadline = setTimeout(() => controller.abort(new Error(`it took over ${deadlineMs / 1000} s`)), deadlineMs);
   try {
     const response = await fetch(url, { signal: controller.signal });
     if (response.status !== 200 || !response.body) throw new Error(`it answered ${response.status}`);
@@ -36,6 +39,7 @@ export async function download(url: string, stallMs = STALL_MS): Promise<Downloa
     throw new UpstreamError(`Could not fetch ${url}: ${messageOf(reason)}.`);
   } finally {
     clearTimeout(stall);
+    clearTimeout(deadline);
     controller.abort();
   }
 }

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { ayahAudio, cut, decode, durationMs, needs, RATE, sampleTimings, tempFile } from '../../test/support';
+import { grade } from '../grading';
+import type { WordTimes } from '../media';
+import { listenTo } from '../node/listen';
 import { loadWordsModel } from '../node/model';
-import { ayahWords } from '../quran';
-import { cutWordClips, FADE_MS, wordSpans, type Span } from './word-clips';
+import { ayahWords, passageIn } from '../quran';
+import { cutWordClips, FADE_MS, wordTimes } from './word-clips';
 
 /** Other sources number the words of these differently. */
 const DISPUTED = ['2:181', '8:6', '13:37', '37:130'];
@@ -13,16 +16,29 @@ const energy = (samples: Float32Array) => samples.reduce((sum, sample) => sum + 
 const recordingOf = (samples: Float32Array) => ({ samples, sampleRate: RATE });
 
 describe('word clips', needs('fixtures', 'ffmpeg'), () => {
-  const ayahs = new Map<string, { samples: Float32Array; spans: Span[] }>();
-  let getRecogniser: Parameters<typeof wordSpans>[2];
+  const ayahs = new Map<
+    string,
+    { samples: Float32Array; times: WordTimes; spans: { startMs: number; endMs: number }[] }
+  >();
 
   before(async () => {
     const recogniser = await loadWordsModel();
-    getRecogniser = async () => recogniser;
     for (const name of [...Object.keys(sampleTimings()), ...DISPUTED]) {
       const [surah, ayah] = name.split(':').map(Number);
       const samples = ayahAudio(surah, ayah);
-      ayahs.set(name, { samples, spans: await wordSpans(recordingOf(samples), { surah, ayah }, getRecogniser) });
+      const evidence = await listenTo(
+        [{ ...recordingOf(samples), progress: 1 }],
+        passageIn(surah, ayah),
+        async () => recogniser,
+      );
+      const result = grade(evidence, 'easy');
+      assert.ok(result.status === 'graded', name);
+      const times = wordTimes(recordingOf(samples), result.marks);
+      ayahs.set(name, {
+        samples,
+        times,
+        spans: times.words.map((word) => word && { startMs: word[0], endMs: word[1] }),
+      });
     }
   });
 
@@ -66,8 +82,8 @@ describe('word clips', needs('fixtures', 'ffmpeg'), () => {
   });
 
   test('each clip is an MP3 of its own span', async () => {
-    const { samples, spans } = ayahs.get('2:181');
-    const clips = await cutWordClips(recordingOf(samples), { surah: 2, ayah: 181 }, getRecogniser);
+    const { samples, spans, times } = ayahs.get('2:181');
+    const clips = await cutWordClips(recordingOf(samples), times);
     spans.forEach(({ startMs, endMs }, index) => {
       const clip = decode(tempFile('clip.mp3', clips[index]));
       const added = durationMs(clip) - (endMs - startMs);

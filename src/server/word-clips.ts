@@ -1,19 +1,19 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
-import { grade } from '../grading';
-import { listenTo } from '../node/listen';
-import { ayahWords, passageIn, type AyahRef } from '../quran';
-import type { Recogniser } from '../recognition';
+import type { Mark } from '../grading';
+import type { WordTimes } from '../media/word-times';
 
 export interface Recording {
   samples: Float32Array;
   sampleRate: number;
 }
 
-export interface Span {
+interface Span {
   startMs: number;
   endMs: number;
 }
 
+/** Keeps sound up to 12 kHz, which is all of a voice. */
+export const CLIP_SAMPLE_RATE = 24_000;
 /** A clip fades in and out over this long, centred on its span's edges, so that it does not click. */
 export const FADE_MS = 40;
 /** The model reports a sound a little after it begins. */
@@ -37,30 +37,27 @@ function toEndOfVoice(recording: Recording, { startMs, endMs }: Span, limitMs: n
   return end;
 }
 
-/** Where each word of the ayah lies in its recording, or null for one that was not heard. */
-export async function wordSpans(
-  recording: Recording,
-  { surah, ayah }: AyahRef,
-  getRecogniser: () => Promise<Recogniser>,
-): Promise<(Span | null)[]> {
-  const passage = passageIn(surah, ayah);
-  const result = grade(await listenTo([{ ...recording, progress: 1 }], passage, getRecogniser), 'easy');
-  if (result.status !== 'graded' || result.otherPassage) return ayahWords(surah, ayah).map(() => null);
-  const heard = result.marks
+/** Where each word of an ayah lies in its recording, from the marks that the recording got. */
+export function wordTimes(recording: Recording, marks: Mark[]): WordTimes {
+  const durationMs = Math.round((1000 * recording.samples.length) / recording.sampleRate);
+  const heard = marks
     .filter((mark) => mark.type !== 'extra')
     .map(({ segStartMs: startMs, segEndMs: endMs }) =>
       startMs === null || endMs === null ? null : { startMs, endMs },
     );
-  return heard.map((span, index) => {
+  const words = heard.map((span, index): [number, number] | null => {
     if (!span) return null;
     const next = heard[index + 1];
     // Before a word that was not placed, the voice may be that word.
     const limitMs = next === undefined ? Infinity : (next?.startMs ?? span.endMs);
-    return { startMs: Math.max(0, span.startMs - LEAD_IN_MS), endMs: toEndOfVoice(recording, span, limitMs) };
+    const startMs = Math.round(Math.max(0, span.startMs - LEAD_IN_MS));
+    const endMs = Math.round(Math.min(durationMs, toEndOfVoice(recording, span, limitMs)));
+    return startMs < endMs ? [startMs, endMs] : null;
   });
+  return { durationMs, words };
 }
 
-function excerpt(recording: Recording, { startMs, endMs }: Span): Float32Array {
+function excerpt(recording: Recording, [startMs, endMs]: [number, number]): Float32Array {
   const fade = indexAt(recording, FADE_MS);
   return recording.samples
     .subarray(indexAt(recording, startMs - FADE_MS / 2), indexAt(recording, endMs + FADE_MS / 2))
@@ -68,14 +65,9 @@ function excerpt(recording: Recording, { startMs, endMs }: Span): Float32Array {
 }
 
 /** An MP3 for each word of the ayah, in order, or null for a word that could not be placed. */
-export async function cutWordClips(
-  recording: Recording,
-  ayah: AyahRef,
-  getRecogniser: () => Promise<Recogniser>,
-): Promise<(Buffer | null)[]> {
-  const spans = await wordSpans(recording, ayah, getRecogniser);
+export async function cutWordClips(recording: Recording, { words }: WordTimes): Promise<(Buffer | null)[]> {
   const encoder = await createMp3Encoder();
-  return spans.map((span) => {
+  return words.map((span) => {
     if (!span) return null;
     encoder.configure({ sampleRate: recording.sampleRate, channels: 1, bitrate: 64 });
     // The encoder reuses its buffer, so the first part is copied before the second is made.

@@ -24,15 +24,22 @@ export async function listen(handler: RequestListener): Promise<RunningServer> {
 }
 
 /** Answers as the upstream host does, for the ayahs in the media sample. */
-export const sampleUpstream = (): RequestListener => express().use(express.static(fixture('media-sample')));
+export const sampleUpstream = (sample = 'media-sample'): RequestListener =>
+  express().use(express.static(fixture(sample)));
 
-/** The real media server, with an empty cache and the media sample as its upstream. */
+/** The real media server, with an empty cache and the media samples as the upstreams of Alafasy and Minshawi. */
 export async function serveMedia(options: { appFolder?: string; modelsFolder?: string; port?: number } = {}) {
   const { appFolder, modelsFolder = join(root, 'models'), port = 0 } = options;
-  const upstream = await listen(sampleUpstream());
-  const audio = new ReferenceAudio({ folder: tempFolder(), upstream: upstream.url, modelsFolder });
+  const upstreams = {
+    alafasy: await listen(sampleUpstream()),
+    minshawi: await listen(sampleUpstream('media-sample-minshawi')),
+  };
+  const audio = (['alafasy', 'minshawi'] as const).map(
+    (reciter) => new ReferenceAudio({ folder: tempFolder(), reciter, upstream: upstreams[reciter].url, modelsFolder }),
+  );
   const server = await startServer({ host: '127.0.0.1', port, modelsFolder, audio, appFolder });
-  return { url: server.url, close: async () => void (await Promise.all([server.close(), upstream.close()])) };
+  const all = [server, ...Object.values(upstreams)];
+  return { url: server.url, close: async () => void (await Promise.all(all.map((each) => each.close()))) };
 }
 
 /** The same with the web app. */

@@ -1,0 +1,63 @@
+import pLimit from 'p-limit';
+import { grade } from '../grading';
+import type { WordTimes } from '../media/word-times';
+import { readMono } from '../node/audio';
+import { InputError } from '../node/errors';
+import { listenTo } from '../node/listen';
+import { loadWordsModel } from '../node/model';
+import { passageIn, type AyahRef } from '../quran';
+import { SAMPLE_RATE, type Recogniser } from '../recognition';
+import { lacksText } from './completeness';
+import { CLIP_SAMPLE_RATE, cutWordClips, wordTimes, type Recording } from './word-clips';
+
+async function decode(file: string, sampleRate: number, allowRaggedEnd: boolean): Promise<Recording> {
+  const blocks: Uint8Array[] = [];
+  for await (const { samples } of readMono(file, { sampleRate, allowRaggedEnd })) {
+    blocks.push(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength));
+  }
+  return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate };
+}
+
+const recognisers = new Map<string, Recogniser>();
+
+async function recogniserIn(modelsFolder: string): Promise<Recogniser> {
+  const recogniser = recognisers.get(modelsFolder) ?? (await loadWordsModel(modelsFolder));
+  recognisers.set(modelsFolder, recogniser);
+  return recogniser;
+}
+
+export interface AlignRequest {
+  file: string;
+  ayah: AyahRef;
+  /** The host said how much it would send, and sent it. */
+  isWhole: boolean;
+  modelsFolder: string;
+}
+
+/** `fault` follows the file's address in a sentence. */
+type Alignment = { times: WordTimes } | { fault: string; isAudio: boolean };
+
+async function align({ file, ayah, isWhole, modelsFolder }: AlignRequest): Promise<Alignment> {
+  const recording = await decode(file, SAMPLE_RATE, isWhole).catch((error: unknown) => {
+    if (!(error instanceof InputError)) throw error;
+  });
+  if (!recording) return { fault: 'is not a whole audio file', isAudio: false };
+  const passage = passageIn(ayah.surah, ayah.ayah);
+  const evidence = await listenTo([{ ...recording, progress: 1 }], passage, () => recogniserIn(modelsFolder));
+  const result = grade(evidence, 'easy');
+  return result.status === 'graded' && !lacksText(result)
+    ? { times: wordTimes(recording, result.marks) }
+    : { fault: `lacks much of the text of ${ayah.surah}:${ayah.ayah}`, isAudio: true };
+}
+
+/** Each task keeps the one thread busy, so two at once would both finish late. */
+const inTurn = pLimit(1);
+
+/** The costly work on an ayah's recording, done in this process. */
+export const ayahTasks = {
+  align: (request: AlignRequest) => inTurn(() => align(request)),
+  cutClips: (file: string, times: WordTimes) =>
+    inTurn(async () => cutWordClips(await decode(file, CLIP_SAMPLE_RATE, true), times)),
+};
+
+export type AyahTasks = typeof ayahTasks;
