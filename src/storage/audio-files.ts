@@ -39,10 +39,8 @@ export interface SpaceUsed {
   offerCleanUp: boolean;
 }
 
-const CLEAN_UP_FROM_BYTES = 1e9;
-
 export async function spaceUsed(db: Db): Promise<SpaceUsed> {
-  const totals = await db
+  const space = await db
     .selectFrom('recitation')
     .select(({ fn }) => [
       fn.countAll<number>().as('recitations'),
@@ -50,7 +48,20 @@ export async function spaceUsed(db: Db): Promise<SpaceUsed> {
       fn<number>('total', ['audioBytes']).as('audioBytes'),
     ])
     .executeTakeFirstOrThrow();
-  return { ...totals, offerCleanUp: totals.audioBytes > CLEAN_UP_FROM_BYTES };
+  return totalSpace([space]);
+}
+
+const CLEAN_UP_FROM_BYTES = 1e9;
+
+export function totalSpace(spaces: readonly Omit<SpaceUsed, 'offerCleanUp'>[]): SpaceUsed {
+  const total = (key: keyof (typeof spaces)[number]) => spaces.reduce((sum, space) => sum + space[key], 0);
+  const audioBytes = total('audioBytes');
+  return {
+    recitations: total('recitations'),
+    recordings: total('recordings'),
+    audioBytes,
+    offerCleanUp: audioBytes > CLEAN_UP_FROM_BYTES,
+  };
 }
 
 /** Resolves with the number of bytes freed. */

@@ -47,7 +47,7 @@ describe('the daily plan', inChromium, () => {
     await app.record(microphone);
     assert.equal(await app.score(), 100);
     await button('Done').click();
-    await text('Today’s plan is done.').waitFor();
+    await text('You are done for today.').waitFor();
 
     await wakeAt(page, morning(1));
     await button(/^Al-Falaq 1–5 · .*Listen, then recite/).waitFor();

@@ -8,14 +8,13 @@ import { Notice } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { JobProgress } from './JobProgress';
-import { useJob } from './use-job';
+import type { Job } from './use-job';
 
-export function BackupForm({ onShared }: { onShared: () => void }) {
+export function BackupForm({ job: { percent, failure, run }, onShared }: { job: Job; onShared: () => void }) {
   const { t } = useTranslation();
   const { outbox } = useServices();
   const { data: totals } = useTotalsQuery();
   const [withRecordings, setWithRecordings] = useState(false);
-  const { percent, failure, run } = useJob();
   const share = () => run((onProgress) => outbox.shareBackup(withRecordings, onProgress).then(onShared));
   return (
     <>

@@ -5,14 +5,16 @@ import { useAttempt, useServices, useToast } from '../../app/state/hooks';
 import { dayAndTime, pair } from '../../i18n/format';
 import type { PickedFile } from '../../platform/types';
 import type { Backup, RestoreMode } from '../../storage';
+import type { Identities, UncertainProfile } from '../../storage/backup/identify';
 import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Initial } from '../profiles/Initial';
 import { useProfiles } from '../profiles/use-profiles';
+import { IdentityQuestion } from './IdentityQuestion';
 import { JobProgress } from './JobProgress';
+import { JobSheet } from './JobSheet';
 import { useJob } from './use-job';
 
 function Contents({ backup: { createdAt, profiles, recordings } }: { backup: Backup }) {
@@ -39,25 +41,59 @@ export function RestoreSheet({ onClose }: { onClose: () => void }) {
   const { exchange, household } = useServices();
   const attempt = useAttempt();
   const show = useToast();
-  const { percent, failure, run } = useJob();
+  const { profiles } = useProfiles();
+  const job = useJob();
+  const { percent, failure, run } = job;
   const [file, setFile] = useState<PickedFile>();
   const [backup, setBackup] = useState<Backup>();
   const [replacing, setReplacing] = useState(false);
+  const [uncertain, setUncertain] = useState<UncertainProfile[]>([]);
+  /** The answers so far, while the user is being asked. */
+  const [answers, setAnswers] = useState<Identities>();
   useEffect(() => file?.release, [file]);
 
   async function choose() {
     const picked = await exchange.pick();
     if (!picked) return;
     setFile(picked);
-    run((onProgress) => household.readBackup(picked, onProgress).then(setBackup));
+    run(async (onProgress) => {
+      const read = await household.readBackup(picked, onProgress);
+      setUncertain(await household.uncertainProfiles(read));
+      setBackup(read);
+    });
   }
 
-  const restore = (chosen: Backup, mode: RestoreMode) =>
+  const restore = (chosen: Backup, mode: RestoreMode, identities?: Identities) =>
     run(async (onProgress) => {
-      await household.restore(chosen, mode, onProgress);
+      await household.restore(chosen, mode, { identities, onProgress });
       show(t('backup.restored'));
       onClose();
     });
+
+  function add(chosen: Backup, identities: Identities) {
+    const answered = identities.size === uncertain.length;
+    setAnswers(answered ? undefined : identities);
+    if (answered) restore(chosen, 'add', identities);
+  }
+
+  const question = answers && uncertain[answers.size];
+  if (backup && answers && question) {
+    const { profile, candidates } = question;
+    const given = [...answers.values()];
+    const others = [...profiles, ...backup.profiles.filter(({ id }) => id !== profile.id), ...given];
+    return (
+      <JobSheet title={t('backup.restoreTitle')} job={job} onClose={() => setAnswers(undefined)}>
+        <IdentityQuestion
+          key={profile.id}
+          profile={profile}
+          candidates={candidates.filter(({ id }) => !given.some((each) => 'sameAs' in each && each.sameAs === id))}
+          takenNames={others.flatMap((each) => ('name' in each ? each.name : []))}
+          onAnswer={(identity) => add(backup, new Map([...answers, [profile.id, identity]]))}
+        />
+        <TextButton label={t('common.cancel')} onPress={() => setAnswers(undefined)} />
+      </JobSheet>
+    );
+  }
 
   function actions() {
     if (percent !== null)
@@ -70,20 +106,20 @@ export function RestoreSheet({ onClose }: { onClose: () => void }) {
       </>
     ) : (
       <>
-        <Button label={t('backup.add')} onPress={() => restore(backup, 'add')} />
+        <Button label={t('backup.add')} onPress={() => add(backup, new Map())} />
         <TextButton label={t('backup.replace')} onPress={() => setReplacing(true)} />
       </>
     );
   }
 
   return (
-    <Sheet title={t(replacing ? 'backup.replaceTitle' : 'backup.restoreTitle')} onClose={onClose}>
+    <JobSheet title={t(replacing ? 'backup.replaceTitle' : 'backup.restoreTitle')} job={job} onClose={onClose}>
       {backup && <Contents backup={backup} />}
       <Text colour="muted">
         {t(!backup ? 'backup.restoreAbout' : replacing ? 'backup.replaceAbout' : 'backup.addAbout')}
       </Text>
       {failure && <Notice problem message={t('backup.refused', { reason: t(`failure.${failure}`) })} />}
       {actions()}
-    </Sheet>
+    </JobSheet>
   );
 }

@@ -18,16 +18,17 @@ import { GoalRow, KnownRow } from '../plan/PlanRows';
 import { minutes, timeNeeded } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
 import { reciteInTurn } from '../recite/turns';
+import { StorageNotices } from './StorageNotices';
 import { TodayCover } from './TodayCover';
 import { TodayPlan } from './TodayPlan';
 import { UnfinishedTakeNotice } from './UnfinishedTakeNotice';
 
-function Notices({ offerCleanUp }: { offerCleanUp: boolean }) {
+function Notices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasModel = useAppSelector(({ downloads }) => downloads.words.installed !== null);
   const { data: unfinished = [] } = useUnfinishedTakesQuery();
-  if (hasModel && !offerCleanUp && unfinished.length === 0) return null;
+  if (hasModel && unfinished.length === 0) return null;
   return (
     <View style={styles.notices}>
       {unfinished.map((take) => (
@@ -38,14 +39,6 @@ function Notices({ offerCleanUp }: { offerCleanUp: boolean }) {
           icon="download"
           message={t('home.needsModel')}
           actions={[{ label: t('download.start'), onPress: () => navigation.navigate('Download') }]}
-        />
-      )}
-      {offerCleanUp && (
-        <Notice
-          message={t('home.cleanUp')}
-          actions={[
-            { label: t('common.openSettings'), onPress: () => navigation.navigate('Tabs', { screen: 'settings' }) },
-          ]}
         />
       )}
     </View>
@@ -85,14 +78,15 @@ export function HomeScreen() {
   const { refetch } = query;
   useEffect(() => onNewDay(() => void refetch()), [refetch]);
   if (!query.data) return <Unloaded query={query} />;
-  const { day, streak, recitedToday, recentDays, plan, hasCards, offerCleanUp } = query.data;
+  const { day, streak, recitedToday, recentDays, plan, hasCards } = query.data;
   const begun = hasCards || plan.goal !== null;
 
   return (
     <Screen>
       <TodayCover day={day} streak={streak} recitedToday={recitedToday} recentDays={recentDays} />
       <Body>
-        <Notices offerCleanUp={offerCleanUp} />
+        <Notices />
+        <StorageNotices />
         <TodayPlan today={query.data} />
         {begun && <SectionTitle title={t('plan.hifz')} />}
         <GoalRow progress={plan.goal} />

@@ -13,7 +13,7 @@ import { isolated, useProfiles } from './use-profiles';
 
 export function ProfileScreen({ navigation, route: { params } }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
-  const { household } = useServices();
+  const { household, outbox } = useServices();
   const attempt = useAttempt();
   const { profiles, nameOf } = useProfiles();
   const profile = profiles.find(({ id }) => id === params.id);
@@ -24,6 +24,13 @@ export function ProfileScreen({ navigation, route: { params } }: ScreenProps<'Pr
 
   const others = profiles.filter(({ id }) => id !== params.id).map((other) => other.name);
   const problem = nameProblem(name, others);
+
+  async function remove(id: string) {
+    // The app's copies of what was shared hold this profile too.
+    await outbox.empty();
+    await household.remove(id);
+    navigation.goBack();
+  }
 
   function save() {
     if (problem) return setCorrecting(true);
@@ -62,7 +69,7 @@ export function ProfileScreen({ navigation, route: { params } }: ScreenProps<'Pr
               title={t('profiles.deleteTitle', { name: isolated(nameOf(profile)) })}
               message={t('profiles.deleteMessage')}
               confirmLabel={t('common.delete')}
-              onConfirm={() => household.remove(profile.id).then(navigation.goBack)}
+              onConfirm={() => remove(profile.id)}
               onClose={() => setDeleting(false)}
             />
           )}

@@ -17,7 +17,9 @@ export function CheckingSettings({ endingsExist }: { endingsExist: boolean }) {
   const attempt = useAttempt();
   const [{ mode, checkEndings }, updateSettings] = useSettings();
   const endings = useAppSelector(({ downloads }) => downloads.endings);
-  const downloading = checkEndings && endingsExist && !endings.installed && endings.state !== 'absent';
+  // The setting can outlast its model: it comes with a backup, or another profile deletes the model.
+  const endingsOn = checkEndings && endingsExist && endings.state !== 'absent';
+  const downloading = endingsOn && !endings.installed;
 
   function setCheckEndings(on: boolean) {
     updateSettings({ checkEndings: on });
@@ -50,7 +52,7 @@ export function CheckingSettings({ endingsExist }: { endingsExist: boolean }) {
       <SwitchRow
         title={t('settings.endings')}
         detail={endingsDetail()}
-        value={checkEndings && endingsExist}
+        value={endingsOn}
         disabled={!endingsExist}
         onChange={setCheckEndings}
       />

@@ -1,30 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt, useServices, useToast } from '../../app/state/hooks';
-import { useSpaceQuery } from '../../app/state/queries';
+import { useSpaceQuery, useTotalsQuery } from '../../app/state/queries';
 import { fileSize } from '../../i18n/format';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { NextRow, Row, SectionTitle } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
-import { BackupForm } from '../backup/BackupForm';
+import { BackupSheet } from '../backup/BackupSheet';
 import { LossSheet } from '../backup/LossSheet';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { ProfilesRow } from '../profiles/ProfilesRow';
+import { isolated, useProfiles } from '../profiles/use-profiles';
 
 const AGES_IN_DAYS = [90, 30, 7, 0];
 
 function RemoveAudio({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { library } = useServices();
+  const { household, library } = useServices();
   const attempt = useAttempt();
   const show = useToast();
   const [olderThanDays, setOlderThanDays] = useState(90);
+  const [everyProfile, setEveryProfile] = useState(false);
+  const { shownName } = useProfiles();
+  const { data: own } = useSpaceQuery();
 
   async function remove() {
     onClose();
-    const freed = await library.removeAudio({ olderThanDays });
+    const freed = await (everyProfile ? household : library).removeAudio({ olderThanDays });
     show(freed ? t('settings.freed', { size: fileSize(freed) }) : t('settings.nothingToRemove'));
   }
 
@@ -41,6 +46,14 @@ function RemoveAudio({ onClose }: { onClose: () => void }) {
         value={olderThanDays}
         onChange={setOlderThanDays}
       />
+      {shownName && (
+        <SwitchRow
+          title={t('settings.everyProfile')}
+          detail={t('settings.onlyProfile', { name: isolated(shownName), size: fileSize(own?.audioBytes ?? 0) })}
+          value={everyProfile}
+          onChange={setEveryProfile}
+        />
+      )}
       <Button kind="danger" label={t('settings.remove')} onPress={() => attempt(remove())} />
     </Sheet>
   );
@@ -49,8 +62,9 @@ function RemoveAudio({ onClose }: { onClose: () => void }) {
 export function DataSettings() {
   const { t } = useTranslation();
   const { household } = useServices();
+  const { profiles } = useProfiles();
   const show = useToast();
-  const { data: used } = useSpaceQuery();
+  const { data: used } = useTotalsQuery();
   const [sheet, setSheet] = useState<'backup' | 'restore' | 'audio' | 'erase'>();
   const close = () => setSheet(undefined);
   return (
@@ -64,7 +78,7 @@ export function DataSettings() {
         onPress={() => setSheet('restore')}
       />
       <Row
-        title={t('settings.space')}
+        title={t(profiles.length > 1 ? 'settings.spaceOfAll' : 'settings.space')}
         detail={used && t('settings.spaceUsed', { count: used.recordings, size: fileSize(used.audioBytes) })}
       />
       {Boolean(used?.recordings) && (
@@ -80,11 +94,7 @@ export function DataSettings() {
         colour="wrong"
         onPress={() => setSheet('erase')}
       />
-      {sheet === 'backup' && (
-        <Sheet title={t('backup.title')} onClose={close}>
-          <BackupForm onShared={close} />
-        </Sheet>
-      )}
+      {sheet === 'backup' && <BackupSheet onClose={close} />}
       {sheet === 'restore' && <RestoreSheet onClose={close} />}
       {sheet === 'audio' && <RemoveAudio onClose={close} />}
       {sheet === 'erase' && (

@@ -27,7 +27,7 @@ export const planning = translated({
       showAll: 'Show all {{passages}}',
       catchingUp:
         'There is no rush. Today is no longer than usual, the weakest comes first, and the rest will follow day by day.',
-      done: 'Today’s plan is done.',
+      done: 'You are done for today.',
       extra: 'If you have time',
     },
     goal: {
@@ -155,7 +155,7 @@ export const planning = translated({
       untested: 'پہلی بار',
       showAll: 'سب دکھائیں ({{passages}})',
       catchingUp: 'جلدی نہیں۔ آج کا کام معمول جتنا ہی ہے۔ کمزور حصے پہلے ہیں، باقی روز بروز آتا رہے گا۔',
-      done: 'آج کا منصوبہ پورا ہوا۔',
+      done: 'آج کا کام پورا ہوا۔',
       extra: 'اگر وقت ہو',
     },
     goal: {
@@ -217,7 +217,7 @@ export const planning = translated({
       showAll: 'Tampilkan semua ({{passages}})',
       catchingUp:
         'Tidak perlu terburu-buru. Hari ini tetap seperti biasa, yang terlemah didahulukan, dan sisanya menyusul.',
-      done: 'Rencana hari ini selesai.',
+      done: 'Selesai untuk hari ini.',
       extra: 'Jika masih sempat',
     },
     goal: {

@@ -14,8 +14,8 @@ export const settings = translated({
       regraded: 'Past recitations are re-graded.',
       notRegraded: 'Some past recitations still show their old scores. {{reason}}',
       endings: 'Check endings',
-      endingsDetail: 'Listens for the last vowel of each word, and underlines a wrong one with dots.',
-      endingsNeedsModel: 'Listens for the last vowel of each word. Needs a second model ({{size}}).',
+      endingsDetail: 'Listens for each word’s short vowels, and underlines a wrong one with dots.',
+      endingsNeedsModel: 'Listens for each word’s short vowels. Needs a second model ({{size}}).',
       endingsNotOffered: 'Not available: the model that hears word endings has not been published yet.',
       reminders: 'Reminder',
       reminder: 'Daily reminder',
@@ -62,6 +62,9 @@ export const settings = translated({
       about: 'About',
       credits:
         'Text and typeface: King Fahd Glorious Quran Printing Complex. Everyday spelling: Tanzil (tanzil.net). Page layout: quran.com. Reference audio: Mishary Alafasy.',
+      spaceOfAll: 'Space used by all profiles',
+      everyProfile: 'For every profile',
+      onlyProfile: 'Otherwise only for {{name}}, who has {{size}}.',
     },
   },
   ar: {
@@ -77,8 +80,8 @@ export const settings = translated({
       regraded: 'أُعيد تصحيح التسميعات السابقة.',
       notRegraded: 'ما زالت بعض التسميعات تعرض درجاتها القديمة. {{reason}}',
       endings: 'فحص أواخر الكلمات',
-      endingsDetail: 'يستمع إلى حركة آخر كل كلمة، ويضع نقاطًا تحت الخطأ.',
-      endingsNeedsModel: 'يستمع إلى حركة آخر كل كلمة. يحتاج إلى نموذج ثانٍ ({{size}}).',
+      endingsDetail: 'يستمع إلى حركات كل كلمة، ويضع خطًا منقّطًا تحت ما أخطأت فيه.',
+      endingsNeedsModel: 'يستمع إلى حركات كل كلمة. يحتاج إلى نموذج ثانٍ ({{size}}).',
       endingsNotOffered: 'غير متاح: لم يُنشر نموذج أواخر الكلمات بعد.',
       reminders: 'التذكير',
       reminder: 'تذكير يومي',
@@ -133,6 +136,9 @@ export const settings = translated({
       about: 'عن التطبيق',
       credits:
         'النص والخط: مجمع الملك فهد لطباعة المصحف الشريف. الرسم الإملائي: تنزيل (tanzil.net). تخطيط الصفحات: quran.com. التلاوة: مشاري العفاسي.',
+      spaceOfAll: 'المساحة المستخدمة للجميع',
+      everyProfile: 'للجميع',
+      onlyProfile: 'وإلا فتسجيلات {{name}} فقط، وحجمها {{size}}.',
     },
   },
   ur: {
@@ -148,8 +154,8 @@ export const settings = translated({
       regraded: 'پچھلی تلاوتیں دوبارہ جانچ لی گئیں۔',
       notRegraded: 'کچھ پچھلی تلاوتوں پر ابھی پرانے نمبر ہیں۔ {{reason}}',
       endings: 'آخری حرکات جانچیں',
-      endingsDetail: 'ہر لفظ کی آخری حرکت سنتا ہے، اور غلط کے نیچے نقطے لگاتا ہے۔',
-      endingsNeedsModel: 'ہر لفظ کی آخری حرکت سنتا ہے۔ دوسرا ماڈل درکار ہے ({{size}})۔',
+      endingsDetail: 'ہر لفظ کی حرکات سنتا ہے، اور غلط کے نیچے نقطے لگاتا ہے۔',
+      endingsNeedsModel: 'ہر لفظ کی حرکات سنتا ہے۔ دوسرا ماڈل درکار ہے ({{size}})۔',
       endingsNotOffered: 'دستیاب نہیں: آخری حرکات کا ماڈل ابھی جاری نہیں ہوا۔',
       reminders: 'یاد دہانی',
       reminder: 'روزانہ یاد دہانی',
@@ -196,6 +202,9 @@ export const settings = translated({
       about: 'ایپ کے بارے میں',
       credits:
         'متن اور خط: شاہ فہد قرآن پرنٹنگ کمپلیکس۔ عام املا: تنزیل (tanzil.net)۔ صفحات کی ترتیب: quran.com۔ تلاوت: مشاری العفاسی۔',
+      spaceOfAll: 'سب پروفائلز کی استعمال شدہ جگہ',
+      everyProfile: 'سب پروفائلز کے لیے',
+      onlyProfile: 'ورنہ صرف {{name}} کی، جن کا سائز {{size}} ہے۔',
     },
   },
   id: {
@@ -211,8 +220,8 @@ export const settings = translated({
       regraded: 'Setoran lama sudah dinilai ulang.',
       notRegraded: 'Sebagian setoran masih menampilkan nilai lama. {{reason}}',
       endings: 'Periksa harakat akhir',
-      endingsDetail: 'Menyimak harakat akhir tiap kata, dan memberi garis titik pada yang salah.',
-      endingsNeedsModel: 'Menyimak harakat akhir tiap kata. Perlu model kedua ({{size}}).',
+      endingsDetail: 'Menyimak harakat tiap kata, dan memberi garis titik-titik pada yang salah.',
+      endingsNeedsModel: 'Menyimak harakat tiap kata. Perlu model kedua ({{size}}).',
       endingsNotOffered: 'Belum tersedia: model harakat akhir belum diterbitkan.',
       reminders: 'Pengingat',
       reminder: 'Pengingat harian',
@@ -258,6 +267,9 @@ export const settings = translated({
       about: 'Tentang',
       credits:
         'Teks dan khat: Kompleks Percetakan Al-Qur’an Raja Fahd. Ejaan imlai: Tanzil (tanzil.net). Tata letak halaman: quran.com. Murattal: Misyari Alafasy.',
+      spaceOfAll: 'Ruang terpakai semua profil',
+      everyProfile: 'Untuk semua profil',
+      onlyProfile: 'Jika tidak, hanya milik {{name}}, sebesar {{size}}.',
     },
   },
 });

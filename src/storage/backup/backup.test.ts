@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { asFile } from '../../../test/platform/support/disk';
 import { family, overruleFirstMistake, reciteAloud } from '../../../test/platform/support/family';
 import { TestLibrary } from '../../../test/platform/support/library';
 import { snapshot } from '../../../test/platform/support/snapshot';
@@ -15,6 +16,11 @@ import { audioFileOf, MAX_PROFILES } from '..';
 const newPhone = async ({ now }: TestLibrary) => Object.assign(await TestLibrary.open(grade), { now });
 const counts = async (app: TestLibrary) =>
   (await snapshot(app)).profiles.map(({ name, history }) => [name, history.length]);
+
+async function questions({ household }: TestLibrary, file: Uint8Array) {
+  const uncertain = await household.uncertainProfiles(await household.readBackup(asFile(file)));
+  return uncertain.map(({ profile, candidates }) => [profile.name, candidates.map(({ name }) => name)]);
+}
 
 describe('a backup', () => {
   test('erased and restored gives back identical history, marks, overrules, cards and audio', async () => {
@@ -133,11 +139,58 @@ describe('restoring onto a phone that is in use', () => {
     const file = await old.backUp();
     const phone = await TestLibrary.open(grade);
     await reciteAloud(phone.on('2027-03-02'), '112:1-4');
-    await phone.restore(file);
+    await phone.restore(file, 'add', new Map([[old.household.current.id, { sameAs: phone.household.current.id }]]));
     assert.deepEqual([(await phone.library.today()).streak, (await phone.library.cards(112))[0]!.step], [2, 1]);
     await phone.household.rename(phone.household.current.id, 'Amina');
+    assert.deepEqual(await questions(phone, file), []);
     await phone.restore(file);
     assert.deepEqual(await counts(phone), [['Amina', 2]]);
+  });
+
+  test('two people with the same name, or none, are asked about and are never merged unasked', async () => {
+    for (const [theirs, mine] of [
+      ['', ''],
+      ['Ali', 'ali'],
+      ['', 'Ali'],
+      ['Ali', ''],
+    ]) {
+      const [other, phone] = [await TestLibrary.open(grade), await TestLibrary.open(grade)];
+      for (const [app, name] of [
+        [other, theirs],
+        [phone, mine],
+      ] as const) {
+        if (name) await app.household.rename(app.household.current.id, name);
+        await reciteAloud(app, '112:1-4');
+      }
+      const file = await other.backUp();
+      assert.deepEqual(await questions(await newPhone(other), file), []);
+      assert.deepEqual(await questions(phone, file), [[theirs, [mine]]]);
+      await phone.restore(file, 'add', new Map([[other.household.current.id, { name: ' Cousin ' }]]));
+      assert.deepEqual(await counts(phone), [
+        [mine, 1],
+        ['Cousin', 1],
+      ]);
+      assert.deepEqual(await questions(phone, file), []);
+    }
+  });
+
+  test('adding leaves the language, theme and reminder as they were, set or not, and a new phone takes them', async () => {
+    const old = await family();
+    const earlier = await old.backUp();
+    await old.library.updateSettings({ language: 'ur', theme: 'dark', reminderOn: true });
+    const file = await old.backUp();
+    const [blank, sameFamily, stranger] = [await newPhone(old), await newPhone(old), await newPhone(old)];
+    await sameFamily.restore(earlier);
+    await reciteAloud(stranger, '108:1-3');
+    for (const phone of [blank, sameFamily, stranger]) {
+      await phone.restore(file);
+      for (const { settings } of (await snapshot(phone)).profiles) {
+        assert.deepEqual(
+          [settings.language, settings.theme, settings.reminderOn],
+          phone === blank ? ['ur', 'dark', true] : ['system', 'system', false],
+        );
+      }
+    }
   });
 
   test('other people become profiles of their own, as long as there is room', async () => {

@@ -1,18 +1,16 @@
 import { sql } from 'kysely';
 import { Failure } from '../../platform/failure';
 import type { Databases } from '../household/databases';
-import { isSameName, MAX_PROFILES } from '../household/profile';
+import { MAX_PROFILES, tidyName } from '../household/profile';
 import type { Lineup, StoredProfile } from '../household/register';
 import { putRows } from '../many-rows';
 import type { Db } from '../schema';
+import { provenMatches, type Identities } from './identify';
+import type { Backup } from './read';
 import { forEachPage, recordTables } from './tables';
 
-async function recitationIds(db: Db): Promise<string[]> {
-  return (await db.selectFrom('recitation').select('id').execute()).map(({ id }) => id);
-}
-
 /** As on a new install. Settings alone are no reason to keep a profile that was never named or used. */
-async function isBlank({ profiles: [only, second] }: Lineup, databases: Databases): Promise<boolean> {
+export async function isBlank({ profiles: [only, second] }: Lineup, databases: Databases): Promise<boolean> {
   if (!only || only.name || second) return false;
   return databases.use(only.database, async (db) => {
     for (const { name } of await recordTables(db)) {
@@ -23,27 +21,6 @@ async function isBlank({ profiles: [only, second] }: Lineup, databases: Database
   });
 }
 
-/** For each restored profile, the one on the phone that is the same person, if there is one. */
-async function findTwins(restored: StoredProfile[], present: StoredProfile[], databases: Databases) {
-  const ids = new Map<StoredProfile, Set<string>>();
-  for (const profile of [...restored, ...present]) {
-    ids.set(profile, new Set(await databases.use(profile.database, recitationIds)));
-  }
-  const surestFirst: ((a: StoredProfile, b: StoredProfile) => boolean)[] = [
-    (a, b) => a.id === b.id,
-    (a, b) => [...ids.get(a)!].some((id) => ids.get(b)!.has(id)),
-    (a, b) => isSameName(a.name, b.name),
-  ];
-  const twins = new Map<StoredProfile, StoredProfile>();
-  for (const isSame of surestFirst) {
-    for (const profile of restored.filter((each) => !twins.has(each))) {
-      const twin = present.find((each) => ![...twins.values()].includes(each) && isSame(profile, each));
-      if (twin) twins.set(profile, twin);
-    }
-  }
-  return twins;
-}
-
 async function copyRecord(from: Db, to: Db): Promise<void> {
   await to.transaction().execute(async (trx) => {
     for (const table of await recordTables(from))
@@ -52,18 +29,30 @@ async function copyRecord(from: Db, to: Db): Promise<void> {
 }
 
 /** Adds the phone's profiles to the restored ones. Only the restored databases are written to. */
-export async function combine(restored: Lineup, phone: Lineup, databases: Databases): Promise<Lineup> {
+export async function combine(
+  restored: Lineup,
+  phone: Lineup,
+  databases: Databases,
+  { backup, identities }: { backup: Backup; identities: Identities },
+): Promise<Lineup> {
   if (await isBlank(phone, databases)) return restored;
-  const twins = await findTwins(restored.profiles, phone.profiles, databases);
+  const matches = await provenMatches(backup, phone.profiles, databases);
+  const names = new Map<string, string>();
+  for (const [id, identity] of identities) {
+    if ('sameAs' in identity) matches.set(identity.sameAs, id);
+    else names.set(id, tidyName(identity.name));
+  }
   const profiles: StoredProfile[] = [];
   for (const present of phone.profiles) {
-    const twin = restored.profiles.find((profile) => twins.get(profile) === present);
+    const twin = restored.profiles.find(({ id }) => id === matches.get(present.id));
     if (twin) {
       await databases.use(present.database, (from) => databases.use(twin.database, (to) => copyRecord(from, to)));
       profiles.push({ id: present.id, name: present.name || twin.name, database: twin.database });
     } else profiles.push(present);
   }
-  profiles.push(...restored.profiles.filter((profile) => !twins.has(profile)));
+  for (const profile of restored.profiles.filter(({ id }) => ![...matches.values()].includes(id))) {
+    profiles.push({ ...profile, name: names.get(profile.id) ?? profile.name });
+  }
   if (profiles.length > MAX_PROFILES) throw new Failure('too-many-profiles', 'Together there are too many profiles.');
   return { profiles, currentId: phone.currentId };
 }

@@ -12,6 +12,7 @@ import type { StoreTools } from '../store';
 import { today } from '../today';
 import { damaged, type Entry, type OnProgress } from './archive';
 import { combine } from './combine';
+import type { Identities } from './identify';
 import type { Backup } from './read';
 import { unpack } from './unpack';
 import { Passage } from './values';
@@ -22,6 +23,12 @@ export type RestoreMode = 'add' | 'replace';
 interface RestoreTools extends StoreTools {
   databases: Databases;
   newDatabase(): Promise<string>;
+}
+
+export interface RestoreOptions {
+  /** An uncertain profile that has none is added as someone else. */
+  identities?: Identities;
+  onProgress?: OnProgress;
 }
 
 /** A database is larger than its rows, and needs room for a journal. */
@@ -86,7 +93,7 @@ export async function prepareRestore(
   mode: RestoreMode,
   phone: Lineup,
   tools: RestoreTools,
-  onProgress: OnProgress = () => undefined,
+  { identities = new Map(), onProgress = () => undefined }: RestoreOptions,
 ): Promise<Lineup> {
   const { databases, files } = tools;
   const onPhone = await wholeRecordings(phone, databases, files);
@@ -106,7 +113,7 @@ export async function prepareRestore(
     await databases.use(database, fill, backup.schemaVersion);
     restored.profiles.push({ id, name, database });
   }
-  const lineup = mode === 'add' ? await combine(restored, phone, databases) : restored;
+  const lineup = mode === 'add' ? await combine(restored, phone, databases, { backup, identities }) : restored;
 
   for (const entry of recordings) {
     const name = entry.name as FileName;

@@ -69,6 +69,22 @@ describe('profiles', () => {
     }
   });
 
+  test('space is counted, and old audio can be removed, over all of them', async () => {
+    const app = await family();
+    const { household } = app;
+    assert.deepEqual(await household.totals(), {
+      recitations: 3,
+      recordings: 3,
+      audioBytes: 2100,
+      offerCleanUp: false,
+    });
+    await app.sqlite.query('update recitation set audioBytes = 999999000', []);
+    assert.ok((await household.totals()).offerCleanUp);
+    assert.equal(await household.removeAudio({ olderThanDays: 1 }), 700);
+    await household.removeAudio({ olderThanDays: 0 });
+    assert.deepEqual([(await household.totals()).recordings, await app.disk.list('recordings')], [0, []]);
+  });
+
   test('there is a limit to their number', async () => {
     const { household } = await TestLibrary.open();
     for (let i = 1; i < MAX_PROFILES; i++) await household.add(`Child ${i}`);

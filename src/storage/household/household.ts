@@ -3,10 +3,19 @@ import { Emitter } from '../../platform/emitter';
 import { Failure, storageFailure } from '../../platform/failure';
 import type { FileName, Platform, ReadableFile } from '../../platform/types';
 import { readState, writeState } from '../app-state';
-import { ownedRecordings, spaceUsed } from '../audio-files';
+import {
+  discardAudioBefore,
+  ownedRecordings,
+  removeDiscardedFiles,
+  spaceUsed,
+  totalSpace,
+  type SpaceUsed,
+} from '../audio-files';
 import type { OnProgress } from '../backup/archive';
+import { isBlank } from '../backup/combine';
+import { uncertainProfiles, type UncertainProfile } from '../backup/identify';
 import { readBackup, type Backup } from '../backup/read';
-import { prepareRestore, type RestoreMode } from '../backup/restore';
+import { prepareRestore, type RestoreMode, type RestoreOptions } from '../backup/restore';
 import { writeBackup } from '../backup/write';
 import { Library } from '../library';
 import type { Db } from '../schema';
@@ -30,6 +39,8 @@ async function freshLineup(register: Register, tools: StoreTools): Promise<Lineu
   const id = tools.newId();
   return { profiles: [{ id, name: '', database: await noteNewDatabase(register, tools) }], currentId: id };
 }
+
+const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 
 const currentOf = ({ profiles, currentId }: Lineup) => profiles.find(({ id }) => id === currentId)!;
 
@@ -109,14 +120,40 @@ export class Household {
   }
 
   /** Over every profile. */
-  totals(): Promise<{ recitations: number; audioBytes: number }> {
+  totals(): Promise<SpaceUsed> {
+    return this.inTurn(async () => totalSpace(await this.inEach(spaceUsed)));
+  }
+
+  /** Over every profile: how many recitations were made after that time, and on how many days. */
+  recitedSince(time: number): Promise<{ recitations: number; days: number }> {
+    const byDay = (db: Db) =>
+      db
+        .selectFrom('recitation')
+        .select(({ fn }) => ['day', fn.countAll<number>().as('count')])
+        .where('createdAt', '>', time)
+        .groupBy('day')
+        .execute();
     return this.inTurn(async () => {
-      const spaces = await this.inEach(spaceUsed);
-      return {
-        recitations: spaces.reduce((sum, { recitations }) => sum + recitations, 0),
-        audioBytes: spaces.reduce((sum, { audioBytes }) => sum + audioBytes, 0),
-      };
+      const rows = (await this.inEach(byDay)).flat();
+      return { recitations: sum(rows.map(({ count }) => count)), days: new Set(rows.map(({ day }) => day)).size };
     });
+  }
+
+  /** From every profile. Keeps the results, and resolves with the number of bytes freed. */
+  removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
+    const { files, now } = this.tools;
+    async function removeFrom(db: Db) {
+      const freed = await db
+        .transaction()
+        .execute((trx) => discardAudioBefore(trx, now() - olderThanDays * 86_400_000));
+      await removeDiscardedFiles(db, files);
+      return freed;
+    }
+    return this.inTurn(() =>
+      this.inEach(removeFrom)
+        .then(sum)
+        .finally(() => this.library.refresh(this.library.settings)),
+    );
   }
 
   backUp(file: FileName, options: { withRecordings: boolean; onProgress?: OnProgress }): Promise<void> {
@@ -128,10 +165,22 @@ export class Household {
     return readBackup(file, this.tools.sha256, onProgress);
   }
 
-  restore(backup: Backup, mode: RestoreMode, onProgress?: OnProgress): Promise<void> {
+  /** What the user has to be asked before the backup is added. */
+  uncertainProfiles(backup: Backup): Promise<UncertainProfile[]> {
+    const { databases } = this;
+    return this.inTurn(async () =>
+      (await isBlank(this.lineup, databases)) ? [] : uncertainProfiles(backup, this.lineup.profiles, databases),
+    );
+  }
+
+  restore(backup: Backup, mode: RestoreMode, options: RestoreOptions = {}): Promise<void> {
     return this.inTurn(async () => {
       const tools = { ...this.tools, databases: this.databases, newDatabase: () => this.newDatabase() };
-      await this.adopt(await prepareRestore(backup, mode, this.lineup, tools, onProgress));
+      // A phone that is in use keeps its defaults too. Any other takes from the backup what its user has not set.
+      const inUse = mode === 'add' && !(await isBlank(this.lineup, this.databases));
+      const chosen = await this.databases.current.selectFrom('setting').select('name').execute();
+      const kept = PHONE_SETTINGS.filter((setting) => inUse || chosen.some(({ name }) => name === setting));
+      await this.adopt(await prepareRestore(backup, mode, this.lineup, tools, options), kept);
     });
   }
 
@@ -186,6 +235,7 @@ export class Household {
   private async adopt(lineup: Lineup, keptSettings: readonly string[] = PHONE_SETTINGS): Promise<void> {
     let { settings } = this.library;
     await this.databases.moveTo(currentOf(lineup).database, async (db) => {
+      if (db !== this.databases.current) await db.deleteFrom('setting').where('name', 'in', keptSettings).execute();
       if (db !== this.databases.current) await copySettings(this.databases.current, db, keptSettings);
       settings = await readSettings(db);
       await this.register.setLineup(lineup);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import type { Choices, ClarityLevel, Grade, Mode } from '../../../src/grading/types';
+import type { Choices, ClarityLevel, Grade, Graded, Mode } from '../../../src/grading/types';
 import { localMoment } from '../../../src/platform/local-time';
 import { ayahWords, parsePassage, passageAyahs, passageBetween, type Passage } from '../../../src/quran';
-import { audioFileOf, Household, type Library, type RestoreMode } from '../../../src/storage';
+import { audioFileOf, Household, type Identities, type Library, type RestoreMode } from '../../../src/storage';
 import type { Grader } from '../../../src/storage/results';
 import { asFile, Disk, openSqlite, sha256, type TestConnection } from './disk';
 
@@ -17,6 +17,7 @@ export interface Script {
   clarityLevel?: ClarityLevel;
   otherPassage?: boolean;
   unclear?: boolean;
+  drifts?: Graded['drifts'];
 }
 
 export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Grade {
@@ -47,6 +48,7 @@ export function gradeScript(evidence: unknown, mode: Mode, choices: Choices): Gr
     clarityLevel,
     otherPassage,
     added: [],
+    drifts: script.drifts ?? [],
     marks: [opening, ...marks],
   } as Grade;
 }
@@ -119,8 +121,8 @@ export class TestLibrary {
     return readFileSync(this.disk.path('outbox/backup.tar'));
   }
 
-  async restore(bytes: Uint8Array, mode: RestoreMode = 'add'): Promise<void> {
-    await this.household.restore(await this.household.readBackup(asFile(bytes)), mode);
+  async restore(bytes: Uint8Array, mode: RestoreMode = 'add', identities?: Identities): Promise<void> {
+    await this.household.restore(await this.household.readBackup(asFile(bytes)), mode, { identities });
   }
 
   on(day: string, time = '12:00'): this {
