@@ -15,7 +15,7 @@ if (existsSync(folder) && readdirSync(folder).length > 0 && !existsSync(join(fol
 }
 
 install();
-const app = await buildWeb();
+// First, so that a pack which cannot be built does not leave the folder without the app.
+cpSync(await buildWeb(), folder, { recursive: true });
 run(process.execPath, [await buildCli(), 'media', folder, '--no-audio']);
-cpSync(app, folder, { recursive: true });
 console.log(`The app is there too. For reference audio, run: npm run hifz -- media ${JSON.stringify(folder)}`);

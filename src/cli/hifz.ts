@@ -49,6 +49,13 @@ const reciterUpstream = new Option(
   '--reciter-upstream <id=url>',
   'the same for another reciter; may be repeated',
 ).argParser(addReciterUpstream);
+const packUpstream = new Option(
+  '--pack-upstream <url>',
+  'where the sources of mushafs and translations are fetched from',
+)
+  .env('HIFZ_PACK_UPSTREAM')
+  .default('https://raw.githubusercontent.com/')
+  .argParser(parseUpstream);
 const models = new Option(
   '--models <folder>',
   'a folder with manifest.json and its models, instead of the bundled one',
@@ -67,6 +74,9 @@ program
   .option('--mode <mode>', MODES.join(', '), parseMode, 'medium')
   .option('--endings', 'also check the last vowel of each word')
   .option('--model <file>', 'another words model')
+  .option('--mushaf <id>', 'whose pages, lines and juz are meant, such as indopak-16 (default: madinah-1421)')
+  .addOption(packUpstream)
+  .option('--cache <folder>', 'where packs are kept, or a folder that hifz media filled (default: ~/.cache/hifz)')
   .option('--json', 'print one line of JSON for each recording')
   .action(async (file, passage, options) => (await import('./check')).check(file, passage.join(' '), options));
 
@@ -77,7 +87,8 @@ program
   .option('--host <address>', '0.0.0.0 lets other devices connect', '127.0.0.1')
   .addOption(upstream)
   .addOption(reciterUpstream)
-  .option('--cache <folder>', 'where fetched audio and word clips are kept (default: under ~/.cache/hifz)')
+  .addOption(packUpstream)
+  .option('--cache <folder>', 'where fetched audio, word clips and packs are kept (default: under ~/.cache/hifz)')
   .addOption(models)
   .option('--app <folder>', 'a build of the web app, instead of the bundled one')
   .action(async (options) => (await import('./serve')).serve(options));
@@ -92,9 +103,10 @@ program
     `all, or some of ${RECITER_IDS.join(',')} (default: ${DEFAULT_RECITER}, and any with --reciter-upstream)`,
     addReciters,
   )
-  .option('--no-audio', 'only the models')
+  .option('--no-audio', 'only the models and the packs')
   .addOption(upstream)
   .addOption(reciterUpstream)
+  .addOption(packUpstream)
   .addOption(models)
   .action(async (folder, passages, options) => (await import('./media')).media(folder, passages, options));
 

@@ -7,6 +7,7 @@ import { keepFreeOfDrafts, publish } from '../server/files';
 import { upstreamOf, type UpstreamOptions } from '../server/reciter-upstreams';
 import { ReferenceAudio } from '../server/reference-audio';
 import { fillAudio } from './media-audio';
+import { fillPacks, type PackOptions } from './packs';
 
 /** The manifest goes last, so that a folder being served never names a model that is not there. */
 async function copyModels(from: string, to: string): Promise<void> {
@@ -19,7 +20,7 @@ async function copyModels(from: string, to: string): Promise<void> {
   await publish(join(to, 'manifest.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
-interface MediaOptions extends UpstreamOptions {
+interface MediaOptions extends UpstreamOptions, PackOptions {
   reciter?: ReciterId[];
   audio: boolean;
   models?: string;
@@ -34,7 +35,8 @@ export async function media(folder: string, typed: string[], options: MediaOptio
   const ayahs = passages.flatMap(passageAyahs);
   await keepFreeOfDrafts(folder);
   await copyModels(modelsFolder, join(folder, 'models'));
-  if (!options.audio) return console.log(`${folder} holds the models.`);
+  const packs = await fillPacks(folder, options);
+  if (!options.audio) return console.log(`${folder} holds the models and ${packs}.`);
 
   const reciters =
     options.reciter ?? RECITER_IDS.filter((id) => id === DEFAULT_RECITER || options.reciterUpstream?.[id]);
@@ -44,5 +46,5 @@ export async function media(folder: string, typed: string[], options: MediaOptio
     const done = await fillAudio(audio, ayahs);
     counts.push(`${done.ayahs} of ${ayahs.length} ayahs and their ${done.clips} word clips by ${reciter}`);
   }
-  console.log(`${folder} holds the models, ${counts.join('; ')}.`);
+  console.log(`${folder} holds the models, ${counts.join('; ')}, and ${packs}.`);
 }

@@ -1,21 +1,21 @@
 import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { RECITER_IDS } from '../media/reciters';
 import { codeOf, InputError, unreadable } from '../node/errors';
 import { BUNDLED_MODELS } from '../node/model';
+import { packRoutes } from '../packs/pack-routes';
 import { keepFreeOfDrafts } from '../server/files';
 import { upstreamOf, type UpstreamOptions } from '../server/reciter-upstreams';
 import { ReferenceAudio } from '../server/reference-audio';
 import { startServer } from '../server/server';
+import { cachedPacks, cacheRoot, type PackOptions } from './packs';
 import { printError } from './terminal';
 
-export interface ServeOptions extends UpstreamOptions {
+export interface ServeOptions extends UpstreamOptions, PackOptions {
   port: number;
   host: string;
-  cache?: string;
   models?: string;
   app?: string;
 }
@@ -27,7 +27,7 @@ const BUNDLED_APP = fileURLToPath(new URL('../../build/web', import.meta.url));
 function defaultCache(upstream: string): string {
   const { host, pathname } = new URL(upstream);
   const name = `${host}${pathname}`.replace(/\/$/, '').replace(/[^\w.-]/g, '_');
-  return join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'hifz', name);
+  return join(cacheRoot(), name);
 }
 
 export async function serve(options: ServeOptions): Promise<void> {
@@ -42,12 +42,19 @@ export async function serve(options: ServeOptions): Promise<void> {
   });
   for (const folder of new Set(sources.map((source) => source.folder))) await keepFreeOfDrafts(folder);
   const audio = sources.map((source) => new ReferenceAudio({ ...source, modelsFolder }));
-  const server = await startServer({ host, port, modelsFolder, audio, appFolder: app, onFault: printError }).catch(
-    (error: unknown) => {
-      if (codeOf(error) !== 'EADDRINUSE') throw error;
-      // A browser keeps the app's data by address, so moving to another port unasked would seem to lose it.
-      throw new InputError(`Port ${port} is in use. Stop what is using it, or choose another with --port.`);
-    },
-  );
+  const packs = packRoutes(cachedPacks(options), printError);
+  const server = await startServer({
+    host,
+    port,
+    modelsFolder,
+    audio,
+    packs,
+    appFolder: app,
+    onFault: printError,
+  }).catch((error: unknown) => {
+    if (codeOf(error) !== 'EADDRINUSE') throw error;
+    // A browser keeps the app's data by address, so moving to another port unasked would seem to lose it.
+    throw new InputError(`Port ${port} is in use. Stop what is using it, or choose another with --port.`);
+  });
   console.log(app ? `Open ${server.url} in a browser.` : `Serving models and reference audio at ${server.url}`);
 }

@@ -13,6 +13,8 @@ export interface ServerOptions {
   modelsFolder: string;
   /** One for each reciter. */
   audio: ReferenceAudio[];
+  /** Served under /packs. */
+  packs?: Router;
   /** The built web app, served at the root. */
   appFolder?: string | undefined;
   /** Told of faults on the server's side. Never told who asked. */
@@ -53,7 +55,7 @@ function audioRoutes(audio: ReferenceAudio): Router {
   return routes;
 }
 
-function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): Express {
+function createApp({ modelsFolder, audio, packs, appFolder, onFault }: ServerOptions): Express {
   const app = express().disable('x-powered-by');
 
   app.use((request, response, next) => {
@@ -64,6 +66,8 @@ function createApp({ modelsFolder, audio, appFolder, onFault }: ServerOptions): 
 
   // Revalidated at each use, since a better model can replace one under the same name.
   app.use('/models', express.static(modelsFolder, { index: false, redirect: false }));
+
+  if (packs) app.use('/packs', packs);
 
   for (const each of audio) app.use(`/${audioFolder(each.reciter)}`, audioRoutes(each));
 

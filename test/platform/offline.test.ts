@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import express from 'express';
+import { promisify } from 'node:util';
 import { appOn } from '../browser/app';
 import { needs, recitation, root, tempFile, tempFolder } from '../support';
 import { openBrowser } from '../support/browser';
+import { packUpstream } from '../support/packs';
 import { listen } from '../support/server';
 
 const options = { ...needs('fixtures', 'ffmpeg', 'chromium'), timeout: 600_000 };
@@ -21,7 +23,9 @@ test('the export does not write over someone’s own site', () => {
 
 test('the export can be installed from a static host, and opens and grades with that host gone', options, async (t) => {
   const folder = join(tempFolder(), 'site');
-  execFileSync(process.execPath, [EXPORT, folder]);
+  const sources = await listen(packUpstream());
+  const env = { ...process.env, HIFZ_PACK_UPSTREAM: sources.url };
+  await promisify(execFile)(process.execPath, [EXPORT, folder], { env }).finally(sources.close);
   const server = await listen(express().use(express.static(folder)));
   const first = await openBrowser();
   try {

@@ -4,9 +4,12 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import express from 'express';
 import { buildWeb } from '../../scripts/setup/build.mjs';
+import { PackFolder } from '../../src/packs/pack-folder';
+import { packRoutes } from '../../src/packs/pack-routes';
 import { ReferenceAudio } from '../../src/server/reference-audio';
 import { startServer, type RunningServer } from '../../src/server/server';
 import { fixture, root } from './needs';
+import { packUpstream } from './packs';
 import { tempFolder } from './temp';
 
 /** Any request handler, on a free loopback port. */
@@ -33,11 +36,13 @@ export async function serveMedia(options: { appFolder?: string; modelsFolder?: s
   const upstreams = {
     alafasy: await listen(sampleUpstream()),
     minshawi: await listen(sampleUpstream('media-sample-minshawi')),
+    packs: await listen(packUpstream()),
   };
   const audio = (['alafasy', 'minshawi'] as const).map(
     (reciter) => new ReferenceAudio({ folder: tempFolder(), reciter, upstream: upstreams[reciter].url, modelsFolder }),
   );
-  const server = await startServer({ host: '127.0.0.1', port, modelsFolder, audio, appFolder });
+  const packs = packRoutes(new PackFolder(tempFolder(), upstreams.packs.url));
+  const server = await startServer({ host: '127.0.0.1', port, modelsFolder, audio, packs, appFolder });
   const all = [server, ...Object.values(upstreams)];
   return { url: server.url, close: async () => void (await Promise.all(all.map((each) => each.close()))) };
 }
