@@ -5,7 +5,7 @@ import globals from 'globals';
 import { dirname, join, relative, resolve, sep } from 'node:path';
 import tseslint from 'typescript-eslint';
 
-const PURE = ['quran', 'recognition', 'grading', 'revision'];
+const PURE = ['quran', 'recognition', 'grading', 'revision', 'sitting'];
 const SERVICES = [...PURE, 'platform', 'storage', 'media', 'recording', 'playback'];
 const SCREENS = ['ui', 'i18n', 'features', 'app'];
 const NODE_ONLY = ['node', 'server', 'packs', 'cli'];
@@ -16,6 +16,7 @@ const LAYERS = {
   recognition: [],
   grading: ['quran', 'recognition'],
   revision: ['quran'],
+  sitting: ['quran', 'grading', 'revision'],
   platform: ['recognition'],
   storage: [...PURE, 'platform'],
   media: ['quran', 'platform'],

@@ -68,27 +68,28 @@ const newestFirst = (db: Db) =>
     .orderBy('createdAt', 'desc')
     .orderBy('seq', 'desc');
 
-const summaries = (db: Db) =>
+export const summaries = (db: Db) =>
   newestFirst(db)
     .select(['id', 'seq', 'startIndex', 'createdAt', 'day', 'durationMs', 'audioBytes'])
     .select(['mode', 'score', 'mistakes', 'clarityLevel', 'outcomes', 'counts']);
 
 type SummaryRow = Awaited<ReturnType<ReturnType<typeof summaries>['executeTakeFirstOrThrow']>>;
 
-function toSummary({ startIndex, outcomes, counts, audioBytes, ...rest }: SummaryRow): RecitationSummary {
+export function toSummary({ startIndex, outcomes, counts, audioBytes, ...rest }: SummaryRow): RecitationSummary {
   const passage = passageAt({ startIndex, endIndex: startIndex + outcomes.length - 1 });
   return { ...rest, passage, counts: counts === 1, hasAudio: audioBytes !== null };
 }
 
-export async function history(
-  db: Db,
-  { surah, before, limit = PAGE_SIZE }: HistoryQuery,
-): Promise<RecitationSummary[]> {
+export function summariesPage(db: Db, { surah, before, limit = PAGE_SIZE }: HistoryQuery) {
   let query = summaries(db).limit(limit);
   if (surah !== undefined) query = query.where(touching(surah));
   if (before)
     query = query.where((eb) => eb(eb.refTuple('createdAt', 'seq'), '<', eb.tuple(before.createdAt, before.seq)));
-  return (await query.execute()).map(toSummary);
+  return query;
+}
+
+export async function history(db: Db, query: HistoryQuery): Promise<RecitationSummary[]> {
+  return (await summariesPage(db, query).execute()).map(toSummary);
 }
 
 export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {

@@ -25,12 +25,14 @@ import {
   type ScorePoint,
 } from './history';
 import { knownAyahs, setKnown, spreadFirstTests } from './known';
+import { ownLookAlikes, type LookAlikePair } from './look-alikes';
 import { milestones, type Milestone } from './milestones';
 import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
 import { gradeRecord, loadRecords } from './results';
 import type { Db } from './schema';
 import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './settings';
-import type { StoreTools } from './store';
+import { StoredSittings } from './sittings';
+import type { Store, StoreTools } from './store';
 import { Takes } from './takes';
 import { dueForecast, today, type Today } from './today';
 import { weakSpots } from './weak-spots';
@@ -53,6 +55,7 @@ export class Library {
   private background: Promise<void> = Promise.resolve();
 
   readonly takes: Takes;
+  readonly sittings: StoredSittings;
   readonly subscribe = this.changes.subscribe;
   readonly subscribeToRegrading = this.regradeChanges.subscribe;
 
@@ -60,7 +63,9 @@ export class Library {
     private readonly db: Db,
     private readonly tools: StoreTools,
   ) {
-    this.takes = new Takes({ ...tools, db, change: (work) => this.change(work) });
+    const store: Store = { ...tools, db, change: (work) => this.change(work) };
+    this.takes = new Takes(store);
+    this.sittings = new StoredSittings(store);
   }
 
   static async open(db: Db, tools: StoreTools): Promise<Library> {
@@ -131,12 +136,18 @@ export class Library {
     });
   }
 
+  /** A sitting's id deletes all its parts. */
   deleteRecitation(id: string): Promise<void> {
     return this.change(async (trx) => {
-      const deleted = await trx.deleteFrom('recitation').where('id', '=', id).returningAll().executeTakeFirst();
-      if (!deleted) return;
-      await discardFiles(trx, [audioFileOf(id)]);
-      await replayPassage(trx, deleted);
+      const deleted = await trx
+        .deleteFrom('recitation')
+        .where((eb) => eb.or({ id, sittingId: id }))
+        .returningAll()
+        .execute();
+      for (const part of deleted) {
+        await discardFiles(trx, [audioFileOf(part.id)]);
+        await replayPassage(trx, part);
+      }
     });
   }
 
@@ -182,6 +193,10 @@ export class Library {
 
   weakSpots(): ReturnType<typeof weakSpots> {
     return weakSpots(this.db);
+  }
+
+  lookAlikes(): Promise<LookAlikePair[]> {
+    return ownLookAlikes(this.db);
   }
 
   milestones(): Promise<Milestone[]> {

@@ -55,6 +55,11 @@ export const MIGRATIONS: readonly Migration[] = [
     'alter table known add column tickedAt integer not null default 0',
     'alter table card add column startedOn text',
     'alter table card add column revisedOn text',
+    'alter table take add column sittingId text',
+    'alter table recitation add column sittingId text',
+    'create index recitation_by_sitting on recitation (sittingId, createdAt)',
+    `alter table result add column drifts text not null default '[]'`,
+    'create table bookmark (ayahIndex integer primary key) strict',
     // Schema 1 listed the ayah of a given opening as helped, though its choices already say that it was given.
     `update recitation set assistedAyahs = '[]'
       where choices ->> 'givenWords' > 0 and prompts = '[]' and json_array_length(assistedAyahs) = 1

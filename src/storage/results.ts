@@ -1,6 +1,6 @@
 import { groupMistakes, type Evidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
-import { wordKey, type AyahRef } from '../quran';
+import { indexOfAyah, wordKey, type AyahRef } from '../quran';
 import { outcomesOf } from '../revision';
 import type { Db, Schema } from './schema';
 
@@ -68,6 +68,7 @@ export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode):
     outcomes,
     counts: movesCards(graded, record.confirmed) ? 1 : 0,
     slips: JSON.stringify(slips.map(wordKey)),
+    drifts: JSON.stringify(graded.drifts.map(({ from, into }) => [from, into].map(indexOfAyah))),
     outdated: 0,
   };
 }

@@ -14,6 +14,8 @@ interface RecordingColumns {
   assistedAyahs: Json;
   prompts: Json;
   choices: Json;
+  /** The parts of one sitting share it. */
+  sittingId: string | null;
 }
 
 /** A recording that has begun and has not been graded yet. It has no passage if the app is to find the place. */
@@ -46,6 +48,8 @@ interface ResultTable {
   counts: Flag;
   /** The `wordKey` of each word that counts against the reciter. */
   slips: Json;
+  /** For each slip into a look-alike, the indexes of the two ayahs: `[from, into]`. */
+  drifts: Json;
   /** An earlier version of the app derived it. */
   outdated: Flag;
 }
@@ -56,6 +60,7 @@ export interface Schema {
   recitation: RecitationTable;
   evidence: { recitationId: string; json: Json };
   known: KnownAyah;
+  bookmark: { ayahIndex: number };
   setting: { name: string; json: Json };
   // These outlive the recitations that earned them.
   activeDay: { day: Day; recitationCount: number };

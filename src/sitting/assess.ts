@@ -1,0 +1,54 @@
+// What a take's grade means for the sitting: how far the reciter got, and whether it is kept.
+import type { Choices, Grade } from '../grading/types';
+import { compareAyahs, wordAfter, wordKey } from '../quran';
+import { isLastTry } from './lesson';
+import type { Outcome, TakeEnd } from './state';
+import { isLessonStep, wordsOfStep, type Step } from './steps';
+import { inSpan, wordsOfPassage } from './word-spans';
+
+export interface Assessment extends Pick<Outcome, 'heard' | 'resumeAt' | 'slip'> {
+  /** The end of the last word before `resumeAt`, which is where the next part's audio begins. */
+  joinMs: number | null;
+}
+
+export const NOTHING_HEARD: Assessment = { heard: false, resumeAt: null, slip: null, joinMs: null };
+
+export function assess(step: Step, grade: Grade): Assessment {
+  if (grade.status === 'unclear' || (step.kind === 'test' && grade.otherPassage)) return NOTHING_HEARD;
+  const words = step.kind === 'open' ? wordsOfPassage(grade.passage) : wordsOfStep(step);
+  // Practice is not failed for what is said around it. A recitation that will be saved is judged as it will be shown.
+  const isPractice = isLessonStep(step) && step.kind !== 'final';
+  const marks = grade.marks.filter(
+    (mark) => !isPractice || (inSpan(words, mark) && !(mark.added && wordKey(mark) === wordKey(words.last))),
+  );
+  const said = marks.filter(({ type, added }) => type !== 'missed' && !added);
+  const lastSaid = said.at(-1);
+  const next = lastSaid ? wordAfter(lastSaid) : words.first;
+  const resumeAt = next && inSpan(words, next) ? { surah: next.surah, ayah: next.ayah } : null;
+  const ends = said.flatMap((mark) => (resumeAt && compareAyahs(mark, resumeAt) >= 0 ? [] : (mark.segEndMs ?? [])));
+  const slip = marks.find(({ type }) => type !== 'ok');
+  return {
+    heard: true,
+    resumeAt,
+    slip: slip ? { surah: slip.surah, ayah: slip.ayah, wordIndex: Math.max(1, slip.wordIndex) } : null,
+    joinMs: ends.length > 0 ? Math.max(...ends) : null,
+  };
+}
+
+/** `plain` is the take's grade with no choices. */
+export function choicesFor(step: Step, end: TakeEnd, plain: Grade): Choices {
+  if (step.kind === 'open') return { stoppedOnPurpose: true, ...(end === 'full' && { wholeAyahs: true }) };
+  // Whoever says a cue's words as well has recited the whole ayah, which may then rise. An examiner's never does.
+  const beganAfterCue = plain.status === 'graded' && plain.marks.find(({ added }) => !added)?.type === 'missed';
+  const endedByApp = step.kind === 'test' && (end === 'paused' || end === 'full' || end === 'skipped');
+  return {
+    ...(step.cue && (beganAfterCue || (step.kind === 'test' && step.question)) && { givenWords: step.cue }),
+    ...(endedByApp && { stoppedOnPurpose: true, wholeAyahs: true }),
+  };
+}
+
+/** Of a lesson, only the last recitation is saved: the one that is right, or the last try. */
+export function isKept(step: Step, end: TakeEnd, { heard, slip }: Assessment): boolean {
+  if (!isLessonStep(step)) return true;
+  return step.kind === 'final' && heard && (!slip || (end === 'finished' && isLastTry(step)));
+}

@@ -1,0 +1,111 @@
+// Keeps the place as the engine reports it, and decides when a take is over.
+import type { Progress } from '../grading/types';
+import { ayahCount, MAX_RECORDING_SECONDS, wordKey } from '../quran';
+import { endTake, halt } from './actions';
+import { BREATH_MS, helpIfDue, signalMistakes } from './help';
+import type { LessonStep } from './lesson';
+import { isInCue } from './page';
+import type { Draft, Sitting, TakeEnd, TakeState } from './state';
+import { isLessonStep, runsInto, type Step } from './steps';
+import { inSpan } from './word-spans';
+
+/** Time to go back and put the last words right. */
+const FINISHED_MS = 2500;
+/** The same, where the reciter is waiting to be told what comes next. */
+const WAITING_MS = 1200;
+/** With this much said after a part's last word, the reciter has gone on and not gone back. */
+const GONE_ON_MS = 3000;
+/** Half a basmala would be taken for added words, so between surahs a breath is waited for, up to this long. */
+const BASMALA_MS = 12_000;
+/** A lesson's try is over after this much silence: once it has begun, and before it has. */
+const STALLED_MS = 5000;
+const NOT_BEGUN_MS = 8000;
+const ABSENT_MS = 120_000;
+
+const MAX_TAKE_MS = MAX_RECORDING_SECONDS * 1000;
+/** A take that nears the limit ends at a long silence, failing that at an ayah's end, and failing that anywhere. */
+const FULL_MS = { atSilence: MAX_TAKE_MS - 300_000, atAyahEnd: MAX_TAKE_MS - 120_000, anywhere: MAX_TAKE_MS - 5000 };
+
+function turnPage(draft: Draft, step: Step, { heard, mistakes }: Progress): void {
+  const { page, take } = draft;
+  if (!page || !take) return;
+  const own = isLessonStep(step) ? heard.filter((word) => inSpan(step.words, word)) : heard;
+  const standing = mistakes.filter(
+    (mark) => (!isLessonStep(step) || inSpan(step.words, mark)) && !(mark.type === 'missed' && isInCue(step, mark)),
+  );
+  const focus = take.next ?? own.at(-1) ?? page.focus;
+  const hasMoved = wordKey(focus) !== wordKey(page.focus);
+  const isRemarked = JSON.stringify(standing) !== JSON.stringify(page.mistakes);
+  if (own.length === 0 && !hasMoved && !isRemarked) return;
+  draft.page = {
+    ...page,
+    ...(hasMoved && { focus }),
+    ...(own.length > 0 && { heard: new Set([...page.heard, ...own.map(wordKey)]) }),
+    ...(isRemarked && { mistakes: standing }),
+  };
+  if (isRemarked && !take.end) signalMistakes(draft, page.mistakes, standing);
+}
+
+function tryIsOver({ next, quietMs, overrunMs, atMs, helpedAtMs }: TakeState, step: LessonStep): boolean {
+  if (!next) return quietMs >= WAITING_MS || overrunMs >= GONE_ON_MS;
+  const hasBegun = wordKey(next) > wordKey(step.words.first);
+  return Math.min(quietMs, atMs - helpedAtMs) >= (hasBegun ? STALLED_MS : NOT_BEGUN_MS) || atMs >= FULL_MS.anywhere;
+}
+
+function endOfPart({ steps: [step, after], page, handsFree, options }: Sitting, take: TakeState): TakeEnd | null {
+  const { next, atMs, overrunMs } = take;
+  const quietMs = Math.min(take.quietMs, atMs - take.helpedAtMs);
+  const breathes = quietMs >= BREATH_MS;
+  if (atMs >= FULL_MS.anywhere || (atMs >= FULL_MS.atAyahEnd && next?.wordIndex === 1 && breathes)) return 'full';
+  if (next || take.signalled || !page) return null;
+  if (step?.kind === 'open' || runsInto(step, after)) {
+    const { surah, ayah } = step?.kind === 'test' ? step.passage.end : page.span.end;
+    const mayBeInBasmala = ayah === ayahCount(surah) && !breathes && overrunMs < BASMALA_MS;
+    return quietMs >= FINISHED_MS || (overrunMs >= GONE_ON_MS && !mayBeInBasmala) ? 'join' : null;
+  }
+  const hasGoneOn = overrunMs >= (breathes ? GONE_ON_MS : BASMALA_MS);
+  // After the phrase for a mistake, the reciter needs time to say it again.
+  const waitMs = after && take.quietMs === quietMs ? WAITING_MS : FINISHED_MS;
+  return (handsFree && hasGoneOn) || ((handsFree || options.stopAtEnd) && quietMs >= waitMs) ? 'finished' : null;
+}
+
+export function follow(draft: Draft, atMs: number, progress: Progress): void {
+  const { take: before } = draft;
+  const [step] = draft.steps;
+  if (!before || !step) return;
+  const { quietMs } = progress;
+  const isPast = progress.next && isLessonStep(step) && wordKey(progress.next) > wordKey(step.words.last);
+  const next = isPast ? null : progress.next;
+  const voicedMs = Math.max(0, atMs - before.atMs - quietMs);
+  draft.take = {
+    ...before,
+    atMs,
+    quietMs,
+    next,
+    overrunMs: next || before.next ? 0 : before.overrunMs + voicedMs,
+    promptsInSilence: voicedMs > 0 ? 0 : before.promptsInSilence,
+  };
+  turnPage(draft, step, progress);
+  if (isLessonStep(step)) {
+    if (tryIsOver(draft.take, step)) endTake(draft, 'finished');
+    return;
+  }
+  helpIfDue(draft);
+  const end = endOfPart(draft, draft.take);
+  if (end) endTake(draft, end);
+  else if (step.kind === 'test' && quietMs >= ABSENT_MS) halt(draft, 'silence');
+}
+
+/** An open step's take is ended between two passages if it can be, as in the bowing of a prayer. */
+export function listen(draft: Draft, atMs: number, quietMs: number): void {
+  const isReciting = draft.take?.next && draft.take.quietMs < BREATH_MS;
+  if (atMs >= FULL_MS.anywhere || (atMs >= FULL_MS.atSilence && quietMs >= FINISHED_MS && !isReciting))
+    endTake(draft, 'full');
+}
+
+export function endOfAudio(draft: Draft): void {
+  const { phase, take, steps } = draft;
+  if (phase.name !== 'stopping' || !take) return;
+  if (take.overrunMs > 0 && runsInto(steps[0], steps[1])) endTake(draft, 'join');
+  else endTake(draft, phase.reason === 'stop' ? 'stopped' : 'paused');
+}

@@ -1,0 +1,113 @@
+// When the app speaks up: prompts, and the tone and the phrase for a mistake.
+import type { Mark } from '../grading/types';
+import {
+  ayahAt,
+  everydayWords,
+  indexOfAyah,
+  passageAyahs,
+  sameAyah,
+  wordAfter,
+  wordKey,
+  type AyahRef,
+  type WordRef,
+} from '../quran';
+import { noteHelp, play } from './actions';
+import { isInCue } from './page';
+import type { Draft, Sitting } from './state';
+import { isLessonStep, wordsOfStep } from './steps';
+import { inSpan, phraseAround, wordsOfAyah, wordsOfPassage } from './word-spans';
+
+/** Well over a breath, which takes a learner up to three seconds. */
+const STUCK_MS = 5000;
+const MOST_PROMPTS_IN_SILENCE = 3;
+/** Heard alone, a word as short as من or إن reminds nobody, so the next one is said with it. */
+const SHORT_WORD_LETTERS = 3;
+/** After the tone, the phrase is played if the reciter stops for this long, */
+const GAVE_UP_MS = 2500;
+/** or at their first breath once they have gone on for this long. */
+const WENT_ON_MS = 5000;
+/** A single test fetches nothing ahead, which would tell the server what is being tested. So a tap may have to wait. */
+const TAP_WAIT_MS = 1000;
+export const BREATH_MS = 240;
+
+const isShort = ({ surah, ayah, wordIndex }: WordRef) =>
+  (everydayWords(surah, ayah)[wordIndex - 1] ?? '').length <= SHORT_WORD_LETTERS;
+
+/** Gives the next word that has not been given yet, so a second prompt gives more. */
+export function prompt(draft: Draft, { tapped = false } = {}): void {
+  const { take, page, options } = draft;
+  const [step] = draft.steps;
+  if (!take?.next || take.end || !page || !step || draft.phase.name !== 'running') return;
+  const words = step.kind === 'open' ? wordsOfPassage(page.span) : wordsOfStep(step);
+  let first: WordRef | null = take.next;
+  while (first && (isInCue(step, first) || page.prompted.has(wordKey(first)))) first = wordAfter(first);
+  draft.take = { ...take, helpedAtMs: take.atMs, promptsInSilence: take.promptsInSilence + 1 };
+  if (!first || !inSpan(words, first)) return;
+
+  const second = options.spokenHelp && isShort(first) ? wordAfter(first) : null;
+  const given = second && sameAyah(second, first) && inSpan(words, second) ? [first, second] : [first];
+  draft.page = { ...page, prompted: new Set([...page.prompted, ...given.map(wordKey)]) };
+  noteHelp(draft, [first], given);
+  const from = sameAyah(take.next, first) ? take.next.wordIndex : 1;
+  if (options.spokenHelp)
+    play(draft, [wordsOfAyah(first, from, first.wordIndex + given.length - 1)], tapped ? TAP_WAIT_MS : 0);
+  else draft.effects.push({ type: 'announce', word: first });
+}
+
+const nameOf = (mark: Mark) => `${wordKey(mark)} ${mark.type === 'extra'}`;
+
+/** Signals each mistake once, when it is settled. A lesson waits for the end of the try instead. */
+export function signalMistakes(draft: Draft, before: readonly Mark[], now: readonly Mark[]): void {
+  const { take, options } = draft;
+  if (!take || draft.phase.name !== 'running') return;
+  const known = new Set(before.map(nameOf));
+  const fresh = now.find((mark) => !known.has(nameOf(mark)));
+  const { signalled } = take;
+  const standing = signalled && now.some((mark) => wordKey(mark) === wordKey(signalled.word)) ? signalled : null;
+  draft.take = { ...take, signalled: standing };
+  if (!fresh) return;
+  if (options.vibrateOnMistake) draft.effects.push({ type: 'vibrate' });
+  if (!options.soundOnMistake || isLessonStep(draft.steps[0]) || standing) return;
+  const { surah, ayah, wordIndex } = fresh;
+  draft.take = { ...take, signalled: { word: { surah, ayah, wordIndex }, atMs: take.atMs } };
+  if (!draft.sound) draft.effects.push({ type: 'signal' });
+}
+
+const promptsByItself = ({ options, handsFree }: Sitting) =>
+  options.promptOnSilence || (options.spokenHelp && handsFree);
+
+/** Only ever in a pause, since what is said under the app's own voice is not heard. */
+export function helpIfDue(draft: Draft): void {
+  const { take } = draft;
+  if (!take || take.end || draft.sound || draft.phase.name !== 'running') return;
+  const { signalled, atMs, quietMs, next } = take;
+  if (signalled) {
+    const sinceMs = atMs - signalled.atMs;
+    const wentBack = next !== null && wordKey(next) <= wordKey(signalled.word);
+    const gaveUp = Math.min(quietMs, sinceMs) >= GAVE_UP_MS;
+    // A correction takes a moment to be settled, so its time runs from when the reciter last was before the word.
+    if (wentBack && quietMs < BREATH_MS) draft.take = { ...take, signalled: { ...signalled, atMs } };
+    else if (gaveUp || (!wentBack && sinceMs >= WENT_ON_MS && quietMs >= BREATH_MS)) {
+      draft.take = { ...take, signalled: null, helpedAtMs: atMs, overrunMs: 0 };
+      noteHelp(draft, [signalled.word]);
+      play(draft, [phraseAround(signalled.word)]);
+    }
+  } else if (promptsByItself(draft) && take.promptsInSilence < MOST_PROMPTS_IN_SILENCE) {
+    if (Math.min(quietMs, atMs - take.helpedAtMs) >= STUCK_MS) prompt(draft);
+  }
+}
+
+/** The ayahs whose audio the sitting may play, the soonest needed first. */
+export function ayahsToVoice({ steps, options, handsFree, page }: Sitting): AyahRef[] {
+  const helpsAloud = options.soundOnMistake || (options.spokenHelp && (handsFree || options.promptOnSilence));
+  const [needed, possible]: [AyahRef[], AyahRef[]] = [[], []];
+  for (const step of steps) {
+    if (step.kind === 'open') possible.push(...(page ? passageAyahs(page.span) : []));
+    else if (step.kind !== 'test') needed.push(step.words.first);
+    else {
+      if (step.cue) needed.push(step.passage.start);
+      possible.push(...passageAyahs(step.passage));
+    }
+  }
+  return [...new Set([...needed, ...(helpsAloud ? possible : [])].map(indexOfAyah))].map(ayahAt);
+}

@@ -1,0 +1,9 @@
+export { assess, choicesFor, isKept, NOTHING_HEARD, type Assessment } from './assess';
+export { ayahsToVoice } from './help';
+export { MOST_ROUNDS, roundsOf, type LessonStep } from './lesson';
+export { MAX_SITTING_MS, newSitting, recordOf, restoredSitting, transition, type Transition } from './machine';
+export { openingLength } from './opening';
+export { isInCue } from './page';
+export type * from './state';
+export { canSkip, isLessonStep, spansAfter, stepsOf, wordsOfStep, type Step, type TestStep, type Turn } from './steps';
+export { ayahsOfSpan, inSpan, type WordSpan } from './word-spans';

@@ -1,0 +1,27 @@
+import { ayahAt, everydayWords, indexOfAyah, TOTAL_AYAHS, type AyahRef } from '../quran';
+import { countWords } from './word-spans';
+
+const FEWEST_OPENING_WORDS = 3;
+const MOST_OPENING_WORDS = 10;
+const MOST_CUE_WORDS = 6;
+
+let openings: string[][] | undefined;
+
+/** How many words tell this ayah's opening from every other's. Null if no fair number does, as for a refrain. */
+export function openingLength(ayah: AyahRef): number | null {
+  openings ??= Array.from({ length: TOTAL_AYAHS }, (_, index) => {
+    const { surah, ayah } = ayahAt(index);
+    return everydayWords(surah, ayah).slice(0, MOST_OPENING_WORDS);
+  });
+  const own = openings[indexOfAyah(ayah)] ?? [];
+  let rivals = openings;
+  for (const [index, word] of own.entries()) {
+    rivals = rivals.filter((words) => words[index] === word);
+    if (rivals.length === 1) return Math.min(own.length, Math.max(FEWEST_OPENING_WORDS, index + 1));
+  }
+  return null;
+}
+
+/** How many of an ayah's first words are enough to say "start here". */
+export const cueLength = (ayah: AyahRef): number =>
+  Math.min(openingLength(ayah) ?? FEWEST_OPENING_WORDS, MOST_CUE_WORDS, countWords(ayah));
