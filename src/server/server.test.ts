@@ -365,7 +365,7 @@ describe('the media server', needs('fixtures', 'ffmpeg'), () => {
     const folder = tempFolder();
     const audio = join(folder, 'audio');
     mkdirSync(audio);
-    const args = ['media', folder, '1:7', '--upstream', upstream.url];
+    const args = ['media', folder, '1:7', '--upstream', upstream.url, '--pack-upstream', upstream.url];
     const watcher = watch(audio);
     t.after(() => watcher.close());
     const run = spawn(process.execPath, [await buildCli(), ...args]);
