@@ -11,7 +11,11 @@ const COVER = '#0F3D2E';
 
 // Gradle and Xcode both make their JavaScript with `expo export:embed`, so a release with no media address stops there.
 const isBundlingRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
-nativeMediaUrl(process.env.EXPO_PUBLIC_MEDIA_URL, { release: isBundlingRelease });
+// EAS sets these two on its build machines, where this stops it before the long part.
+const isEasRelease = process.env.EAS_BUILD === 'true' && process.env.EAS_BUILD_PROFILE !== 'development';
+nativeMediaUrl(process.env.EXPO_PUBLIC_MEDIA_URL, { release: isBundlingRelease || isEasRelease });
+
+const projectId = process.env.HIFZ_EAS_PROJECT_ID ?? process.env.EAS_BUILD_PROJECT_ID;
 
 const usesApi = (category: string, ...reasons: string[]) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
@@ -53,6 +57,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
+  extra: projectId ? { eas: { projectId } } : undefined,
   updates: { enabled: false },
   // iOS asks for the microphone in the app's words. Android uses its own.
   locales: Object.fromEntries(
@@ -99,6 +104,8 @@ const config: ExpoConfig = {
         enableBackgroundRecording: false,
       },
     ],
+    // An app that is built with Xcode 27 and has no scenes dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The app mirrors itself, by its own language and not the phone's: see src/ui/direction.tsx.
     ['expo-localization', { supportsRTL: false, supportedLocales: { ios: [...LANGUAGES] } }],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: COVER }],

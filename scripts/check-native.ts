@@ -29,12 +29,12 @@ const NATIVE_LIBRARIES = [
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
 const root = join(__dirname, '..');
-// A copy, because prebuild rewrites package.json and would replace a maintainer's own android/ and ios/.
+// A copy, because prebuild would replace a maintainer's own android/ and ios/.
 const project = mkdtempSync(join(tmpdir(), 'hifz-native-'));
 const generated = (path: string) => readFileSync(join(project, path), 'utf8');
 const installed = (path: string) => readFileSync(join(root, 'node_modules', path), 'utf8');
 
-function expo(args: string[], cwd = root, program = 'cli'): string {
+function expo(args: string[], cwd = root, program = 'cli', variables = {}): string {
   const env = {
     ...process.env,
     CI: '1',
@@ -42,6 +42,7 @@ function expo(args: string[], cwd = root, program = 'cli'): string {
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_MEDIA_URL: '',
+    ...variables,
   };
   return execFileSync(process.execPath, [join(root, 'node_modules/expo/bin', program), ...args], {
     cwd,
@@ -82,6 +83,19 @@ before(() => {
   expo(['prebuild', '--no-install'], project);
 });
 after(() => rmSync(project, { recursive: true }));
+
+void test('prebuild leaves package.json alone', () => {
+  assert.equal(generated('package.json'), readFileSync(join(root, 'package.json'), 'utf8'));
+});
+
+void test('an EAS build has its project id, and stops at once if its environment has no media address', () => {
+  const onBuilder = { EAS_BUILD: 'true', EAS_BUILD_PROFILE: 'production', EAS_BUILD_PROJECT_ID: 'the-id' };
+  const config = (more = {}) => JSON.parse(expo(['config', '--json'], project, 'cli', { ...onBuilder, ...more }));
+  assert.throws(config, /A release build needs EXPO_PUBLIC_MEDIA_URL/);
+  assert.equal(config({ EXPO_PUBLIC_MEDIA_URL: 'https://example.org' }).extra.eas.projectId, 'the-id');
+  const { build } = JSON.parse(readFileSync(join(root, 'eas.json'), 'utf8'));
+  for (const profile of ['development', 'preview', 'production']) assert.equal(build[profile].environment, profile);
+});
 
 void describe('libraries', () => {
   for (const platform of ['android', 'ios'] as const) {
@@ -147,6 +161,11 @@ void describe('Android', () => {
 
 void describe('iOS', () => {
   const plist = (name: string) => generated(`ios/Hifz/${name}`).replace(/>\s+</g, '><');
+
+  void test('has a scene, as Xcode 27 requires', () => {
+    assert.match(plist('Info.plist'), /UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate/);
+    assert.match(generated('ios/Hifz/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  });
 
   void test('has no entitlements, so no push', () => {
     assert.doesNotMatch(plist('Hifz.entitlements'), /<key>/);
