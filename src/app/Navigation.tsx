@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DownloadScreen } from '../features/download/DownloadScreen';
@@ -32,7 +32,7 @@ import { useDirection } from '../ui/direction';
 import { Icon } from '../ui/Icon';
 import { fonts, typeScale } from '../ui/theme';
 import { useColours, useScheme } from '../ui/use-theme';
-import { browserHistory } from './browser-history';
+import { browserHistory, closeSheetsOnBack } from './browser-history';
 import type { StackRoutes, TabRoutes } from './routes';
 import { useServices } from './state/hooks';
 
@@ -80,8 +80,11 @@ export function Navigation() {
   const { library, models } = useServices();
   // Someone who has recited before and then deleted the model still gets to their history.
   const [firstRun] = useState(() => !models.status('words').installed && !library.settings.noticeAccepted);
+  const container = useNavigationContainerRef<StackRoutes>();
+  useEffect(() => closeSheetsOnBack(container), [container]);
   return (
     <NavigationContainer
+      ref={container}
       theme={{
         ...base,
         colors: { ...base.colors, background: ground, card: page, primary: accent, text: ink, border: rule },

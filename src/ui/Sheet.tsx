@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
 import { InLanguageDirection } from './direction';
+import { useOpenSheet } from './open-sheets';
 import { InFixedBar, Text } from './Text';
 import { column, space } from './theme';
 import { useColours } from './use-theme';
@@ -19,6 +20,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  useOpenSheet(onClose);
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colours.scrim }]}>

@@ -38,4 +38,41 @@ describe('the browser’s Back button', inChromium, () => {
     const behind = entries.slice(0, currentIndex).map(({ url }) => url);
     assert.ok(!behind.some((url) => url.includes('?')), `finished screens are left behind: ${behind}`);
   });
+
+  test('closes an open sheet, and only then leaves its screen', async (t) => {
+    const app = await launch(t);
+    const { page, button } = app;
+    const sheet = page.getByRole('dialog');
+    const devtools = await app.browser.context.newCDPSession(page);
+    const entry = async () => (await devtools.send('Page.getNavigationHistory')).currentIndex;
+    const today = await entry();
+    const atDepth = (depth: number) => app.until(async () => (await entry()) === today + depth);
+    const backCloses = async (depth: number) => {
+      await sheet.waitFor();
+      await atDepth(depth + 1);
+      await page.goBack();
+      await sheet.waitFor({ state: 'detached' });
+      await atDepth(depth);
+    };
+
+    await app.tab('Settings');
+    await button(/^Language/).click();
+    await backCloses(1);
+    // Closed by a tap, it leaves no entry behind.
+    await button(/^Language/).click();
+    await app.inDialog('Close').click();
+    await atDepth(1);
+
+    // This sheet is itself opened by Back.
+    await button(/^Add a profile/).click();
+    await page.getByRole('textbox').last().fill('Bilal');
+    await page.goBack();
+    await backCloses(2);
+    await page.goBack();
+    await app.inDialog('Leave').click();
+    await atDepth(1);
+    await page.goBack();
+    await button('Test a passage').waitFor();
+    await atDepth(0);
+  });
 });
