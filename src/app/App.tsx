@@ -26,6 +26,15 @@ async function start() {
   return { services, store: createStore(services) };
 }
 
+let running: ReturnType<typeof start> | undefined;
+
+/** Android can draw the app afresh in a new Activity while this JavaScript, and its open database, live on. */
+const startOnce = () =>
+  (running ??= start().catch((error: unknown) => {
+    running = undefined;
+    throw error;
+  }));
+
 export function App() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
@@ -46,7 +55,7 @@ function Startup() {
   const [failure, setFailure] = useState<FailureCode>();
 
   useEffect(() => {
-    if (!started && !failure) start().then(setStarted, (error: unknown) => setFailure(failureCode(error)));
+    if (!started && !failure) startOnce().then(setStarted, (error: unknown) => setFailure(failureCode(error)));
   }, [started, failure]);
 
   if (!started) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listen } from '../../test/support/server';
 import { httpMediaSource } from './media-source';
 import { TimeLeft } from './time-left';
 
@@ -28,6 +29,19 @@ test('a manifest may point at another host, but not at plain HTTP', () => {
   const source = httpMediaSource('https://example.org');
   assert.equal(source.modelUrl(model('https://cdn.example.org/w.onnx')), 'https://cdn.example.org/w.onnx');
   assert.throws(() => source.modelUrl(model('http://cdn.example.org/w.onnx')), { code: 'server' });
+});
+
+test('a manifest is revalidated by a fetch that ignores `cache`, as the phones’ does', async (t) => {
+  const asked: unknown[] = [];
+  const server = await listen(({ headers }, response) => {
+    asked.push(headers['cache-control']);
+    response.writeHead(404).end();
+  });
+  t.after(server.close);
+  const { fetch } = globalThis;
+  t.mock.method(globalThis, 'fetch', (url, { cache, ...options }) => fetch(url, options));
+  await assert.rejects(httpMediaSource(server.url).getManifest(t.signal), { status: 404 });
+  assert.deepEqual(asked, ['no-cache']);
 });
 
 test('time left follows the recent speed, and ignores what an earlier run downloaded', () => {

@@ -45,11 +45,14 @@ export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: number, recit
   return `${audioFolder(reciter)}/words/${surah}_${ayah}_${wordIndex}.mp3`;
 }
 
+/** Phones ignore `cache`, but their HTTP caches obey this header. From a page it would need a CORS preflight. */
+const REVALIDATE = typeof document === 'undefined' ? { 'Cache-Control': 'no-cache' } : undefined;
+
 export function httpMediaSource(baseUrl: string): MediaSource {
   const base = baseUrl.replace(/\/*$/, '/');
   const [modelManifest, packManifest] = [`${base}models/manifest.json`, `${base}packs/manifest.json`];
   async function getJson(url: string, signal: AbortSignal): Promise<unknown> {
-    const response = await fetch(url, { signal, cache: 'no-cache', credentials: 'omit' });
+    const response = await fetch(url, { signal, headers: REVALIDATE, cache: 'no-cache', credentials: 'omit' });
     if (!response.ok) throw new HttpFailure(response.status);
     return response.json();
   }

@@ -11,7 +11,9 @@ export interface TimeFieldProps {
 const twoDigits = (number: number) => String(number).padStart(2, '0');
 
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
-  const time = new Date(`2000-01-01T${value}:00`);
+  // Today, since JavaScript and the phone's picker can disagree about a zone's UTC offset in another year.
+  const time = new Date();
+  time.setHours(Number(value.slice(0, 2)), Number(value.slice(3)), 0, 0);
   return (
     <SystemPicker
       label={label}

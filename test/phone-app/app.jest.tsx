@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { afterAll, afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
@@ -6,6 +6,8 @@ import { App } from '../../src/app/App';
 import type { Evidence } from '../../src/grading';
 import { ayahWords } from '../../src/quran';
 import type { Services } from '../../src/services';
+import { SystemPicker } from '../../src/ui/SystemPicker';
+import { TimeField } from '../../src/ui/TimeField';
 
 let mockServices: Services;
 jest.mock('../../src/services', () => {
@@ -71,8 +73,8 @@ async function save(evidence: Evidence) {
   afterEach(async () => {
     screen.unmount();
     await mockServices.household.eraseAll();
-    await mockServices.household.close();
   });
+  afterAll(() => mockServices.household.close());
 
   test('goes from Recite to a marked page, and draws every tab', async () => {
     await record(joinAudio(recitation('112:1-2'), quiet(0.5)), 3);
@@ -112,6 +114,22 @@ async function save(evidence: Evidence) {
     await goBack();
     await goBack();
     await text(/^A recording of Al-Ikhlas 1–3 .* was not checked/);
+  });
+
+  test('drawn afresh, as in a new Android Activity, it goes on with the same services', async () => {
+    const services = mockServices;
+    screen.unmount();
+    render(<App />);
+    await button('Test a passage');
+    expect(mockServices === services).toBe(true);
+  });
+
+  test('the time picker is given a time today, and so today’s UTC offset', () => {
+    screen.unmount();
+    render(<TimeField label="Time" value="19:05" onChange={() => undefined} />);
+    const { value } = screen.UNSAFE_getByType(SystemPicker).props;
+    expect([value.getHours(), value.getMinutes()]).toEqual([19, 5]);
+    expect(Math.abs(value - Date.now())).toBeLessThan(24 * 3600_000);
   });
 
   test('a Poor take is said not to count, until the user counts it', async () => {

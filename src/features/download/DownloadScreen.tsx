@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { useAppSelector, useServices } from '../../app/state/hooks';
+import { homeScreen } from '../../platform/home-screen';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Cover } from '../../ui/Cover';
 import { Icon } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
 import { Star } from '../../ui/ornaments/Star';
 import { Dock, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -26,10 +28,13 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
   const status = useAppSelector(({ downloads }) => downloads.words);
   const action = useDownloadAction('words');
   const turns = route.params;
+  const where = homeScreen();
   const done = useIsFocused() && status.installed !== null;
 
   useEffect(() => {
     const { state } = models.status('words');
+    // A model that is downloaded here would be of no use on the home screen.
+    if (state === 'absent' && homeScreen() === 'outside') return;
     if (state === 'absent' || state === 'failed') void models.download('words');
   }, [models]);
 
@@ -69,6 +74,7 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
         </View>
       </ScrollView>
       <Dock>
+        {where && <Notice message={t(`download.homeScreen.${where}`)} />}
         <View>
           <Text variant="strong">{t('download.title')}</Text>
           <Text variant="caption" colour="muted">

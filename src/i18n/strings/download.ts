@@ -6,6 +6,11 @@ export const download = translated({
       tagline: 'Recite from memory.\nSee each word on the page.',
       title: 'Recognition model',
       why: 'It downloads once. After that, checking works offline.',
+      homeScreen: {
+        outside:
+          'First tap Share, then Add to Home Screen, and open Hifz from there. What you download or recite here stays in this browser.',
+        inside: 'Used Hifz in the browser before? Back up there, then restore here, in Settings.',
+      },
       offline: 'Connect to the internet to download the recognition model once.',
       progress: '{{done}} of {{total}}',
       starting: 'Starting…',
@@ -27,6 +32,11 @@ export const download = translated({
       tagline: 'سمّع من حفظك.\nوانظر كل كلمة في موضعها.',
       title: 'نموذج التعرّف',
       why: 'يُنزَّل مرة واحدة، ثم يعمل التسميع دون إنترنت.',
+      homeScreen: {
+        outside:
+          'اضغط «مشاركة» أولًا، ثم «إضافة إلى الشاشة الرئيسية»، وافتح التطبيق منها. ما تنزّله أو تسمّعه هنا يبقى في هذا المتصفح.',
+        inside: 'إن كنت استخدمت التطبيق في المتصفح فأنشئ نسخة احتياطية هناك، ثم استرجعها هنا من الإعدادات.',
+      },
       offline: 'اتصل بالإنترنت لتنزيل نموذج التعرّف مرة واحدة.',
       progress: '{{done}} من {{total}}',
       starting: 'جارٍ البدء…',
@@ -56,6 +66,11 @@ export const download = translated({
       tagline: 'زبانی سنائیں۔\nہر لفظ صفحے پر دیکھیں۔',
       title: 'شناخت کا ماڈل',
       why: 'یہ ایک ہی بار ڈاؤن لوڈ ہوتا ہے۔ پھر جانچ انٹرنیٹ کے بغیر ہوتی ہے۔',
+      homeScreen: {
+        outside:
+          'پہلے «شیئر» دبائیں، پھر ایپ کو ہوم اسکرین میں شامل کر کے وہیں سے کھولیں۔ یہاں جو ڈاؤن لوڈ کریں یا سنائیں گے وہ اسی براؤزر میں رہے گا۔',
+        inside: 'پہلے ایپ براؤزر میں استعمال کی ہے؟ وہاں بیک اپ بنائیں، پھر یہاں ترتیبات میں بحال کریں۔',
+      },
       offline: 'شناخت کا ماڈل ایک بار ڈاؤن لوڈ کرنے کے لیے انٹرنیٹ سے جڑیں۔',
       progress: '{{total}} میں سے {{done}}',
       starting: 'شروع ہو رہا ہے…',
@@ -77,6 +92,11 @@ export const download = translated({
       tagline: 'Setorkan hafalan.\nLihat tiap kata di mushaf.',
       title: 'Model pengenalan',
       why: 'Cukup diunduh sekali. Setelah itu, pemeriksaan berjalan tanpa internet.',
+      homeScreen: {
+        outside:
+          'Ketuk Bagikan, lalu Tambah ke Layar Utama, dan buka Hifz dari sana. Unduhan dan setoran di sini hanya tersimpan di browser ini.',
+        inside: 'Pernah memakai Hifz di browser? Cadangkan di sana, lalu pulihkan di sini lewat Setelan.',
+      },
       offline: 'Sambungkan ke internet untuk mengunduh model pengenalan sekali saja.',
       progress: '{{done}} dari {{total}}',
       starting: 'Memulai…',
