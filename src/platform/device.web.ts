@@ -23,7 +23,17 @@ export const device: Device = {
 
   keepAwake() {
     // A browser refuses when the battery is low. Recording goes on all the same.
-    const lock = 'wakeLock' in navigator ? navigator.wakeLock.request('screen').catch(() => null) : null;
-    return () => void lock?.then((sentinel) => sentinel?.release());
+    const request = () => ('wakeLock' in navigator ? navigator.wakeLock.request('screen').catch(() => null) : null);
+    let lock = request();
+    const release = () => void lock?.then((sentinel) => sentinel?.release());
+    // A browser drops the lock whenever the page is hidden.
+    const unsubscribe = device.onForeground(() => {
+      release();
+      lock = request();
+    });
+    return () => {
+      unsubscribe();
+      release();
+    };
   },
 };

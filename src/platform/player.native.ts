@@ -18,11 +18,13 @@ export function createPlayer(): Player {
   // Otherwise iOS ends the audio session 100 ms after each sound, even under a recording that has just begun.
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   // There is no "play until", so a span of a recording is played from a file of its own.
-  const clip = new File(Paths.cache, 'clip.wav');
+  const clips = { wav: new File(Paths.cache, 'clip.wav'), mp3: new File(Paths.cache, 'clip.mp3') };
   let current: { onEvent: (event: PlayerEvent) => void; hasStarted: boolean } | null = null;
   let onLockScreen = false;
 
   player.addListener('playbackStatusUpdate', (status) => {
+    // After a call both phones resume what was playing when it came, even if the app has stopped it since.
+    if (!current && status.playing) player.pause();
     const event = current && eventOf(status, current.hasStarted);
     if (!current || !event) return;
     current.hasStarted = true;
@@ -36,15 +38,16 @@ export function createPlayer(): Player {
   }
 
   function removeClip(): void {
-    if (clip.exists) clip.delete();
+    for (const clip of Object.values(clips)) if (clip.exists) clip.delete();
   }
 
   function uriOf(source: Sound['source']): string {
     removeClip();
     if ('url' in source) return source.url;
     if ('file' in source) return fileAt(source.file).uri;
+    const [clip, bytes] = 'wav' in source ? [clips.wav, source.wav] : [clips.mp3, source.mp3];
     clip.create();
-    clip.write(source.wav);
+    clip.write(bytes);
     return clip.uri;
   }
 
@@ -68,15 +71,19 @@ export function createPlayer(): Player {
         // iOS keeps the pitch setting on each sound, not on the player.
         player.setPlaybackRate(speed, 'high');
         showOnLockScreen(lockScreen);
+        player.muted = false;
         player.play();
       });
     },
     pause: () => player.pause(),
     resume: () => orFail(() => player.play()),
     setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
+    positionMs: () => player.currentTime * 1000,
     stop() {
       current = null;
       player.pause();
+      // So that nothing is heard between such a resumption and the pause that answers it.
+      player.muted = true;
       showOnLockScreen(undefined);
       removeClip();
     },

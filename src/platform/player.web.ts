@@ -1,5 +1,8 @@
-import type { FileName, Player, PlayerEvent } from './types';
+import type { Clip, FileName, Player, PlayerEvent } from './types';
 import { openFile } from './workers/private-files';
+
+const blobOf = (clip: Clip) =>
+  'wav' in clip ? new Blob([clip.wav], { type: 'audio/wav' }) : new Blob([clip.mp3], { type: 'audio/mpeg' });
 
 export function createPlayer(): Player {
   // One element throughout: Safari lets a page go on playing only through an element that a tap once started.
@@ -16,10 +19,14 @@ export function createPlayer(): Player {
     if (audio.paused && !audio.ended) listener?.('paused');
   };
 
+  // Loading during a tap counts as such a start. So the first sound, too, may come later than the tap that led to it.
+  addEventListener('click', () => !audio.src && audio.load(), { capture: true, once: true });
+
   function start(): void {
+    const asked = listener;
     audio.play().catch((error: unknown) => {
       // Other rejections mean that the sound was replaced, or come with an error event.
-      if (error instanceof DOMException && error.name === 'NotAllowedError') listener?.('paused');
+      if (error instanceof DOMException && error.name === 'NotAllowedError') asked?.('blocked');
     });
   }
 
@@ -59,12 +66,13 @@ export function createPlayer(): Player {
       setSpeed(speed);
       showOnLockScreen(lockScreen);
       if ('file' in source) return void playFile(source.file, onEvent);
-      load('url' in source ? source.url : URL.createObjectURL(new Blob([source.wav], { type: 'audio/wav' })), onEvent);
+      load('url' in source ? source.url : URL.createObjectURL(blobOf(source)), onEvent);
       start();
     },
     pause: () => (opening ? void (opening.paused = true) : audio.pause()),
     resume: () => (opening ? void (opening.paused = false) : start()),
     setSpeed,
+    positionMs: () => (opening ? 0 : audio.currentTime * 1000),
     stop() {
       forgetSound();
       listener = opening = null;

@@ -54,15 +54,21 @@ export interface Microphone {
   open(listener: MicrophoneListener): Promise<() => Promise<void>>;
 }
 
+/** A whole audio file, in memory. */
+export type Clip = { wav: Uint8Array<ArrayBuffer> } | { mp3: Uint8Array<ArrayBuffer> };
+
 export interface Sound {
-  source: { url: string } | { file: FileName } | { wav: Uint8Array<ArrayBuffer> };
+  source: { url: string } | { file: FileName } | Clip;
   speed: number;
   /** If given, the lock screen shows it with controls. */
   lockScreen?: { title: string; artist: string };
 }
 
-/** `paused` and `playing` also come when the lock screen or the system, not the app, asked for them. */
-export type PlayerEvent = 'waiting' | 'playing' | 'paused' | 'finished' | 'failed';
+/**
+ * `paused` and `playing` also come when the lock screen or the system, not the app, asked for them. `blocked` ends a
+ * sound that a browser would not start without a tap.
+ */
+export type PlayerEvent = 'waiting' | 'playing' | 'paused' | 'finished' | 'failed' | 'blocked';
 
 export interface Player {
   /** Replaces the last sound, whose listener hears no more. */
@@ -70,6 +76,8 @@ export interface Player {
   pause(): void;
   resume(): void;
   setSpeed(speed: number): void;
+  /** In the sound's own time, whatever the speed. */
+  positionMs(): number;
   stop(): void;
 }
 

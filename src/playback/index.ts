@@ -1,4 +1,7 @@
-export { KeptAudio } from './kept-audio';
+export { AudioServer } from './audio-server';
+export { KeptAudio, type KeptPassage } from './kept-audio';
 export { ListenQueue, NOT_LISTENING, type ListenItem, type ListenOptions, type ListenState } from './listen-queue';
+export { reciterOf } from './reciter';
+export { ReferenceAudio } from './reference-audio';
 export { Speaker } from './speaker';
 export { WordPlayer, type NowPlaying, type WordPlayback } from './word-player';

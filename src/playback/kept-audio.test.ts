@@ -7,7 +7,7 @@ import { FakeDevice, until } from '../../test/platform/support/device';
 import { Disk } from '../../test/platform/support/disk';
 import { httpMediaSource } from '../media';
 import { rangeFetcher } from '../platform/fetch-range.web';
-import { parsePassage, passageAyahs } from '../quran';
+import { formatPassage, parsePassage, passageAyahs } from '../quran';
 import { KeptAudio } from './kept-audio';
 
 const AUDIO = Buffer.from('ID3'.padEnd(1000));
@@ -17,6 +17,7 @@ const whole: RequestListener = (_, response) => response.end(AUDIO);
 async function setUp(t: TestContext) {
   const host = { answer: whole, asked: [] as string[] };
   const server = createServer((request, response) => {
+    if (request.url.endsWith('.json')) return void response.writeHead(404).end();
     host.asked.push(request.url.slice(-10, -4));
     host.answer(request, response);
   });
@@ -36,10 +37,7 @@ test('keeps a passage with its basmala, fetches nothing twice, and still has it 
   await kept.keep(ayahs('108'));
   assert.deepEqual(host.asked, ['001001', '108001', '108002', '108003']);
   const later = await open();
-  assert.deepEqual(
-    [later.holds(ayahs('108')), await later.bytes(), later.state],
-    [true, 4000, { ayahs: 4, fetching: null }],
-  );
+  assert.deepEqual([later.holds(ayahs('108')), await later.bytes(), later.state], [true, 4000, { fetching: null }]);
 });
 
 test('an error, a login page or a reply that is cut short is not kept', async (t) => {
@@ -53,7 +51,7 @@ test('an error, a login page or a reply that is cut short is not kept', async (t
   ];
   for (host.answer of answers) {
     await assert.rejects(kept.keep(ayahs('108:2')), { code: 'server' });
-    assert.deepEqual([await files.list('reference'), kept.state], [[], { ayahs: 0, fetching: null }]);
+    assert.deepEqual([await files.list('reference'), kept.state], [[], { fetching: null }]);
   }
 });
 
@@ -81,5 +79,53 @@ test('removing one passage leaves the basmala for the others', async (t) => {
   await kept.remove(ayahs('1'));
   assert.deepEqual([kept.holds(ayahs('1')), kept.holds(ayahs('108'))], [false, true]);
   await kept.remove();
+  assert.deepEqual(await files.list('reference'), []);
+});
+
+const listed = (kept: KeptAudio) =>
+  kept.passages().map(({ reciter, passage }) => `${reciter} ${formatPassage(passage)}`);
+
+test('each reciter’s audio is kept, listed and removed apart, and files from the first release are the default’s', async (t) => {
+  const { files, open } = await setUp(t);
+  await files.append('reference/103002.mp3', AUDIO);
+  const kept = await open();
+  await kept.keep(ayahs('113-114'));
+  await kept.keep(ayahs('114'), 'husary-muallim');
+  assert.deepEqual(listed(await open()), ['alafasy 103:2', 'alafasy 113:1-114:6', 'husary-muallim 114:1-6']);
+  await kept.remove(ayahs('113-114'));
+  assert.deepEqual([kept.holds(ayahs('114')), kept.holds(ayahs('114'), 'husary-muallim')], [false, true]);
+  await kept.remove(ayahs('114'), 'husary-muallim');
+  assert.deepEqual(await files.list('reference'), ['reference/103002.mp3']);
+});
+
+test('an ayah that the server lacks is noted, the rest is kept, and it is asked for again', async (t) => {
+  const { host, kept, open } = await setUp(t);
+  const cut = { surah: 108, ayah: 2 };
+  host.answer = (request, response) => response.writeHead(request.url.includes('108002') ? 502 : 200).end(AUDIO);
+  await kept.keep(ayahs('108'));
+  const later = await open();
+  assert.deepEqual(
+    [later.holds(ayahs('108')), later.isMissing(cut, 'alafasy'), listed(later)],
+    [true, true, ['alafasy 108:1-3']],
+  );
+  host.answer = whole;
+  await later.keep(ayahs('108'));
+  assert.deepEqual([later.isMissing(cut, 'alafasy'), later.fileOf(cut)], [false, 'reference/108002.mp3']);
+});
+
+test('a server that lacks ayah after ayah has failed', async (t) => {
+  const { host, files, kept } = await setUp(t);
+  host.answer = (_, response) => response.writeHead(502).end();
+  await assert.rejects(kept.keep(ayahs('67')), { code: 'server' });
+  assert.deepEqual([host.asked.length, await files.list('reference')], [3, []]);
+});
+
+test('a double tap writes nothing twice, and removing during a download leaves nothing', async (t) => {
+  const { host, files, kept } = await setUp(t);
+  await Promise.all([kept.keep(ayahs('108')), kept.keep(ayahs('108'))]);
+  assert.equal(await kept.bytes(), 4000);
+  const keeping = kept.keep(ayahs('67'));
+  await until(() => host.asked.length > 6);
+  await Promise.all([kept.remove(), keeping]);
   assert.deepEqual(await files.list('reference'), []);
 });

@@ -1,89 +1,144 @@
-import { ayahAudioPath, type MediaSource } from '../media';
+import pLimit from 'p-limit';
+import type { MediaSource } from '../media';
 import type { DownloadTools } from '../media/download';
-import { HttpFailure } from '../media/media-source';
-import { PATIENCE, unlessStalled } from '../media/patience';
+import { DEFAULT_RECITER, type ReciterId } from '../media/reciters';
+import type { WordTimes } from '../media/word-times';
 import { Emitter } from '../platform/emitter';
-import { Failure, storageFailure } from '../platform/failure';
+import { Failure } from '../platform/failure';
 import type { Device, FileName } from '../platform/types';
-import { hasBasmala, type AyahRef } from '../quran';
+import {
+  ayahAt,
+  hasBasmala,
+  indexOfAyah,
+  passageAt,
+  sameAyah,
+  type AyahRef,
+  type IndexRange,
+  type Passage,
+} from '../quran';
+import { AudioServer, decodeWordTimes, isMissing, LARGEST_BYTES, MISSING_IN_A_ROW } from './audio-server';
+import { KeptFiles, keptName, KINDS } from './kept-files';
 
 /** The reference audio of other surahs has no basmala, and al-Fatihah's first ayah is exactly that. */
 export const BASMALA_AYAH: AyahRef = { surah: 1, ayah: 1 };
 export const opensWithBasmala = ({ surah, ayah }: AyahRef): boolean => ayah === 1 && hasBasmala(surah);
+const isBasmala = (ayah: AyahRef) => sameAyah(ayah, BASMALA_AYAH);
+const withBasmala = (ayahs: readonly AyahRef[]) => (ayahs.some(opensWithBasmala) ? [BASMALA_AYAH, ...ayahs] : ayahs);
 
-/** Several times the longest ayah. */
-const LARGEST_BYTES = 16 * 2 ** 20;
 /** Left free for the database and a full-length recording. */
 const NEEDED_BYTES = 3 * LARGEST_BYTES;
 
+export interface KeptPassage {
+  reciter: ReciterId;
+  passage: Passage;
+}
+
 export interface KeptState {
-  ayahs: number;
   fetching: { done: number; total: number } | null;
 }
 
 type Tools = DownloadTools & { source: MediaSource; device: Pick<Device, 'isOnline'> };
 
-const fileFor = (ayah: AyahRef): FileName => `reference/${ayahAudioPath(ayah).replace('audio/', '')}`;
-const withBasmala = (ayahs: readonly AyahRef[]) => (ayahs.some(opensWithBasmala) ? [BASMALA_AYAH, ...ayahs] : ayahs);
-/** A tag or a frame, which a hotel's login page has not. */
-const isMp3 = ([a, b = 0, c]: Uint8Array) => (a === 0x49 && b === 0x44 && c === 0x33) || (a === 0xff && b >= 0xe0);
-
-/** The reciter's audio that the user has chosen to keep on the device. */
+/** The reciters' audio that the user has chosen to keep on the device. */
 export class KeptAudio {
   private readonly changes = new Emitter();
-  private current: KeptState;
+  /** A run that has been cancelled may still be writing, so changes take turns. */
+  private readonly inTurn = pLimit(1);
+  private current: KeptState = { fetching: null };
   private running: AbortController | null = null;
   readonly subscribe = this.changes.subscribe;
 
   private constructor(
     private readonly tools: Tools,
-    private readonly kept: Set<FileName>,
-  ) {
-    this.current = { ayahs: kept.size, fetching: null };
-  }
+    private readonly server: AudioServer,
+    private readonly files: KeptFiles,
+  ) {}
 
-  /** A scratch file outlives the copy that is made from it, so one that is left over marks a copy that may be cut short. */
   static async open(tools: Tools): Promise<KeptAudio> {
-    const kept = new Set(await tools.files.list('reference'));
-    for (const scratch of [...kept].filter((name) => !name.endsWith('.mp3'))) {
-      for (const name of [scratch.replace(/\.mp3.*/, '.mp3') as FileName, scratch]) {
-        await tools.files.remove(name);
-        kept.delete(name);
-      }
-    }
-    return new KeptAudio(tools, kept);
+    return new KeptAudio(tools, new AudioServer(tools), await KeptFiles.open(tools.files));
   }
 
+  /** A new object after every change. */
   get state(): KeptState {
     return this.current;
   }
 
-  fileOf(ayah: AyahRef): FileName | null {
-    return this.kept.has(fileFor(ayah)) ? fileFor(ayah) : null;
+  fileOf(ayah: AyahRef, reciter: ReciterId = DEFAULT_RECITER): FileName | null {
+    const name = keptName(ayah, reciter, 'mp3');
+    return this.files.has(name) ? name : null;
   }
 
-  holds(ayahs: readonly AyahRef[]): boolean {
-    return withBasmala(ayahs).every((ayah) => this.fileOf(ayah));
+  /** The server had no recording of it when its passage was kept. */
+  isMissing(ayah: AyahRef, reciter: ReciterId): boolean {
+    return this.files.has(keptName(ayah, reciter, 'missing'));
+  }
+
+  /** All of them that the server has. */
+  holds(ayahs: readonly AyahRef[], reciter: ReciterId = DEFAULT_RECITER): boolean {
+    return withBasmala(ayahs).every((ayah) => this.fileOf(ayah, reciter) || this.isMissing(ayah, reciter));
+  }
+
+  audio(ayah: AyahRef, reciter: ReciterId): Promise<Uint8Array | null> {
+    return this.files.read(keptName(ayah, reciter, 'mp3')).catch(() => null);
+  }
+
+  wordTimes(ayah: AyahRef, reciter: ReciterId): Promise<WordTimes | null> {
+    return this.files
+      .read(keptName(ayah, reciter, 'json'))
+      .then(decodeWordTimes)
+      .catch(() => null);
+  }
+
+  /** In unbroken runs. A basmala that is kept only to open other surahs is not one. */
+  passages(): KeptPassage[] {
+    return [...this.files.ayahs()].flatMap(([reciter, ayahs]) => {
+      const runs: IndexRange[] = [];
+      for (const index of ayahs.map(indexOfAyah)) {
+        const last = runs.at(-1);
+        let next = (last?.endIndex ?? Infinity) + 1;
+        while (next < index && this.isMissing(ayahAt(next), reciter)) next++;
+        if (last && next === index) last.endIndex = index;
+        else runs.push({ startIndex: index, endIndex: index });
+      }
+      const listed = runs[0]?.endIndex === 0 && ayahs.some(opensWithBasmala) ? runs.slice(1) : runs;
+      return listed.map((run) => ({ reciter, passage: passageAt(run) }));
+    });
   }
 
   /** What has arrived stays, so after a failure or a cancellation this carries on from there. */
-  async keep(ayahs: readonly AyahRef[]): Promise<void> {
-    this.running?.abort();
-    const run = (this.running = new AbortController());
+  keep(ayahs: readonly AyahRef[], reciter: ReciterId = DEFAULT_RECITER): Promise<void> {
     const wanted = withBasmala(ayahs);
-    try {
+    return this.run(async (cancelled) => {
+      const missing: AyahRef[] = [];
+      let inARow = 0;
       for (const [done, ayah] of wanted.entries()) {
-        if (run.signal.aborted) return;
-        if (this.fileOf(ayah)) continue;
-        this.show({ done, total: wanted.length });
-        await this.fetch(ayah, run.signal);
+        if (cancelled.aborted) return;
+        if (!this.fileOf(ayah, reciter)) this.show({ done, total: wanted.length });
+        try {
+          await this.fetchAudio(ayah, reciter, cancelled);
+          await this.fetchWordTimes(ayah, reciter, cancelled);
+          inARow = 0;
+        } catch (error) {
+          if (!isMissing(error) || ++inARow >= Math.min(MISSING_IN_A_ROW, wanted.length)) throw error;
+          missing.push(ayah);
+        }
       }
-    } catch (error) {
-      if (run.signal.aborted) return;
-      throw (await this.tools.device.isOnline()) ? error : new Failure('offline', 'There is no connection.', error);
-    } finally {
-      if (this.running === run) this.cancel();
-    }
+      for (const ayah of missing) await this.files.write(keptName(ayah, reciter, 'missing'), new Uint8Array());
+    });
+  }
+
+  /** For audio that was kept without its word times. It gives way to anything that the user asks for. */
+  completeWordTimes(): Promise<void> {
+    if (this.running) return Promise.resolve();
+    return this.run(async (cancelled) => {
+      for (const [reciter, ayahs] of this.files.ayahs()) {
+        let inARow = 0;
+        for (const ayah of ayahs) {
+          if (cancelled.aborted || inARow === MISSING_IN_A_ROW) break;
+          inARow = (await this.fetchWordTimes(ayah, reciter, cancelled)) ? 0 : inARow + 1;
+        }
+      }
+    });
   }
 
   cancel(): void {
@@ -92,64 +147,53 @@ export class KeptAudio {
     this.show(null);
   }
 
-  /** Everything, unless told which. The basmala stays for as long as anything else does. */
-  async remove(ayahs?: readonly AyahRef[]): Promise<void> {
+  /** Everything, unless told which. The basmala stays for as long as a surah needs it. */
+  remove(ayahs?: readonly AyahRef[], reciter: ReciterId = DEFAULT_RECITER): Promise<void> {
+    const namesOf = (ayah: AyahRef) => KINDS.map((kind) => keptName(ayah, reciter, kind));
     this.cancel();
-    const basmala = fileFor(BASMALA_AYAH);
+    return this.inTurn(async () => {
+      if (!ayahs) return this.files.remove();
+      await this.files.remove(ayahs.filter((ayah) => !isBasmala(ayah)).flatMap(namesOf));
+      const left = this.files.ayahs().get(reciter) ?? [];
+      const opensFatihah = !ayahs.some(isBasmala) && this.fileOf({ surah: 1, ayah: 2 }, reciter);
+      if (!left.some(opensWithBasmala) && !opensFatihah) await this.files.remove(namesOf(BASMALA_AYAH));
+    }).finally(() => this.show(this.current.fetching));
+  }
+
+  bytes(): Promise<number> {
+    return this.files.bytes();
+  }
+
+  private async run(work: (cancelled: AbortSignal) => Promise<void>): Promise<void> {
+    this.running?.abort();
+    const run = (this.running = new AbortController());
     try {
-      for (const file of ayahs?.map(fileFor) ?? [...this.kept]) if (file !== basmala) await this.forget(file);
-      if (this.kept.size === 1) await this.forget(basmala);
+      await this.inTurn(() => work(run.signal));
+    } catch (error) {
+      if (run.signal.aborted) return;
+      throw (await this.tools.device.isOnline()) ? error : new Failure('offline', 'There is no connection.', error);
     } finally {
-      this.show(null);
+      if (this.running === run) this.cancel();
     }
   }
 
-  async bytes(): Promise<number> {
-    const sizes = await Promise.all([...this.kept].map((file) => this.tools.files.size(file)));
-    return sizes.reduce<number>((sum, size) => sum + (size ?? 0), 0);
+  private async fetchAudio(ayah: AyahRef, reciter: ReciterId, cancelled: AbortSignal): Promise<void> {
+    if (this.fileOf(ayah, reciter)) return;
+    if ((await this.tools.files.freeBytes()) < NEEDED_BYTES)
+      throw new Failure('low-storage', 'There is no room for more audio.');
+    await this.files.write(keptName(ayah, reciter, 'mp3'), await this.server.audio(ayah, reciter, cancelled));
+    await this.files.remove([keptName(ayah, reciter, 'missing')]);
   }
 
-  private async forget(file: FileName): Promise<void> {
-    await this.tools.files.remove(file);
-    this.kept.delete(file);
-  }
-
-  private async fetch(ayah: AyahRef, cancelled: AbortSignal): Promise<void> {
-    const { files, fetchRange, source, newId } = this.tools;
-    if ((await files.freeBytes()) < NEEDED_BYTES) throw new Failure('low-storage', 'There is no room for more audio.');
-    const file = fileFor(ayah);
-    const scratch: FileName = `${file}.${newId()}`;
-    const reply = { status: 0, wholeBytes: NaN };
-    try {
-      await unlessStalled(PATIENCE.stallMs, cancelled, (signal, alive) =>
-        fetchRange({
-          url: source.ayahAudioUrl(ayah),
-          firstByte: 0,
-          lastByte: LARGEST_BYTES - 1,
-          destination: scratch,
-          signal,
-          onResponse: (status, range) => Object.assign(reply, { status, wholeBytes: Number(range?.split('/')[1]) }),
-          onProgress: alive,
-        }),
-      );
-      if (reply.status !== 200 && reply.status !== 206) throw new HttpFailure(reply.status);
-      const size = (await files.size(scratch)) ?? 0;
-      const bytes = size > 0 && size <= LARGEST_BYTES ? await files.read(scratch, 0, size) : new Uint8Array();
-      if (!isMp3(bytes) || size < reply.wholeBytes)
-        throw new Failure('server', 'The server sent something other than the audio.');
-      if (cancelled.aborted) return;
-      await files.append(file, bytes).catch(async (error: unknown) => {
-        await files.remove(file);
-        throw storageFailure(error);
-      });
-      this.kept.add(file);
-    } finally {
-      await files.remove(scratch);
-    }
+  private async fetchWordTimes(ayah: AyahRef, reciter: ReciterId, cancelled: AbortSignal): Promise<boolean> {
+    const name = keptName(ayah, reciter, 'json');
+    const times = this.files.has(name) ? null : await this.server.wordTimes(ayah, reciter, cancelled);
+    if (times) await this.files.write(name, new TextEncoder().encode(JSON.stringify(times)));
+    return this.files.has(name);
   }
 
   private show(fetching: KeptState['fetching']): void {
-    this.current = { ayahs: this.kept.size, fetching };
+    this.current = { fetching };
     this.changes.emit();
   }
 }

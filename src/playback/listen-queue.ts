@@ -1,11 +1,12 @@
-import type { MediaSource } from '../media';
 import { Emitter } from '../platform/emitter';
 import type { FailureCode } from '../platform/failure';
 import type { Device, Sound } from '../platform/types';
 import { compareAyahs, sameAyah, type AyahRef } from '../quran';
 import { silentWav } from '../recording/wav';
 import type { RepeatCount } from '../storage';
-import { BASMALA_AYAH, opensWithBasmala, type KeptAudio } from './kept-audio';
+import { MISSING_IN_A_ROW } from './audio-server';
+import { BASMALA_AYAH, opensWithBasmala } from './kept-audio';
+import type { ReferenceAudio } from './reference-audio';
 import type { SoundControls, SoundEvent, Speaker } from './speaker';
 
 const STALL_MS = 30_000;
@@ -41,6 +42,8 @@ export interface ListenState {
   repeat: number;
   inGap: boolean;
   failure: FailureCode | null;
+  /** The ayahs that were passed over, since the server has no recording of them. They stay when the set has ended. */
+  missing: AyahRef[];
 }
 
 export const NOT_LISTENING: ListenState = {
@@ -50,12 +53,14 @@ export const NOT_LISTENING: ListenState = {
   repeat: 1,
   inGap: false,
   failure: null,
+  missing: [],
 };
+
+const recordingOf = (item: ListenItem): AyahRef => (item.basmala ? BASMALA_AYAH : item);
 
 interface Tools {
   speaker: Speaker;
-  source: MediaSource;
-  kept: Pick<KeptAudio, 'fileOf'>;
+  reference: Pick<ReferenceAudio, 'ayah' | 'isMissing'>;
   device: Pick<Device, 'isOnline'>;
   now: () => number;
 }
@@ -67,6 +72,8 @@ export class ListenQueue {
   private request: ListenRequest | null = null;
   private sound: SoundControls | null = null;
   private streaming = false;
+  /** Passed over since anything was last heard. */
+  private skipped: ListenItem[] = [];
   /** How long the present sound has been heard for, without its pauses. */
   private heard = { ms: 0, since: 0 };
   /** Tells the present sound's events and checks from those of earlier ones. */
@@ -79,12 +86,20 @@ export class ListenQueue {
     return this.current;
   }
 
+  /** How far into the current ayah's recording it is. Null in a gap or a basmala. */
+  get positionMs(): number | null {
+    const { inGap, current } = this.current;
+    return inGap || current?.basmala ? null : (this.sound?.positionMs() ?? null);
+  }
+
   play(request: ListenRequest): void {
     const ayahs = [...request.ayahs].sort(compareAyahs);
     const [first] = ayahs;
     if (!first) return this.stop();
     this.request = { ...request, ayahs };
     this.streaming = false;
+    this.skipped = [];
+    this.show({ missing: [] });
     this.start(first, { pass: 1, basmala: opensWithBasmala(first) });
   }
 
@@ -104,9 +119,7 @@ export class ListenQueue {
   }
 
   stop(): void {
-    this.dropSound();
-    this.request = null;
-    this.show(NOT_LISTENING);
+    this.end([]);
   }
 
   next(): void {
@@ -116,7 +129,7 @@ export class ListenQueue {
     const { ayahs, repeatCount } = this.request;
     const following = ayahs.find((ayah) => compareAyahs(ayah, current) > 0);
     const ayah = following ?? (repeatCount === 'forever' || pass < repeatCount ? ayahs[0] : undefined);
-    if (!ayah) return this.stop();
+    if (!ayah) return this.end(this.current.missing);
     this.start(ayah, {
       pass: following ? pass : pass + 1,
       basmala: ayah.surah !== current.surah && opensWithBasmala(ayah),
@@ -137,25 +150,37 @@ export class ListenQueue {
     if (options.speed && !this.current.inGap) this.sound?.setSpeed(options.speed);
   }
 
+  /** Begins the current ayah again, as when the reciter has changed. If it is paused, it stays so. */
+  restartAyah(): void {
+    const { status, current, repeat } = this.current;
+    if (status !== 'playing' && status !== 'loading') this.dropSound();
+    else if (current) this.start(current, { repeat, basmala: current.basmala });
+  }
+
+  private end(missing: AyahRef[]): void {
+    this.dropSound();
+    this.request = null;
+    this.show({ ...NOT_LISTENING, missing });
+  }
+
   private start({ surah, ayah }: AyahRef, { pass = this.current.pass, repeat = 1, basmala = false } = {}): void {
     if (!this.request) return;
     const item = { surah, ayah, basmala };
-    const audio = basmala ? BASMALA_AYAH : item;
-    const file = this.tools.kept.fileOf(audio);
-    const beginsStream = !file && !this.streaming;
-    this.streaming = !file;
+    const source = this.tools.reference.ayah(recordingOf(item));
+    const beginsStream = 'url' in source && !this.streaming;
+    this.streaming = 'url' in source;
     this.show({ status: 'loading', current: item, pass, repeat, inGap: false, failure: null });
-    this.playSound(file ? { file } : { url: this.tools.source.ayahAudioUrl(audio) }, this.request.speed);
+    this.playSound(source, this.request.speed);
     if (beginsStream) this.failIfOffline();
   }
 
-  private playSound(source: Sound['source'], speed: number): void {
+  private playSound(source: Sound['source'], speed: number, onEvent = (event: SoundEvent) => this.handle(event)): void {
     const { current } = this.current;
     const lockScreen = current ? this.request?.describe(current) : undefined;
     const turn = ++this.turn;
     this.heard.ms = 0;
     const sound = this.tools.speaker.play({ source, speed, lockScreen }, STALL_MS, (event) => {
-      if (turn === this.turn) this.handle(event);
+      if (turn === this.turn) onEvent(event);
     });
     if (turn === this.turn) this.sound = sound;
   }
@@ -163,6 +188,7 @@ export class ListenQueue {
   /** The gap is a silent sound, so it can be paused and needs no timer. */
   private finished(): void {
     const { current, repeat, inGap } = this.current;
+    this.skipped = [];
     if (!this.request || !current || current.basmala) return this.next();
     if (this.request.gap && !inGap) {
       this.show({ status: 'loading', inGap: true });
@@ -181,12 +207,41 @@ export class ListenQueue {
       case 'finished':
         return this.finished();
       case 'displaced':
+      case 'blocked':
         this.dropSound();
         return this.show({ status: 'paused' });
       case 'failed':
+        return void this.skipIfMissing();
       case 'stalled':
-        return void this.fail(event === 'failed' ? 'server' : 'stalled');
+        return void this.fail('stalled');
     }
+  }
+
+  /** A player does not say why a stream failed, so the server is asked. */
+  private async skipIfMissing(): Promise<void> {
+    const { current, missing } = this.current;
+    if (!current || !this.request) return;
+    // A phone whose screen is off keeps the app running only while something plays.
+    this.show({ status: 'loading' });
+    this.playSound({ wav: silentWav(STALL_MS) }, 1, (event) => {
+      if (event === 'displaced') this.handle(event);
+    });
+    const { turn } = this;
+    const isMissing = await this.tools.reference.isMissing(recordingOf(current));
+    if (turn !== this.turn) return;
+    if (this.current.status === 'paused') return this.dropSound();
+    if (!isMissing) return this.fail('server');
+
+    const skipped = (this.skipped = [...this.skipped, current]);
+    const others = missing.filter((ayah) => !skipped.some((each) => sameAyah(each, ayah)));
+    if (skipped.length < MISSING_IN_A_ROW) {
+      const isNew = !current.basmala && !missing.some((ayah) => sameAyah(ayah, current));
+      if (isNew) this.show({ missing: [...missing, current] });
+      return this.next();
+    }
+    this.skipped = [];
+    this.show({ current: skipped[0], missing: others });
+    return this.fail('server');
   }
 
   /** A phone's player can go on trying for a long while before it reports this itself. */
@@ -194,7 +249,7 @@ export class ListenQueue {
     const { turn } = this;
     void this.tools.device
       .isOnline()
-      .then((online) => (online || turn !== this.turn ? undefined : this.fail('offline')));
+      .then((online) => (online || turn !== this.turn ? undefined : this.skipIfMissing()));
   }
 
   private async fail(failure: FailureCode): Promise<void> {

@@ -2,6 +2,11 @@ import type { Player, PlayerEvent, Sound } from '../platform/types';
 
 export type SoundEvent = PlayerEvent | 'stalled' | 'displaced';
 
+export type Ending = Exclude<SoundEvent, 'waiting' | 'playing' | 'paused'>;
+
+/** A player may say `paused` just before it says `finished`. */
+const PAUSE_MS = 2000;
+
 /** Controls one sound. Once that has ended or been displaced, they do nothing. */
 export type SoundControls = Omit<Player, 'play'>;
 
@@ -47,8 +52,23 @@ export class Speaker {
           this.player.resume();
         }),
       setSpeed: (speed) => ifCurrent(() => this.player.setSpeed(speed)),
+      positionMs: () => (this.onEvent === onEvent ? this.player.positionMs() : 0),
       stop: () => ifCurrent(() => this.silence()),
     };
+  }
+
+  /** For a sound that has no controls on the screen. Nobody could resume it, so it ends if a call pauses it. */
+  playToEnd(source: Sound['source'], stallMs: number): { ended: Promise<Ending>; stop(): void } {
+    let end: (ending: Ending) => void;
+    const ended = new Promise<Ending>((resolve) => (end = resolve));
+    let pauseTimer: ReturnType<typeof setTimeout> | undefined;
+    const sound = this.play({ source, speed: 1 }, stallMs, (event) => {
+      if (event === 'paused') return void (pauseTimer ??= setTimeout(() => sound.stop(), PAUSE_MS));
+      clearTimeout(pauseTimer);
+      pauseTimer = undefined;
+      if (event !== 'waiting' && event !== 'playing') end(event);
+    });
+    return { ended, stop: sound.stop };
   }
 
   silence(): void {

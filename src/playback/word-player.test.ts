@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FakeDevice, FakePlayer, until } from '../../test/platform/support/device';
 import { Disk } from '../../test/platform/support/disk';
+import { playbackOn } from '../../test/platform/support/playback';
 import type { Mark } from '../grading/types';
-import { httpMediaSource } from '../media';
 import { AudioFileWriter } from '../recording/audio-file';
 import { audioFileOf } from '../storage';
-import { Speaker } from './speaker';
-import { WordPlayer } from './word-player';
 
 const word = (change: Partial<Mark> = {}) =>
   ({ surah: 2, ayah: 181, wordIndex: 4, type: 'wrong', segStartMs: 1000, segEndMs: 1500, ...change }) as Mark;
@@ -20,9 +18,9 @@ async function setUp() {
   await writer.close();
   const player = new FakePlayer();
   const device = new FakeDevice();
-  const words = new WordPlayer(new Speaker(player), httpMediaSource('https://example.org'), disk, device);
+  const { words } = await playbackOn('https://example.org', { files: disk, player, device });
   /** Ends each sound in turn as it starts. */
-  async function end(...endings: ('finished' | 'failed')[]) {
+  async function end(...endings: ('finished' | 'failed' | 'blocked')[]) {
     for (const ending of endings) {
       await until(() => player.state === 'playing');
       player.emit(ending);
@@ -72,4 +70,15 @@ test('holding a word cuts a tap short and plays the ayah', async () => {
   await until(() => player.state === 'playing');
   assert.deepEqual(await Promise.all([tap, words.playAyah(word()), end('finished')]), [null, 'played', undefined]);
   assert.deepEqual(player.played, ['2_181_4', '002181']);
+});
+
+test('a sound that the browser blocks, or that a call pauses, leaves nobody waiting', async (t) => {
+  const { player, words, end } = await setUp();
+  assert.equal((await Promise.all([words.playAyah(word()), end('blocked')]))[0], 'unavailable');
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const held = words.playAyah(word());
+  await until(() => player.state === 'playing');
+  player.emit('paused');
+  t.mock.timers.tick(2000);
+  assert.deepEqual([await held, player.state], [null, 'stopped']);
 });

@@ -1,10 +1,10 @@
 import type { Mark } from '../grading/types';
-import type { MediaSource } from '../media';
 import { Emitter } from '../platform/emitter';
 import type { Device, FileStore, Sound } from '../platform/types';
 import type { AyahRef } from '../quran';
 import { ownClip } from './own-clip';
-import type { SoundControls, Speaker } from './speaker';
+import type { ReferenceAudio } from './reference-audio';
+import type { Speaker } from './speaker';
 
 /** Short, because the user's own word is waiting behind the reference. */
 const STALL_MS = 8000;
@@ -16,16 +16,16 @@ export interface WordPlayback {
   own: 'played' | 'missing' | 'none';
 }
 
-/** Plays what the user taps or holds on a result. A call resolves when it is done, or with null if it was cut short. */
+/** Plays a word, a phrase or an ayah. A call resolves when it is done, or with null if it was cut short. */
 export class WordPlayer {
   private readonly changes = new Emitter<[NowPlaying]>();
-  private sound: SoundControls | null = null;
+  private sound: { stop(): void } | null = null;
   private turn = 0;
   readonly subscribe = this.changes.subscribe;
 
   constructor(
     private readonly speaker: Speaker,
-    private readonly source: MediaSource,
+    private readonly reference: ReferenceAudio,
     private readonly files: FileStore,
     private readonly device: Pick<Device, 'isOnline'>,
   ) {}
@@ -34,7 +34,7 @@ export class WordPlayer {
     const turn = this.beginTurn();
     const playback: WordPlayback = { reference: 'none', own: 'none' };
     if (mark.type !== 'extra' && mark.wordIndex > 0) {
-      playback.reference = await this.stream(turn, 'reference', this.source.wordAudioUrl(mark, mark.wordIndex));
+      playback.reference = await this.playReference(turn, 'reference', await this.reference.word(mark, mark.wordIndex));
     }
     if (mark.segStartMs !== null && mark.segEndMs !== null) {
       const wav = await ownClip(this.files, recitationId, mark.segStartMs, mark.segEndMs).catch(() => null);
@@ -45,17 +45,24 @@ export class WordPlayer {
 
   async playAyah(ayah: AyahRef): Promise<'played' | 'unavailable' | null> {
     const turn = this.beginTurn();
-    return this.endTurn(turn, await this.stream(turn, 'ayah', this.source.ayahAudioUrl(ayah)));
+    return this.endTurn(turn, await this.playReference(turn, 'ayah', this.reference.ayah(ayah)));
+  }
+
+  /** Words `first` to `last`, from 1. Unless told to wait, it uses only what is kept or was fetched ahead. */
+  async playSpan(
+    ayah: AyahRef,
+    first: number,
+    last: number,
+    options?: { wait?: boolean },
+  ): Promise<'played' | 'unavailable' | null> {
+    const turn = this.beginTurn();
+    const source = await this.reference.span(ayah, first, last, options);
+    return this.endTurn(turn, source ? await this.playReference(turn, 'reference', source) : 'unavailable');
   }
 
   /** An ayah's first words, and no more of it. */
-  async playOpening(ayah: AyahRef, words: number): Promise<'played' | 'unavailable' | null> {
-    const turn = this.beginTurn();
-    let played: 'played' | 'unavailable' = 'played';
-    for (let index = 1; index <= words && played === 'played'; index++) {
-      played = await this.stream(turn, 'reference', this.source.wordAudioUrl(ayah, index));
-    }
-    return this.endTurn(turn, played);
+  playOpening(ayah: AyahRef, words: number): Promise<'played' | 'unavailable' | null> {
+    return this.playSpan(ayah, 1, words, { wait: true });
   }
 
   stop(): void {
@@ -75,20 +82,21 @@ export class WordPlayer {
     return result;
   }
 
-  private async stream(turn: number, what: NowPlaying, url: string): Promise<'played' | 'unavailable'> {
-    return (await this.device.isOnline()) && (await this.play(turn, what, { url })) ? 'played' : 'unavailable';
+  private async playReference(
+    turn: number,
+    what: NowPlaying,
+    source: Sound['source'],
+  ): Promise<'played' | 'unavailable'> {
+    if ('url' in source && !(await this.device.isOnline())) return 'unavailable';
+    return (await this.play(turn, what, source)) ? 'played' : 'unavailable';
   }
 
-  private play(turn: number, what: NowPlaying, source: Sound['source']): Promise<boolean> {
-    return new Promise((resolve) => {
-      if (turn !== this.turn) return resolve(false);
-      this.changes.emit(what);
-      this.sound = this.speaker.play({ source, speed: 1 }, STALL_MS, (event) => {
-        // iOS can report a pause just before the end, so a pause ends nothing.
-        if (event === 'waiting' || event === 'playing' || event === 'paused') return;
-        if (event === 'displaced' && turn === this.turn) this.stop();
-        resolve(event === 'finished');
-      });
-    });
+  private async play(turn: number, what: NowPlaying, source: Sound['source']): Promise<boolean> {
+    if (turn !== this.turn) return false;
+    this.changes.emit(what);
+    const sound = (this.sound = this.speaker.playToEnd(source, STALL_MS));
+    const ending = await sound.ended;
+    if (ending === 'displaced' && turn === this.turn) this.stop();
+    return ending === 'finished';
   }
 }

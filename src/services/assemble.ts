@@ -1,12 +1,13 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
 import type { Device, Exchange, Platform } from '../platform/types';
-import { KeptAudio, ListenQueue, Speaker, WordPlayer } from '../playback';
+import { Speaker, type KeptAudio, type ListenQueue, type ReferenceAudio, type WordPlayer } from '../playback';
 import { Recorder } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
 import { ChosenTexts } from './chosen-texts';
 import { Outbox } from './outbox';
+import { openPlayback } from './playback';
 import { Reminders } from './reminders';
 import { runSelfCheck, type SelfCheckRequest } from './self-check';
 
@@ -24,6 +25,7 @@ export interface Services {
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
   keptAudio: KeptAudio;
+  referenceAudio: ReferenceAudio;
   reminders: Reminders;
   device: Device;
   selfCheck(request: SelfCheckRequest): Promise<void>;
@@ -62,7 +64,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     },
   });
 
-  const keptAudio = await KeptAudio.open({ source, files, fetchRange, device, newId });
+  const playback = await openPlayback(platform, source, speaker, household);
   const reminders = new Reminders(library, platform.notifier, device, now);
   return {
     household,
@@ -80,9 +82,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
       device,
       stopPlayback: () => speaker.silence(),
     }),
-    wordPlayer: new WordPlayer(speaker, source, files, device),
-    listenQueue: new ListenQueue({ speaker, source, kept: keptAudio, device, now }),
-    keptAudio,
+    ...playback,
     reminders,
     device,
     selfCheck: (request) => runSelfCheck({ platform, household, models, reminders, source, speaker }, request),

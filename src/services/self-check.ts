@@ -2,7 +2,7 @@ import { Take } from '../grading';
 import type { MediaSource, Models } from '../media';
 import { Failure, failureCode, storageFailure, type FailureCode } from '../platform/failure';
 import type { Platform, Sound } from '../platform/types';
-import type { Speaker } from '../playback';
+import { reciterOf, type Speaker } from '../playback';
 import { wholeSurah } from '../quran';
 import { SAMPLE_RATE, type Recogniser } from '../recognition';
 import { meterLevel, startCapture } from '../recording/capture';
@@ -26,7 +26,6 @@ const SPEED_SECONDS = 10;
 /** On the level meter's scale: 54 dB below full. */
 const FAINTEST_VOICE = 0.1;
 const STALL_MS = 15_000;
-const PAUSE_MS = 2000;
 const TRIAL_FILE = 'models/self-check';
 /** The worked example of the SHA-256 standard: "abc". */
 const TRIAL_BYTES = Uint8Array.of(97, 98, 99);
@@ -118,8 +117,9 @@ class Trial {
   }
 
   async reference(): Promise<Finding> {
-    const { source, platform } = this.tools;
-    const url = source.ayahAudioUrl({ surah: 112, ayah: 1 });
+    const { source, platform, household } = this.tools;
+    // A new address each time, so that no cache can answer for the server.
+    const url = `${source.ayahAudioUrl({ surah: 112, ayah: 1 }, reciterOf(household.library.settings))}?check=${Date.now()}`;
     const ending = await this.play({ url });
     if (ending === 'finished') return { passed: true, note: 'reference' };
     throw new Failure((await platform.device.isOnline()) ? 'server' : 'offline', `The player ${ending} on ${url}`);
@@ -182,14 +182,8 @@ class Trial {
     return this.recogniser;
   }
 
-  private play(source: Sound['source']): Promise<string> {
-    return new Promise((resolve) => {
-      const sound = this.tools.speaker.play({ source, speed: 1 }, STALL_MS, (event) => {
-        // A player may also say `paused` just before it says `finished`. Stopping a finished sound does nothing.
-        if (event === 'paused') setTimeout(() => sound.stop(), PAUSE_MS);
-        else if (event === 'displaced') resolve('was interrupted');
-        else if (event !== 'waiting' && event !== 'playing') resolve(event);
-      });
-    });
+  private async play(source: Sound['source']): Promise<string> {
+    const ending = await this.tools.speaker.playToEnd(source, STALL_MS).ended;
+    return ending === 'displaced' ? 'was interrupted' : ending === 'blocked' ? 'was not allowed to start' : ending;
   }
 }

@@ -1,5 +1,5 @@
 import type { Mode } from '../grading/types';
-import { MADINAH } from '../quran';
+import { MADINAH, wholeSurah, type Passage } from '../quran';
 import type { Goal } from '../revision';
 import type { Db } from './schema';
 
@@ -20,6 +20,10 @@ export interface Settings {
   ayahRepeats: number;
   /** Listen leaves a silence after each ayah, to recite it in. */
   listenGap: boolean;
+  /** What Listen plays: in order, and never empty. */
+  playlist: Passage[];
+  /** A reciter's id, or empty for the default one. */
+  reciter: string;
   planMinutes: number;
   goal: Goal | null;
   /** The id of a pack, or of the bundled mushaf. */
@@ -54,6 +58,8 @@ export const DEFAULT_SETTINGS: Settings = {
   repeatCount: 1,
   ayahRepeats: 1,
   listenGap: false,
+  playlist: [wholeSurah(1)],
+  reciter: '',
   planMinutes: 20,
   goal: null,
   mushaf: MADINAH.id,

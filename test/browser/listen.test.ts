@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { ayahWords } from '../../src/quran';
+import { recitation } from '../support';
+import type { App } from './app';
 import { appLauncher, inChromium } from './launch';
 
 const NOTE_PLAYED = `
@@ -11,6 +13,20 @@ const NOTE_PLAYED = `
     this.addEventListener('playing', () => played.push(ayah + ' at ' + this.playbackRate), { once: true });
     return play.call(this);
   };`;
+
+async function listenTo(app: App, passage: string) {
+  await app.tab('Listen');
+  await app.button('Change passage').click();
+  await app.chooseSurah(passage);
+  await app.button('Continue').click();
+}
+
+async function keepOffline(app: App) {
+  await app.button('Keep offline').click();
+  await app.inDialog('Download').click();
+  await app.text('This passage plays with no connection.').waitFor({ timeout: 90_000 });
+  await app.inDialog('Close').click();
+}
 
 describe('Listen', inChromium, () => {
   const { launch } = appLauncher();
@@ -57,14 +73,8 @@ describe('Listen', inChromium, () => {
   test('kept audio plays offline, each ayah twice with a gap to recite in', async (t) => {
     const app = await launch(t);
     const { page, button, text } = app;
-    await app.tab('Listen');
-    await button('Change passage').click();
-    await app.chooseSurah('113:5-114:1');
-    await button('Continue').click();
-    await button('Keep offline').click();
-    await app.inDialog('Download').click();
-    await text('This passage plays with no connection.').waitFor();
-    await app.inDialog('Close').click();
+    await listenTo(app, '113:5-114:1');
+    await keepOffline(app);
 
     await app.browser.context.setOffline(true);
     await button('Repeat: Once').click();
@@ -81,6 +91,110 @@ describe('Listen', inChromium, () => {
     await app.inDialog('Remove its audio').click();
     await app.inDialog('Download').click();
     await text(/no internet connection/).waitFor();
+  });
+
+  test('an ayah that the server lacks is named, and the rest plays and is kept', async (t) => {
+    const app = await launch(t);
+    const { button, text } = app;
+    await app.browser.context.route('**/audio/112003.*', (route) => route.fulfill({ status: 502 }));
+    await listenTo(app, '112:2-4');
+    const playsOn = async () => {
+      await button('Play').click();
+      await text(/^Ayah 4$/).waitFor();
+      await text(/recording is missing: Al-Ikhlas 112:3/).waitFor();
+      await button('Play').waitFor();
+    };
+    await playsOn();
+    await keepOffline(app);
+    await app.browser.context.unrouteAll();
+    await app.browser.context.setOffline(true);
+    await playsOn();
+  });
+
+  test('each profile has its passage and reciter, after a restart too, and what is kept is listed', async (t) => {
+    const app = await launch(t);
+    const { page, button, text } = app;
+    const heading = (name: string) => page.getByRole('heading', { name }).waitFor();
+    const asked: string[] = [];
+    page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+    await listenTo(app, '108:2-3');
+    await keepOffline(app);
+    await listenTo(app, '114:4-6');
+    await button(/^Reciter: /).click();
+    await page.getByRole('radio', { name: /^Al-Minshawi/ }).click();
+    await text('Al-Minshawi').waitFor();
+    await button('Play').click();
+    const wash = (word: string) =>
+      button(word).evaluate((slot) => getComputedStyle(slot.firstElementChild).backgroundColor);
+    const [third, fourth] = ayahWords(114, 4).slice(2);
+    for (const word of [third, fourth])
+      await app.until(async () => (await wash(word)) !== (await wash('Play from ayah 4')));
+    assert.ok(asked.includes('/reciters/minshawi/audio/114004.mp3'));
+
+    await app.open(app.url);
+    await app.tab('Listen');
+    await heading('An-Nas 4–6');
+    await text('Al-Minshawi').waitFor();
+    await button('Play').click();
+    await app.tab('Settings');
+    await button(/^Add a profile/).click();
+    for (const [index, name] of ['Aisha', 'Bilal'].entries()) await page.getByRole('textbox').nth(index).fill(name);
+    await button('Add profile').click();
+    await app.tab('Listen');
+    await heading('Al-Fatihah 1–7');
+    await text(/^Mishary Alafasy$/)
+      .first()
+      .waitFor();
+    assert.ok(await button('Next ayah').isDisabled());
+
+    await app.browser.context.setOffline(true);
+    await button('Keep offline').click();
+    await app.inDialog('Play Al-Kawthar 2–3 · Mishary Alafasy').click();
+    await text(/^Ayah 3$/).waitFor();
+    await button('Kept offline').click();
+    await app.inDialog('Remove Al-Kawthar 2–3 · Mishary Alafasy').click();
+    await app.inDialog('Download').waitFor();
+  });
+
+  test('offline, a word that is tapped or held on Result plays from the kept audio', async (t) => {
+    const voice = recitation('112:2');
+    const app = await launch(t, { microphone: voice });
+    await listenTo(app, '112:2');
+    await keepOffline(app);
+    await app.tab('Today');
+    await app.pick(112, 2);
+    await app.record(voice);
+    await app.score();
+    await app.browser.context.setOffline(true);
+    await app.page.evaluate(`{
+      window.lengths = [];
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        return play.call(this).then(() => lengths.push(this.duration));
+      };
+    } 0`);
+    const word = app.button(new RegExp(`${ayahWords(112, 2)[1]}$`)).first();
+    await word.click();
+    await app.page.waitForFunction('lengths.length === 2');
+    await word.click({ delay: 900 });
+    await app.page.waitForFunction('lengths.length === 3');
+    const [clip, , ayah] = await app.page.evaluate<number[]>('lengths');
+    assert.ok(clip > 0.5 && clip < ayah - 0.5, `${clip} s of ${ayah} s`);
+  });
+
+  test('when the browser blocks a sound, nothing waits, and Play starts it', async (t) => {
+    const app = await launch(t);
+    await listenTo(app, '112:2-3');
+    // As the HTML standard has it: play() rejects, and no event comes.
+    await app.page.evaluate(`{
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        HTMLMediaElement.prototype.play = play;
+        return Promise.reject(new DOMException('', 'NotAllowedError'));
+      };
+    } 0`);
+    for (let tap = 0; tap < 2; tap++) await app.button('Play').click();
+    await app.text(/^Ayah 3$/).waitFor();
   });
 
   test('a passage opens with its basmala, and audio that the server lacks says so', async (t) => {

@@ -37,11 +37,15 @@ describe('the self-check', inChromium, () => {
     await app.tab('Settings');
     await app.button('Delete: Recognition model').click();
     await app.inDialog('Delete').click();
+    // The browser's cache now holds the ayah, and nothing new can be fetched.
+    await app.page.evaluate(`fetch('/audio/112001.mp3').then((response) => response.arrayBuffer()).then(() => 0)`);
+    await app.browser.context.setOffline(true);
     const report = await runCheck(app);
+    assert.match(report, /Reference audio: Failed/);
     assert.match(report, /Microphone: Failed\. The app needs the microphone/);
     assert.match(report, /Model loading: Failed\. The recognition model is not on this device/);
     assert.match(report, /Notifications: Failed\. They are not allowed/);
     assert.match(report, /Playback: Passed.*Storage: Passed/s);
-    await app.text('4 checks failed. The report says why.').waitFor();
+    await app.text('5 checks failed. The report says why.').waitFor();
   });
 });

@@ -146,7 +146,7 @@ export const contracts: Record<string, (subject: Subject) => Promise<void>> = {
   async 'a sound pauses and resumes, and is silent once replaced'(subject) {
     const { player } = subject.platform;
     const first = play(subject, tone(30));
-    await until(() => first.length === 1);
+    await until(() => first.length === 1 && player.positionMs() > 100);
     player.pause();
     await until(() => first.length === 2);
     player.resume();

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { i18n } from '../../i18n';
+import { passageAyahs } from '../../quran';
 import type { Services } from '../../services';
 import { queries, refreshQueries } from './queries';
 import { downloads, household, player, settings, toast } from './slices';
@@ -50,6 +51,16 @@ export function createStore(services: Services) {
     dispatch(downloads.actions.changed({ kind, status: models.status(kind) }));
   }
   models.subscribe((kind, status) => dispatch(downloads.actions.changed({ kind, status })));
+
+  let shownPlaylist = '';
+  function showPlaylist() {
+    const { playlist } = library.settings;
+    if (shownPlaylist === JSON.stringify(playlist)) return;
+    shownPlaylist = JSON.stringify(playlist);
+    dispatch(player.actions.changed({ playlist: playlist.flatMap(passageAyahs) }));
+  }
+  showPlaylist();
+  library.subscribe(showPlaylist);
 
   listenQueue.subscribe((queue) => dispatch(player.actions.changed({ queue })));
   wordPlayer.subscribe((word) => dispatch(player.actions.changed({ word })));

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector, useServices } from '../../app/state/hooks';
 import { i18n } from '../../i18n';
 import { passageName, spanName, surahName } from '../../i18n/format';
+import { reciterOf } from '../../playback';
 import { countAyahs, passageBetween, type AyahRef } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Header, Screen } from '../../ui/Screen';
 import { KeepOffline } from './KeepOffline';
 import { Player } from './Player';
+import { ReciterChoice } from './ReciterChoice';
 
 function playlistName(playlist: readonly AyahRef[]): string {
   const [first] = playlist;
@@ -25,6 +27,7 @@ export function ListenScreen() {
   const navigation = useNavigation();
   const inTabs = useRoute().name === 'listen';
   const { listenQueue } = useServices();
+  const reciter = useAppSelector(({ settings }) => reciterOf(settings));
   const playlist = useAppSelector(({ player }) => player.playlist);
 
   // Outside the tabs, leaving would take the only controls away.
@@ -38,10 +41,11 @@ export function ListenScreen() {
       <Header
         title={playlistName(playlist)}
         compact
-        subtitle={t('listen.reciter')}
+        subtitle={t(`reciters.${reciter}.name`)}
         onBack={inTabs ? undefined : () => navigation.goBack()}
         trailing={
           <>
+            <ReciterChoice as="icon" />
             <KeepOffline ayahs={playlist} />
             <TextButton
               label={t('listen.changeShort')}

@@ -1,11 +1,9 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector, useServices } from '../../app/state/hooks';
-import { i18n } from '../../i18n';
-import { pair, surahName } from '../../i18n/format';
-import type { ListenItem } from '../../playback';
-import { indexOfAyah, inPassage, juzOf, juzPassage, sameAyah, type AyahRef } from '../../quran';
+import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
+import { pair } from '../../i18n/format';
+import { indexOfAyah, inPassage, sameAyah, unitsOf, type AyahRef } from '../../quran';
 import { Notice } from '../../ui/Notice';
 import { Dock } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -13,20 +11,13 @@ import { size, space } from '../../ui/theme';
 import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import type { LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
+import { missingMessage } from './playlist';
+import { itemName, startListening } from './start-listening';
 import { Transport } from './Transport';
-
-const { t: translate } = i18n;
+import { useSpokenWord } from './use-spoken-word';
 
 /** A longer playlist is shown a juz at a time. */
 const AYAHS_SHOWN = 600;
-
-const itemName = ({ ayah, basmala }: ListenItem) =>
-  basmala ? translate('listen.basmala') : translate('mushaf.ayah', { ayah });
-
-const describe = (item: ListenItem) => ({
-  title: pair(surahName(item.surah), itemName(item)),
-  artist: translate('listen.reciter'),
-});
 
 function Place({ whileIdle }: { whileIdle?: string }) {
   const { t } = useTranslation();
@@ -58,14 +49,13 @@ interface Props {
 /** The pages of a playlist, and the controls that play it. */
 export function Player({ playlist, aboveTabs, beside, below }: Props) {
   const { t } = useTranslation();
-  const { listenQueue, library } = useServices();
-  const { status, current, failure } = useAppSelector(({ player }) => player.queue);
+  const services = useServices();
+  const { listenQueue } = services;
+  const spokenWord = useSpokenWord();
+  const { status, current, failure, missing } = useAppSelector(({ player }) => player.queue);
   const [compared, setCompared] = useState<AyahRef>();
 
-  const start = useCallback(() => {
-    const { repeatCount, ayahRepeats, listenGap: gap, playbackSpeed: speed } = library.settings;
-    listenQueue.play({ ayahs: playlist, repeatCount, ayahRepeats, gap, speed, describe });
-  }, [library, listenQueue, playlist]);
+  const start = useCallback(() => startListening(services, playlist), [services, playlist]);
 
   const playFrom = useCallback(
     (ayah: AyahRef) => {
@@ -91,11 +81,12 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
   );
 
   const place = playing ?? playlist[0] ?? { surah: 1, ayah: 1 };
-  const juz = playlist.length > AYAHS_SHOWN ? juzOf(place.surah, place.ayah) : null;
+  const { holding, passage } = unitsOf(useMushaf()).juz;
+  const juz = playlist.length > AYAHS_SHOWN ? holding(place.surah, place.ayah) : null;
   const shown = useMemo(() => {
-    const part = juz && juzPassage(juz);
+    const part = juz && passage(juz);
     return part ? playlist.filter((ayah) => inPassage(part, ayah)) : playlist;
-  }, [playlist, juz]);
+  }, [playlist, juz, passage]);
 
   return (
     <>
@@ -104,6 +95,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
         focus={playing ?? { ...place, last: shown.at(-1) }}
         basmalaHighlighted={playing?.basmala}
         lookOf={lookOf}
+        live={spokenWord}
       />
       <Dock aboveTabs={aboveTabs}>
         {failure && (
@@ -113,6 +105,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
             message={t(failure === 'offline' ? 'listen.offline' : `failure.${failure}`)}
           />
         )}
+        {!failure && missing.length > 0 && <Notice message={missingMessage(missing.slice(-3))} />}
         <View style={styles.status}>
           <Place whileIdle={beside ? undefined : t('listen.hint')} />
           {beside}

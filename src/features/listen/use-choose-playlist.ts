@@ -1,16 +1,27 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useAppDispatch, useServices } from '../../app/state/hooks';
+import { useAppDispatch, useAttempt, useServices } from '../../app/state/hooks';
 import { player } from '../../app/state/slices';
 import type { AyahRef } from '../../quran';
+import { playlistPassages } from './playlist';
+
+/** Sets what Listen plays, at once and for this profile's next visit. */
+export function useSetPlaylist() {
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const { listenQueue, library } = useServices();
+  return (playlist: AyahRef[]) => {
+    listenQueue.stop();
+    dispatch(player.actions.changed({ playlist }));
+    attempt(library.updateSettings({ playlist: playlistPassages(playlist) }));
+  };
+}
 
 /** Sets what Listen plays, and goes there: back to the Listen that asked, or on to a new one. */
 export function useChoosePlaylist() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const { listenQueue } = useServices();
+  const setPlaylist = useSetPlaylist();
   return (playlist: AyahRef[]) => {
-    listenQueue.stop();
-    dispatch(player.actions.changed({ playlist }));
+    setPlaylist(playlist);
     const routes = navigation.getState()?.routes ?? [];
     const choosing = [...routes]
       .reverse()

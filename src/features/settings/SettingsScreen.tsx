@@ -9,6 +9,7 @@ import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useProfiles } from '../profiles/use-profiles';
+import { ReciterChoice } from '../listen/ReciterChoice';
 import { RecitingSettings } from '../recite/RecitingSettings';
 import { CheckingSettings } from './CheckingSettings';
 import { DataSettings } from './DataSettings';
@@ -41,6 +42,7 @@ export function SettingsScreen() {
         <CheckingSettings endingsExist={endingsExist} />
         <SectionTitle title={t('following.title')} />
         <RecitingSettings />
+        <ReciterChoice as="row" />
         <ReminderSettings />
         <SectionTitle title={t('settings.appearance')} />
         <LanguageRow />

@@ -1,7 +1,7 @@
 // What a backup's rows may hold. Checksums catch accidents; these stop a forged file from leaving the app unable to open.
 import * as z from 'zod/mini';
 import { MODES } from '../../grading/types';
-import { isAyah, passageProblem, TOTAL_AYAHS, wordKey } from '../../quran';
+import { compareAyahs, isAyah, passageProblem, TOTAL_AYAHS, wordKey } from '../../quran';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
 import type { Column, Row, Table } from './tables';
@@ -18,6 +18,9 @@ const Ayah = z.object({ surah: z.int(), ayah: z.int() }).check(z.refine(({ surah
 export const Passage = z
   .object({ start: Ayah, end: Ayah })
   .check(z.refine((passage) => passageProblem(passage, Infinity) === null));
+
+const areInOrder = (passages: z.infer<typeof Passage>[]) =>
+  passages.every(({ start }, index) => index === 0 || compareAyahs(passages[index - 1]!.end, start) < 0);
 
 const COLUMNS: Record<string, z.ZodMiniType> = {
   id: Id,
@@ -47,6 +50,7 @@ const SETTINGS = new Map<unknown, z.ZodMiniType>(
     textScale: between(1, 3),
     readerPlace: wholeBetween(1, wordKey({ surah: 114, ayah: 6, wordIndex: 3 })),
     ayahRepeats: Repeats,
+    playlist: z.array(Passage).check(z.minLength(1), z.refine(areInOrder)),
     planMinutes: between(1, 24 * 60),
     goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),
   } satisfies Partial<Record<keyof Settings, z.ZodMiniType>>),

@@ -22,6 +22,11 @@ export function fakeAudio(os: string) {
     /** What is left to say, at 16 kHz. Without it the microphone hears a tone. */
     voice: null as Float32Array | null,
     lockScreen: null as object | null,
+    /** How long the loudspeaker has sounded for. */
+    heardMs: 0,
+    isPlaying: () => false,
+    /** Begins a phone call, and gives the function that ends it. */
+    call: () => () => {},
   };
 
   /** The worst that the source allows: never the rate asked for, and on iOS two channels laid end to end. */
@@ -66,14 +71,24 @@ export function fakeAudio(os: string) {
     private item: { msLeft: number | null; error?: string } | null = null;
     private wantsToPlay = false;
     private rate = 1;
+    muted = false;
+    currentTime = 0;
 
     constructor() {
       super();
       setInterval(() => this.tick(), TICK_MS).unref();
+      phone.isPlaying = () => this.wantsToPlay;
+      // Both modules note which players were playing, and nothing that the app does clears that note.
+      phone.call = () => {
+        const wasPlaying = this.wantsToPlay;
+        this.pause();
+        return () => void (wasPlaying && this.play());
+      };
     }
 
     replace({ uri }: { uri: string }) {
       const item: typeof this.item = (this.item = { msLeft: null });
+      this.currentTime = 0;
       const length = uri.startsWith('file:')
         ? Promise.resolve(readFileSync(new URL(uri)).length)
         : fetch(uri).then(async (response) => (assert.ok(response.ok), (await response.arrayBuffer()).byteLength));
@@ -109,6 +124,8 @@ export function fakeAudio(os: string) {
         this.status({ isBuffering: true, ...waiting });
       } else if (phone.category !== 'record') {
         const didJustFinish = (item.msLeft -= TICK_MS * this.rate) <= 0;
+        this.currentTime += (TICK_MS * this.rate) / 1000;
+        if (!this.muted) phone.heardMs += TICK_MS;
         if (didJustFinish) this.item = null;
         this.status({
           playing: !didJustFinish,

@@ -11,6 +11,7 @@ import { listen } from '../../support/server';
 import { tempFile } from '../../support/temp';
 import { contracts } from '../contracts';
 import { contractRoutes } from '../support/contract-routes';
+import { until } from '../support/device';
 import { openPhone } from '.';
 
 export function describePhone(os: 'android' | 'ios') {
@@ -103,6 +104,25 @@ export function describePhone(os: 'android' | 'ios') {
       );
       player.stop();
       assert.equal(ending, 'finished');
+    });
+
+    test('after a call a sound goes on, unless it was stopped during the call', async () => {
+      const { audio, platform } = phone;
+      const heardAgain = (from = audio.heardMs) => until(() => audio.heardMs > from);
+      const play = () => platform.player.play({ source: { wav: new Uint8Array(1e6) }, speed: 1 }, () => undefined);
+      play();
+      await heardAgain();
+      audio.call()();
+      await heardAgain();
+
+      const [hangUp, heardMs] = [audio.call(), audio.heardMs];
+      platform.player.stop();
+      hangUp();
+      await until(() => !audio.isPlaying());
+      assert.equal(audio.heardMs, heardMs);
+      play();
+      await heardAgain();
+      platform.player.stop();
     });
 
     test('the lock screen follows the sound', () => {

@@ -59,6 +59,8 @@ export class FakePlayer implements Player {
   resume = () => void (this.state = 'playing');
   setSpeed = (speed: number) => void (this.speed = speed);
 
+  positionMs = () => 0;
+
   stop() {
     this.state = 'stopped';
     this.stops++;
@@ -66,7 +68,9 @@ export class FakePlayer implements Player {
 
   /** The files asked for, without folder or extension. */
   get played(): string[] {
-    return this.sounds.map(({ source }) => ('url' in source ? /([\d_]+)\.mp3$/.exec(source.url)![1]! : 'own'));
+    return this.sounds.map(({ source }) =>
+      'url' in source ? /([\d_]+)\.mp3$/.exec(source.url)![1]! : 'mp3' in source ? 'clip' : 'own',
+    );
   }
 
   finish() {
