@@ -21,6 +21,7 @@ import {
   type Passage,
 } from '../quran';
 import { currentLanguage, i18n } from '.';
+import { withUrduDayPart } from './day-parts';
 import { codeOf, WRITING } from './languages';
 import { inDigitsOf, numberIn } from './numbers';
 
@@ -70,7 +71,7 @@ export function dateRange(from: string, to: string): string {
   });
 }
 
-// The system's Urdu has Latin letters for the weekdays' initials and for the halves of the day.
+// The system's Urdu has Latin letters for the weekdays' initials.
 export const weekdayInitial = (day: string) =>
   currentLanguage() === 'ur'
     ? formatDate(dateOf(day), { weekday: 'long' }).charAt(0)
@@ -78,7 +79,7 @@ export const weekdayInitial = (day: string) =>
 
 export function timeOfDay(when: Date | number): string {
   const time = formatDate(when, { hour: 'numeric', minute: '2-digit' });
-  return currentLanguage() === 'ur' ? time.replace('AM', 'صبح').replace('PM', 'شام') : time;
+  return currentLanguage() === 'ur' ? withUrduDayPart(time, new Date(when).getHours()) : time;
 }
 
 export const pair = (first: string, second: string) => t('units.pair', { first, second });

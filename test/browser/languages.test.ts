@@ -70,7 +70,7 @@ describe('languages', inChromium, () => {
     await page.getByRole('radio', { name: 'اردو' }).click();
     await tab('سنیں');
     assert.deepEqual(await wordPlaces(page), inEnglish);
-    await tab('ریکارڈ');
+    await tab('روزنامچہ');
     await button(/^الإخلاص ۱ تا ۴، ۱۰۰%/).waitFor();
     assert.deepEqual(await audit(page, 'ur'), []);
 
@@ -80,7 +80,7 @@ describe('languages', inChromium, () => {
     assert.deepEqual(await audit(page, 'ur'), []);
 
     // A row is swiped towards the start of its line, which is now the right.
-    await tab('ریکارڈ');
+    await tab('روزنامچہ');
     const { x, y } = await button(/۱۰۰%/).boundingBox();
     await page.mouse.move(x + 20, y + 30);
     await page.mouse.down();

@@ -195,6 +195,9 @@ async function listen({ press, back, close, tab, stop }: Steps) {
   await press('listen.repeatValue');
   await stop('listen', 'repeat');
   await close();
+  await press('listen.reciterValue');
+  await stop('listen', 'reciter');
+  await close();
   await press('offline.title');
   await stop('listen', 'offline');
   await close();

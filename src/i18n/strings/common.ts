@@ -105,7 +105,7 @@ export const common = translated({
       yesterday: 'گزشتہ کل',
       tomorrow: 'آئندہ کل',
     },
-    tabs: { today: 'آج', history: 'ریکارڈ', progress: 'پیش رفت', listen: 'سنیں', settings: 'ترتیبات' },
+    tabs: { today: 'آج', history: 'روزنامچہ', progress: 'پیش رفت', listen: 'سنیں', settings: 'ترتیبات' },
     language: {
       title: 'زبان',
       system: 'آلے کے مطابق',
@@ -126,7 +126,7 @@ export const common = translated({
       retry: 'Coba lagi',
       openSettings: 'Buka setelan',
       couldNotLoad: 'Ini tidak dapat dibuka',
-      edition: 'Riwayatnya Hafs, dan halamannya mengikuti Mushaf Madinah cetakan 1421 H.',
+      edition: 'Bacaannya riwayat Hafs, dan halamannya mengikuti Mushaf Madinah cetakan 1421 H.',
       caution:
         'Aplikasi ini bisa keliru dan bukan pengganti guru. Yang diperiksa adalah kata, bukan tajwid atau harakat.',
       privacy: 'Suara Anda tidak pernah keluar dari perangkat ini. Tanpa akun, iklan, atau pelacakan.',

@@ -42,7 +42,8 @@ export const history = translated({
       notCounted: 'Tidak dihitung',
       deleteNamed: 'Hapus {{passage}}',
       deleteTitle: 'Hapus {{passage}}?',
-      deleteMessage: 'Rekaman dan pengaruhnya pada murajaah ikut terhapus. Runtunan dan pencapaian Anda tetap ada.',
+      deleteMessage:
+        'Rekaman dan pengaruhnya pada murajaah ikut terhapus. Catatan istikamah dan pencapaian Anda tetap ada.',
     },
   },
 });

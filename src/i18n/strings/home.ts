@@ -80,7 +80,7 @@ export const home = translated({
       dueToday: 'آج دہرانا ہے',
       dueSince: '{{day}} سے باقی',
       nothingDue: 'کوئی دہرائی باقی نہیں۔ نیا حصہ سنا کر شروع کریں۔',
-      next: 'آنے والا',
+      next: 'آئندہ دہرائی',
       test: 'کوئی حصہ سنائیں',
       needsModel: 'جانچ کے لیے شناخت کا ماڈل درکار ہے، جو ابھی اس آلے میں نہیں۔',
       cleanUp: 'ریکارڈنگز ۱ جی بی سے زیادہ جگہ لے رہی ہیں۔ پرانی ہٹا دیں تو بھی ان کے نتائج رہیں گے۔',
@@ -100,8 +100,8 @@ export const home = translated({
     home: {
       streak_other: '{{count}} hari beruntun',
       streakUnit: 'hari beruntun',
-      streakNone: 'Satu setoran memulai runtunan Anda.',
-      streakOpen: 'Setor hari ini agar runtunan tidak putus.',
+      streakNone: 'Mulailah istikamah dengan satu setoran.',
+      streakOpen: 'Setor hari ini agar tetap istikamah.',
       streakKept: 'Anda sudah setor hari ini.',
       week_other: 'Anda setor pada {{count}} dari 7 hari terakhir',
       dueToday: 'Jadwal hari ini',
@@ -120,7 +120,7 @@ export const home = translated({
     reminder: {
       title: 'Waktunya murajaah',
       due: 'Saatnya murajaah {{passage}}.',
-      nothingDue: 'Tetap istikamah, jaga runtunan Anda.',
+      nothingDue: 'Tetap istikamah, setor hari ini.',
     },
   },
 });

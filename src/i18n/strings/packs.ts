@@ -105,7 +105,7 @@ export const packs = translated({
       absent: 'اس آلے پر نہیں',
       about: '{{name}} کے بارے میں',
       remove: 'اس آلے سے ہٹائیں',
-      removeDetail: 'ہٹانے سے کسی کا ریکارڈ نہیں بدلتا، اور یہ دوبارہ ڈاؤن لوڈ ہو سکتا ہے۔',
+      removeDetail: 'ہٹانے سے کسی کا روزنامچہ نہیں بدلتا، اور یہ دوبارہ ڈاؤن لوڈ ہو سکتا ہے۔',
       unlisted: 'فہرست نہیں مل سکی۔ {{reason}}',
       note: {
         mushaf:

@@ -77,7 +77,7 @@ export const planning = translated({
       minutes_other: '{{count}} دقيقة',
       minutesTitle: 'دقائق اليوم',
       minutesDetail: 'يُقدَّر الورد بهذا الوقت على قدر سرعتك، وما زاد عنه ينتظر اليوم التالي.',
-      save: 'حفظ الاختيار',
+      save: 'تأكيد',
       start: 'ابدأ الورد',
       carryOn: 'تابع الورد',
       parts: {
@@ -121,8 +121,8 @@ export const planning = translated({
       detail: 'حدّد ما تحفظ من السور والأجزاء.',
       how: 'تدخل المراجعة خلال الأسابيع القادمة، وتظهر «لم يُسمَّع» حتى تسمّعها. وما سمّعته يبقى محدَّدًا.',
       count: 'آيات تنتظر التسميع: {{ayahs}}',
-      leaveTitle: 'أتخرج دون حفظ؟',
-      leaveMessage: 'لن يُحفظ ما حدّدته الآن.',
+      leaveTitle: 'أتخرج دون تأكيد؟',
+      leaveMessage: 'سيضيع ما حدّدته الآن.',
       leave: 'اخرج',
     },
     learn: {

@@ -61,7 +61,7 @@ export const progress = translated({
       surahs_few: 'سور مكتملة',
       surahs_many: 'سورة مكتملة',
       surahs_other: 'سورة مكتملة',
-      recent: 'آخر السور',
+      recent: 'سمّعتها مؤخرًا',
       map: 'خريطة الحفظ',
       mapKey: { mastered: 'متقن', started: 'في المراجعة', untested: 'لم يُسمَّع' },
       howToMaster:
@@ -141,7 +141,7 @@ export const progress = translated({
       mastered_other: 'ayat mutqin',
       inRevision_other: 'ayat dimurajaah',
       surahs_other: 'surah tuntas',
-      recent: 'Surah terbaru',
+      recent: 'Baru disetor',
       map: 'Peta hafalan',
       mapKey: { mastered: 'Mutqin', started: 'Dimurajaah', untested: 'Belum disetor' },
       howToMaster:

@@ -79,7 +79,7 @@ export const report = translated({
         toAyah: 'إلى آية',
         score: 'الدرجة',
         seconds: 'الثواني',
-        mode: 'المستوى',
+        mode: 'التصحيح',
         clarity: 'الصوت',
         counted: 'محتسب',
         mistakes: 'الأخطاء',
@@ -111,7 +111,7 @@ export const report = translated({
       madeBy: 'یہ جانچ حفظ ایپ نے خودکار طور پر کی ہے۔',
       share: 'رپورٹ بھیجیں',
       print: 'پرنٹ کریں',
-      csv: 'سارا ریکارڈ جدول میں',
+      csv: 'سارا روزنامچہ جدول میں',
       yes: 'ہاں',
       no: 'نہیں',
       columns: {

@@ -61,7 +61,7 @@ export const settings = translated({
       erased: 'All data was erased.',
       about: 'About',
       credits:
-        'Text and typeface: King Fahd Glorious Quran Printing Complex. Everyday spelling: Tanzil (tanzil.net). Page layout: quran.com. Reference audio: Mishary Alafasy.',
+        'Text and typeface: King Fahd Glorious Quran Printing Complex. Everyday spelling: Tanzil (tanzil.net). Page layout: quran.com. Reference audio: Alafasy, al-Husary, al-Minshawi and Abdul Basit.',
       spaceOfAll: 'Space used by all profiles',
       everyProfile: 'For every profile',
       onlyProfile: 'Otherwise only for {{name}}, who has {{size}}.',
@@ -135,7 +135,7 @@ export const settings = translated({
       erased: 'مُحيت كل البيانات.',
       about: 'عن التطبيق',
       credits:
-        'النص والخط: مجمع الملك فهد لطباعة المصحف الشريف. الرسم الإملائي: تنزيل (tanzil.net). تخطيط الصفحات: quran.com. التلاوة: مشاري العفاسي.',
+        'النص والخط: مجمع الملك فهد لطباعة المصحف الشريف. الرسم الإملائي: تنزيل (tanzil.net). تخطيط الصفحات: quran.com. التلاوة: العفاسي والحصري والمنشاوي وعبد الباسط.',
       spaceOfAll: 'المساحة المستخدمة للجميع',
       everyProfile: 'للجميع',
       onlyProfile: 'وإلا فتسجيلات {{name}} فقط، وحجمها {{size}}.',
@@ -175,8 +175,8 @@ export const settings = translated({
       modelAction: '{{action}}: {{model}}',
       deleteModelTitle: 'یہ ماڈل حذف کریں؟',
       deleteModel: {
-        words: 'دوبارہ ڈاؤن لوڈ کرنے تک تلاوت نہیں جانچی جا سکے گی۔ آپ کا ریکارڈ باقی رہے گا۔',
-        endings: 'دوبارہ ڈاؤن لوڈ کرنے تک آخری حرکات نہیں جانچی جائیں گی۔ آپ کا ریکارڈ باقی رہے گا۔',
+        words: 'دوبارہ ڈاؤن لوڈ کرنے تک تلاوت نہیں جانچی جا سکے گی۔ آپ کا روزنامچہ باقی رہے گا۔',
+        endings: 'دوبارہ ڈاؤن لوڈ کرنے تک آخری حرکات نہیں جانچی جائیں گی۔ آپ کا روزنامچہ باقی رہے گا۔',
       },
       data: 'آپ کا ڈیٹا',
       space: 'استعمال شدہ جگہ',
@@ -201,7 +201,7 @@ export const settings = translated({
       erased: 'سارا ڈیٹا مٹا دیا گیا۔',
       about: 'ایپ کے بارے میں',
       credits:
-        'متن اور خط: شاہ فہد قرآن پرنٹنگ کمپلیکس۔ عام املا: تنزیل (tanzil.net)۔ صفحات کی ترتیب: quran.com۔ تلاوت: مشاری العفاسی۔',
+        'متن اور خط: شاہ فہد قرآن پرنٹنگ کمپلیکس۔ عام املا: تنزیل (tanzil.net)۔ صفحات کی ترتیب: quran.com۔ تلاوت: العفاسی، الحصری، المنشاوی اور عبد الباسط۔',
       spaceOfAll: 'سب پروفائلز کی استعمال شدہ جگہ',
       everyProfile: 'سب پروفائلز کے لیے',
       onlyProfile: 'ورنہ صرف {{name}} کی، جن کا سائز {{size}} ہے۔',
@@ -211,7 +211,7 @@ export const settings = translated({
     settings: {
       strictness: 'Tingkat ketelitian',
       modeDetail: {
-        easy: 'Memaklumi huruf yang bunyinya berdekatan, dan selip satu huruf pada kata panjang.',
+        easy: 'Memaklumi huruf yang bunyinya berdekatan, dan keliru satu huruf pada kata panjang.',
         medium: 'Memaklumi huruf yang bunyinya mirip.',
         hard: 'Setiap huruf harus tepat.',
       },
@@ -261,12 +261,12 @@ export const settings = translated({
       eraseDetail: 'Setoran, rekaman, progres, dan setelan.',
       eraseTitle: 'Hapus semua data?',
       eraseMessage:
-        'Setoran, rekaman, runtunan, dan setelan semua pemakai perangkat ini akan dihapus. Ini tidak dapat dibatalkan. Model yang sudah diunduh tetap ada.',
+        'Setoran, rekaman, catatan istikamah, dan setelan semua pemakai perangkat ini akan dihapus. Ini tidak dapat dibatalkan. Model yang sudah diunduh tetap ada.',
       eraseConfirm: 'Hapus semuanya',
       erased: 'Semua data sudah dihapus.',
       about: 'Tentang',
       credits:
-        'Teks dan khat: Kompleks Percetakan Al-Qur’an Raja Fahd. Ejaan imlai: Tanzil (tanzil.net). Tata letak halaman: quran.com. Murattal: Misyari Alafasy.',
+        'Teks dan khat: Kompleks Percetakan Al-Qur’an Raja Fahd. Ejaan imlai: Tanzil (tanzil.net). Tata letak halaman: quran.com. Murattal: Alafasy, Al-Hushari, Al-Minsyawi, dan Abdul Basith.',
       spaceOfAll: 'Ruang terpakai semua profil',
       everyProfile: 'Untuk semua profil',
       onlyProfile: 'Jika tidak, hanya milik {{name}}, sebesar {{size}}.',

@@ -137,7 +137,7 @@ export const teaching = translated({
       revealAsIRecite: 'پڑھے ہوئے الفاظ دکھائیں',
       revealAsIReciteDetail: 'ہر لفظ پڑھنے کے بعد ظاہر ہوتا ہے، اور غلطیوں پر ساتھ ساتھ نشان لگتا ہے۔',
       vibrateOnMistake: 'غلطی پر وائبریشن',
-      vibrateOnMistakeDetail: 'غلطی کا یقین ہونے پر ہلکی سی دستک۔',
+      vibrateOnMistakeDetail: 'غلطی کا یقین ہونے پر ہلکی سی تھرتھراہٹ۔',
       promptOnSilence: 'اٹکنے پر لقمہ دیں',
       promptOnSilenceDetail: 'پانچ سیکنڈ کی خاموشی کے بعد اگلا لفظ دکھاتا ہے۔',
       stopAtEnd: 'آخری لفظ کے بعد رک جائیں',
@@ -191,7 +191,7 @@ export const teaching = translated({
   },
   id: {
     following: {
-      title: 'Saat menyetor',
+      title: 'Saat setoran',
       options: 'Pilihan',
       prompt: 'Bantu saya',
       revealAsIRecite: 'Tampilkan yang sudah dibaca',
