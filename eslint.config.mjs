@@ -6,7 +6,7 @@ import { dirname, join, relative, resolve, sep } from 'node:path';
 import tseslint from 'typescript-eslint';
 
 const PURE = ['quran', 'recognition', 'grading', 'revision', 'sitting'];
-const SERVICES = [...PURE, 'platform', 'storage', 'media', 'recording', 'playback'];
+const SERVICES = [...PURE, 'formats', 'platform', 'storage', 'media', 'recording', 'playback'];
 const SCREENS = ['ui', 'i18n', 'features', 'app'];
 const NODE_ONLY = ['node', 'server', 'packs', 'cli'];
 
@@ -17,6 +17,7 @@ const LAYERS = {
   grading: ['quran', 'recognition'],
   revision: ['quran'],
   sitting: ['quran', 'grading', 'revision'],
+  formats: [],
   platform: ['recognition'],
   storage: [...PURE, 'platform'],
   media: ['quran', 'platform'],
@@ -30,7 +31,7 @@ const LAYERS = {
   node: SERVICES,
   server: [...SERVICES, 'node'],
   packs: [...SERVICES, 'node', 'server'],
-  cli: [...SERVICES, 'node', 'server', 'packs'],
+  cli: [...SERVICES, 'ui', 'node', 'server', 'packs'],
 };
 
 const layerOf = (path) => relative(join(import.meta.dirname, 'src'), path).split(sep)[0];

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import { surahName } from '../../i18n/format';
 import type { Library, RecitationSummary } from '../../storage';
-import { asText, BYTE_ORDER_MARK, csvLines } from './csv';
+import { asText, BYTE_ORDER_MARK, csvLines } from '../../formats/csv';
 
 const { t } = i18n;
 const ROWS_AT_ONCE = 200;

@@ -1,18 +1,6 @@
-import escapeHtml from 'escape-html';
+import { Html, markup } from '../../formats/html';
 import { palettes } from '../../ui/theme';
 import type { Report, ReportEntry, ReportNote } from './report';
-
-class Html {
-  constructor(readonly text: string) {}
-}
-type Part = string | Html | Html[] | null;
-
-/** Escapes every value that is not itself made by this tag. */
-function markup(literals: TemplateStringsArray, ...values: Part[]): Html {
-  const textOf = (part: Part): string =>
-    Array.isArray(part) ? part.map(textOf).join('\n') : part instanceof Html ? part.text : escapeHtml(part ?? '');
-  return new Html(literals.reduce((text, literal, index) => text + textOf(values[index - 1] ?? null) + literal));
-}
 
 const { ink, muted, accent, gilt, giltInk, rule, wrong, page } = palettes.light;
 

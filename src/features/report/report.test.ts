@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { evidenceOf, PAUSE, words } from '../../../test/grading/perfect-ear';
 import { grade, type Graded } from '../../grading';
 import { ayahWords } from '../../quran';
-import { asText, csvLines } from './csv';
+import { asText, csvLines } from '../../formats/csv';
 import { remarksOn } from './remarks';
 import { reportPage } from './report-page';
 
