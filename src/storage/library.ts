@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
-import type { AyahRef } from '../quran';
+import type { AyahRef, Mushaf } from '../quran';
 import { levelsOf, type Card, type Day, type Levels } from '../revision';
 import {
   audioFileOf,
@@ -12,6 +12,8 @@ import {
   spaceUsed,
   type SpaceUsed,
 } from './audio-files';
+import { ayahHistory, type AyahHistory } from './ayah-history';
+import { bookmarks, setBookmark } from './bookmarks';
 import { cardsOf, mastery, replayPassage, schedule, type SurahMastery } from './cards';
 import { derive, withdrawAwards } from './derive';
 import {
@@ -151,13 +153,13 @@ export class Library {
     });
   }
 
-  today(): Promise<Today> {
-    return today(this.db, localDay(this.tools.now()));
+  today(mushaf?: Mushaf): Promise<Today> {
+    return today(this.db, localDay(this.tools.now()), mushaf);
   }
 
   /** The passage that will have waited longest on each day from today on. */
-  forecast(days: number): ReturnType<typeof dueForecast> {
-    return dueForecast(this.db, localDay(this.tools.now()), days);
+  forecast(days: number, mushaf?: Mushaf): ReturnType<typeof dueForecast> {
+    return dueForecast(this.db, localDay(this.tools.now()), days, mushaf);
   }
 
   mastery(): Promise<SurahMastery[]> {
@@ -181,6 +183,18 @@ export class Library {
   /** "I already know this." It replaces the last choice, by the ayahs' indexes. */
   setKnown(indexes: readonly number[]): Promise<void> {
     return this.change((trx) => setKnown(trx, indexes, this.tools.now()));
+  }
+
+  ayahHistory(ayah: AyahRef): Promise<AyahHistory> {
+    return ayahHistory(this.db, ayah);
+  }
+
+  bookmarks(): Promise<AyahRef[]> {
+    return bookmarks(this.db);
+  }
+
+  setBookmark(ayah: AyahRef, marked: boolean): Promise<void> {
+    return this.change((trx) => setBookmark(trx, ayah, marked));
   }
 
   cards(surah: number): Promise<Card[]> {

@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureCode, type FailureCode } from '../../platform/failure';
+import type { AyahRef } from '../../quran';
 import type { Day } from '../../revision';
 import type { Services } from '../../services';
 import type { RecitationSummary } from '../../storage';
@@ -27,8 +28,8 @@ export const queries = createApi({
     const query = <Result>(read: Read<Result>) => queryBy<Result, void>(read);
 
     return {
-      today: query(async ({ library }) => {
-        const [today, { offerCleanUp }] = await Promise.all([library.today(), library.space()]);
+      today: query(async ({ library, texts }) => {
+        const [today, { offerCleanUp }] = await Promise.all([library.today(texts.current.mushaf), library.space()]);
         return { ...today, offerCleanUp };
       }),
       unfinishedTakes: query(({ recorder }) => recorder.unfinished()),
@@ -44,6 +45,8 @@ export const queries = createApi({
       known: query(async ({ library }) => ({ levels: await library.levels(), known: await library.known() })),
       scores: queryBy(({ library }, surah: number) => library.scores(surah)),
       weakSpots: query(({ library }) => library.weakSpots()),
+      ayahHistory: queryBy(({ library }, ayah: AyahRef) => library.ayahHistory(ayah)),
+      bookmarks: query(({ library }) => library.bookmarks()),
       space: query(({ library }) => library.space()),
       recitationsBetween: queryBy(({ library }, { from, to }: { from: Day; to: Day }) => library.between(from, to)),
       totals: query(({ household }) => household.totals()),
@@ -58,6 +61,12 @@ export const queries = createApi({
             library.history({ ...queryArg, before: pageParam ?? undefined, limit: HISTORY_PAGE }),
         providesTags: ['library'],
       }),
+      packsListed: build.query<boolean, void>({
+        query:
+          () =>
+          ({ packs }) =>
+            packs.refresh().then(() => true),
+      }),
       manifestRead: build.query<boolean, void>({
         query:
           () =>
@@ -71,9 +80,12 @@ export const queries = createApi({
 export const refreshQueries = () => queries.util.invalidateTags(['library']);
 
 export const {
+  useAyahHistoryQuery,
+  useBookmarksQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
   useManifestReadQuery,
+  usePacksListedQuery,
   useProgressQuery,
   useRecitationQuery,
   useRecitationsBetweenQuery,

@@ -8,7 +8,7 @@ import { Lattice } from '../../ui/ornaments/Lattice';
 import { Text } from '../../ui/Text';
 import { fonts, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import { FOOT_HEIGHT, frameHeight, HEAD_HEIGHT, isOpening, textGeometry, type Geometry } from './geometry';
+import { FOOT_HEIGHT, frameHeight, HEAD_HEIGHT, isOpening, spareHeight, textGeometry, type Geometry } from './geometry';
 import { Line } from './Line';
 import type { LiveLooks, LookOf } from './looks';
 import { Rulings } from './Rulings';
@@ -73,10 +73,11 @@ export const MushafPage = memo(function MushafPage(props: Props) {
     );
   }
 
+  const spare = spareHeight(page, outer);
   const text = (
     <>
-      {innerRule}
       {!below && (outer.style.ruled || outer.style.parts === 'para') && <Rulings page={page} geometry={geometry} />}
+      {innerRule}
       {page.lines.map((line, index) => {
         const ended = below && ayahEndingOn(line);
         return (
@@ -89,6 +90,16 @@ export const MushafPage = memo(function MushafPage(props: Props) {
           </Fragment>
         );
       })}
+      {spare > 0 && (
+        <View
+          style={[
+            styles.tailpiece,
+            { width: geometry.lineWidth, height: spare, backgroundColor: colours.cover, borderColor: colours.gilt },
+          ]}
+        >
+          <Lattice colour={colours.coverGilt} tile={(geometry.lineWidth - 2) / 9} opacity={0.55} />
+        </View>
+      )}
     </>
   );
 
@@ -134,6 +145,7 @@ const styles = StyleSheet.create({
   page: { alignSelf: 'center', paddingBottom: FOOT_HEIGHT },
   head: { height: HEAD_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
   anchor: { alignSelf: 'stretch' },
+  tailpiece: { borderWidth: 1 },
   side: { flex: 1 },
   end: { textAlign: 'right' },
   frame: { borderWidth: BORDER, alignItems: 'center', justifyContent: 'center' },

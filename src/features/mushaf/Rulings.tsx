@@ -4,7 +4,7 @@ import { marginOf, type MarginSign, type Page } from '../../quran';
 import { inDigitsOf } from '../../i18n/numbers';
 import { fonts } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import type { Geometry } from './geometry';
+import { spareHeight, type Geometry } from './geometry';
 
 const QUARTERS = ['¼', '½', '¾'];
 /** Where the frame's inner rule lies. */
@@ -37,9 +37,9 @@ export const Rulings = memo(function Rulings({ page, geometry }: { page: Page; g
   const { lineHeight, inset, style } = geometry;
   const size = inset + 2;
   // The book opens from the right, so an odd page has its outer margin there.
-  const outerMargin = { [page.number % 2 ? 'right' : 'left']: -size / 2 - FRAME };
+  const outerMargin = { [page.number % 2 ? 'right' : 'left']: -size / 2 - FRAME / 2 };
   return (
-    <View aria-hidden style={styles.rulings}>
+    <View aria-hidden style={[styles.rulings, { paddingBottom: spareHeight(page, geometry) }]}>
       {page.lines.map((line, index) => {
         const { startsPara = false, signs = [] } = style.parts === 'para' ? marginOf(line) : {};
         return (

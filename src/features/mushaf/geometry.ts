@@ -74,10 +74,19 @@ export const frameHeight = (page: Page, { reflowed, style, lineHeight, inset }: 
 export const pageHeight = (page: Page, geometry: Geometry): number =>
   HEAD_HEIGHT + frameHeight(page, geometry) + FOOT_HEIGHT;
 
+/** What the last page of a print leaves empty below its text. */
+export const spareHeight = (page: Page, geometry: Geometry): number =>
+  geometry.reflowed || isOpening(page, geometry)
+    ? 0
+    : (geometry.style.linesAPage - page.lines.length) * geometry.lineHeight;
+
 /** From the top of a page to the top and bottom of one of its lines. */
 export function lineSpan(page: Page, line: number, outer: Geometry): [number, number] {
   const { lineHeight } = textGeometry(page, outer);
-  const top = HEAD_HEIGHT + (frameHeight(page, outer) - page.lines.length * lineHeight) / 2 + line * lineHeight;
+  const top =
+    HEAD_HEIGHT +
+    (frameHeight(page, outer) - spareHeight(page, outer) - page.lines.length * lineHeight) / 2 +
+    line * lineHeight;
   return [top, top + lineHeight];
 }
 

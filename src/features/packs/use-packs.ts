@@ -1,0 +1,30 @@
+import { useSyncExternalStore } from 'react';
+import { useServices, useSettings } from '../../app/state/hooks';
+import { currentLanguage } from '../../i18n';
+import type { PackKind, PackState, Wording } from '../../media';
+import { DEFAULT_SETTINGS } from '../../storage';
+
+export const worded = (wording: Wording): string => wording[currentLanguage()] ?? wording.en;
+
+export function usePacks(): readonly PackState[] {
+  const { packs } = useServices();
+  return useSyncExternalStore(packs.subscribe, () => packs.all);
+}
+
+export const usePack = (id: string) => usePacks().find((pack) => pack.id === id);
+
+/** The profile's mushaf or translation. The default, which is the bundled mushaf or no translation, needs no pack. */
+export function useChoice(kind: PackKind) {
+  const { packs } = useServices();
+  const [settings, updateSettings] = useSettings();
+  const id = settings[kind];
+  return {
+    id,
+    isDefault: id === DEFAULT_SETTINGS[kind],
+    choose(chosen: string) {
+      updateSettings({ [kind]: chosen });
+      if (!packs.installedFile(chosen, kind)) void packs.download(chosen);
+    },
+    chooseDefault: () => updateSettings({ [kind]: DEFAULT_SETTINGS[kind] }),
+  };
+}
