@@ -11,6 +11,8 @@ export interface Texts {
   mushaf: Mushaf;
   /** The print does not count al-Fatiha's basmala, so the user has a choice. */
   canCountBasmala: boolean;
+  /** The file of the mushaf's own font, if it has one. */
+  font: Uint8Array | null;
   translation: Translation | null;
 }
 
@@ -23,7 +25,7 @@ const NOTHING = { file: null, content: null };
 
 /** The mushaf and the translation of the current profile, kept in step with its settings and with the packs. */
 export class ChosenTexts {
-  current: Texts = { mushaf: MADINAH, canCountBasmala: false, translation: null };
+  current: Texts = { mushaf: MADINAH, canCountBasmala: false, font: null, translation: null };
   private mushafPack: Opened<MushafPack> = NOTHING;
   private translationPack: Opened<Translation> = NOTHING;
   private readonly inTurn = pLimit(1);
@@ -52,10 +54,10 @@ export class ChosenTexts {
     const { settings } = this.library;
     [this.mushafPack, this.translationPack] = await Promise.all([
       this.open(settings.mushaf, 'mushaf', this.mushafPack, async (bytes) => {
-        const { font, ...pack } = readMushafPack(bytes);
+        const pack = readMushafPack(bytes);
         // The text is shown only once its font is there: another font would draw its signs wrongly.
-        if (font) await this.loadFont(font.family, font.bytes);
-        return { ...pack, font: null };
+        if (pack.font) await this.loadFont(pack.font.family, pack.font.bytes);
+        return pack;
       }),
       this.open(settings.translation, 'translation', this.translationPack, readTranslationPack),
     ]);
@@ -63,7 +65,12 @@ export class ChosenTexts {
     const mushaf = pack?.[settings.countBasmala ? 'basmalaCounted' : 'asPrinted'] ?? MADINAH;
     const translation = this.translationPack.content;
     if (mushaf === this.current.mushaf && translation === this.current.translation) return;
-    this.current = { mushaf, canCountBasmala: pack?.asPrinted !== pack?.basmalaCounted, translation };
+    this.current = {
+      mushaf,
+      canCountBasmala: pack?.asPrinted !== pack?.basmalaCounted,
+      font: pack?.font?.bytes ?? null,
+      translation,
+    };
     this.changes.emit();
   }
 

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useServices, useSettings } from '../../app/state/hooks';
+import { useTranslation } from 'react-i18next';
+import { useMushaf, useServices, useSettings } from '../../app/state/hooks';
 import { currentLanguage } from '../../i18n';
 import type { PackKind, PackState, Wording } from '../../media';
 import { DEFAULT_SETTINGS } from '../../storage';
@@ -12,6 +13,13 @@ export function usePacks(): readonly PackState[] {
 }
 
 export const usePack = (id: string) => usePacks().find((pack) => pack.id === id);
+
+/** A sentence that names the reading and the mushaf in use. */
+export function useEdition(): string {
+  const { t } = useTranslation();
+  const entry = usePack(useMushaf().id)?.entry;
+  return entry ? t('packs.edition', { name: worded(entry.name) }) : t('common.edition');
+}
 
 /** The profile's mushaf or translation. The default, which is the bundled mushaf or no translation, needs no pack. */
 export function useChoice(kind: PackKind) {

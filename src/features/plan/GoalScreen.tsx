@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
-import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
+import { useAppSelector, useAttempt, useMushaf, useServices } from '../../app/state/hooks';
 import { useProgressQuery, useTodayQuery } from '../../app/state/queries';
 import { passageLength, shortDate, spanName, surahName } from '../../i18n/format';
-import { JUZ_COUNT, juzOf, juzPassage, rangeOf, type Passage } from '../../quran';
+import { JUZ_COUNT, rangeOf, unitsOf, type Parts, type Passage } from '../../quran';
 import { addDays, earliestDate, goalProgress, isLearntAt, type Day, type Goal, type Levels } from '../../revision';
 import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
@@ -29,10 +29,10 @@ function isLearnt(levels: Levels, passage: Passage): boolean {
 }
 
 /** Most people begin with the last juz, and work back. */
-function usualNext(levels: Levels): Passage {
+function usualNext(levels: Levels, { passage }: Parts): Passage {
   let juz = JUZ_COUNT;
-  while (juz > 1 && isLearnt(levels, juzPassage(juz))) juz--;
-  return juzPassage(juz);
+  while (juz > 1 && isLearnt(levels, passage(juz))) juz--;
+  return passage(juz);
 }
 
 export function GoalScreen(props: ScreenProps<'Goal'>) {
@@ -55,13 +55,15 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
   const { library } = useServices();
   const attempt = useAttempt();
   const { goal: saved, planMinutes } = useAppSelector(({ settings }) => settings);
+  const mushaf = useMushaf();
+  const { juz } = unitsOf(mushaf);
   const ongoing = saved && !isLearnt(levels, saved.passage) ? saved : null;
   const [by, setBy] = useState(ongoing?.by ?? null);
   const [chosenOrder, setFromEnd] = useState(ongoing?.fromEnd);
 
-  const passage = route.params?.passage ?? ongoing?.passage ?? usualNext(levels);
+  const passage = route.params?.passage ?? ongoing?.passage ?? usualNext(levels, juz);
   const { start, end } = passage;
-  const goal: Goal = { passage, by, fromEnd: chosenOrder ?? juzOf(start.surah, start.ayah) === JUZ_COUNT };
+  const goal: Goal = { passage, by, fromEnd: chosenOrder ?? juz.holding(start.surah, start.ayah) === JUZ_COUNT };
   const learnt = (index: number) => isLearntAt(levels, index);
   const { ayahsLeft, pace } = goalProgress(goal, day, learnt);
   const save = (next: Goal | null) => attempt(library.updateSettings({ goal: next }).then(() => navigation.goBack()));
@@ -88,7 +90,7 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
       <Body>
         <LinkRow
           icon="book"
-          title={spanName(passage)}
+          title={spanName(passage, mushaf)}
           detail={passageLength(passage)}
           onPress={() => navigation.navigate('Picker', { purpose: 'goal' })}
         />

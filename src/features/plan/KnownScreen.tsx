@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
-import { useAttempt, useServices } from '../../app/state/hooks';
+import { useAttempt, useMushaf, useServices } from '../../app/state/hooks';
 import { useKnownQuery } from '../../app/state/queries';
 import { divisionName, passageLength, surahName } from '../../i18n/format';
-import { JUZ_COUNT, juzPassage, indexOfAyah, passageAyahs, SURAHS, wholeSurah, type Passage } from '../../quran';
+import { indexOfAyah, JUZ_COUNT, oneOf, passageAyahs, SURAHS, unitsOf, wholeSurah, type Passage } from '../../quran';
 import { LEVEL, type Levels } from '../../revision';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -20,8 +20,6 @@ import { NumberTiles, type Checked } from '../common/NumberTiles';
 import { SurahNumber } from '../common/SurahRow';
 import { Unloaded } from '../common/Unloaded';
 import { UnsavedGuard } from '../common/UnsavedGuard';
-
-const LISTS = ['juz', 'surah'] as const;
 
 /** Indexes of ayahs. */
 type Ticks = ReadonlySet<number>;
@@ -72,7 +70,9 @@ function KnownForm({ levels, known }: { levels: Levels; known: number[] }) {
   const { t } = useTranslation();
   const { library } = useServices();
   const attempt = useAttempt();
-  const [list, setList] = useState<(typeof LISTS)[number]>('juz');
+  const mushaf = useMushaf();
+  const lists = [mushaf.style.parts, 'surah'] as const;
+  const [list, setList] = useState<(typeof lists)[number]>(lists[0]);
   const [edited, setEdited] = useState<Ticks>();
   const [saving, setSaving] = useState(false);
   const ticks = edited ?? new Set(known);
@@ -93,15 +93,15 @@ function KnownForm({ levels, known }: { levels: Levels; known: number[] }) {
   return (
     <>
       <View style={[column, styles.top]}>
-        <ListChoice lists={LISTS} value={list} onChange={setList} />
+        <ListChoice lists={lists} value={list} onChange={setList} />
       </View>
-      {list === 'juz' ? (
+      {list !== 'surah' ? (
         <Body>
           <NumberTiles
             count={JUZ_COUNT}
-            labelOf={(juz) => divisionName({ unit: 'juz', first: juz, last: juz })}
-            checked={(juz) => checkedIn(levels, ticks, juzPassage(juz))}
-            onToggle={(juz) => toggle(juzPassage(juz))}
+            labelOf={(juz) => divisionName(oneOf('juz', juz), mushaf)}
+            checked={(juz) => checkedIn(levels, ticks, unitsOf(mushaf).juz.passage(juz))}
+            onToggle={(juz) => toggle(unitsOf(mushaf).juz.passage(juz))}
           />
           <Text variant="detail" colour="muted" style={styles.note}>
             {t('known.how')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../app/state/hooks';
+import { useAppSelector, useMushaf } from '../../app/state/hooks';
 import type { GoalProgress } from '../../revision';
 import { LinkRow } from '../common/LinkRow';
 import { goalName, goalStatus } from './wording';
@@ -8,10 +8,11 @@ import { goalName, goalStatus } from './wording';
 export function GoalRow({ progress }: { progress: GoalProgress | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mushaf = useMushaf();
   const goal = useAppSelector(({ settings }) => settings.goal);
   const words =
     goal && progress
-      ? { title: goalName(goal), detail: goalStatus(progress) }
+      ? { title: goalName(goal, mushaf), detail: goalStatus(progress) }
       : { title: t('goal.start'), detail: t('goal.startDetail') };
   return <LinkRow icon="goal" {...words} onPress={() => navigation.navigate('Goal')} />;
 }

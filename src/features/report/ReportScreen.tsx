@@ -1,9 +1,10 @@
+import { strFromU8 } from 'fflate';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import quranFont from '../../../assets/fonts/uthmanic-hafs-v22.ttf';
 import type { ScreenProps } from '../../app/routes';
-import { useAttempt, useServices } from '../../app/state/hooks';
+import { useAttempt, useServices, useTexts } from '../../app/state/hooks';
 import { useRecitationsBetweenQuery } from '../../app/state/queries';
 import { dateRange } from '../../i18n/format';
 import { addDays } from '../../revision';
@@ -16,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { column, space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
 import { useDay } from '../common/use-day';
+import { useEdition } from '../packs/use-packs';
 import { NameForm } from '../profiles/NameForm';
 import { useProfiles } from '../profiles/use-profiles';
 import { writeHistoryCsv } from './history-csv';
@@ -49,6 +51,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { exchange, household, library, outbox } = useServices();
   const attempt = useAttempt();
   const { profiles, current, shownName } = useProfiles();
+  const { mushaf, font } = useTexts();
+  const edition = useEdition();
   const today = useDay();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const [busy, setBusy] = useState<Way>();
@@ -58,15 +62,18 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const query = useRecitationsBetweenQuery({ from, to });
   const recitations = query.currentData;
   const report = useMemo(
-    () => recitations && wordReport(current.name, from, to, recitations),
-    [current.name, from, to, recitations],
+    () => recitations && wordReport(current.name, from, to, recitations, mushaf, edition),
+    [current.name, from, to, recitations, mushaf, edition],
   );
 
   async function deliver(way: Way, newName?: string) {
     if (newName) await household.rename(current.id, newName);
     const { name } = household.current;
     if (way === 'csv') return outbox.shareCsv((append) => writeHistoryCsv(library, name, append));
-    const page = reportPage({ ...report!, name }, await exchange.fontAsDataUrl(quranFont));
+    const fontUrl = font
+      ? `data:font/ttf;base64,${btoa(strFromU8(font, true))}`
+      : await exchange.fontAsDataUrl(quranFont);
+    const page = reportPage({ ...report!, name }, fontUrl);
     return way === 'share' ? exchange.sharePage(page, `hifz-report-${to}`) : exchange.printPage(page);
   }
 

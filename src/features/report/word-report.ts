@@ -1,8 +1,9 @@
 import { currentLanguage, i18n } from '../../i18n';
 import {
+  ayahNumber,
   dateRange,
+  divisionName,
   shortDate,
-  localDigits,
   longDate,
   number,
   pair,
@@ -11,7 +12,7 @@ import {
   timeOfDay,
 } from '../../i18n/format';
 import { WRITING } from '../../i18n/languages';
-import { indexOfAyah, passageAyahs } from '../../quran';
+import { indexOfAyah, passageAyahs, type Mushaf } from '../../quran';
 import { OUTCOME, type Day } from '../../revision';
 import type { Recitation } from '../../storage';
 import { remarksOn, type Remark } from './remarks';
@@ -24,7 +25,7 @@ function noteOf({ kind, surah, ayah, words, heard, source }: Remark): ReportNote
   return {
     kind: t(kind === 'accepted' ? 'report.overruled' : `marks.${kind}`),
     isMistake: kind === 'wrong' || kind === 'missed' || kind === 'extra' || kind === 'outOfOrder',
-    place: localDigits(`${surah}:${ayah}`),
+    place: `${number(surah)}:${ayahNumber({ surah, ayah })}`,
     words: words.join(' '),
     heard:
       heard === null
@@ -36,18 +37,13 @@ function noteOf({ kind, surah, ayah, words, heard, source }: Remark): ReportNote
   };
 }
 
-function entryOf({
-  id,
-  passage,
-  score,
-  createdAt,
-  mode,
-  mistakes,
-  assistedAyahs,
-  grade,
-  prompts,
-}: Recitation): ReportEntry {
-  const details = [timeOfDay(createdAt), t('result.mode', { mode: t(`modes.${mode}`) })];
+function entryOf(
+  { id, passage, score, createdAt, mode, mistakes, assistedAyahs, grade, prompts }: Recitation,
+  mushaf: Mushaf,
+): ReportEntry {
+  const pages = mushaf.pagesOf(passage);
+  const onPages = divisionName({ unit: 'page', first: pages[0]!, last: pages.at(-1)! }, mushaf);
+  const details = [onPages, timeOfDay(createdAt), t('result.mode', { mode: t(`modes.${mode}`) })];
   if (mistakes > 0) details.push(t('result.mistakes', { count: mistakes }));
   if (assistedAyahs.length > 0) details.push(t('report.assisted'));
   return {
@@ -55,7 +51,7 @@ function entryOf({
     passage: passageName(passage),
     score: percent(score),
     detail: details.reduce((first, second) => pair(first, second)),
-    notes: remarksOn(grade, prompts).map(noteOf),
+    notes: remarksOn(grade, prompts, mushaf).map(noteOf),
   };
 }
 
@@ -86,13 +82,20 @@ function figuresOf(counted: Recitation[], days: number): Report['figures'] {
 }
 
 /** Puts a week's recitations, oldest first, into words. */
-export function wordReport(name: string, from: Day, to: Day, recitations: Recitation[]): Report {
+export function wordReport(
+  name: string,
+  from: Day,
+  to: Day,
+  recitations: Recitation[],
+  mushaf: Mushaf,
+  edition: string,
+): Report {
   const language = currentLanguage();
   const counted = recitations.filter(({ counts }) => counts);
   const days = [...new Set(counted.map(({ day }) => day))].sort();
   const sections: Report['sections'] = days.map((day) => ({
     title: longDate(day),
-    entries: counted.filter((each) => each.day === day).map(entryOf),
+    entries: counted.filter((each) => each.day === day).map((each) => entryOf(each, mushaf)),
   }));
   const entries = recitations.filter(({ counts }) => !counts).map(uncountedEntryOf);
   if (entries.length > 0) sections.push({ title: t('report.uncounted'), detail: t('report.uncountedDetail'), entries });
@@ -104,6 +107,6 @@ export function wordReport(name: string, from: Day, to: Day, recitations: Recita
     dates: dateRange(from, to),
     figures: figuresOf(counted, days.length),
     sections,
-    footer: [t('report.madeBy'), t('common.caution'), t('common.edition')],
+    footer: [t('report.madeBy'), t('common.caution'), edition],
   };
 }

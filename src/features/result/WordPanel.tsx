@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
+import { useAppSelector, useAttempt, useMushaf, useServices } from '../../app/state/hooks';
 import type { JudgedMark } from '../../grading/types';
-import { passageName } from '../../i18n/format';
-import { ayahWords } from '../../quran';
+import { ayahNumber, passageName } from '../../i18n/format';
 import type { Recitation } from '../../storage';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -12,6 +11,7 @@ import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import { Sign } from '../mushaf/MarkSigns';
+import { QuranText } from '../mushaf/QuranText';
 import { Overrules } from './Overrules';
 import { verdictOf, type Entry } from './review';
 import { MARK_LOOKS } from './use-marked-looks';
@@ -27,6 +27,7 @@ interface Props {
 export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, onClose }: Props) {
   const { t } = useTranslation();
   const { library } = useServices();
+  const mushaf = useMushaf();
   const attempt = useAttempt();
   const playing = useAppSelector(({ player }) => player.word);
   const [comparing, setComparing] = useState(false);
@@ -44,10 +45,10 @@ export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, o
     if (source) return t('result.addedFrom', { source: passageName(source) });
     if (verdict === 'outOfOrder' || verdict === 'ending' || verdict === 'vowel' || verdict === 'unsure')
       return t(`result.${verdict}Detail`);
-    if (verdict === 'missed' && group.length > 1) return t('result.wholeAyah', { ayah: mark.ayah });
+    if (verdict === 'missed' && group.length > 1) return t('result.wholeAyah', { ayah: ayahNumber(mark) });
     if (mark.heard && (added || (mark.type === 'wrong' && !mark.overruled)))
       return t('result.heard', { word: mark.heard });
-    return t('mushaf.ayah', { ayah: mark.ayah });
+    return t('mushaf.ayah', { ayah: ayahNumber(mark) });
   }
 
   return (
@@ -65,11 +66,7 @@ export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, o
             {detail()}
           </Text>
         </View>
-        {!added && (
-          <Text variant="quran" style={styles.word}>
-            {ayahWords(mark.surah, mark.ayah)[mark.wordIndex - 1]}
-          </Text>
-        )}
+        {!added && <QuranText style={styles.word}>{mushaf.phrase(mark, mark.wordIndex)}</QuranText>}
         <View style={styles.icons}>
           <IconButton icon="compare" label={t('lookAlikes.title')} onPress={() => setComparing(true)} />
           <IconButton icon="down" colour="muted" label={t('result.closeWord')} onPress={onClose} />
