@@ -123,12 +123,19 @@ describe('Listen', inChromium, () => {
     await button(/^Reciter: /).click();
     await page.getByRole('radio', { name: /^Al-Minshawi/ }).click();
     await text('Al-Minshawi').waitFor();
+    // The word being said has a second wash under its text.
+    await page.evaluate(`window.spoken = new Set();
+      new MutationObserver((changes) => changes.forEach(({ target }) =>
+        target.role === 'button' && target.childElementCount === 3 && spoken.add(target.textContent),
+      )).observe(document.body, { childList: true, subtree: true });`);
     await button('Play').click();
-    const wash = (word: string) =>
-      button(word).evaluate((slot) => getComputedStyle(slot.firstElementChild).backgroundColor);
-    const [third, fourth] = ayahWords(114, 4).slice(2);
-    for (const word of [third, fourth])
-      await app.until(async () => (await wash(word)) !== (await wash('Play from ayah 4')));
+    await text(/^Ayah 5$/).waitFor({ timeout: 90_000 });
+    const lastWords = ayahWords(114, 4).slice(2);
+    const spoken = await page.evaluate<string[]>('[...spoken]');
+    assert.deepEqual(
+      spoken.filter((word) => lastWords.includes(word)),
+      lastWords,
+    );
     assert.ok(asked.includes('/reciters/minshawi/audio/114004.mp3'));
 
     await app.open(app.url);
