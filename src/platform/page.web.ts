@@ -18,9 +18,8 @@ export function claimTab(): Promise<void> {
   });
 }
 
-/** A browser may refuse either request, and the app then still works while it has a connection. */
+/** A browser may refuse, and the app then still works while it has a connection. */
 export function keepAvailableOffline(): void {
-  void navigator.storage.persist().catch(() => false);
   if (!__DEV__ && 'serviceWorker' in navigator) {
     void navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
   }

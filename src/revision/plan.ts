@@ -1,13 +1,4 @@
-import {
-  indexOfAyah,
-  inPassage,
-  passageAt,
-  rangeOf,
-  startOf,
-  type IndexRange,
-  type Mushaf,
-  type Passage,
-} from '../quran';
+import { indexOfAyah, inPassage, passageAt, rangeOf, startOf, type IndexRange, type Mushaf } from '../quran';
 import { isLearnt } from './cards';
 import type { Day } from './days';
 import { duePassages, type DuePassage, type ScheduledAyah } from './due';

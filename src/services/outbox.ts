@@ -2,6 +2,7 @@ import { storageFailure } from '../platform/failure';
 import { localDay } from '../platform/local-time';
 import type { Exchange, FileName, FileStore } from '../platform/types';
 import type { Household, OnProgress } from '../storage';
+import { noteBackup } from './eviction-guard';
 
 /** Files that the user has asked to send somewhere. */
 export class Outbox {
@@ -12,7 +13,7 @@ export class Outbox {
     private readonly now: () => number,
   ) {}
 
-  /** For the start of the app. The share sheet closes while the receiving app may still be reading, so no sooner. */
+  /** At the start, and on erasing. The share sheet closes while the receiving app may still be reading, so no sooner. */
   async empty(): Promise<void> {
     for (const name of await this.files.list('outbox')) await this.files.remove(name);
   }
@@ -21,6 +22,7 @@ export class Outbox {
     const file = this.nameFor(withRecordings ? 'backup-with-recordings' : 'backup', 'tar');
     await this.household.backUp(file, { withRecordings, onProgress });
     await this.exchange.share(file, 'application/x-tar');
+    await noteBackup(this.household, this.now());
   }
 
   /** `write` hands over the text piece by piece, so that a long history is never in memory at once. */

@@ -64,8 +64,11 @@ export function totalSpace(spaces: readonly Omit<SpaceUsed, 'offerCleanUp'>[]): 
   };
 }
 
+const DAY_MS = 86_400_000;
+
 /** Resolves with the number of bytes freed. */
-export async function discardAudioBefore(trx: Db, time: number): Promise<number> {
+export async function discardOldAudio(trx: Db, now: number, olderThanDays: number): Promise<number> {
+  const time = now - olderThanDays * DAY_MS;
   const old = await trx
     .selectFrom('recitation')
     .select(['id', 'audioBytes'])

@@ -10,6 +10,7 @@ export { totalsOf, type HistoryEntry, type SittingTotals, type StoredSitting } f
 export type { Help, StoredTake, TakeOutcome, TakePiece, Takes } from './takes';
 export type { Today } from './today';
 export type { OnProgress } from './backup/archive';
+export type { Identities, UncertainProfile } from './backup/identify';
 export type { Backup } from './backup/read';
 export type { RestoreMode } from './backup/restore';
 export { Household } from './household/household';

@@ -6,8 +6,8 @@ import type { AyahRef, Mushaf } from '../quran';
 import { levelsOf, type Card, type Day, type Levels } from '../revision';
 import {
   audioFileOf,
-  discardAudioBefore,
   discardFiles,
+  discardOldAudio,
   removeDiscardedFiles,
   spaceUsed,
   type SpaceUsed,
@@ -38,8 +38,6 @@ import type { Store, StoreTools } from './store';
 import { Takes } from './takes';
 import { dueForecast, today, type Today } from './today';
 import { weakSpots } from './weak-spots';
-
-const DAY_MS = 86_400_000;
 
 /** What it leaves out stays as it is. Null takes an overrule back. */
 export interface ChoicesChange {
@@ -223,7 +221,7 @@ export class Library {
 
   /** Keeps the results. Resolves with the number of bytes freed. */
   removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
-    return this.change((trx) => discardAudioBefore(trx, this.tools.now() - olderThanDays * DAY_MS));
+    return this.change((trx) => discardOldAudio(trx, this.tools.now(), olderThanDays));
   }
 
   /** Resolves once no re-grade is running. */

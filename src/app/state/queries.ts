@@ -28,10 +28,8 @@ export const queries = createApi({
     const query = <Result>(read: Read<Result>) => queryBy<Result, void>(read);
 
     return {
-      today: query(async ({ library, texts }) => {
-        const [today, { offerCleanUp }] = await Promise.all([library.today(texts.current.mushaf), library.space()]);
-        return { ...today, offerCleanUp };
-      }),
+      today: query(({ library, texts }) => library.today(texts.current.mushaf)),
+      evictionRisk: query(({ evictionGuard }) => evictionGuard.risk()),
       unfinishedTakes: query(({ recorder }) => recorder.unfinished()),
       recitation: queryBy(({ library }, id: string) => library.recitation(id)),
       progress: query(async ({ library }) => {
@@ -82,6 +80,7 @@ export const refreshQueries = () => queries.util.invalidateTags(['library']);
 export const {
   useAyahHistoryQuery,
   useBookmarksQuery,
+  useEvictionRiskQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
   useManifestReadQuery,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameProblem } from '../../storage';
-import type { UncertainProfile } from '../../storage/backup/identify';
+import { nameProblem, type UncertainProfile } from '../../storage';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { NameForm } from '../profiles/NameForm';

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTotalsQuery } from '../../app/state/queries';
+import { useEvictionRiskQuery, useTotalsQuery } from '../../app/state/queries';
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
+import { EvictionNotice } from '../backup/EvictionNotice';
 
 /** About the device's storage, whichever profile fills it. */
 export function StorageNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offerCleanUp = useTotalsQuery().data?.offerCleanUp;
-  if (!offerCleanUp) return null;
+  const { data: risk, refetch } = useEvictionRiskQuery();
+  if (!offerCleanUp && !risk) return null;
   return (
     <View style={styles.notices}>
+      {risk && <EvictionNotice risk={risk} onChange={() => void refetch()} />}
       {offerCleanUp && (
         <Notice
           message={t('home.cleanUp')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt, useServices, useToast } from '../../app/state/hooks';
 import { useSpaceQuery, useTotalsQuery } from '../../app/state/queries';
 import { fileSize } from '../../i18n/format';
+import { eraseAll } from '../../services/erase';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { NextRow, Row, SectionTitle } from '../../ui/Row';
@@ -61,7 +62,7 @@ function RemoveAudio({ onClose }: { onClose: () => void }) {
 
 export function DataSettings() {
   const { t } = useTranslation();
-  const { household } = useServices();
+  const services = useServices();
   const { profiles } = useProfiles();
   const show = useToast();
   const { data: used } = useTotalsQuery();
@@ -102,7 +103,7 @@ export function DataSettings() {
           title={t('settings.eraseTitle')}
           message={t('settings.eraseMessage')}
           confirmLabel={t('settings.eraseConfirm')}
-          onConfirm={() => household.eraseAll().then(() => show(t('settings.erased')))}
+          onConfirm={() => eraseAll(services).then(() => show(t('settings.erased')))}
           onClose={close}
         />
       )}

@@ -4,7 +4,7 @@ import { Failure, storageFailure } from '../../platform/failure';
 import type { FileName, Platform, ReadableFile } from '../../platform/types';
 import { readState, writeState } from '../app-state';
 import {
-  discardAudioBefore,
+  discardOldAudio,
   ownedRecordings,
   removeDiscardedFiles,
   spaceUsed,
@@ -143,9 +143,7 @@ export class Household {
   removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
     const { files, now } = this.tools;
     async function removeFrom(db: Db) {
-      const freed = await db
-        .transaction()
-        .execute((trx) => discardAudioBefore(trx, now() - olderThanDays * 86_400_000));
+      const freed = await db.transaction().execute((trx) => discardOldAudio(trx, now(), olderThanDays));
       await removeDiscardedFiles(db, files);
       return freed;
     }
@@ -235,8 +233,11 @@ export class Household {
   private async adopt(lineup: Lineup, keptSettings: readonly string[] = PHONE_SETTINGS): Promise<void> {
     let { settings } = this.library;
     await this.databases.moveTo(currentOf(lineup).database, async (db) => {
-      if (db !== this.databases.current) await db.deleteFrom('setting').where('name', 'in', keptSettings).execute();
-      if (db !== this.databases.current) await copySettings(this.databases.current, db, keptSettings);
+      if (db !== this.databases.current) {
+        // A default has no row to copy.
+        await db.deleteFrom('setting').where('name', 'in', keptSettings).execute();
+        await copySettings(this.databases.current, db, keptSettings);
+      }
       settings = await readSettings(db);
       await this.register.setLineup(lineup);
     });
