@@ -34,7 +34,7 @@ async function buildIfStale(name, sources, build) {
 }
 
 /** What `hifz` runs in processes of their own. See src/node/program.ts. */
-const CHILD_PROGRAMS = ['src/node/audio/decoder-process.ts'];
+const CHILD_PROGRAMS = ['src/node/audio/decoder-process.ts', 'src/cli/check-worker.ts', 'src/server/ayah-worker.ts'];
 
 /** Returns the path of the `hifz` executable. */
 export async function buildCli() {

@@ -18,6 +18,11 @@ function parsePort(text: string): number {
   return Number(text);
 }
 
+function parseCount(text: string): number {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('It must be a whole number, 1 or more.');
+  return Number(text);
+}
+
 function parseUpstream(text: string): string {
   const url = URL.canParse(text) ? new URL(text) : undefined;
   if (url?.protocol !== 'https:' && url?.protocol !== 'http:')
@@ -67,8 +72,9 @@ program.configureOutput({ outputError: (text) => printError(messageOf(text).repl
 // Each command's code is loaded when it runs, to keep start-up short.
 program
   .command('check')
-  .description('grade a recording')
-  .argument('[file]', 'a recording in any common format, up to 3 hours')
+  .description('grade recordings')
+  .usage('[options] [paths...] [passage]')
+  .argument('[paths]', 'recordings of up to 3 hours in any common format, or folders of them')
   .argument('[passage...]', '112:1-4, 2:255, 112-114, page 50 or juz 30. Without one, the place is found.')
   .option('--batch <list>', 'grade each line of a JSON Lines file: {"id", "audio", "passage"}')
   .option('--mode <mode>', MODES.join(', '), parseMode, 'medium')
@@ -78,7 +84,10 @@ program
   .addOption(packUpstream)
   .option('--cache <folder>', 'where packs are kept, or a folder that hifz media filled (default: ~/.cache/hifz)')
   .option('--json', 'print one line of JSON for each recording')
-  .action(async (file, passage, options) => (await import('./check')).check(file, passage.join(' '), options));
+  .addOption(new Option('--csv', 'print a table with one row for each recording').conflicts('json'))
+  .option('--html <file>', 'also write the marked pages as one report')
+  .option('--jobs <count>', 'how many recordings are graded at once (default: one for each core)', parseCount)
+  .action(async (_paths, _passage, options, { args }: Command) => (await import('./check')).check(args, options));
 
 program
   .command('serve')

@@ -1,7 +1,7 @@
 import { grade, OpenTake, type Graded, type Mode } from '../grading';
 import { readMono } from '../node/audio';
 import { feed, listenTo } from '../node/listen';
-import { parsePassage, type AyahRef, type Mushaf, type Passage } from '../quran';
+import type { AyahRef, Passage } from '../quran';
 import type { Recogniser } from '../recognition';
 
 const UNCLEAR = "We couldn't hear you clearly. Try a quiet room.";
@@ -15,8 +15,6 @@ export interface Checked extends Graded {
 export type Outcome = Checked | { status: 'unclear' | 'error'; message: string; passage?: Passage };
 
 interface Checker {
-  /** Whose pages and lines a typed passage means. Left out, the bundled one's. */
-  mushaf?: Mushaf;
   mode: Mode;
   getRecogniser(): Promise<Recogniser>;
   onProgress(fraction: number): void;
@@ -38,8 +36,6 @@ async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: 
   return result?.status === 'graded' ? { ...result, alsoFits } : { status: 'unclear', message: NO_PLACE };
 }
 
-/** With no passage typed, the place is found from the first words. */
-export const checkFile = (file: string, typedPassage: string, checker: Checker): Promise<Outcome> =>
-  typedPassage.trim()
-    ? checkPassage(file, parsePassage(typedPassage, Infinity, checker.mushaf), checker)
-    : checkAnywhere(file, checker);
+/** With no passage, the place is found from the first words. */
+export const checkFile = (file: string, passage: Passage | undefined, checker: Checker): Promise<Outcome> =>
+  passage ? checkPassage(file, passage, checker) : checkAnywhere(file, checker);

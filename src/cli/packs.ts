@@ -31,9 +31,9 @@ export async function fillPacks(folder: string, { packUpstream }: PackOptions): 
 }
 
 /** Built into the cache the first time that it is asked for. */
-export async function mushafNamed(typed: string, options: PackOptions): Promise<Mushaf> {
+export async function mushafNamed(typed: string, options: PackOptions): Promise<{ mushaf: Mushaf; font?: Uint8Array }> {
   const id = typed.trim().toLowerCase();
-  if (id === MADINAH.id) return MADINAH;
+  if (id === MADINAH.id) return { mushaf: MADINAH };
   const recipes = CATALOGUE.filter(({ kind }) => kind === 'mushaf');
   const recipe = recipes.find((each) => each.id === id);
   if (!recipe) {
@@ -44,5 +44,6 @@ export async function mushafNamed(typed: string, options: PackOptions): Promise<
   const { packs, faults } = await folder.fill([recipe]);
   const entry = packs.find((each) => each.id === id);
   if (!entry) throw new InputError(faults[0]?.message);
-  return readMushafPack(await readFile(folder.fileOf(entry))).basmalaCounted;
+  const { basmalaCounted, font } = readMushafPack(await readFile(folder.fileOf(entry)));
+  return { mushaf: basmalaCounted, font: font?.bytes };
 }

@@ -8,15 +8,20 @@ export const messageOf = (error: unknown): string =>
 
 export const codeOf = (error: unknown): unknown => (error instanceof Error && 'code' in error ? error.code : undefined);
 
-/** For `.catch` on a file operation. `what` names the file, as the subject of a sentence. */
+/** `what` names the file, as the subject of a sentence. */
+export function whyUnreadable(what: string, error: unknown): string {
+  const cause = {
+    ENOENT: 'does not exist',
+    ENOTDIR: 'does not exist',
+    EISDIR: 'is a folder, not a file',
+    EACCES: 'cannot be read: permission denied',
+  }[String(codeOf(error))];
+  return `${what} ${cause ?? `cannot be read: ${messageOf(error)}`}.`;
+}
+
+/** For `.catch` on a file operation. */
 export function unreadable(what: string): (error: unknown) => never {
   return (error) => {
-    const cause = {
-      ENOENT: 'does not exist',
-      ENOTDIR: 'does not exist',
-      EISDIR: 'is a folder, not a file',
-      EACCES: 'cannot be read: permission denied',
-    }[String(codeOf(error))];
-    throw new InputError(`${what} ${cause ?? `cannot be read: ${messageOf(error)}`}.`);
+    throw new InputError(whyUnreadable(what, error));
   };
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { grade } from '../grading';
 import type { WordTimes } from '../media/word-times';
 import { readMono } from '../node/audio';
+import { startDecoder } from '../node/audio/decoder';
 import { InputError } from '../node/errors';
 import { listenTo } from '../node/listen';
 import { loadWordsModel } from '../node/model';
@@ -26,6 +27,12 @@ async function recogniserIn(modelsFolder: string): Promise<Recogniser> {
   return recogniser;
 }
 
+/** Loads the decoder and the model side by side, ahead of the first task. */
+export async function load(modelsFolder: string): Promise<void> {
+  startDecoder();
+  await recogniserIn(modelsFolder);
+}
+
 export interface AlignRequest {
   file: string;
   ayah: AyahRef;
@@ -45,7 +52,7 @@ async function align({ file, ayah, isWhole, modelsFolder }: AlignRequest): Promi
   const passage = passageIn(ayah.surah, ayah.ayah);
   const evidence = await listenTo([{ ...recording, progress: 1 }], passage, () => recogniserIn(modelsFolder));
   const result = grade(evidence, 'easy');
-  return result.status === 'graded' && !lacksText(result)
+  return result.status === 'graded' && !lacksText(result, recording)
     ? { times: wordTimes(recording, result.marks) }
     : { fault: `lacks much of the text of ${ayah.surah}:${ayah.ayah}`, isAudio: true };
 }

@@ -1,9 +1,14 @@
 import type { Graded, Mark } from '../grading';
 import { everydayWords } from '../quran';
+import type { Recording } from './word-clips';
 
 /** Of the ayah's letters. */
 const MAX_SHARE_LACKING = 0.2;
 const MAX_WORDS_MISSED = 3;
+/** Twice the pace of a juz in half an hour. No reference reciter ends an ayah as fast. */
+const MIN_MS_A_LETTER = 80;
+/** About three steps of 16-bit audio. */
+const DIGITAL_SILENCE = 1e-4;
 
 const lettersOf = ({ surah, ayah, wordIndex }: Mark) => everydayWords(surah, ayah)[wordIndex - 1]?.length ?? 0;
 
@@ -13,10 +18,20 @@ const lettersLacking = (mark: Mark) =>
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+/** The grader forgives a take that is stopped within its last word. A reference must hold that word too. */
+function endsWithin(word: Mark, { samples, sampleRate }: Recording): boolean {
+  const soundEndMs = (1000 * samples.findLastIndex((sample) => Math.abs(sample) > DIGITAL_SILENCE)) / sampleRate;
+  return soundEndMs - (word.segStartMs ?? 0) < MIN_MS_A_LETTER * lettersOf(word);
+}
+
 /** Whether a reference recording lacks more of its ayah than the grader's own errors could explain. */
-export function lacksText({ marks, otherPassage }: Graded): boolean {
+export function lacksText({ marks, otherPassage }: Graded, recording: Recording): boolean {
   const words = marks.filter((mark) => mark.type !== 'extra');
+  const [first, last] = [words[0]!, words.at(-1)!];
   return (
+    first.type === 'missed' ||
+    last.type === 'missed' ||
+    endsWithin(last, recording) ||
     // An ayah of one word counts as another passage as soon as that word is misheard.
     (otherPassage && words.length > 1) ||
     words.filter((mark) => mark.type === 'missed').length > MAX_WORDS_MISSED ||

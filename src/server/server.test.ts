@@ -10,6 +10,7 @@ import fc from 'fast-check';
 import { buildCli } from '../../scripts/setup/build.mjs';
 import {
   ayahAudio,
+  cut,
   durationMs,
   fixture,
   needs,
@@ -121,6 +122,14 @@ describe('the media server', needs('fixtures', 'ffmpeg'), () => {
       assert.match(faults[0], /112001\.mp3 (lacks much of the text of 112:1|is not a whole audio file)/);
     });
   }
+
+  test('a long ayah is refused for lacking only its last word', async (t) => {
+    const lastWordMs = sampleTimings()['1:7'].at(-1)[0];
+    const bytes = readFileSync(writeAudio(cut(ayahAudio(1, 7), 0, lastWordMs + 200), 'cut.mp3'));
+    const { ask, upstream } = await start(t);
+    upstream.handler = (_, response) => response.end(bytes);
+    assert.equal((await ask('/audio/001007.mp3')).status, 502);
+  });
 
   const FAULTS: Record<string, RequestListener> = {
     'answers 404': (_, response) => response.writeHead(404).end('Not found'),
