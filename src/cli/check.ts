@@ -1,10 +1,11 @@
 import type { Mode } from '../grading';
-import { formatPassage, MADINAH } from '../quran';
+import { MADINAH } from '../quran';
 import type { Job } from './batch';
 import { jobsFor } from './jobs';
+import { toJson } from './json-report';
 import type { Outcome } from './outcome';
 import type { PackOptions } from './packs';
-import { report } from './report';
+import { reportAll } from './report';
 import type { GradingOptions } from './run-job';
 import { runJobs } from './run-jobs';
 import { printable, printError, progressBar } from './terminal';
@@ -20,19 +21,13 @@ export interface CheckOptions extends GradingOptions, PackOptions {
 
 type Print = (job: Job, outcome: Outcome) => void;
 
-function toJson(id: Job['id'], outcome: Outcome, mode: Mode) {
-  if (outcome.status === 'error') return { id, ...outcome };
-  const { status, passage, ...rest } = outcome;
-  return { id, status, passage: passage && formatPassage(passage), mode, ...rest };
-}
-
 function textPrinter(mode: Mode, isSingle: boolean): Print {
   const colour = process.stdout.hasColors?.() ?? false;
   let gap = '';
   return ({ id }, outcome) => {
     const label = isSingle ? '' : `${printable(`${id}`)}: `;
     if (outcome.status === 'error') printError(label + outcome.message);
-    else console.log(gap + label + (outcome.status === 'graded' ? report(outcome, mode, colour) : outcome.message));
+    else console.log(gap + label + (outcome.status === 'graded' ? reportAll(outcome, mode, colour) : outcome.message));
     gap = '\n';
   };
 }

@@ -60,7 +60,7 @@ test('no id, path or message makes a formula or a second row', () => {
     fc.property(text, text, text, (id, audio, message) => {
       const csv = csvRow({ id, audio, passage: '' }, { status: 'error', message }, true);
       const [row, ...others] = Papa.parse<string[]>(csv, { delimiter: ',', skipEmptyLines: true }).data;
-      assert.deepEqual([row.length, others, row.filter((cell) => /^[=+\-@\t\r＝]/.test(cell))], [10, [], []]);
+      assert.deepEqual([row.length, others, row.filter((cell) => /^[=+\-@\t\r＝]/.test(cell))], [11, [], []]);
     }),
     { seed: 1 },
   );
@@ -106,7 +106,7 @@ describe('hifz check on a folder', needs('fixtures', 'ffmpeg'), () => {
     assert.deepEqual([run.status, run.stderr], [1, '']);
     const rows = Papa.parse<string[]>(run.stdout, { skipEmptyLines: true }).data;
     assert.deepEqual(
-      rows.map((row) => row.slice(0, -1)),
+      rows.map((row) => row.slice(0, -2)),
       [
         ['path', 'status', 'passage', 'score', 'wrong', 'missed', 'extra', 'mistakes'],
         [`'${MARKUP_NAME}`, 'graded', 'Al-Kawthar 108:1-3', '100', '0', '0', '0', ''],

@@ -5,8 +5,8 @@ import { InputError, messageOf } from '../node/errors';
 import type { Mushaf } from '../quran';
 import { palettes } from '../ui/theme';
 import { markedPages } from './html-page';
-import { listMistakes, passageName, remark, type Mistake } from './summary';
-import type { Outcome } from './outcome';
+import { listMistakes, listNotes, passageNames, remark, type Finding } from './summary';
+import type { Checked, Outcome } from './outcome';
 
 /** This file and the built command both lie two folders below the package's root. */
 const BUNDLED_FONT = new URL('../../assets/fonts/uthmanic-hafs-v22.ttf', import.meta.url);
@@ -63,20 +63,22 @@ const opening = (mode: Mode, style: string) => markup`<!doctype html>
 const CLOSING = '<footer>The checker can be wrong, and does not replace a teacher.</footer>\n</body>\n</html>\n';
 
 /** The text's own words are left to the page, which has the Quran's font. */
-function mistakeItem({ type, label, words, heard }: Mistake): Html {
-  const said = type === 'extra' ? words : heard;
-  return markup`<li>${label}${said && markup`, heard <bdi lang="ar">${said}</bdi>`}</li>`;
+const listItem = ({ kind, place, heard }: Finding) =>
+  markup`<li>${kind} ${place}${heard && markup`, heard <bdi lang="ar">${heard}</bdi>`}</li>`;
+
+function markedPassage(part: Checked, mushaf: Mushaf): Html {
+  const findings = part.otherPassage ? [] : [...listMistakes(part), ...listNotes(part)];
+  return markup`${findings.length > 0 ? markup`<ul>${findings.map(listItem)}</ul>` : null}
+<div class="pages">${markedPages(mushaf, mushaf.pagesOf(part.passage), part.marks)}</div>`;
 }
 
 function article(name: string, outcome: Outcome, mushaf: Mushaf): Html {
   const graded = outcome.status === 'graded' ? outcome : null;
-  const mistakes = graded && !graded.otherPassage ? listMistakes(graded) : [];
   return markup`<article>
-<header><div><h2><bdi>${name}</bdi></h2><p>${outcome.passage ? passageName(outcome.passage) : null}</p></div>
+<header><div><h2><bdi>${name}</bdi></h2><p>${passageNames(outcome)}</p></div>
 ${graded && markup`<p class="score">${`${graded.score}%`}</p>`}</header>
 <p>${remark(outcome)}</p>
-${mistakes.length > 0 ? markup`<ul>${mistakes.map(mistakeItem)}</ul>` : null}
-${graded && markup`<div class="pages">${markedPages(mushaf, mushaf.pagesOf(graded.passage), graded.marks)}</div>`}
+${graded && graded.parts.map((part) => markedPassage(part, mushaf))}
 </article>
 `;
 }

@@ -3,6 +3,7 @@ import { readMono } from '../node/audio';
 import { feed, listenTo } from '../node/listen';
 import type { AyahRef, Passage } from '../quran';
 import type { Recogniser } from '../recognition';
+import { combine } from './combine';
 
 const UNCLEAR = "We couldn't hear you clearly. Try a quiet room.";
 const NO_PLACE = "We couldn't tell where in the Quran this is. Name the passage, or recite a little more.";
@@ -12,7 +13,10 @@ export interface Checked extends Graded {
   alsoFits?: AyahRef[];
 }
 
-export type Outcome = Checked | { status: 'unclear' | 'error'; message: string; passage?: Passage };
+/** The totals of a recording, and each passage in it. With a passage named, that is the only part. */
+export type CheckedRecording = Checked & { parts: Checked[] };
+
+export type Outcome = CheckedRecording | { status: 'unclear' | 'error'; message: string; passage?: Passage };
 
 interface Checker {
   mode: Mode;
@@ -22,18 +26,23 @@ interface Checker {
 
 async function checkPassage(file: string, passage: Passage, { mode, getRecogniser, onProgress }: Checker) {
   const result = grade(await listenTo(readMono(file), passage, getRecogniser, onProgress), mode);
-  return result.status === 'graded' ? result : { ...result, passage, message: UNCLEAR };
+  return result.status === 'graded' ? { ...result, parts: [result] } : { ...result, passage, message: UNCLEAR };
 }
 
 async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: Checker): Promise<Outcome> {
-  const take = await feed(readMono(file), async () => new OpenTake(await getRecogniser()), onProgress);
+  const options = { mode, maxAyahs: Infinity };
+  const take = await feed(readMono(file), async () => new OpenTake(await getRecogniser(), options), onProgress);
   let alsoFits: AyahRef[] = [];
-  const [evidence] = await take.finish(async ([likeliest, ...others]) => {
+  const found = await take.finish(async ([likeliest, ...others]) => {
     alsoFits = others;
     return likeliest!;
   });
-  const result = evidence && grade(evidence, mode);
-  return result?.status === 'graded' ? { ...result, alsoFits } : { status: 'unclear', message: NO_PLACE };
+  const [first, ...later] = found
+    .map((evidence) => grade(evidence, mode))
+    .filter((result) => result.status === 'graded');
+  if (!first) return { status: 'unclear', message: NO_PLACE };
+  const parts: [Checked, ...Checked[]] = [{ ...first, alsoFits }, ...later];
+  return { ...combine(parts), parts };
 }
 
 /** With no passage, the place is found from the first words. */

@@ -1,18 +1,18 @@
 import { styleText } from 'node:util';
 import type { JudgedMark, Mode } from '../grading';
+import { ayahWords, differenceBetween, formatPassage, getSurah, passageAyahs, surahsOf, type AyahRef } from '../quran';
+import type { Checked, CheckedRecording } from './outcome';
 import {
-  ayahWords,
-  countAyahs,
-  differenceBetween,
-  formatPassage,
-  getSurah,
-  MAX_PASSAGE_AYAHS,
-  passageAyahs,
-  sameAyah,
-  surahsOf,
-  type AyahRef,
-} from '../quran';
-import type { Checked } from './outcome';
+  capitalised,
+  doubtsAbout,
+  kindOf,
+  listMistakes,
+  listNotes,
+  MISTAKE_TYPES,
+  NOTE_KINDS,
+  numbered,
+  type Finding,
+} from './summary';
 
 // Brackets as well as colours, since many terminals and all files have none.
 const STYLES = {
@@ -20,12 +20,10 @@ const STYLES = {
   missed: { open: '(', close: ')', colour: ['gray', 'strikethrough'] },
   extra: { open: '{', close: '}', colour: ['red', 'inverse'] },
   ending: { open: '_', close: '_', colour: ['yellow', 'underline'] },
+  vowel: { open: '~', close: '~', colour: ['yellow', 'underline'] },
+  unsure: { open: '?', close: '?', colour: ['yellow'] },
   differs: { open: '*', close: '*', colour: ['bold'] },
 } as const;
-
-const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
-const numbered = ({ surah, ayah }: AyahRef) => `${surah}:${ayah}`;
-const kindOf = ({ type, endingWrong }: JudgedMark) => (endingWrong ? 'ending' : type);
 
 function textOf({ type, heard, surah, ayah, wordIndex }: JudgedMark): string {
   return (type === 'extra' ? heard : ayahWords(surah, ayah)[wordIndex - 1]) ?? '';
@@ -38,11 +36,9 @@ function marked(kind: keyof typeof STYLES | 'ok', text: string, colour: boolean)
   return colour ? styleText([...style.colour], bracketed) : bracketed;
 }
 
-function describe(mark: JudgedMark): string {
-  const { type, wordIndex, heard } = mark;
-  const place = type !== 'extra' ? `word ${wordIndex}` : wordIndex > 0 ? `after word ${wordIndex}` : 'at the start';
-  const kind = capitalised(kindOf(mark) === 'ok' ? 'corrected' : kindOf(mark)).padEnd(10);
-  return `${kind}${numbered(mark)} ${place}: ${textOf(mark)}${type === 'wrong' && heard ? `  heard: ${heard}` : ''}`;
+function describe({ mark, kind, place, isOneWord, heard }: Finding): string {
+  const words = isOneWord ? textOf(mark) + (heard ? `  heard: ${heard}` : '') : heard;
+  return `${kind.padEnd(9)} ${place}${words ? `: ${words}` : ''}`;
 }
 
 function describeDrift(from: AyahRef, into: AyahRef, colour: boolean): string {
@@ -52,25 +48,17 @@ function describeDrift(from: AyahRef, into: AyahRef, colour: boolean): string {
   return `In ${numbered(from)}, the wording is that of ${name}:\n     ${words.join(' ')}`;
 }
 
-function notes({ passage, otherPassage, stoppedEarly, drifts, alsoFits }: Checked, colour: boolean): string[] {
-  if (otherPassage) return ['This does not sound like that passage. Check the surah and the ayahs.'];
-  return [
-    ...drifts.map(({ from, into }) => describeDrift(from, into, colour)),
-    stoppedEarly && 'The recording ends before the passage does.',
-    alsoFits?.length && `It could also begin at ${alsoFits.map(numbered).join(', ')}. If so, name the passage.`,
-    alsoFits && countAyahs(passage) === MAX_PASSAGE_AYAHS && `Only the first ${MAX_PASSAGE_AYAHS} ayahs are graded.`,
-  ].filter((note) => typeof note === 'string');
-}
-
-function summary({ marks, score, clarityLevel }: Checked, mode: Mode, colour: boolean): string {
+function summary(checked: Checked, mode: Mode, colour: boolean): string {
+  const { score, clarityLevel } = checked;
+  const findings = [...listMistakes(checked), ...listNotes(checked)];
   const counted = (kind: keyof typeof STYLES) => {
-    const count = marks.filter((mark) => kindOf(mark) === kind).length;
+    const count = findings.filter(({ mark }) => kindOf(mark) === kind).length;
     return count > 0 ? [`${count} ${marked(kind, kind, colour)}`] : [];
   };
-  const mistakes = (['wrong', 'missed', 'extra'] as const).flatMap(counted).join(', ') || 'no mistakes';
+  const notScored = NOTE_KINDS.flatMap(counted).join(', ');
   return [
-    `Score ${score}%: ${mistakes}.`,
-    ...counted('ending').map((endings) => `Not scored: ${endings}.`),
+    `Score ${score}%: ${MISTAKE_TYPES.flatMap(counted).join(', ') || 'no mistakes'}.`,
+    ...(notScored ? [`Not scored: ${notScored}.`] : []),
     `Clarity: ${capitalised(clarityLevel)}. Mode: ${capitalised(mode)}.`,
   ].join(' ');
 }
@@ -79,20 +67,27 @@ function summary({ marks, score, clarityLevel }: Checked, mode: Mode, colour: bo
 export function report(checked: Checked, mode: Mode, colour: boolean): string {
   const { passage, marks } = checked;
   const names = surahsOf(passage).map((surah) => getSurah(surah).nameTranslit);
+  const wordsByAyah = new Map(passageAyahs(passage).map((ayah): [string, string[]] => [numbered(ayah), []]));
+  for (const mark of marks) wordsByAyah.get(numbered(mark))?.push(marked(kindOf(mark), textOf(mark), colour));
   const ayahs = passageAyahs(passage).map((ayah) => {
-    const words = marks
-      .filter((mark) => sameAyah(mark, ayah))
-      .map((mark) => marked(kindOf(mark), textOf(mark), colour));
+    const words = wordsByAyah.get(numbered(ayah))!;
     return `${names.length > 1 ? numbered(ayah).padStart(7) : `${ayah.ayah}`.padStart(3)}  ${words.join(' ')}`;
   });
+  const drifts = checked.drifts.map(({ from, into }) => describeDrift(from, into, colour));
   return [
     [`${names.join(', ')} ${formatPassage(passage)}`],
     ayahs,
-    checked.otherPassage ? [] : marks.filter((mark) => kindOf(mark) !== 'ok' || mark.corrected).map(describe),
-    notes(checked, colour),
+    checked.otherPassage ? [] : [...listMistakes(checked), ...listNotes(checked)].map(describe),
+    [...(checked.otherPassage ? [] : drifts), ...doubtsAbout(checked)],
     [summary(checked, mode, colour)],
   ]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))
     .join('\n\n');
+}
+
+/** A report of each passage in the recording, and their total if there are several. */
+export function reportAll({ parts, score }: CheckedRecording, mode: Mode, colour: boolean): string {
+  const total = parts.length > 1 ? [`All ${parts.length} passages: ${score}%.`] : [];
+  return [...parts.map((part) => report(part, mode, colour)), ...total].join('\n\n');
 }
