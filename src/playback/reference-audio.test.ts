@@ -12,12 +12,12 @@ const ayahs = (typed: string) => passageAyahs(parsePassage(typed));
 const [FIRST, SECOND] = ayahs('112');
 
 async function setUp(t: TestContext, padding = 0) {
-  const host = { asked: [] as string[], words: sampleTimings()['112:1'] };
+  const host = { asked: [] as string[], status: 200, words: sampleTimings()['112:1'] };
   const audio = readFileSync(sampleFile(112, 1));
   const server = await listen(({ url }, response) => {
     host.asked.push(url);
     const times = JSON.stringify({ durationMs: 2960, words: host.words });
-    response.end(url.endsWith('.json') ? times : Buffer.concat([audio, Buffer.alloc(padding)]));
+    response.writeHead(host.status).end(url.endsWith('.json') ? times : Buffer.concat([audio, Buffer.alloc(padding)]));
   });
   t.after(server.close);
   const clip = (startMs: number, endMs: number) => ({ mp3: mp3Clip(audio, startMs, endMs) });
@@ -70,6 +70,13 @@ describe('reference audio', needs('fixtures'), () => {
     assert.equal(host.asked.length, 2 * 4);
     await reference.fetchAhead(surah.slice(1));
     assert.deepEqual([host.asked.length, await reference.span(surah[0], 1, 1)], [2 * 5, null]);
+  });
+
+  test('fetching ahead gives up on a server that fails', async (t) => {
+    const { reference, host } = await setUp(t);
+    host.status = 502;
+    await reference.fetchAhead(ayahs('67'));
+    assert.equal(host.asked.length, 2 * 3);
   });
 
   test('a word that was not placed lies between its neighbours, but is not guessed beyond them', async (t) => {

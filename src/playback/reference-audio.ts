@@ -3,7 +3,7 @@ import type { ReciterId } from '../media/reciters';
 import type { WordTimes } from '../media/word-times';
 import type { Device, Sound } from '../platform/types';
 import { ayahWords, indexOfAyah, type AyahRef } from '../quran';
-import { isMissing, type AudioServer } from './audio-server';
+import { isMissing, MISSING_IN_A_ROW, type AudioServer } from './audio-server';
 import type { KeptAudio } from './kept-audio';
 import { mp3Clip } from './mp3-clip';
 
@@ -93,10 +93,13 @@ export class ReferenceAudio {
     const reciter = this.tools.reciter();
     const wanted = new Set(ayahs.map((ayah) => keyOf(ayah, reciter)));
     for (const key of this.fetched.keys()) if (!wanted.has(key)) this.fetched.delete(key);
-    let bytes = 0;
+    let [bytes, failedInARow] = [0, 0];
     for (const ayah of ayahs) {
-      if (run !== this.aheadRun || bytes >= AHEAD_BYTES) return;
-      if (!this.tools.kept.fileOf(ayah, reciter)) bytes += (await this.fetch(ayah, reciter))?.audio.length ?? 0;
+      if (run !== this.aheadRun || bytes >= AHEAD_BYTES || failedInARow === MISSING_IN_A_ROW) return;
+      if (this.tools.kept.fileOf(ayah, reciter)) continue;
+      const fetched = await this.fetch(ayah, reciter);
+      bytes += fetched?.audio.length ?? 0;
+      failedInARow = fetched ? 0 : failedInARow + 1;
     }
   }
 
