@@ -147,7 +147,7 @@ export const packs = translated({
         mushaf: 'Madinah, 1421 H',
         translation: 'Tidak ada',
       },
-      edition: 'Riwayatnya Hafs. Mushafnya: {{name}}.',
+      edition: 'Bacaannya riwayat Hafs. Mushafnya: {{name}}.',
       bundled: '604 halaman · Bawaan aplikasi',
       installed: 'Sudah diunduh',
       absent: 'Belum diunduh',
