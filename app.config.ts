@@ -96,11 +96,13 @@ const config: ExpoConfig = {
   plugins: [
     // First, because Expo applies changes in reverse, and this one undoes some of the others'.
     './plugins/with-privacy.ts',
+    './plugins/with-background-microphone.ts',
     [
       'expo-audio',
       {
         microphonePermission: common.en.microphonePermission,
         enableBackgroundPlayback: true,
+        // This is for its file recorder, and does nothing for the stream.
         enableBackgroundRecording: false,
       },
     ],

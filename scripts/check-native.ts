@@ -14,7 +14,8 @@ const PERMISSIONS = {
   ACCESS_WIFI_STATE: 'the same library',
   FOREGROUND_SERVICE: 'playback with the screen off',
   FOREGROUND_SERVICE_MEDIA_PLAYBACK: 'playback with the screen off',
-  WAKE_LOCK: 'playback with the screen off',
+  FOREGROUND_SERVICE_MICROPHONE: 'reciting with the screen off',
+  WAKE_LOCK: 'playback and reciting with the screen off',
   POST_NOTIFICATIONS: 'reminders',
   RECEIVE_BOOT_COMPLETED: 'reminders after a restart',
   VIBRATE: 'haptics',
@@ -24,6 +25,7 @@ const NATIVE_LIBRARIES = [
     (name) => `expo-${name}`,
   ),
   'onnxruntime-react-native',
+  'react-native-background-actions',
   'react-native-blob-util',
 ];
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -119,6 +121,10 @@ void describe('libraries', () => {
     assert.match(gradle, /ANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON/);
   });
 
+  void test('the iOS microphone leaves the app able to speak, through the loudspeaker', () => {
+    assert.match(installed('expo-audio/ios/AudioStream.swift'), /setCategory\(\.playAndRecord.*\.defaultToSpeaker/);
+  });
+
   void test('the iOS player does not block on a sound that is still loading', () => {
     assert.match(installed('expo-audio/ios/AudioPlayer.swift'), /\.readyToPlay, isLive, let currentDate/);
   });
@@ -154,6 +160,15 @@ void describe('Android', () => {
     assert.doesNotMatch(manifest(), /usesCleartextTraffic="true"/);
   });
 
+  void test('can listen with the screen off', () => {
+    assert.match(manifest(), /bgactions\.RNBackgroundActionsTask"[^>]*foregroundServiceType="microphone"/);
+    assert.match(
+      installed('react-native-background-actions/android/src/main/AndroidManifest.xml'),
+      /"\.RNBackgroundActionsTask"/,
+    );
+    assert.ok(existsSync(join(project, 'android/app/src/main/res/drawable-mdpi/notification_icon.png')));
+  });
+
   void test('can play with the screen off', () => {
     assert.match(manifest(), /AudioControlsService"[^>]*foregroundServiceType="mediaPlayback"/);
   });
@@ -171,7 +186,7 @@ void describe('iOS', () => {
     assert.doesNotMatch(plist('Hifz.entitlements'), /<key>/);
   });
 
-  void test('explains the microphone, and runs in the background only to play', () => {
+  void test('explains the microphone, and runs in the background only for audio', () => {
     assert.match(plist('Info.plist'), /NSMicrophoneUsageDescription<\/key><string>Hifz listens/);
     assert.match(plist('Info.plist'), /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
     assert.match(plist('Info.plist'), /NSAllowsArbitraryLoads<\/key><false\/>/);

@@ -11,11 +11,11 @@ import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
 import { ListenScreen } from '../features/listen/ListenScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
+import { OwnLookAlikesScreen } from '../features/practise/OwnLookAlikesScreen';
 import { WeakSpotsScreen } from '../features/practise/WeakSpotsScreen';
 import { SpanScreen } from '../features/picker/SpanScreen';
 import { GoalScreen } from '../features/plan/GoalScreen';
 import { KnownScreen } from '../features/plan/KnownScreen';
-import { LearnScreen } from '../features/plan/LearnScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
 import { JuzScreen } from '../features/progress/JuzScreen';
 import { AddProfileScreen } from '../features/profiles/AddProfileScreen';
@@ -23,7 +23,8 @@ import { ProfileScreen } from '../features/profiles/ProfileScreen';
 import { ProfilesScreen } from '../features/profiles/ProfilesScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
-import { JustReciteScreen, ReciteScreen } from '../features/recite/ReciteScreen';
+import { JustReciteScreen, ReciteScreen, ResumeScreen } from '../features/recite/ReciteScreen';
+import { UnplacedScreen } from '../features/recite/UnplacedScreen';
 import { ReportScreen } from '../features/report/ReportScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
 import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
@@ -102,12 +103,14 @@ export function Navigation() {
         <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
         <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
         <Stack.Screen name="Known" getComponent={() => KnownScreen} />
-        <Stack.Screen name="Learn" getComponent={() => LearnScreen} />
         <Stack.Screen name="Juz" getComponent={() => JuzScreen} />
         <Stack.Screen name="ChooseAyahs" getComponent={() => ChooseAyahsScreen} />
         <Stack.Screen name="Listen" getComponent={() => ListenScreen} />
         <Stack.Screen name="Recite" getComponent={() => ReciteScreen} />
         <Stack.Screen name="JustRecite" getComponent={() => JustReciteScreen} />
+        <Stack.Screen name="Resume" getComponent={() => ResumeScreen} />
+        <Stack.Screen name="Unplaced" getComponent={() => UnplacedScreen} />
+        <Stack.Screen name="OwnLookAlikes" getComponent={() => OwnLookAlikesScreen} />
         <Stack.Screen name="WeakSpots" getComponent={() => WeakSpotsScreen} />
         <Stack.Screen name="Result" getComponent={() => ResultScreen} />
         <Stack.Screen name="Surah" getComponent={() => SurahScreen} />

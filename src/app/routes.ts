@@ -3,19 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PackKind } from '../media';
 import type { AyahRef, Division, Passage, WordRef } from '../quran';
 import type { MilestoneCode } from '../revision';
+import type { Turn } from '../sitting';
 
-export type Purpose = 'test' | 'listen' | 'goal';
+export type Purpose = 'test' | 'listen' | 'goal' | 'name';
 
-/** One passage to recite, and what the page shows of it beforehand. */
-export interface Turn {
-  passage: Passage;
-  firstWords?: boolean;
-  /** As an examiner asks: only this many opening words are given, and the passage is not named. */
-  opening?: number;
-}
+export type { Turn };
 
-/** `queue` holds the turns that come after this one. */
-export type Turns = Turn & { queue?: Turn[] };
+/** A sitting's turns: `queue` holds those after the first. With `startAtOnce`, no tap on Record is needed. */
+export type Turns = Turn & { queue?: Turn[]; startAtOnce?: boolean };
 
 export type TabRoutes = Record<'today' | 'history' | 'progress' | 'listen' | 'settings', undefined>;
 
@@ -28,7 +23,6 @@ export type StackRoutes = {
   Range: { purpose: Purpose; surah: number; passage?: Passage };
   Span: { purpose: Purpose; division: Division };
   ChooseAyahs: { surahs: number[]; ayahs: AyahRef[] };
-  Learn: { passage: Passage };
   Plan: undefined;
   /** With the passage that has just been picked for it. */
   Goal: { passage: Passage } | undefined;
@@ -37,9 +31,14 @@ export type StackRoutes = {
   Listen: undefined;
   Recite: Turns;
   JustRecite: undefined;
+  /** A paused sitting, and what the user has asked of it. */
+  Resume: { id: string; action?: 'start' | 'stop' };
+  /** A take, and the passage that has just been named for it. */
+  Unplaced: { id: string; passage?: Passage };
   WeakSpots: undefined;
-  /** With the milestones that the take has just earned. */
-  Result: { id: string; newMilestones?: MilestoneCode[]; queue?: Turn[] };
+  OwnLookAlikes: undefined;
+  /** The id is a recitation's or a sitting's. With the milestones that it has just earned. */
+  Result: { id: string; newMilestones?: MilestoneCode[] };
   Surah: { surah: number };
   Juz: { juz: number };
   SelfCheck: undefined;

@@ -1,5 +1,6 @@
 import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import BackgroundService from 'react-native-background-actions';
 import { SAMPLE_RATE } from '../recognition';
 import { enterPlaybackMode } from './audio-mode.native';
 import { Failure } from './failure';
@@ -10,28 +11,36 @@ export const microphone: Microphone = {
 
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
 
-  async open({ onSamples, onInterrupted }) {
+  // The service stops when its task ends. To stop it directly, before it has started, would crash the app.
+  async runInBackground({ title, text }) {
+    let leave = () => {};
+    const left = new Promise<void>((resolve) => (leave = resolve));
+    await BackgroundService.start(() => left, {
+      taskName: 'sitting',
+      taskTitle: title,
+      taskDesc: text,
+      taskIcon: { name: 'notification_icon', type: 'drawable' },
+      foregroundServiceType: ['microphone'],
+    });
+    return leave;
+  },
+
+  async open({ onSamples }) {
     if (!(await getRecordingPermissionsAsync()).granted) {
       throw new Failure('microphone-denied', 'The app may not use the microphone.');
     }
     // Float samples, because iOS sends those whatever was asked for when it cannot convert.
     const stream = new AudioModule.AudioStream({ sampleRate: SAMPLE_RATE, channels: 1, encoding: 'float32' });
-    const subscriptions = [
-      // Only that same case gives several channels, and they then lie one after another, not interleaved.
-      stream.addListener('audioStreamBuffer', ({ data, sampleRate, channels }) =>
-        onSamples(new Float32Array(data).slice(0, data.byteLength / 4 / channels), sampleRate),
-      ),
-      // Not on 'inactive': a glance at a notification on iOS leaves the microphone running.
-      AppState.addEventListener('change', (state) => {
-        if (state === 'background') onInterrupted();
-      }),
-    ];
+    // Only that same case gives several channels, and they then lie one after another, not interleaved.
+    const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate, channels }) =>
+      onSamples(new Float32Array(data).slice(0, data.byteLength / 4 / channels), sampleRate),
+    );
 
     const close = async () => {
-      for (const subscription of subscriptions) subscription.remove();
+      subscription.remove();
       stream.stop();
       stream.release();
-      // Starting put iOS into a record-only session, in which all later playback would be silent.
+      // Starting put iOS into a session for recording.
       await enterPlaybackMode();
     };
 

@@ -46,12 +46,19 @@ export interface MicrophoneListener {
   onInterrupted(): void;
 }
 
+export interface BackgroundNotice {
+  title: string;
+  text: string;
+}
+
 export interface Microphone {
   /** The system gives no notice of a call here, and feeds the app exact zeros instead. */
   readonly goesSilentWhenInterrupted: boolean;
   requestPermission(): Promise<boolean>;
   /** Resolves with the function that closes it. */
   open(listener: MicrophoneListener): Promise<() => Promise<void>>;
+  /** Lets the app listen with the screen off, until the function that it gives is called. A browser cannot. */
+  runInBackground?(notice: BackgroundNotice): Promise<() => void>;
 }
 
 /** A whole audio file, in memory. */

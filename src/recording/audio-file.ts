@@ -83,3 +83,16 @@ export async function readSamples(files: FileStore, name: FileName, start: numbe
   const skipped = firstBlock * BLOCK_SAMPLES;
   return decodeBlocks(bytes).slice(start - skipped, end - skipped);
 }
+
+/** Makes a recording of a stretch of another, whose start must be that of a block. */
+export async function copySamples(files: FileStore, from: FileName, to: FileName, start: number, end: number) {
+  const [firstBlock, lastBlock] = [start / BLOCK_SAMPLES, Math.ceil(end / BLOCK_SAMPLES)];
+  try {
+    const offset = ADPCM_HEADER.length + firstBlock * BLOCK_BYTES;
+    const blocks = await files.read(from, offset, (lastBlock - firstBlock) * BLOCK_BYTES);
+    await files.remove(to);
+    await files.append(to, joined([ADPCM_HEADER, blocks]));
+  } catch (error) {
+    throw storageFailure(error);
+  }
+}

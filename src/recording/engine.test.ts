@@ -25,7 +25,7 @@ test(
     async function hearsEndings() {
       const take = await engine.follow(passageIn(112, 1));
       await take.hear(recitation('112:1'));
-      return (await take.finish()).words.some(({ endingChance }) => endingChance !== undefined);
+      return (await take.finish())[0].words.some(({ endingChance }) => endingChance !== undefined);
     }
     settings.checkEndings = true;
     assert.equal(await hearsEndings(), false);

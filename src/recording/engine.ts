@@ -65,16 +65,19 @@ export function createEngine(
 
   return {
     prepare,
-    async follow(passage, { ask, ...reports } = {}) {
+    async follow(passage, { ask, firstWord, ...reports } = {}) {
       const recogniser = await prepare();
       const { mode } = settings();
       const { onProgress } = reports;
-      if (passage) return new Take(recogniser, passage, onProgress && { mode, onProgress });
+      if (passage) {
+        const take = new Take(recogniser, passage, onProgress && { mode, onProgress }, { firstWord });
+        return { hear: (samples) => take.hear(samples), finish: async () => [await take.finish()] };
+      }
       const take = new OpenTake(recogniser, { mode, ...reports });
       return {
         hear: (samples) => take.hear(samples),
         choose: (ayah) => take.choose(ayah),
-        finish: async () => (await take.finish(ask))[0] ?? null,
+        finish: () => take.finish(ask),
       };
     },
   };

@@ -2,24 +2,26 @@ import type { Evidence, Progress } from '../grading';
 import type { FileName, FileStore } from '../platform/types';
 import { MAX_RECORDING_SECONDS, type AyahRef, type Passage } from '../quran';
 import { SAMPLE_RATE } from '../recognition';
-import type { TakeOutcome, Takes } from '../storage';
-import { countSamples, readSamples, samplesToMs } from './audio-file';
+import { countSamples, readSamples } from './audio-file';
+import { VoiceDetector } from './voice-detector';
 
-export const MAX_TAKE_MS = MAX_RECORDING_SECONDS * 1000;
 export const MAX_TAKE_SAMPLES = MAX_RECORDING_SECONDS * SAMPLE_RATE;
 const READ_SAMPLES = 2 * SAMPLE_RATE;
+const BUFFER_SAMPLES = SAMPLE_RATE / 10;
 
 /** The engine, following one take. */
 export interface Hearing {
   hear(samples: Float32Array): Promise<unknown>;
   /** Settles which of several places is being recited. */
   choose?(ayah: AyahRef): void;
-  /** Null if there was no passage and no place was found. */
-  finish(): Promise<Evidence | null>;
+  /** One for each passage. None if there was no passage and no place was found. */
+  finish(): Promise<Evidence[]>;
 }
 
-/** What the engine reports as it listens. All but `onProgress` are for a take with no passage. */
+/** What the engine is told, and reports as it listens. The last three are for a take with no passage. */
 export interface Following {
+  /** The word of the passage's first ayah at which the reciter is to begin. */
+  firstWord?: number;
   onProgress?(progress: Progress): void;
   onCandidates?(ayahs: AyahRef[]): void;
   onPlace?(passage: Passage): void;
@@ -34,8 +36,10 @@ export interface Engine {
 }
 
 export interface Heard {
-  evidence: Evidence | null;
+  evidence: Evidence[];
   samples: number;
+  /** Someone spoke, whether or not it was understood. */
+  hasSpeech: boolean;
 }
 
 export async function hearFile(
@@ -45,25 +49,13 @@ export async function hearFile(
   onProgress?: (fraction: number) => void,
 ): Promise<Heard> {
   const samples = Math.min(await countSamples(files, name), MAX_TAKE_SAMPLES);
-  let start = 0;
-  do {
-    const end = Math.min(start + READ_SAMPLES, samples);
-    await hearing.hear(await readSamples(files, name, start, end));
-    onProgress?.(end / samples);
-    start = end;
-  } while (start < samples);
-  return { evidence: await hearing.finish(), samples };
-}
-
-export async function saveHeard(takes: Takes, id: string, { evidence, samples }: Heard): Promise<TakeOutcome> {
-  if (!evidence) {
-    await takes.discard(id);
-    return { status: 'unclear' };
+  const detector = new VoiceDetector();
+  for (let start = 0; start < samples; start += READ_SAMPLES) {
+    const audio = await readSamples(files, name, start, Math.min(start + READ_SAMPLES, samples));
+    for (let at = 0; at < audio.length && !detector.heardSpeech; at += BUFFER_SAMPLES)
+      detector.push(audio.subarray(at, at + BUFFER_SAMPLES));
+    await hearing.hear(audio);
+    onProgress?.((start + audio.length) / samples);
   }
-  // It is not the reciter's fault that time ran out, so what came after is not marked as missed.
-  const choices = {
-    ...(samples >= MAX_TAKE_SAMPLES && { stoppedOnPurpose: true }),
-    ...(evidence.wordsBeforeStart && { givenWords: evidence.wordsBeforeStart }),
-  };
-  return takes.save(id, { evidence, durationMs: samplesToMs(samples), choices });
+  return { evidence: await hearing.finish(), samples, hasSpeech: detector.heardSpeech };
 }

@@ -1,4 +1,2 @@
-export type { TakeOutcome } from '../storage';
-export { MAX_TAKE_MS, type Following } from './hearing';
-export { Recorder, type UnfinishedTake } from './recorder';
-export type { EndReason, Reading, Recording } from './recording';
+export type { Feedback, SittingRunner, Voice } from './sitting-runner';
+export { Sittings, type Unfinished, type UnfinishedTake } from './sittings';

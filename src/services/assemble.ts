@@ -1,8 +1,16 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
 import type { Device, Exchange, Platform } from '../platform/types';
-import { Speaker, type KeptAudio, type ListenQueue, type ReferenceAudio, type WordPlayer } from '../playback';
-import { Recorder } from '../recording';
+import {
+  SittingVoice,
+  Speaker,
+  TakePlayer,
+  type KeptAudio,
+  type ListenQueue,
+  type ReferenceAudio,
+  type WordPlayer,
+} from '../playback';
+import { Sittings } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
 import { ChosenTexts } from './chosen-texts';
@@ -21,7 +29,8 @@ export interface Services {
   models: Models;
   packs: Packs;
   texts: ChosenTexts;
-  recorder: Recorder;
+  sittings: Sittings;
+  takePlayer: TakePlayer;
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
   keptAudio: KeptAudio;
@@ -74,14 +83,18 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     models,
     packs,
     texts,
-    recorder: new Recorder({
+    sittings: new Sittings({
       engine: createEngine(models, openModel, () => library.settings),
-      takes: library.takes,
+      library,
       files,
       microphone,
       device,
-      stopPlayback: () => speaker.silence(),
+      newId,
+      voice: new SittingVoice(speaker, playback.referenceAudio),
+      mushaf: () => texts.current.mushaf,
+      profileId: () => household.current.id,
     }),
+    takePlayer: new TakePlayer(speaker, files),
     ...playback,
     reminders,
     device,

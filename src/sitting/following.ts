@@ -24,7 +24,7 @@ const ABSENT_MS = 120_000;
 
 const MAX_TAKE_MS = MAX_RECORDING_SECONDS * 1000;
 /** A take that nears the limit ends at a long silence, failing that at an ayah's end, and failing that anywhere. */
-const FULL_MS = { atSilence: MAX_TAKE_MS - 300_000, atAyahEnd: MAX_TAKE_MS - 120_000, anywhere: MAX_TAKE_MS - 5000 };
+const FULL_MS = { atSilence: 0.65 * MAX_TAKE_MS, atAyahEnd: 0.9 * MAX_TAKE_MS, anywhere: 0.99 * MAX_TAKE_MS };
 
 function turnPage(draft: Draft, step: Step, { heard, mistakes }: Progress): void {
   const { page, take } = draft;

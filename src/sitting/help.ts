@@ -28,6 +28,7 @@ const GAVE_UP_MS = 2500;
 const WENT_ON_MS = 5000;
 /** A single test fetches nothing ahead, which would tell the server what is being tested. So a tap may have to wait. */
 const TAP_WAIT_MS = 1000;
+const MOST_AYAHS_AHEAD = 200;
 export const BREATH_MS = 240;
 
 const isShort = ({ surah, ayah, wordIndex }: WordRef) =>
@@ -106,7 +107,7 @@ export function ayahsToVoice({ steps, options, handsFree, page }: Sitting): Ayah
     else if (step.kind !== 'test') needed.push(step.words.first);
     else {
       if (step.cue) needed.push(step.passage.start);
-      possible.push(...passageAyahs(step.passage));
+      if (possible.length < MOST_AYAHS_AHEAD) possible.push(...passageAyahs(step.passage));
     }
   }
   return [...new Set([...needed, ...(helpsAloud ? possible : [])].map(indexOfAyah))].map(ayahAt);

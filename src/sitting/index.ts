@@ -5,5 +5,15 @@ export { MAX_SITTING_MS, newSitting, recordOf, restoredSitting, transition, type
 export { openingLength } from './opening';
 export { isInCue } from './page';
 export type * from './state';
-export { canSkip, isLessonStep, spansAfter, stepsOf, wordsOfStep, type Step, type TestStep, type Turn } from './steps';
+export {
+  canSkip,
+  covers,
+  isLessonStep,
+  spansAfter,
+  stepsOf,
+  wordsOfStep,
+  type Step,
+  type TestStep,
+  type Turn,
+} from './steps';
 export { ayahsOfSpan, inSpan, type WordSpan } from './word-spans';

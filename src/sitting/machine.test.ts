@@ -91,7 +91,7 @@ describe('a sitting of several parts', () => {
   });
 
   test('ends a slow reciter’s take at an ayah’s end before 15 minutes, and goes on from there', () => {
-    const run = driven(['2:1-30']).start().hear('2:20:3', {}, 1600).wait(500);
+    const run = driven(['2:1-30']).start().hear('2:20:3', {}, 1640).wait(500);
     assert.deepEqual(run.done(), []);
     run
       .hear('2:21:1')

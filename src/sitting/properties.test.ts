@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { OPTIONS } from '../../test/sitting/driven';
-import { ayahAt, ayahWords, indexOfAyah, passageAt, passageAyahs, passageProblem, TOTAL_AYAHS } from '../quran';
+import {
+  ayahAt,
+  ayahWords,
+  indexOfAyah,
+  MADINAH,
+  passageAt,
+  passageAyahs,
+  passageProblem,
+  TOTAL_AYAHS,
+} from '../quran';
 import { phrasesOf } from './word-spans';
 import { newSitting, recordOf, restoredSitting, stepsOf, transition, wordsOfStep } from '.';
 import type { Effect, Outcome, SittingEvent, Step, TakeEnd, Transition, Turn } from '.';
@@ -27,7 +36,10 @@ class World {
   private count = 0;
 
   constructor(turns: Turn[], options) {
-    this.sitting = newSitting(stepsOf(turns), options);
+    this.sitting = newSitting(
+      stepsOf(turns, MADINAH, () => true),
+      options,
+    );
   }
 
   send(event: SittingEvent) {

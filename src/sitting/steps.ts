@@ -1,4 +1,13 @@
-import { indexOfAyah, passageBetween, sameAyah, splitPassage, type AyahRef, type Passage } from '../quran';
+import {
+  indexOfAyah,
+  inPassage,
+  passageBetween,
+  sameAyah,
+  splitPassage,
+  type AyahRef,
+  type Mushaf,
+  type Passage,
+} from '../quran';
 import { lessonSteps, type LessonStep } from './lesson';
 import { cueLength } from './opening';
 import { wordsOfPassage, type WordSpan } from './word-spans';
@@ -49,6 +58,16 @@ export function spansAfter(steps: readonly Step[]): number {
 export const canSkip = ({ steps }: { steps: readonly Step[] }): boolean =>
   isLessonStep(steps[0]) || spansAfter(steps) > 0;
 
+/** Each of `steps` ends within what is planned. */
+export const covers = (planned: readonly Step[], steps: readonly Step[]): boolean =>
+  steps.every((step) =>
+    planned.some((other) =>
+      step.kind === 'open' || other.kind === 'open'
+        ? step.kind === other.kind
+        : inPassage(other.span, wordsOfStep(step).last),
+    ),
+  );
+
 const adjoins = (before: Passage, after: Passage) => indexOfAyah(before.end) + 1 === indexOfAyah(after.start);
 
 /** The reciter goes straight on from one to the other, and is told nothing. */
@@ -65,12 +84,12 @@ export const restOf = ({ passage, span }: TestStep, from: AyahRef): TestStep => 
 export const withCue = (step: TestStep): TestStep => ({ ...step, cue: step.cue ?? cueLength(step.passage.start) });
 
 /** Turns that follow on in the text become one span. */
-function spansOf(turns: readonly Turn[]): (Turn & { parts: Passage[] })[] {
+function spansOf(turns: readonly Turn[], mushaf: Mushaf): (Turn & { parts: Passage[] })[] {
   const spans: (Turn & { parts: Passage[] })[] = [];
   const isPlain = ({ opening, lesson }: Turn) => !opening && !lesson;
   for (const turn of turns) {
     const last = spans.at(-1);
-    const parts = splitPassage(turn.passage);
+    const parts = splitPassage(turn.passage, mushaf);
     if (last && isPlain(last) && isPlain(turn) && adjoins(last.passage, turn.passage)) {
       last.passage = passageBetween(last.passage.start, turn.passage.end);
       last.parts.push(...parts);
@@ -80,9 +99,9 @@ function spansOf(turns: readonly Turn[]): (Turn & { parts: Passage[] })[] {
 }
 
 /** With no turns, the app finds the place. */
-export function stepsOf(turns: readonly Turn[], isMemorised: (ayah: AyahRef) => boolean = () => false): Step[] {
+export function stepsOf(turns: readonly Turn[], mushaf: Mushaf, isMemorised: (ayah: AyahRef) => boolean): Step[] {
   if (turns.length === 0) return [{ kind: 'open' }];
-  return spansOf(turns).flatMap(({ passage: span, parts, opening, lesson }, index): Step[] => {
+  return spansOf(turns, mushaf).flatMap(({ passage: span, parts, opening, lesson }, index): Step[] => {
     if (lesson) return lessonSteps(span, isMemorised);
     return parts.map((passage, part) => {
       const step: TestStep = { kind: 'test', passage, span };

@@ -12,6 +12,10 @@ export interface Settings {
   vibrateOnMistake: boolean;
   promptOnSilence: boolean;
   stopAtEnd: boolean;
+  soundOnMistake: boolean;
+  spokenHelp: boolean;
+  lessonListens: number;
+  lessonRepeats: number;
   reminderOn: boolean;
   /** HH:mm */
   reminderTime: string;
@@ -52,6 +56,10 @@ export const DEFAULT_SETTINGS: Settings = {
   vibrateOnMistake: false,
   promptOnSilence: false,
   stopAtEnd: false,
+  soundOnMistake: false,
+  spokenHelp: true,
+  lessonListens: 3,
+  lessonRepeats: 2,
   reminderOn: false,
   reminderTime: '19:00',
   playbackSpeed: 1,

@@ -15,6 +15,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
+import Ear from 'lucide-react-native/icons/ear';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flame from 'lucide-react-native/icons/flame';
@@ -23,10 +24,12 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -66,9 +69,11 @@ const ICONS = {
   clock: Clock,
   close: X,
   compare: Columns2,
+  dark: Moon,
   delete: Trash,
   down: ChevronDown,
   download: Download,
+  ear: Ear,
   heat: Flame,
   goal: Flag,
   hide: EyeOff,
@@ -76,6 +81,7 @@ const ICONS = {
   info: Info,
   kept: CircleCheck,
   language: Languages,
+  link: Link,
   listen: Headphones,
   microphone: Mic,
   microphoneOff: MicOff,

@@ -21,7 +21,7 @@ describe('the browser’s Back button', inChromium, () => {
     await page.goBack();
     await app.button('Test a passage').waitFor();
 
-    await app.pick(112, 1, 2);
+    await app.pick(112, 1, 3);
     await app.button('Record').click();
     await app.recordedFor(5);
     await page.goBack();
@@ -29,7 +29,7 @@ describe('the browser’s Back button', inChromium, () => {
     await app.button('Back').click();
     await at('?Picker');
     await page.goBack();
-    await app.button('Check it').click();
+    await app.button('End here').click();
     await app.button('Done').click();
     await at('');
 

@@ -76,7 +76,7 @@ describe('choosing a passage', inChromium, () => {
     await app.chooseSurah('juz 30');
     await text(/In 13 parts, starting with An-Naba'? 1–40/).waitFor();
     await button('Continue').click();
-    await text(/12 more to come/).waitFor();
+    await text(/^Tap once and recite/).waitFor();
   });
 
   test('pages are drawn line for line, from right to left, with no word over another', async (t) => {

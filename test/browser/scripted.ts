@@ -28,14 +28,17 @@ export function scriptedEvidence(passage: Passage, wordMs: number, slipsIn: (aya
 }
 
 /** Hands evidence to the app in place of the microphone and the model. Grading, saving and the screens are real. */
-export const saveScripted = (page: Page, takes: { evidence: Evidence; durationMs: number }[]) =>
-  page.evaluate(async (takes) => {
-    const { library } = window.services;
-    for (const take of takes) {
-      const { id } = await library.takes.begin(take.evidence.passage);
-      await library.takes.save(id, { ...take, choices: {} });
-    }
-  }, takes);
+export const saveScripted = (page: Page, takes: { evidence: Evidence; durationMs: number }[], sittingId?: string) =>
+  page.evaluate(
+    async ({ takes, sittingId }) => {
+      const { library } = window.services;
+      for (const take of takes) {
+        const { id } = await library.takes.begin(take.evidence.passage, {}, sittingId);
+        await library.takes.save(id, { ...take, choices: {} });
+      }
+    },
+    { takes, sittingId },
+  );
 
 /** As when the app is brought to the front on a later day. */
 export async function wakeAt(page: Page, time: Date) {

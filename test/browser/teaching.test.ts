@@ -32,7 +32,7 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     assert.equal(await app.page.evaluate('vibrations'), 2, 'one as recording starts, and one for the mistake');
 
     await app.button('Fix it now').click();
-    await heading(app, 'Al-Ikhlas 3');
+    await heading(app, 'Al-Ikhlas 2–3');
     await switchOn(app, 'Stop after the last word');
     await app.button('Record').click();
     await app.score();
@@ -61,7 +61,7 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     for (const word of prompted) await app.button(word).waitFor();
   });
 
-  test('a slip into a similar ayah is shown beside it, and mistakes that lie apart are fixed in turn', async (t) => {
+  test('a slip into a similar ayah is shown beside it, fixed, and offered as a drill', async (t) => {
     const microphone = joinAudio(ayahAudio(113, 1), ayahAudio(114, 2));
     const app = await launch(t, { microphone });
     await app.pick(114, 1, 3);
@@ -78,11 +78,13 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     await app.inDialog('Close').click();
 
     await app.button('Fix it now').click();
+    await heading(app, 'An-Nas 1–3');
+    await app.page.reload();
+    await app.button(/^My look-alikes/).click();
+    await app.text('Al-Falaq 113:1').waitFor();
+    await app.button('Ask me in turn').click();
     await heading(app, 'An-Nas 1');
     await app.text(/1 more to come/).waitFor();
-    await app.record(ayahAudio(113, 1));
-    await app.button('Next').click();
-    await heading(app, 'An-Nas 3');
   });
 
   test('Just recite finds the place, and Start anywhere then asks from it', async (t) => {
@@ -97,7 +99,7 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     await app.button(/^Start anywhere/).click();
     await app.text(ayahWords(112, 2).join(' ')).waitFor();
     assert.equal(await app.text(/Al-Ikhlas/).count(), 0, 'the question does not say where it is from');
-    const lastClip = app.page.waitForResponse(/words\/112_2_2\.mp3/);
+    const lastClip = app.page.waitForResponse(/audio\/112002\.mp3/);
     await app.button('Hear the opening').click();
     assert.ok((await lastClip).ok());
     await app.record(microphone);

@@ -109,7 +109,7 @@ async function recite({ page, named, number, press, search, close, stop }: Steps
   await press('common.done');
 }
 
-async function plan({ page, number, press, back, stop }: Steps) {
+async function plan({ page, named, number, press, back, close, stop }: Steps) {
   await press('plan.title');
   await stop('Plan');
   await press('known.title');
@@ -132,14 +132,26 @@ async function plan({ page, number, press, back, stop }: Steps) {
   await page.getByRole('tablist').waitFor();
   await stop('today');
   await press('plan.start');
-  await stop('Learn');
+  await page.getByRole('timer').waitFor();
+  await stop('Recite', 'lesson');
   await back();
+  await page.getByRole('button', { name: named('sitting.more') }).waitFor();
+  await stop('today', 'paused');
+  await press('sitting.more');
+  await stop('Resume');
+  await press('following.options');
+  await stop('Resume', 'options');
+  await close();
+  await press('sitting.end');
 }
 
 async function practise({ page, press, back, close, stop }: Steps) {
   // The same slips twice, in an ayah that has a look-alike.
   const slip = {
-    evidence: scriptedEvidence(parsePassage('113'), 700, ({ ayah }) => ayah % 2 === 1),
+    evidence: {
+      ...scriptedEvidence(parsePassage('113'), 700, ({ ayah }) => ayah % 2 === 1),
+      drifts: [{ from: { surah: 113, ayah: 1 }, into: { surah: 114, ayah: 1 } }],
+    },
     durationMs: 16_000,
   };
   await exposeServices(page);
@@ -155,6 +167,42 @@ async function practise({ page, press, back, close, stop }: Steps) {
   await stop('WeakSpots');
   await press('lookAlikes.title');
   await stop('WeakSpots', 'look-alikes');
+  await close();
+  await back();
+}
+
+async function sitting({ page, named, press, back, close, tab, stop }: Steps) {
+  await press('justRecite.title');
+  await press('recite.record');
+  await page.getByRole('timer').waitFor();
+  await stop('JustRecite', 'recording');
+  await press('sitting.darken');
+  await stop('JustRecite', 'dark');
+  await page.reload();
+  await page.getByRole('tablist').waitFor();
+  await exposeServices(page);
+  // With its sitting forgotten, the take is one that has no place.
+  await page.evaluate('services.library.sittings.paused().then(([{ id }]) => services.library.sittings.remove(id))');
+  await press('unplaced.open');
+  await stop('Unplaced');
+  await press('home.discard');
+  await page.getByRole('dialog').waitFor();
+  await press('home.discard');
+
+  const parts = ['67:1-12', '67:13-26', '67:27-30'].map((typed) => ({
+    evidence: scriptedEvidence(parsePassage(typed), 900, ({ ayah }) => ayah % 9 === 2),
+    durationMs: 104_000,
+  }));
+  await saveScripted(page, parts, 'al-mulk');
+  await press('ownLookAlikes.title');
+  await stop('OwnLookAlikes');
+  await back();
+  await tab('history');
+  await page.getByRole('button', { name: /%/ }).first().click();
+  await page.getByRole('button', { name: named('summary.byPage') }).waitFor();
+  await stop('Result', 'sitting');
+  await press('summary.byPage');
+  await stop('Result', 'by-page');
   await close();
   await back();
 }
@@ -265,7 +313,7 @@ export async function tour(url: string, language: Language, atStop: AtStop, opti
     await page.goto(url);
     await firstRun(steps, releaseModel);
     await recite(steps, microphone);
-    for (const part of [plan, practise, lookBack, listen, settings, family]) await part(steps);
+    for (const part of [plan, practise, sitting, lookBack, listen, settings, family]) await part(steps);
   } finally {
     await browser.close();
   }

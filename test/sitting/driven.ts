@@ -1,4 +1,4 @@
-import { formatPassage, parsePassage, type WordRef } from '../../src/quran';
+import { formatPassage, MADINAH, parsePassage, type WordRef } from '../../src/quran';
 import {
   newSitting,
   stepsOf,
@@ -60,7 +60,7 @@ export function driven(turns: (Turn | string)[], options: Partial<SittingOptions
 
   const run = {
     sitting: newSitting(
-      stepsOf(turnsOf(turns), () => true),
+      stepsOf(turnsOf(turns), MADINAH, () => true),
       { ...OPTIONS, ...options },
     ),
     send(...events: SittingEvent[]) {

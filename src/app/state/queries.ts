@@ -3,7 +3,7 @@ import { failureCode, type FailureCode } from '../../platform/failure';
 import type { AyahRef } from '../../quran';
 import type { Day } from '../../revision';
 import type { Services } from '../../services';
-import type { RecitationSummary } from '../../storage';
+import type { HistoryEntry } from '../../storage';
 
 const HISTORY_PAGE = 50;
 
@@ -30,8 +30,11 @@ export const queries = createApi({
     return {
       today: query(({ library, texts }) => library.today(texts.current.mushaf)),
       evictionRisk: query(({ evictionGuard }) => evictionGuard.risk()),
-      unfinishedTakes: query(({ recorder }) => recorder.unfinished()),
-      recitation: queryBy(({ library }, id: string) => library.recitation(id)),
+      unfinished: query(({ sittings }) => sittings.unfinished()),
+      result: queryBy(async ({ library: { sittings } }, id: string) => ({
+        parts: await sittings.parts(id),
+        isUnfinished: (await sittings.paused()).some((paused) => paused.id === id),
+      })),
       progress: query(async ({ library }) => {
         const [levels, milestones, recent] = await Promise.all([
           library.levels(),
@@ -45,10 +48,11 @@ export const queries = createApi({
       weakSpots: query(({ library }) => library.weakSpots()),
       ayahHistory: queryBy(({ library }, ayah: AyahRef) => library.ayahHistory(ayah)),
       bookmarks: query(({ library }) => library.bookmarks()),
+      lookAlikes: query(({ library }) => library.lookAlikes()),
       space: query(({ library }) => library.space()),
       recitationsBetween: queryBy(({ library }, { from, to }: { from: Day; to: Day }) => library.between(from, to)),
       totals: query(({ household }) => household.totals()),
-      history: build.infiniteQuery<RecitationSummary[], { surah?: number }, RecitationSummary | null>({
+      history: build.infiniteQuery<HistoryEntry[], { surah?: number }, HistoryEntry | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
           getNextPageParam: (page) => page[HISTORY_PAGE - 1],
@@ -56,7 +60,7 @@ export const queries = createApi({
         query:
           ({ queryArg, pageParam }) =>
           ({ library }) =>
-            library.history({ ...queryArg, before: pageParam ?? undefined, limit: HISTORY_PAGE }),
+            library.sittings.history({ ...queryArg, before: pageParam ?? undefined, limit: HISTORY_PAGE }),
         providesTags: ['library'],
       }),
       packsListed: build.query<boolean, void>({
@@ -83,15 +87,16 @@ export const {
   useEvictionRiskQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
+  useLookAlikesQuery,
   useManifestReadQuery,
   usePacksListedQuery,
   useProgressQuery,
-  useRecitationQuery,
   useRecitationsBetweenQuery,
+  useResultQuery,
   useScoresQuery,
   useSpaceQuery,
   useTodayQuery,
   useTotalsQuery,
-  useUnfinishedTakesQuery,
+  useUnfinishedQuery,
   useWeakSpotsQuery,
 } = queries;

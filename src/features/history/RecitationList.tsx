@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useAttempt, useServices } from '../../app/state/hooks';
+import { useAttempt, useMushaf, useServices } from '../../app/state/hooks';
 import { useHistoryInfiniteQuery } from '../../app/state/queries';
-import { passageName } from '../../i18n/format';
-import type { RecitationSummary } from '../../storage';
+import type { HistoryEntry } from '../../storage';
 import { listContent } from '../../ui/Screen';
 import { Confirm } from '../../ui/Sheet';
 import { Unloaded } from '../common/Unloaded';
 import { useDay } from '../common/use-day';
+import { nameOfSpans } from '../recite/wording';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -24,12 +24,13 @@ export function RecitationList({ surah, header, empty }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { library } = useServices();
+  const mushaf = useMushaf();
   const attempt = useAttempt();
   const query = useHistoryInfiniteQuery({ surah });
   const recitations = useMemo(() => query.data?.pages.flat(), [query.data]);
   // Rows say "Today" and "Yesterday".
   const day = useDay();
-  const [doomed, setDoomed] = useState<RecitationSummary>();
+  const [doomed, setDoomed] = useState<HistoryEntry>();
 
   if (!recitations) return <Unloaded query={query} />;
   return (
@@ -52,7 +53,7 @@ export function RecitationList({ surah, header, empty }: Props) {
       />
       {doomed && (
         <Confirm
-          title={t('history.deleteTitle', { passage: passageName(doomed.passage) })}
+          title={t('history.deleteTitle', { passage: nameOfSpans(doomed.spans, mushaf) })}
           message={t('history.deleteMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={() => attempt(library.deleteRecitation(doomed.id))}

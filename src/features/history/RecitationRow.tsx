@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { dayAndTime, pair, passageName, percent } from '../../i18n/format';
-import type { RecitationSummary } from '../../storage';
+import { useMushaf } from '../../app/state/hooks';
+import { dayAndTime, pair, percent } from '../../i18n/format';
+import type { HistoryEntry } from '../../storage';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import type { TouchableProps } from '../../ui/Touchable';
 import { SurahNumber } from '../common/SurahRow';
+import { nameOfSpans } from '../recite/wording';
 
 export function RecitationRow({
   recitation,
   ...press
-}: { recitation: RecitationSummary } & Omit<TouchableProps, 'style' | 'children'>) {
+}: { recitation: HistoryEntry } & Omit<TouchableProps, 'style' | 'children'>) {
   const { t } = useTranslation();
-  const { passage, createdAt, score, mistakes, counts } = recitation;
+  const { spans, createdAt, score, mistakes, counts } = recitation;
+  const name = nameOfSpans(spans, useMushaf());
   const remark = counts ? mistakes > 0 && t('result.mistakes', { count: mistakes }) : t('history.notCounted');
   const detail = remark ? pair(dayAndTime(createdAt), remark) : dayAndTime(createdAt);
   return (
     <Row
-      aria-label={pair(pair(passageName(passage), percent(score)), detail)}
-      title={passageName(passage)}
+      aria-label={pair(pair(name, percent(score)), detail)}
+      title={name}
       detail={detail}
-      leading={<SurahNumber surah={passage.start.surah} />}
+      leading={spans[0] && <SurahNumber surah={spans[0].start.surah} />}
       trailing={
         <Text variant="heading" colour={counts ? (score === 100 ? 'accent' : 'ink') : 'muted'}>
           {percent(score)}

@@ -2,18 +2,19 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { passageName } from '../../i18n/format';
-import type { RecitationSummary } from '../../storage';
+import { useMushaf } from '../../app/state/hooks';
+import type { HistoryEntry } from '../../storage';
 import { Directed, useDirection } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColours } from '../../ui/use-theme';
+import { nameOfSpans } from '../recite/wording';
 import { RecitationRow } from './RecitationRow';
 
 interface Props {
-  recitation: RecitationSummary;
+  recitation: HistoryEntry;
   onOpen: () => void;
   onDelete: () => void;
 }
@@ -23,6 +24,7 @@ export function SwipeToDelete({ recitation, onOpen, onDelete }: Props) {
   const { t } = useTranslation();
   const colours = useColours();
   const direction = useDirection();
+  const name = nameOfSpans(recitation.spans, useMushaf());
   const row = useRef<SwipeableMethods>(null);
   // In a browser, the end of a drag also counts as a press.
   const swiped = useRef(false);
@@ -34,7 +36,7 @@ export function SwipeToDelete({ recitation, onOpen, onDelete }: Props) {
 
   const action = () => (
     <Touchable
-      aria-label={t('history.deleteNamed', { passage: passageName(recitation.passage) })}
+      aria-label={t('history.deleteNamed', { passage: name })}
       onPress={askToDelete}
       style={[styles.delete, { backgroundColor: colours.wrong }]}
     >

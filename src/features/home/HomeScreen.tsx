@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../app/state/hooks';
-import { useTodayQuery, useUnfinishedTakesQuery } from '../../app/state/queries';
+import { useTodayQuery, useUnfinishedQuery } from '../../app/state/queries';
 import { pair } from '../../i18n/format';
 import { onNewDay } from '../../platform/local-time';
 import type { DailyPlan } from '../../revision';
@@ -18,22 +18,20 @@ import { GoalRow, KnownRow } from '../plan/PlanRows';
 import { minutes, timeNeeded } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
 import { reciteInTurn } from '../recite/turns';
+import { UnfinishedNotices } from '../recite/UnfinishedNotices';
 import { StorageNotices } from './StorageNotices';
 import { TodayCover } from './TodayCover';
 import { TodayPlan } from './TodayPlan';
-import { UnfinishedTakeNotice } from './UnfinishedTakeNotice';
 
 function Notices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasModel = useAppSelector(({ downloads }) => downloads.words.installed !== null);
-  const { data: unfinished = [] } = useUnfinishedTakesQuery();
-  if (hasModel && unfinished.length === 0) return null;
+  const { data: unfinished = { sittings: [], takes: [] } } = useUnfinishedQuery();
+  if (hasModel && unfinished.sittings.length + unfinished.takes.length === 0) return null;
   return (
     <View style={styles.notices}>
-      {unfinished.map((take) => (
-        <UnfinishedTakeNotice key={take.id} take={take} />
-      ))}
+      <UnfinishedNotices {...unfinished} />
       {!hasModel && (
         <Notice
           icon="download"
@@ -52,9 +50,9 @@ function MainAction({ plan }: { plan: DailyPlan }) {
   if (plan.secondsLeft === 0) return <Button icon="microphone" {...test} />;
 
   function start() {
-    const lesson = plan.lesson?.passages[0];
-    if (lesson) return navigation.navigate('Learn', { passage: lesson });
-    navigation.navigate('Recite', reciteInTurn(plan.revision.map(({ start, end }) => ({ passage: { start, end } }))));
+    const lessons = (plan.lesson?.passages ?? []).map((passage) => ({ passage, lesson: true }));
+    const revision = plan.revision.map(({ start, end }) => ({ passage: { start, end } }));
+    navigation.navigate('Recite', { ...reciteInTurn([...lessons, ...revision]), startAtOnce: true });
   }
 
   return (

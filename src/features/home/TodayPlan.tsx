@@ -16,22 +16,14 @@ import { timeNeeded } from '../plan/wording';
 
 const ROWS_AT_FIRST = 3;
 
-function PassageRow({
-  passage,
-  note,
-  screen = 'Recite',
-}: {
-  passage: Passage;
-  note: string;
-  screen?: 'Recite' | 'Learn';
-}) {
+function PassageRow({ passage, note, lesson }: { passage: Passage; note: string; lesson?: boolean }) {
   const navigation = useNavigation();
   return (
     <SurahRow
       surah={passage.start.surah}
       title={passageName(passage)}
       detail={pair(passageLength(passage), note)}
-      onPress={() => navigation.navigate(screen, { passage: passageBetween(passage.start, passage.end) })}
+      onPress={() => navigation.navigate('Recite', { passage: passageBetween(passage.start, passage.end), lesson })}
     />
   );
 }
@@ -49,7 +41,7 @@ function NewLesson({ lesson: { state, passages, seconds } }: { lesson: Lesson })
       <SectionTitle title={t('plan.parts.lesson')} detail={state === 'ready' ? timeNeeded(seconds) : undefined} />
       {state !== 'ready' && <Row title={t(`plan.lesson.${state}`)} colour="muted" />}
       {passages.map((passage) => (
-        <PassageRow key={formatPassage(passage)} passage={passage} note={t('plan.lesson.ready')} screen="Learn" />
+        <PassageRow key={formatPassage(passage)} passage={passage} note={t('plan.lesson.ready')} lesson />
       ))}
     </>
   );

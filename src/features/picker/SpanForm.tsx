@@ -45,7 +45,7 @@ export function SpanForm({ purpose, span, shortcut, children }: Props) {
                 icon="progress"
                 label={t('picker.learn')}
                 disabled={parts.length !== 1}
-                onPress={() => span && navigation.navigate('Learn', { passage: span })}
+                onPress={() => span && navigation.navigate('Recite', { passage: span, lesson: true })}
               />
             </>
           )}

@@ -21,9 +21,11 @@ export function PractiseRows({ hasCards }: { hasCards: boolean }) {
     else show(t('startAnywhere.tooLittle'));
   }
 
-  const row = (name: 'justRecite' | 'startAnywhere' | 'weakSpots', icon: IconName, onPress: () => void) => (
-    <LinkRow icon={icon} title={t(`${name}.title`)} detail={t(`${name}.detail`)} onPress={onPress} />
-  );
+  const row = (
+    name: 'justRecite' | 'startAnywhere' | 'weakSpots' | 'ownLookAlikes',
+    icon: IconName,
+    onPress: () => void,
+  ) => <LinkRow icon={icon} title={t(`${name}.title`)} detail={t(`${name}.detail`)} onPress={onPress} />;
 
   return (
     <>
@@ -31,6 +33,7 @@ export function PractiseRows({ hasCards }: { hasCards: boolean }) {
       {row('justRecite', 'voice', () => navigation.navigate('JustRecite'))}
       {hasCards && row('startAnywhere', 'shuffle', () => attempt(startAnywhere()))}
       {hasCards && row('weakSpots', 'heat', () => navigation.navigate('WeakSpots'))}
+      {hasCards && row('ownLookAlikes', 'compare', () => navigation.navigate('OwnLookAlikes'))}
     </>
   );
 }

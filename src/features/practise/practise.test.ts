@@ -2,14 +2,30 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ayahAt, everydayWords, formatPassage, indexOfAyah, passageAyahs, TOTAL_AYAHS, wholeSurah } from '../../quran';
-import { drillOf, fixesOf } from './drills';
-import { examQuestions, openingLength } from './questions';
+import { openingLength } from '../../sitting';
+import { drillOf, fixesOf, lookAlikeDrill } from './drills';
+import { examQuestions } from './questions';
 
 const named = (turns) => turns.map(({ passage }) => formatPassage(passage));
 
-test('Fix it now takes only the ayahs with a mistake, and joins neighbours', () => {
-  const marks = ['wrong', 'extra', 'ok', 'ok', 'missed'].map((type, i) => ({ surah: 114, ayah: i + 1, type }));
-  assert.deepEqual(named(fixesOf([...marks, { ...marks[3], endingWrong: true }] as never)), ['114:1-2', '114:5']);
+test('Fix it now takes each mistake with the ayah before it, but not what was never reached', () => {
+  const part = (surah: number, outcomes: string, otherPassage = false) => ({
+    passage: wholeSurah(surah),
+    outcomes,
+    grade: { otherPassage },
+  });
+  const parts = [part(112, 'mmmm', true), part(113, 'pm---'), part(114, 'mmupmp')];
+  assert.deepEqual(named(fixesOf(parts as never)), ['113:1-2', '114:1-2', '114:4-5']);
+});
+
+test('look-alikes are asked in turn, each once and from the ayah before it', () => {
+  const [baqarah, araf, nas] = [
+    { surah: 2, ayah: 58 },
+    { surah: 7, ayah: 161 },
+    { surah: 114, ayah: 1 },
+  ];
+  const pairs = [araf, nas].map((into) => ({ from: baqarah, into, slips: 1 }));
+  assert.deepEqual(named(lookAlikeDrill(pairs)), ['2:57-58', '7:160-161', '114:1']);
 });
 
 test('a drill takes the ten worst ayahs, in the order of the mushaf', () => {

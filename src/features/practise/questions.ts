@@ -1,28 +1,13 @@
 import type { Turn } from '../../app/routes';
-import { ayahAt, everydayWords, indexOfAyah, passageBetween, TOTAL_AYAHS, type AyahRef } from '../../quran';
+import { everydayWords, indexOfAyah, passageBetween, type AyahRef } from '../../quran';
+import { openingLength } from '../../sitting';
 
 const QUESTIONS = 3;
-const FEWEST_OPENING_WORDS = 3;
-const MOST_OPENING_WORDS = 10;
 const FEWEST_ANSWER_WORDS = 3;
 /** About three lines of the mushaf. */
 const ANSWER_WORDS = 25;
 
 const wordsOf = ({ surah, ayah }: AyahRef) => everydayWords(surah, ayah);
-
-let allWords: string[][] | undefined;
-
-/** How many words tell this ayah's opening from every other's. Null if no fair number does, as for a refrain. */
-export function openingLength(ayah: AyahRef): number | null {
-  allWords ??= Array.from({ length: TOTAL_AYAHS }, (_, index) => wordsOf(ayahAt(index)).slice(0, MOST_OPENING_WORDS));
-  const own = allWords[indexOfAyah(ayah)] ?? [];
-  let rivals = allWords;
-  for (const [index, word] of own.entries()) {
-    rivals = rivals.filter((words) => words[index] === word);
-    if (rivals.length === 1) return Math.min(own.length, Math.max(FEWEST_OPENING_WORDS, index + 1));
-  }
-  return null;
-}
 
 /** The answer runs on through memorised ayahs of the same surah. */
 function questionAt(memorised: readonly AyahRef[], at: number): Turn | null {

@@ -68,7 +68,7 @@ export function PassageBar({ passage, onAbout }: { passage: Passage; onAbout: ()
         icon="progress"
         label={t('reader.learn')}
         disabled={!fitsALesson}
-        onPress={() => navigation.navigate('Learn', { passage })}
+        onPress={() => navigation.navigate('Recite', { passage, lesson: true })}
       />
       <Tool main icon="microphone" label={t('reader.test')} onPress={() => goOn('test', passage)} />
     </View>

@@ -9,7 +9,7 @@ const BAR = 2;
 const STEP = 3.5;
 
 /** One path, since it is drawn ten times a second for a whole take. */
-export function LevelMeter({ levels }: { levels: number[] }) {
+export function LevelMeter({ levels }: { levels: readonly number[] }) {
   const { t } = useTranslation();
   const { accent } = useColours();
   const inReadingOrder = useDirection() === 'rtl' ? [...levels].reverse() : levels;

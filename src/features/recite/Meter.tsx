@@ -1,22 +1,14 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stopwatch } from '../../i18n/format';
+import type { SittingRunner } from '../../recording';
 import { Text } from '../../ui/Text';
 import { LevelMeter } from './LevelMeter';
-import type { TakeControl } from './use-take';
-
-const BARS = 24;
+import { useSitting } from './use-sitting';
 
 /** The only part of the screen that is redrawn for each buffer from the microphone. */
-export function Meter({ readings }: { readings: TakeControl['readings'] }) {
-  const [{ elapsedMs, levels }, setShown] = useState({ elapsedMs: 0, levels: Array<number>(BARS).fill(0) });
-  useEffect(
-    () =>
-      readings.subscribe(({ elapsedMs, level }) =>
-        setShown(({ levels }) => ({ elapsedMs, levels: [...levels.slice(1), level] })),
-      ),
-    [readings],
-  );
+export function Meter({ runner }: { runner: SittingRunner }) {
+  const elapsedMs = useSitting(runner, (sitting) => sitting.elapsedMs);
+  const levels = useSitting(runner, (sitting) => sitting.levels);
   return (
     <View style={styles.meter}>
       <Text role="timer" variant="title" style={styles.timer}>

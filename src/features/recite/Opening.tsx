@@ -2,19 +2,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices, useToast } from '../../app/state/hooks';
-import { ayahWords, type AyahRef } from '../../quran';
+import { useMushaf, useServices, useToast } from '../../app/state/hooks';
+import type { AyahRef } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Body } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import { QuranText } from '../mushaf/QuranText';
 
 /** The examiner's question: an ayah's first words, with nothing to say where they are from. */
-export function Opening({ ayah, words }: { ayah: AyahRef; words: number }) {
+export function Opening({ ayah, words, playable }: { ayah: AyahRef; words: number; playable: boolean }) {
   const { t } = useTranslation();
   const colours = useColours();
   const { wordPlayer } = useServices();
+  const mushaf = useMushaf();
   const show = useToast();
   useFocusEffect(useCallback(() => () => wordPlayer.stop(), [wordPlayer]));
 
@@ -27,9 +29,9 @@ export function Opening({ ayah, words }: { ayah: AyahRef; words: number }) {
       <View style={styles.question}>
         <View style={[styles.frame, { backgroundColor: colours.page, borderColor: colours.gilt }]}>
           <View style={[styles.inner, { borderColor: colours.gilt }]}>
-            <Text variant="quran" centred style={styles.words}>
-              {ayahWords(ayah.surah, ayah.ayah).slice(0, words).join(' ')}
-            </Text>
+            <QuranText centred style={styles.words}>
+              {mushaf.phrase(ayah, 1, words)}
+            </QuranText>
           </View>
         </View>
         <Text variant="heading" centred>
@@ -38,7 +40,7 @@ export function Opening({ ayah, words }: { ayah: AyahRef; words: number }) {
         <Text variant="detail" colour="muted" centred>
           {t('startAnywhere.how')}
         </Text>
-        <TextButton icon="sound" label={t('startAnywhere.play')} onPress={() => void play()} />
+        {playable && <TextButton icon="sound" label={t('startAnywhere.play')} onPress={() => void play()} />}
       </View>
     </Body>
   );

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ayahName, pair } from '../../i18n/format';
-import { indexOfAyah, juzOf, pageOf, type AyahRef } from '../../quran';
+import { useMushaf } from '../../app/state/hooks';
+import { ayahName, juzName, pair } from '../../i18n/format';
+import { indexOfAyah, type AyahRef } from '../../quran';
 import { Message } from '../../ui/Message';
 import { SectionTitle } from '../../ui/Row';
 import { Body } from '../../ui/Screen';
@@ -19,6 +20,7 @@ interface Props {
 /** Stands where the page will be, until the place is known. It shows no text, which would be a prompt. */
 export function PlaceFinder({ listening, candidates, onChoose }: Props) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const [stood, setStood] = useState<AyahRef[]>([]);
   useEffect(() => {
     const timer = setTimeout(() => setStood(candidates), WAIT_MS);
@@ -44,10 +46,7 @@ export function PlaceFinder({ listening, candidates, onChoose }: Props) {
           key={indexOfAyah(ayah)}
           surah={ayah.surah}
           title={ayahName(ayah)}
-          detail={pair(
-            t('mushaf.juz', { juz: juzOf(ayah.surah, ayah.ayah) }),
-            t('mushaf.page', { page: pageOf(ayah.surah, ayah.ayah) }),
-          )}
+          detail={pair(juzName(ayah, mushaf), t('mushaf.page', { page: mushaf.pageOf(ayah) }))}
           onPress={() => onChoose(ayah)}
         />
       ))}

@@ -3,7 +3,14 @@ import { View } from 'react-native';
 import { useSettings } from '../../app/state/hooks';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-const SWITCHES = ['revealAsIRecite', 'vibrateOnMistake', 'promptOnSilence', 'stopAtEnd'] as const;
+const SWITCHES = [
+  ['revealAsIRecite', 'following.revealAsIRecite'],
+  ['vibrateOnMistake', 'following.vibrateOnMistake'],
+  ['soundOnMistake', 'sitting.options.soundOnMistake'],
+  ['promptOnSilence', 'following.promptOnSilence'],
+  ['spokenHelp', 'sitting.options.spokenHelp'],
+  ['stopAtEnd', 'following.stopAtEnd'],
+] as const;
 
 /** In Settings, and a tap away on Recite. */
 export function RecitingSettings() {
@@ -11,11 +18,11 @@ export function RecitingSettings() {
   const [settings, updateSettings] = useSettings();
   return (
     <View>
-      {SWITCHES.map((name) => (
+      {SWITCHES.map(([name, wording]) => (
         <SwitchRow
           key={name}
-          title={t(`following.${name}`)}
-          detail={t(`following.${name}Detail`)}
+          title={t(wording)}
+          detail={t(`${wording}Detail`)}
           value={settings[name]}
           onChange={(on) => updateSettings({ [name]: on })}
         />

@@ -22,22 +22,24 @@ function Pulse({ colour }: { colour: string }) {
 
 const FACES = {
   ready: { label: 'recite.record', icon: 'microphone' },
-  countdown: { label: 'common.cancel', icon: 'close' },
+  lesson: { label: 'lesson.start', icon: 'play' },
+  countdown: { label: 'recite.getReady', icon: 'microphone' },
+  teaching: { label: 'sitting.pause', icon: 'pause' },
   recording: { label: 'recite.stop', icon: 'stop' },
   checking: { label: 'recite.checking', icon: null },
 } as const;
 
-export function RecordButton({ face, onPress }: { face: keyof typeof FACES; onPress: () => void }) {
+export function RecordButton({ face, onPress }: { face: keyof typeof FACES; onPress?: () => void }) {
   const { t } = useTranslation();
   const colours = useColours();
   const { label, icon } = FACES[face];
-  const recording = face === 'recording';
+  const recording = face === 'recording' || face === 'teaching';
   return (
     <View>
       {recording && <Pulse colour={colours.recording} />}
       <Touchable
         aria-label={t(label)}
-        aria-busy={!icon}
+        aria-busy={!onPress}
         onPress={onPress}
         style={[styles.disc, { backgroundColor: colours[recording ? 'recording' : 'accent'] }]}
       >

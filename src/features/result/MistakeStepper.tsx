@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import type { Entry, Review } from './review';
+import type { Entry } from './review';
+import type { SittingReview } from './sitting-review';
 
 interface Props {
-  marks: Review;
+  marks: SittingReview;
   selected: Entry | undefined;
   onSelect: (entry: Entry | undefined) => void;
 }

@@ -1,7 +1,8 @@
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useAttempt, useServices } from '../../app/state/hooks';
-import { passageName } from '../../i18n/format';
+import { pair, passageName } from '../../i18n/format';
 import { ayahAt, formatPassage, indexOfAyah, inPassage, passagesOf, sameAyah } from '../../quran';
 import type { MilestoneCode } from '../../revision';
 import type { Recitation } from '../../storage';
@@ -10,78 +11,90 @@ import { column, space } from '../../ui/theme';
 import { DriftNotice } from './DriftNotice';
 
 interface Props {
-  recitation: Recitation;
+  parts: readonly Recitation[];
   newMilestones?: MilestoneCode[];
 }
 
+const promptsIn = ({ prompts, passage }: Recitation) => prompts.filter((word) => inPassage(passage, word));
+
+const sawText = ({ assistedAyahs, passage, prompts }: Recitation) =>
+  assistedAyahs.some((ayah) => inPassage(passage, ayah) && !prompts.some((word) => sameAyah(word, ayah)));
+
 /** What the marks alone do not say, with whatever the user can decide about it. */
-export function ResultNotices({ recitation, newMilestones = [] }: Props) {
+export const ResultNotices = memo(function ResultNotices({ parts, newMilestones = [] }: Props) {
   const { t } = useTranslation();
   const { library } = useServices();
   const attempt = useAttempt();
   const { height } = useWindowDimensions();
-  const { id, grade, choices, counts, confirmed, interrupted, assistedAyahs, prompts } = recitation;
-  const prompted = prompts.filter((word) => inPassage(grade.passage, word));
-  const sawText = assistedAyahs.some(
-    (ayah) => inPassage(grade.passage, ayah) && !prompted.some((word) => sameAyah(word, ayah)),
-  );
-  const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { stoppedOnPurpose }));
+  const prompted = parts.flatMap(promptsIn);
 
-  const notices = [
-    !counts && (
-      <Notice
-        key="uncounted"
-        message={t(grade.otherPassage ? 'result.otherPassage' : 'result.poor')}
-        actions={[{ label: t('result.count'), onPress: () => attempt(library.confirm(id)) }]}
-      />
-    ),
-    confirmed && (
-      <Notice
-        key="counted"
-        icon="check"
-        message={t('result.counted')}
-        actions={[{ label: t('result.uncount'), onPress: () => attempt(library.unconfirm(id)) }]}
-      />
-    ),
-    choices.stoppedOnPurpose && grade.stoppedEarly ? (
-      <Notice
-        key="shortened"
-        message={t('result.shortened')}
-        actions={[{ label: t('result.undoShortened'), onPress: () => setStopped(false) }]}
-      />
-    ) : (
-      grade.stoppedEarly &&
-      !grade.otherPassage && (
+  /** That an earlier part was shortened is no news, since the next one carries on from it. */
+  function noticesOf({ id, grade, choices, counts, confirmed, interrupted }: Recitation, isLast: boolean) {
+    const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { stoppedOnPurpose }));
+    const named = (message: string) => (parts.length > 1 ? pair(passageName(grade.passage), message) : message);
+    return [
+      !counts && (
         <Notice
-          key="stopped"
-          message={t(interrupted ? 'result.interrupted' : 'result.stoppedEarly')}
-          actions={[{ label: t('result.stoppedOnPurpose'), onPress: () => setStopped(true) }]}
+          key="uncounted"
+          message={named(t(grade.otherPassage ? 'result.otherPassage' : 'result.poor'))}
+          actions={[{ label: t('result.count'), onPress: () => attempt(library.confirm(id)) }]}
         />
-      )
-    ),
-    ...passagesOf(grade.outOfOrder).map((passage) => (
-      <Notice
-        key={`order ${formatPassage(passage)}`}
-        message={t('result.outOfOrder', { passage: passageName(passage) })}
-      />
-    )),
-    ...grade.added
-      .filter(({ markKeys }) => markKeys.some((key) => !choices.overrules?.[key]))
-      .map(({ after, source, markKeys }) => (
+      ),
+      confirmed && (
         <Notice
-          key={markKeys[0]}
-          icon="plus"
-          message={t('result.added', { ayah: after.ayah, source: passageName(source) })}
+          key="counted"
+          icon="check"
+          message={named(t('result.counted'))}
+          actions={[{ label: t('result.uncount'), onPress: () => attempt(library.unconfirm(id)) }]}
+        />
+      ),
+      choices.stoppedOnPurpose && grade.stoppedEarly
+        ? isLast && (
+            <Notice
+              key="shortened"
+              message={named(t('result.shortened'))}
+              actions={[{ label: t('result.undoShortened'), onPress: () => setStopped(false) }]}
+            />
+          )
+        : grade.stoppedEarly &&
+          !grade.otherPassage && (
+            <Notice
+              key="stopped"
+              message={named(t(interrupted ? 'result.interrupted' : 'result.stoppedEarly'))}
+              actions={[{ label: t('result.stoppedOnPurpose'), onPress: () => setStopped(true) }]}
+            />
+          ),
+      ...passagesOf(grade.outOfOrder).map((passage) => (
+        <Notice
+          key={`order ${formatPassage(passage)}`}
+          message={t('result.outOfOrder', { passage: passageName(passage) })}
         />
       )),
-    ...[...new Set(grade.drifts.map(({ from }) => indexOfAyah(from)))].map((index) => (
-      <DriftNotice key={index} from={ayahAt(index)} drifts={grade.drifts} />
-    )),
+      ...grade.added
+        .filter(({ markKeys }) => markKeys.some((key) => !choices.overrules?.[key]))
+        .map(({ after, source, markKeys }) => (
+          <Notice
+            key={markKeys[0]}
+            icon="plus"
+            message={t('result.added', { ayah: after.ayah, source: passageName(source) })}
+          />
+        )),
+      ...[...new Set(grade.drifts.map(({ from }) => indexOfAyah(from)))].map((index) => (
+        <DriftNotice key={index} from={ayahAt(index)} drifts={grade.drifts} />
+      )),
+    ].filter(Boolean);
+  }
+
+  const notices = [
+    ...parts.map((part, index) => {
+      const own = noticesOf(part, index === parts.length - 1);
+      return own.length > 0 && <Fragment key={part.id}>{own}</Fragment>;
+    }),
     prompted.length > 0 && (
       <Notice key="prompted" icon="prompt" message={t('result.prompted', { number: prompted.length })} />
     ),
-    sawText && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
-    grade.marks.some(({ endingWrong, vowelWrong }) => endingWrong || vowelWrong) && (
+    parts.some(sawText) && <Notice key="assisted" icon="show" message={t('result.assisted')} />,
+    parts.some(({ grade }) => grade.marks.some(({ endingWrong, vowelWrong }) => endingWrong || vowelWrong)) && (
       <Notice key="endings" message={t('result.endings')} />
     ),
     ...newMilestones.map((code) => (
@@ -95,7 +108,7 @@ export function ResultNotices({ recitation, newMilestones = [] }: Props) {
       {notices}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notices: { flexGrow: 0, flexShrink: 1 },

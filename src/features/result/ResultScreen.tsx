@@ -1,52 +1,75 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/routes';
-import { useRecitationQuery } from '../../app/state/queries';
+import { useMushaf } from '../../app/state/hooks';
+import { useResultQuery } from '../../app/state/queries';
 import { passageAyahs } from '../../quran';
-import type { Recitation } from '../../storage';
+import { totalsOf, type Recitation } from '../../storage';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { Unloaded } from '../common/Unloaded';
 import { Mushaf } from '../mushaf/Mushaf';
+import { fixesOf } from '../practise/drills';
+import { nameOfSpans } from '../recite/wording';
 import { MistakeStepper } from './MistakeStepper';
 import { ResultActions } from './ResultActions';
 import { ResultNotices } from './ResultNotices';
-import { review, type Entry } from './review';
+import type { Entry } from './review';
 import { ScoreCover } from './ScoreCover';
+import { sittingReview } from './sitting-review';
+import { SittingSummary } from './SittingSummary';
 import { UnsureButton } from './UnsureButton';
 import { useMarkedLooks } from './use-marked-looks';
+import { useTakePlayback, type Place } from './use-take-playback';
 import { useWordPlayback } from './use-word-playback';
 import { WordPanel } from './WordPanel';
 
+type Parts = [Recitation, ...Recitation[]];
+
+const hasParts = (parts: Recitation[]): parts is Parts => parts.length > 0;
+
+/** One recitation, or all the parts of a sitting. */
 export function ResultScreen(props: ScreenProps<'Result'>) {
   const { t } = useTranslation();
-  const query = useRecitationQuery(props.route.params.id);
-  if (query.data) return <Result {...props} recitation={query.data} />;
+  const query = useResultQuery(props.route.params.id);
+  if (query.data && hasParts(query.data.parts)) return <Result {...props} {...query.data} parts={query.data.parts} />;
   return (
     <Screen>
       <Header title={t('result.title')} onBack={() => props.navigation.goBack()} />
-      {query.data === null ? <Message icon="delete" title={t('result.gone')} /> : <Unloaded query={query} />}
+      {query.data ? <Message icon="delete" title={t('result.gone')} /> : <Unloaded query={query} />}
     </Screen>
   );
 }
 
-function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { recitation: Recitation }) {
-  const { grade, prompts } = recitation;
-  const { passage } = grade;
-  const marks = useMemo(() => review(grade, prompts), [grade, prompts]);
-  const ayahs = useMemo(() => passageAyahs(passage), [passage]);
-  const { playWord, playAyah } = useWordPlayback(recitation.id);
+function Result({
+  navigation,
+  route,
+  parts,
+  isUnfinished,
+}: ScreenProps<'Result'> & { parts: Parts; isUnfinished: boolean }) {
+  const totals = useMemo(() => totalsOf(parts), [parts]);
+  const marks = useMemo(() => sittingReview(parts), [parts]);
+  const ayahs = useMemo(() => totals.spans.flatMap(passageAyahs), [totals]);
+  const fixes = useMemo(() => fixesOf(parts), [parts]);
+  const title = nameOfSpans(totals.spans, useMushaf());
+  const { playWord, playAyah } = useWordPlayback(parts);
 
-  // The page stays where it is when the panel closes, so the last word that was chosen is kept.
-  const [chosenKey, setChosenKey] = useState<string | null>(null);
+  // The page stays where it is when the panel closes, so the last word that was chosen or played is kept.
+  const [place, setPlace] = useState<Place>({ part: 0, markKey: '' });
   const [panelOpen, setPanelOpen] = useState(false);
-  const chosen = marks.find(chosenKey);
+  const part = parts[place.part] ?? parts[0];
+  const chosen = marks.find(place.part, place.markKey);
   const selected = panelOpen ? chosen : undefined;
+  const { stop: stopPlayback, ...playback } = useTakePlayback(parts, title, place, setPlace);
 
-  const select = useCallback((entry: Entry | undefined) => {
-    setChosenKey(entry?.mark.markKey ?? null);
-    setPanelOpen(true);
-  }, []);
+  const select = useCallback(
+    (entry: Entry | undefined) => {
+      stopPlayback();
+      if (entry) setPlace({ part: entry.part, markKey: entry.mark.markKey });
+      setPanelOpen(true);
+    },
+    [stopPlayback],
+  );
   const onTap = useCallback(
     (entry: Entry) => {
       select(entry);
@@ -54,17 +77,33 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
     },
     [select, playWord],
   );
-  const lookOf = useMarkedLooks({ passage, marks, selected, onTap, onHold: playAyah });
+  const onPage = useMemo(() => marks.page(place.part), [marks, place.part]);
+  const lookOf = useMarkedLooks({ marks: onPage, selected, onTap, onHold: playAyah });
+  const focus = chosen?.mark ?? { ...part.passage.start, last: part.passage.end };
+
+  function showPart(index: number) {
+    stopPlayback();
+    setPlace({ part: index, markKey: '' });
+  }
 
   return (
     <Screen>
-      <ScoreCover recitation={recitation} onBack={() => navigation.goBack()} />
-      {!selected && <ResultNotices recitation={recitation} newMilestones={route.params.newMilestones} />}
-      <Mushaf ayahs={ayahs} focus={chosen?.mark ?? { ...passage.start, last: passage.end }} lookOf={lookOf} />
+      <ScoreCover title={title} score={totals.score} parts={parts} onBack={() => navigation.goBack()} />
+      {!selected && parts.length > 1 && (
+        <SittingSummary
+          parts={parts}
+          totals={totals}
+          mistakes={marks.mistakes}
+          onSelect={select}
+          onShowPart={showPart}
+        />
+      )}
+      {!selected && <ResultNotices parts={parts} newMilestones={route.params.newMilestones} />}
+      <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} live={playback.live} />
       <Dock>
         {selected && (
           <WordPanel
-            recitation={recitation}
+            recitation={part}
             entry={selected}
             onPlayWord={() => playWord(selected)}
             onPlayAyah={() => playAyah(selected)}
@@ -73,7 +112,13 @@ function Result({ navigation, route, recitation }: ScreenProps<'Result'> & { rec
         )}
         <UnsureButton unsure={marks.unsure} selected={selected} onListen={onTap} />
         <MistakeStepper marks={marks} selected={selected} onSelect={select} />
-        <ResultActions grade={grade} queue={route.params.queue ?? []} compact={selected !== undefined} />
+        <ResultActions
+          spans={totals.spans}
+          fixes={fixes}
+          unfinished={isUnfinished ? route.params.id : undefined}
+          playback={playback.action}
+          compact={selected !== undefined}
+        />
       </Dock>
     </Screen>
   );

@@ -1,22 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayAndTime, pair, passageName, percent } from '../../i18n/format';
+import { dayAndTime, pair, percent } from '../../i18n/format';
 import type { Recitation } from '../../storage';
 import { IconButton } from '../../ui/Button';
 import { Cover } from '../../ui/Cover';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
-export function ScoreCover({ recitation, onBack }: { recitation: Recitation; onBack: () => void }) {
+interface Props {
+  title: string;
+  score: number;
+  parts: readonly [Recitation, ...Recitation[]];
+  onBack: () => void;
+}
+
+export function ScoreCover({ title, score, parts, onBack }: Props) {
   const { t } = useTranslation();
-  const { passage, score, clarityLevel } = recitation.grade;
+  const [recitation] = parts;
+  const { clarityLevel } = parts.reduce((worst, part) => (part.grade.clarity < worst.grade.clarity ? part : worst));
   const clarity = t('result.clarity', { level: t(`clarity.${clarityLevel}`) });
   return (
     <Cover style={styles.cover}>
       <IconButton icon="back" colour="onCover" label={t('common.back')} onPress={onBack} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" colour="onCover">
-          {passageName(passage)}
+          {title}
         </Text>
         <Text variant="caption" colour="onCoverMuted">
           {dayAndTime(recitation.createdAt)}

@@ -5,7 +5,9 @@ export interface Entry {
   mark: JudgedMark;
   /** The reciter was shown this word. */
   prompted: boolean;
-  /** Its place among all the marks. */
+  /** Its part of the sitting, from 0. */
+  part: number;
+  /** Its place among all the sitting's marks. */
   order: number;
   /** The marks that make one mistake with it, or that were overruled beside it. It is one of them. */
   group: JudgedMark[];
@@ -41,8 +43,21 @@ function groupAccepted(marks: readonly JudgedMark[]): JudgedMark[][] {
 
 const placeOf = ({ surah, ayah }: AyahRef, wordIndex: number) => `${surah}:${ayah}:${wordIndex}`;
 
+export const steppingThrough = (mistakes: readonly Entry[]) => ({
+  /** The first word of each, with the wrong vowels and the prompts. */
+  mistakes,
+  /** Both go round at the ends. */
+  next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
+  previous: (from?: Entry) =>
+    mistakes.findLast(({ order, group }) => order < (from?.order ?? 0) && group !== from?.group) ?? mistakes.at(-1),
+});
+
 /** Arranges a take's marks for the page, and for stepping from mistake to mistake. */
-export function review({ marks, added }: Pick<Graded, 'marks' | 'added'>, prompts: readonly WordRef[] = []) {
+export function review(
+  { marks, added }: Pick<Graded, 'marks' | 'added'>,
+  prompts: readonly WordRef[] = [],
+  { part = 0, firstOrder = 0 } = {},
+) {
   const promptKeys = new Set(prompts.map(wordKey));
   const groups = [...groupMistakes({ marks, added }), ...groupAccepted(marks)];
   const groupOf = new Map(groups.flatMap((group) => group.map((mark) => [mark, group] as const)));
@@ -53,7 +68,8 @@ export function review({ marks, added }: Pick<Graded, 'marks' | 'added'>, prompt
     const here = places.get(place) ?? [];
     const entry: Entry = {
       mark,
-      order,
+      part,
+      order: firstOrder + order,
       prompted: !mark.added && promptKeys.has(wordKey(mark)),
       group: groupOf.get(mark) ?? [mark],
       source: sourceOf.get(mark.markKey),
@@ -66,17 +82,10 @@ export function review({ marks, added }: Pick<Graded, 'marks' | 'added'>, prompt
 
   return {
     entries,
-    /** The first word of each, with the wrong vowels and the prompts. */
-    mistakes,
+    ...steppingThrough(mistakes),
     unsure: entries.filter((entry) => verdictOf(entry) === 'unsure'),
     find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
     word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ mark }) => !mark.added),
     addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ mark }) => mark.added),
-    /** Both go round at the ends. */
-    next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
-    previous: (from?: Entry) =>
-      mistakes.findLast(({ order, group }) => order < (from?.order ?? 0) && group !== from?.group) ?? mistakes.at(-1),
   };
 }
-
-export type Review = ReturnType<typeof review>;

@@ -1,8 +1,9 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inPassage, type LineItem, type Passage } from '../../quran';
+import type { LineItem } from '../../quran';
 import type { ExtraLook, LookOf, MarkLook } from '../mushaf/looks';
-import { verdictOf, type Entry, type Review, type Verdict } from './review';
+import { verdictOf, type Entry, type Verdict } from './review';
+import type { SittingReview } from './sitting-review';
 
 export const MARK_LOOKS: Partial<Record<Verdict, MarkLook>> = {
   wrong: 'wrong',
@@ -15,15 +16,14 @@ export const MARK_LOOKS: Partial<Record<Verdict, MarkLook>> = {
 };
 
 interface Options {
-  passage: Passage;
-  marks: Review;
+  marks: ReturnType<SittingReview['page']>;
   selected: Entry | undefined;
   onTap: (entry: Entry) => void;
   onHold: (entry: Entry) => void;
 }
 
 /** Draws a take's marks on the page. */
-export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Options): LookOf {
+export function useMarkedLooks({ marks, selected, onTap, onHold }: Options): LookOf {
   const { t } = useTranslation();
   const gestures = useMemo(() => {
     const onEntry = (act: (entry: Entry) => void) => (item: LineItem) => {
@@ -35,7 +35,7 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
 
   return useCallback<LookOf>(
     (item) => {
-      if (!inPassage(passage, item)) return { dimmed: true };
+      if (!marks.holds(item)) return { dimmed: true };
       if (item.kind === 'marker') return {};
       const entry = marks.word(item, item.wordIndex);
       if (!entry) return { dimmed: true };
@@ -71,6 +71,6 @@ export function useMarkedLooks({ passage, marks, selected, onTap, onHold }: Opti
         extraAfter: chip(marks.addedAfter(item, item.wordIndex)),
       };
     },
-    [passage, marks, selected, onTap, gestures, t],
+    [marks, selected, onTap, gestures, t],
   );
 }

@@ -8,7 +8,7 @@ import type { Entry } from './review';
 const spanOf = ({ mark, group }: Entry): Entry['mark'] =>
   mark.added ? { ...mark, type: 'extra', segStartMs: group[0]!.segStartMs, segEndMs: group.at(-1)!.segEndMs } : mark;
 
-export function useWordPlayback(recitationId: string) {
+export function useWordPlayback(parts: readonly { id: string }[]) {
   const { t } = useTranslation();
   const { wordPlayer } = useServices();
   const show = useToast();
@@ -17,11 +17,11 @@ export function useWordPlayback(recitationId: string) {
 
   const playWord = useCallback(
     (entry: Entry) =>
-      void wordPlayer.playWord(recitationId, spanOf(entry)).then((played) => {
+      void wordPlayer.playWord(parts[entry.part]!.id, spanOf(entry)).then((played) => {
         if (played?.own === 'missing') show(t('result.noOwnAudio'), true);
         else if (played?.reference === 'unavailable') show(t('result.noReference'), true);
       }),
-    [wordPlayer, recitationId, show, t],
+    [wordPlayer, parts, show, t],
   );
 
   const playAyah = useCallback(

@@ -17,6 +17,7 @@ import { report } from './report';
 import { result } from './result';
 import { selfCheck } from './self-check';
 import { settings } from './settings';
+import { sittings } from './sittings';
 import { teaching } from './teaching';
 
 export const AREAS = [
@@ -38,6 +39,7 @@ export const AREAS = [
   result,
   selfCheck,
   settings,
+  sittings,
   teaching,
 ] as const;
 

@@ -59,10 +59,6 @@ export const planning = translated({
       leaveMessage: 'What you have just ticked will not be kept.',
       leave: 'Leave',
     },
-    learn: {
-      step: 'First, listen until it is familiar',
-      recite: 'Recite with first words',
-    },
   },
   ar: {
     plan: {
@@ -125,10 +121,6 @@ export const planning = translated({
       leaveMessage: 'سيضيع ما حدّدته الآن.',
       leave: 'اخرج',
     },
-    learn: {
-      step: 'استمع أولًا حتى تألفه',
-      recite: 'سمّع مع أوائل الآيات',
-    },
   },
   ur: {
     plan: {
@@ -187,10 +179,6 @@ export const planning = translated({
       leaveMessage: 'ابھی لگائے ہوئے نشان محفوظ نہیں ہوں گے۔',
       leave: 'چھوڑ دیں',
     },
-    learn: {
-      step: 'پہلے سنیں، یہاں تک کہ ذہن میں بیٹھ جائے',
-      recite: 'پہلے الفاظ دیکھ کر سنائیں',
-    },
   },
   id: {
     plan: {
@@ -248,10 +236,6 @@ export const planning = translated({
       leaveTitle: 'Keluar tanpa menyimpan?',
       leaveMessage: 'Tanda yang baru Anda buat tidak akan disimpan.',
       leave: 'Keluar',
-    },
-    learn: {
-      step: 'Dengarkan dulu sampai terbiasa',
-      recite: 'Setor dengan kata pertama',
     },
   },
 });

@@ -2,6 +2,7 @@
 import * as z from 'zod/mini';
 import { MODES } from '../../grading/types';
 import { compareAyahs, isAyah, passageProblem, TOTAL_AYAHS, wordKey } from '../../quran';
+import { MOST_ROUNDS } from '../../sitting';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
 import type { Column, Row, Table } from './tables';
@@ -50,6 +51,8 @@ const SETTINGS = new Map<unknown, z.ZodMiniType>(
     textScale: between(1, 3),
     readerPlace: wholeBetween(1, wordKey({ surah: 114, ayah: 6, wordIndex: 3 })),
     ayahRepeats: Repeats,
+    lessonListens: wholeBetween(1, MOST_ROUNDS),
+    lessonRepeats: wholeBetween(1, MOST_ROUNDS),
     playlist: z.array(Passage).check(z.minLength(1), z.refine(areInOrder)),
     planMinutes: between(1, 24 * 60),
     goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),

@@ -19,6 +19,8 @@ export function fakeAudio(os: string) {
     isPermitted: true,
     isMicrophoneBusy: false,
     openStreams: 0,
+    /** The types of the foreground service, while it runs. */
+    service: null as string[] | null,
     /** What is left to say, at 16 kHz. Without it the microphone hears a tone. */
     voice: null as Float32Array | null,
     lockScreen: null as object | null,
@@ -40,7 +42,7 @@ export function fakeAudio(os: string) {
     }
 
     async start() {
-      if (os === 'ios') phone.category = 'record';
+      if (os === 'ios') phone.category = 'playAndRecord';
       if (phone.isMicrophoneBusy) throw new Error('The microphone is held by another app');
       this.timer = setInterval(() => this.send(), TICK_MS);
     }
@@ -122,7 +124,7 @@ export function fakeAudio(os: string) {
             ? { playing: true, timeControlStatus: 'playing' }
             : { timeControlStatus: 'waitingToPlayAtSpecifiedRate' };
         this.status({ isBuffering: true, ...waiting });
-      } else if (phone.category !== 'record') {
+      } else {
         const didJustFinish = (item.msLeft -= TICK_MS * this.rate) <= 0;
         this.currentTime += (TICK_MS * this.rate) / 1000;
         if (!this.muted) phone.heardMs += TICK_MS;
@@ -144,6 +146,13 @@ export function fakeAudio(os: string) {
   const permission = async () => ({ granted: phone.isPermitted });
   return {
     phone,
+    /** react-native-background-actions: the task starts a moment after the call, and the service ends with it. */
+    backgroundActions: {
+      async start(task: () => Promise<void>, options: { foregroundServiceType: string[] }) {
+        phone.service = options.foregroundServiceType;
+        setImmediate(() => task().then(() => (phone.service = null)));
+      },
+    },
     AudioModule: { AudioStream },
     createAudioPlayer: () => new AudioPlayer(),
     getRecordingPermissionsAsync: permission,

@@ -46,6 +46,7 @@ export function phoneLibraries(os: 'android' | 'ios') {
       deleteDatabaseAsync: (name: string) => unlink(pathOf(`SQLite/${name}`)),
     },
     'onnxruntime-react-native': fakeOnnxRuntime(),
+    'react-native-background-actions': audio.backgroundActions,
     'react-native-blob-util': blobUtil,
   };
   return { libraries, pathOf, audio, blobUtil, database, notifications, exchange };
