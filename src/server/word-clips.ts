@@ -59,14 +59,22 @@ export function wordTimes(recording: Recording, marks: Mark[]): WordTimes {
 
 function excerpt(recording: Recording, [startMs, endMs]: [number, number]): Float32Array {
   const fade = indexAt(recording, FADE_MS);
-  return recording.samples
-    .subarray(indexAt(recording, startMs - FADE_MS / 2), indexAt(recording, endMs + FADE_MS / 2))
-    .map((sample, index, { length }) => sample * Math.min(1, startMs > 0 ? index / fade : 1, (length - index) / fade));
+  const clip = recording.samples.slice(
+    indexAt(recording, startMs - FADE_MS / 2),
+    indexAt(recording, endMs + FADE_MS / 2),
+  );
+  for (let i = 0; i < Math.min(fade, clip.length); i++) {
+    if (startMs > 0) clip[i]! *= i / fade;
+    clip[clip.length - 1 - i]! *= i / fade;
+  }
+  return clip;
 }
+
+let mp3Encoder: ReturnType<typeof createMp3Encoder> | undefined;
 
 /** An MP3 for each word of the ayah, in order, or null for a word that could not be placed. */
 export async function cutWordClips(recording: Recording, { words }: WordTimes): Promise<(Buffer | null)[]> {
-  const encoder = await createMp3Encoder();
+  const encoder = await (mp3Encoder ??= createMp3Encoder());
   return words.map((span) => {
     if (!span) return null;
     encoder.configure({ sampleRate: recording.sampleRate, channels: 1, bitrate: 64 });
