@@ -9,6 +9,7 @@ import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
 import { ListenScreen } from '../features/listen/ListenScreen';
+import { PacksScreen } from '../features/packs/PacksScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
 import { OwnLookAlikesScreen } from '../features/practise/OwnLookAlikesScreen';
@@ -23,6 +24,8 @@ import { ProfileScreen } from '../features/profiles/ProfileScreen';
 import { ProfilesScreen } from '../features/profiles/ProfilesScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
+import { ReaderScreen } from '../features/reader/ReaderScreen';
+import { SearchScreen } from '../features/reader/SearchScreen';
 import { JustReciteScreen, ReciteScreen, ResumeScreen } from '../features/recite/ReciteScreen';
 import { UnplacedScreen } from '../features/recite/UnplacedScreen';
 import { ReportScreen } from '../features/report/ReportScreen';
@@ -35,21 +38,27 @@ import { fonts, typeScale } from '../ui/theme';
 import { useColours, useScheme } from '../ui/use-theme';
 import { browserHistory, closeSheetsOnBack } from './browser-history';
 import type { StackRoutes, TabRoutes } from './routes';
-import { useServices } from './state/hooks';
+import { useMushaf, useServices } from './state/hooks';
 
 // Screens are given by `getComponent`, so that each one's code runs only when it is first opened.
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** On iOS a swipe to the right would otherwise go back. */
+const SWIPES_TURN_PAGES = { gestureEnabled: false };
+
 function Tabs() {
   const { t, i18n } = useTranslation();
   const colours = useColours();
+  const { countsBasmala } = useMushaf();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      // A change of language draws the other tabs afresh, so that nothing memoised keeps the old words.
+      // A change of language or numbering draws the other tabs afresh, so that nothing memoised keeps the old words.
       screenLayout={({ route, children }) => (
-        <Fragment key={route.name === 'settings' ? route.name : i18n.language}>{children}</Fragment>
+        <Fragment key={route.name === 'settings' ? route.name : `${i18n.language} ${countsBasmala}`}>
+          {children}
+        </Fragment>
       )}
       screenOptions={({ route }) => ({
         headerShown: false,
@@ -118,6 +127,9 @@ export function Navigation() {
         <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
         <Stack.Screen name="AddProfile" getComponent={() => AddProfileScreen} />
         <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={SWIPES_TURN_PAGES} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="Packs" getComponent={() => PacksScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
       </Stack.Navigator>
     </NavigationContainer>

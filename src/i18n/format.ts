@@ -5,7 +5,6 @@ import {
   getSurah,
   inIndonesian,
   isPagePart,
-  MADINAH,
   oneOf,
   paraName,
   passageBetween,
@@ -136,11 +135,16 @@ export function numberAyahsAs(mushaf: Mushaf): void {
 const asNumbered = (passage: Passage) => (countsBasmala ? passage : withoutBasmalaCounted(passage));
 
 /** As the chosen mushaf numbers it: mostly one number, but `6–7` or `basmala` in an IndoPak al-Fatiha. */
-export function ayahNumber(ayah: AyahRef): string {
+export function ayahNumber(ayah: AyahRef, unnumbered: string = t('passage.basmala')): string {
   const { start, end } = asNumbered(passageBetween(ayah));
-  if (start.ayah === 0) return t('passage.basmala');
+  if (start.ayah === 0) return unnumbered;
   return start.ayah === end.ayah ? number(start.ayah) : `${number(start.ayah)}–${number(end.ayah)}`;
 }
+
+export const ayahTitle = (ayah: AyahRef): string =>
+  asNumbered(passageBetween(ayah)).start.ayah === 0
+    ? t('listen.basmala')
+    : t('mushaf.ayah', { ayah: ayahNumber(ayah) });
 
 export function passageName(passage: Passage): string {
   const { start, end } = asNumbered(passage);
@@ -168,7 +172,7 @@ function placeWithin(unit: 'paraQuarter' | 'ruku' | PagePart, part: number, mush
   return { whole: t('passage.single.page', { number: page }), place };
 }
 
-export function divisionName({ unit, first, last }: Division, mushaf = MADINAH): string {
+export function divisionName({ unit, first, last }: Division, mushaf: Mushaf): string {
   if (unit === 'paraQuarter' || unit === 'ruku' || isPagePart(unit)) {
     const [from, to] = [placeWithin(unit, first, mushaf), placeWithin(unit, last, mushaf)];
     const name = ({ whole, place }: typeof from) => t(`passage.single.${unit}`, { whole, number: place });
@@ -189,7 +193,7 @@ export const juzName = ({ surah, ayah }: AyahRef, mushaf: Mushaf): string =>
   divisionName(oneOf('juz', unitsOf(mushaf).juz.holding(surah, ayah)), mushaf);
 
 /** As people would say it: a surah, a juz or some pages where it is exactly that. */
-export function spanName(passage: Passage, mushaf = MADINAH): string {
+export function spanName(passage: Passage, mushaf: Mushaf): string {
   const { surah, ayah } = passage.start;
   if (ayah === 1 && passage.end.surah === surah && passage.end.ayah === getSurah(surah).ayahCount)
     return surahName(surah);

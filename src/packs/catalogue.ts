@@ -80,7 +80,7 @@ const indoPak16 = indoPakFromDart(
     detail: { en: '548 pages', ar: '٥٤٨ صفحة', ur: '۵۴۸ صفحات', id: '548 halaman' },
   },
   SOURCES.indoPak16,
-  indoPakStyle(16, 17.4, 13.5),
+  indoPakStyle(16, 17.4, 12.5),
 );
 
 const indoPak13 = indoPakFromDart(

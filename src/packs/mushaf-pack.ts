@@ -58,8 +58,13 @@ function countBasmala(fatiha: PlacedItem[][]): PlacedItem[][] {
   );
 }
 
+/** Unicode counts U+08E2, a disputed end of an ayah, as a digit. Left so, it would be shaped apart from its word. */
+const inOneRun = (word: string) => (word.includes('\u08e2') ? rightToLeft(word) : word);
+
 const ayahEntry = (items: PlacedItem[]) =>
-  items.map(({ wordIndex, text }) => (wordIndex === null ? MARKER + rightToLeft(text) : text)).join(SEPARATOR);
+  items
+    .map(({ wordIndex, text }) => (wordIndex === null ? MARKER + rightToLeft(text) : inOneRun(text)))
+    .join(SEPARATOR);
 
 /** What is drawn on each line of the print. */
 function setLines(ayahs: PlacedItem[][], measure: Measure) {

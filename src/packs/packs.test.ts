@@ -58,9 +58,9 @@ describe('packs', needs('fixtures'), () => {
     assert.deepEqual(
       packs.map(({ kind, version, url }) => `${kind} ${version} ${url}`),
       [
-        'mushaf 1 indopak-15-e3b0848d8a9e.zip',
-        'mushaf 1 indopak-16-c5b9c937d2d1.zip',
-        'mushaf 1 indopak-13-9ecd5b80e852.zip',
+        'mushaf 1 indopak-15-66ef694662b0.zip',
+        'mushaf 1 indopak-16-dd0f5f14e9c5.zip',
+        'mushaf 1 indopak-13-127f1067796c.zip',
         'mushaf 1 madinah-1405-940c96d93dd4.zip',
         'translation 1 en-rwwad-d5d090aa7b40.zip',
         'translation 1 ur-junagarhi-d2f0d8e89434.zip',

@@ -6,7 +6,7 @@ import { fixture, needs } from '../../test/support';
 import * as quran from '.';
 
 const ayahs = Array.from({ length: quran.TOTAL_AYAHS }, (_, index) => quran.ayahAt(index));
-const pages = Array.from({ length: quran.PAGE_COUNT }, (_, index) => quran.getPage(index + 1));
+const pages = Array.from({ length: quran.MADINAH.pageCount }, (_, index) => quran.MADINAH.page(index + 1));
 const lines = pages.flatMap((page) =>
   page.lines.map((line, index) => ({ ...line, page: page.number, number: index + 1 })),
 );
@@ -35,7 +35,7 @@ test('the text and the font are their source, unchanged', () => {
 test('the pages hold every word and marker once, in order, on the page of its ayah', () => {
   const expected = ayahs.flatMap(({ surah, ayah }) =>
     [...quran.ayahWords(surah, ayah), quran.ayahMarker(ayah)].map(
-      (text) => `${quran.pageOf(surah, ayah)} ${surah}:${ayah} ${text}`,
+      (text) => `${quran.MADINAH.pageOf({ surah, ayah })} ${surah}:${ayah} ${text}`,
     ),
   );
   assert.deepEqual(
@@ -80,10 +80,7 @@ test('each juz starts where it should', async () => {
     const { surah, ayah } = quran.juzPassage(juz).start;
     assert.deepEqual([quran.ayahIndex(surah, ayah) + 1, quran.juzOf(surah, ayah)], [JuzList[juz], juz]);
   }
-  assert.deepEqual(
-    [quran.juzOf(2, 141), quran.juzOf(2, 142), quran.hizbOf(87, 1), quran.getPage(582).juz],
-    [1, 2, 60, 30],
-  );
+  assert.deepEqual([quran.juzOf(2, 141), quran.juzOf(2, 142), quran.hizbOf(87, 1), quran.juzOf(78, 1)], [1, 2, 60, 30]);
 });
 
 describe('against independent copies', needs('fixtures'), () => {

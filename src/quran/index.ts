@@ -1,6 +1,5 @@
 export * from './divisions';
 export { inIndonesian } from './indonesian-names';
-export * from './layout';
 export * from './madinah';
 export * from './margin';
 export * from './mushaf';

@@ -9,12 +9,14 @@ const CHECKED_APART = { 'color-contrast': { enabled: false }, 'label-content-nam
 /** Names that are the same in every language. */
 const NOT_TRANSLATED = ['tanzil.net', 'quran.com', 'CSV', WRITING.en.name, WRITING.id.name];
 
-/** Runs in the page, on the sheet if one is open. */
+/** Runs in the page, on the sheet if one is open. The reader's pages that wait off the screen are inert. */
 function inspect({ rtl, allowed }: { rtl: boolean; allowed: string[] }): string[] {
   const problems = new Set<string>();
   const top = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
-  const shown = [...top.querySelectorAll<HTMLElement>('*')].filter((element) => element.checkVisibility());
-  const inQuranFace = (element: Element) => getComputedStyle(element).fontFamily.includes('Hafs');
+  const shown = [...top.querySelectorAll<HTMLElement>(':not([inert] *)')].filter((element) =>
+    element.checkVisibility(),
+  );
+  const inQuranFace = (element: Element) => /Hafs|Mushaf/.test(getComputedStyle(element).fontFamily);
 
   function checkWords(words: string) {
     if (/\{\{|undefined|NaN|\b[a-z]+\.[a-z]+[A-Z]/.test(words)) problems.add(`unfilled: ${words}`);

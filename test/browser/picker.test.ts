@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { getPage } from '../../src/quran';
+import { MADINAH } from '../../src/quran';
 import { appLauncher, inChromium } from './launch';
 
 describe('choosing a passage', inChromium, () => {
@@ -99,7 +99,7 @@ describe('choosing a passage', inChromium, () => {
         }),
       );
       const rows = [...new Set(drawn.map(({ top }) => top))].map((top) => drawn.filter((word) => word.top === top));
-      const { lines } = getPage(number);
+      const { lines } = MADINAH.page(number);
       assert.equal(rows.length, lines.length);
       lines.forEach((line, index) => {
         if (line.kind !== 'text') return;

@@ -4,7 +4,7 @@ import type { StackRoutes, TabRoutes } from '../../src/app/routes';
 import { i18n } from '../../src/i18n';
 import type { Language } from '../../src/i18n/languages';
 import { numberIn } from '../../src/i18n/numbers';
-import { parsePassage } from '../../src/quran';
+import { parsePassage, wordText } from '../../src/quran';
 import { durationMs, recitation } from '../support';
 import { openBrowser, type BrowserOptions } from '../support/browser';
 import { exposeServices, saveScripted, scriptedEvidence } from './scripted';
@@ -81,6 +81,25 @@ async function firstRun({ page, press, back, tab, stop }: Steps, releaseModel: (
   await tab('history');
   await stop('history', 'empty');
   await tab('today');
+}
+
+async function read({ page, press, back, close, stop }: Steps) {
+  await press('reader.title');
+  await press('search.title');
+  await page.getByRole('searchbox').fill('تبارك الذي بيده');
+  await stop('Search');
+  await page.getByRole('button', { name: wordText({ surah: 67, ayah: 1, wordIndex: 3 }) }).click();
+  await stop('Reader');
+  await press('reader.about');
+  await stop('Reader', 'ayah');
+  await close();
+  await press('reader.clear');
+  await press('reader.display');
+  await stop('Reader', 'display');
+  await press('packs.mushaf');
+  await stop('Packs');
+  await back();
+  await back();
 }
 
 async function recite({ page, named, number, press, search, close, stop }: Steps, audio: Float32Array) {
@@ -312,6 +331,7 @@ export async function tour(url: string, language: Language, atStop: AtStop, opti
     const steps = stepsOn(page, language, atStop);
     await page.goto(url);
     await firstRun(steps, releaseModel);
+    await read(steps);
     await recite(steps, microphone);
     for (const part of [plan, practise, sitting, lookBack, listen, settings, family]) await part(steps);
   } finally {

@@ -108,6 +108,21 @@ async function save(evidence: Evidence) {
     expect(audio.phone.openStreams).toBe(0);
   });
 
+  test('fetches an IndoPak mushaf, and reads it', async () => {
+    await press(/^Read the mushaf/);
+    layOut();
+    await press('Display');
+    await press(/^Mushaf/);
+    fireEvent.press(await screen.findByRole('radio', { name: /^IndoPak, 13 lines/ }, seldom));
+    await text(/On this device/);
+    await press('Done');
+    await text('Para 1');
+    await press('Next page');
+    await text('ذٰلِكَ');
+    await press('Ayah 2');
+    await button('Test');
+  });
+
   test('going back while recording closes the microphone and keeps the take', async () => {
     await record(recitation('112:1'), 3);
     await untilSaid();

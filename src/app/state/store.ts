@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { i18n } from '../../i18n';
+import { numberAyahsAs } from '../../i18n/format';
 import { passageAyahs } from '../../quran';
 import type { Services } from '../../services';
 import { queries, refreshQueries } from './queries';
@@ -27,6 +28,13 @@ export function createStore(services: Services) {
     dispatch(refreshQueries());
   });
   device.onForeground(() => dispatch(refreshQueries()));
+
+  function followMushaf() {
+    numberAyahsAs(services.texts.current.mushaf);
+    dispatch(refreshQueries());
+  }
+  followMushaf();
+  services.texts.subscribe(followMushaf);
 
   function showHousehold() {
     const { profiles, current } = services.household;

@@ -11,12 +11,14 @@ interface Props {
   /** The tiles are numbered from 1 to this. */
   count: number;
   labelOf: (value: number) => string;
+  /** What a tile shows, where that is not its number. */
+  textOf?: (value: number) => string;
   checked: (value: number) => Checked;
   onToggle: (value: number) => void;
 }
 
 /** A grid of numbers, any of which can be ticked. */
-export function NumberTiles({ count, labelOf, checked, onToggle }: Props) {
+export function NumberTiles({ count, labelOf, textOf = number, checked, onToggle }: Props) {
   const colours = useColours();
   const width = Math.min(useWindowDimensions().width, size.content) - 2 * space.gutter + space.sm;
   const tileWidth = Math.floor(width / (width < 500 ? 5 : 10)) - space.sm;
@@ -44,7 +46,7 @@ export function NumberTiles({ count, labelOf, checked, onToggle }: Props) {
             ]}
           >
             <Text variant={on ? 'strong' : 'body'} colour={on ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.4}>
-              {number(value)}
+              {textOf(value)}
             </Text>
           </Touchable>
         );

@@ -87,7 +87,14 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
         ) : (
           <Button busy kind="secondary" label={t('download.pause')} onPress={() => undefined} />
         )}
-        <TextButton icon="listen" label={t('download.listen')} onPress={() => navigation.navigate('Listen')} />
+        <View style={styles.meanwhile}>
+          <TextButton icon="listen" label={t('download.listen')} onPress={() => navigation.navigate('Listen')} />
+          <TextButton
+            icon="book"
+            label={t('packs.choose.mushaf')}
+            onPress={() => navigation.navigate('Packs', { kind: 'mushaf' })}
+          />
+        </View>
       </Dock>
     </Screen>
   );
@@ -99,5 +106,6 @@ const styles = StyleSheet.create({
   back: { position: 'absolute', top: space.sm, start: space.sm },
   promises: { padding: space.gutter, gap: space.md },
   promise: { flexDirection: 'row', gap: space.md },
+  meanwhile: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: space.md },
   fill: { flex: 1 },
 });

@@ -14,9 +14,11 @@ import { Body, Dock, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
+import { MissingPackNotice } from '../packs/MissingPackNotice';
 import { GoalRow, KnownRow } from '../plan/PlanRows';
 import { minutes, timeNeeded } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
+import { ReadRow } from '../reader/ReadRow';
 import { reciteInTurn } from '../recite/turns';
 import { UnfinishedNotices } from '../recite/UnfinishedNotices';
 import { StorageNotices } from './StorageNotices';
@@ -85,8 +87,11 @@ export function HomeScreen() {
       <Body>
         <Notices />
         <StorageNotices />
+        <MissingPackNotice kind="mushaf" />
+        <MissingPackNotice kind="translation" />
         <TodayPlan today={query.data} />
         {begun && <SectionTitle title={t('plan.hifz')} />}
+        <ReadRow />
         <GoalRow progress={plan.goal} />
         {begun ? (
           <LinkRow

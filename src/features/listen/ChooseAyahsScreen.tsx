@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
-import { pair, passageName, surahName } from '../../i18n/format';
+import { ayahNumber, ayahTitle, pair, passageName, surahName } from '../../i18n/format';
 import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Row';
@@ -53,8 +53,9 @@ export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyah
             <NumberTiles
               count={ayahCount(surah)}
               labelOf={(ayah) =>
-                several ? pair(surahName(surah), t('mushaf.ayah', { ayah })) : t('mushaf.ayah', { ayah })
+                several ? pair(surahName(surah), ayahTitle({ surah, ayah })) : ayahTitle({ surah, ayah })
               }
+              textOf={(ayah) => ayahNumber({ surah, ayah }, '–')}
               checked={(ayah) => chosen.has(ayahIndex(surah, ayah))}
               onToggle={(ayah) => toggle(ayahIndex(surah, ayah))}
             />

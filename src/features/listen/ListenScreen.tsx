@@ -1,23 +1,23 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useServices } from '../../app/state/hooks';
+import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
 import { i18n } from '../../i18n';
 import { passageName, spanName, surahName } from '../../i18n/format';
 import { reciterOf } from '../../playback';
-import { countAyahs, passageBetween, type AyahRef } from '../../quran';
+import { countAyahs, passageBetween, type AyahRef, type Mushaf } from '../../quran';
 import { TextButton } from '../../ui/Button';
 import { Header, Screen } from '../../ui/Screen';
 import { KeepOffline } from './KeepOffline';
 import { Player } from './Player';
 import { ReciterChoice } from './ReciterChoice';
 
-function playlistName(playlist: readonly AyahRef[]): string {
+function playlistName(playlist: readonly AyahRef[], mushaf: Mushaf): string {
   const [first] = playlist;
   if (!first) return '';
   const whole = passageBetween(first, playlist.at(-1));
   const inOneSurah = whole.end.surah === first.surah;
-  if (countAyahs(whole) === playlist.length) return inOneSurah ? passageName(whole) : spanName(whole);
+  if (countAyahs(whole) === playlist.length) return inOneSurah ? passageName(whole) : spanName(whole, mushaf);
   const ayahs = i18n.t('units.ayahs', { count: playlist.length });
   return inOneSurah ? i18n.t('listen.chosen', { surah: surahName(first.surah), ayahs }) : ayahs;
 }
@@ -27,6 +27,7 @@ export function ListenScreen() {
   const navigation = useNavigation();
   const inTabs = useRoute().name === 'listen';
   const { listenQueue } = useServices();
+  const mushaf = useMushaf();
   const reciter = useAppSelector(({ settings }) => reciterOf(settings));
   const playlist = useAppSelector(({ player }) => player.playlist);
 
@@ -39,7 +40,7 @@ export function ListenScreen() {
   return (
     <Screen>
       <Header
-        title={playlistName(playlist)}
+        title={playlistName(playlist, mushaf)}
         compact
         subtitle={t(`reciters.${reciter}.name`)}
         onBack={inTabs ? undefined : () => navigation.goBack()}

@@ -2,13 +2,14 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
-import { pair } from '../../i18n/format';
+import { ayahNumber, pair } from '../../i18n/format';
 import { indexOfAyah, inPassage, sameAyah, unitsOf, type AyahRef } from '../../quran';
 import { Notice } from '../../ui/Notice';
 import { Dock } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
+import { MeaningPanel } from '../meaning/MeaningPanel';
 import type { LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
 import { missingMessage } from './playlist';
@@ -18,6 +19,9 @@ import { useSpokenWord } from './use-spoken-word';
 
 /** A longer playlist is shown a juz at a time. */
 const AYAHS_SHOWN = 600;
+
+/** It is the basmala. */
+const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 function Place({ whileIdle }: { whileIdle?: string }) {
   const { t } = useTranslation();
@@ -72,7 +76,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
       if (!indexes.has(indexOfAyah(item))) return { dimmed: true };
       return {
         highlighted: playing !== null && !playing.basmala && sameAyah(item, playing),
-        label: item.kind === 'marker' ? t('listen.playFrom', { ayah: item.ayah }) : undefined,
+        label: item.kind === 'marker' ? t('listen.playFrom', { ayah: ayahNumber(item) }) : undefined,
         onPress: playFrom,
         onLongPress: setCompared,
       };
@@ -80,7 +84,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
     [indexes, playing, playFrom, t],
   );
 
-  const place = playing ?? playlist[0] ?? { surah: 1, ayah: 1 };
+  const place = playing ?? playlist[0] ?? FIRST_AYAH;
   const { holding, passage } = unitsOf(useMushaf()).juz;
   const juz = playlist.length > AYAHS_SHOWN ? holding(place.surah, place.ayah) : null;
   const shown = useMemo(() => {
@@ -97,6 +101,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
         lookOf={lookOf}
         live={spokenWord}
       />
+      <MeaningPanel ayah={playing?.basmala ? FIRST_AYAH : place} />
       <Dock aboveTabs={aboveTabs}>
         {failure && (
           <Notice

@@ -1,11 +1,10 @@
 import { i18n } from '../../i18n';
-import { pair, surahName } from '../../i18n/format';
+import { ayahTitle, pair, surahName } from '../../i18n/format';
 import { reciterOf, type ListenItem } from '../../playback';
 import type { AyahRef } from '../../quran';
 import type { Services } from '../../services';
 
-export const itemName = ({ ayah, basmala }: ListenItem) =>
-  basmala ? i18n.t('listen.basmala') : i18n.t('mushaf.ayah', { ayah });
+export const itemName = (item: ListenItem) => (item.basmala ? i18n.t('listen.basmala') : ayahTitle(item));
 
 /** Plays these ayahs from the first, with the current profile's settings. */
 export function startListening({ library, listenQueue }: Services, ayahs: readonly AyahRef[]): void {

@@ -19,7 +19,7 @@ interface Props {
   live?: LiveLooks;
 }
 
-const FOUR_LINES = 140;
+export const FOUR_LINES = 140;
 /** The header and dock around the page. */
 const CHROME_HEIGHT = 280;
 

@@ -17,11 +17,11 @@ import { find, listsIn, readerAt, type Found, type List } from './find';
 
 function describe(division: Division, mushaf: Mushaf): [number: number, title: string, detail: string] {
   const { unit, first, last } = division;
-  const ayahs = passageName(divisionPassage(division, mushaf));
+  const name = divisionName(division, mushaf);
   return [
     isPagePart(unit) ? placeOnPage(unit, first, mushaf).page : first,
-    divisionName(division, mushaf),
-    unit === 'para' && first === last ? pair(paraTitle(first), ayahs) : ayahs,
+    unit === 'para' && first === last ? pair(name, paraTitle(first)) : name,
+    passageName(divisionPassage(division, mushaf)),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -21,6 +21,9 @@ const SLOP = 12;
 const FLING_SECONDS = 0.15;
 const TURNING_SHARE = 0.25;
 
+/** Without it, a browser paints a page's words again in every frame of a turn. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } as ViewStyle });
+
 interface SlotProps {
   index: number;
   position: SharedValue<number>;
@@ -34,7 +37,7 @@ function Slot({ index, position, width, shown, children }: SlotProps) {
   // A browser's Tab key would otherwise reach the words of a page that is off the screen.
   const unfocusable = Platform.OS === 'web' && { inert: !shown };
   return (
-    <Animated.View aria-hidden={!shown} {...unfocusable} style={[StyleSheet.absoluteFill, moved]}>
+    <Animated.View aria-hidden={!shown} {...unfocusable} style={[StyleSheet.absoluteFill, OWN_LAYER, moved]}>
       {children}
     </Animated.View>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ayahNumber, passageLength, passageName, surahName } from '../../i18n/format';
+import { ayahTitle, passageLength, passageName, surahName } from '../../i18n/format';
 import { sameAyah, type Passage } from '../../quran';
 import { IconButton } from '../../ui/Button';
 import { Header } from '../../ui/Screen';
@@ -23,7 +23,7 @@ export function ReaderHeader({ surah, chosen, hidden, onClear, onBookmarks }: Pr
   function titles() {
     if (!chosen) return { title: surahName(surah), subtitle: t(hidden ? 'reader.uncoverHint' : 'reader.firstHint') };
     if (!sameAyah(chosen.start, chosen.end)) return { title: passageLength(chosen), subtitle: passageName(chosen) };
-    return { title: t('mushaf.ayah', { ayah: ayahNumber(chosen.start) }), subtitle: t('reader.lastHint') };
+    return { title: ayahTitle(chosen.start), subtitle: t('reader.lastHint') };
   }
 
   const buttons = chosen ? (

@@ -6,6 +6,7 @@ import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
 import { passageBetween, type AyahRef, type LineItem, type Passage } from '../../quran';
 import { Dock, Screen } from '../../ui/Screen';
 import { useHasMeaning } from '../meaning/AyahMeaning';
+import { FOUR_LINES } from '../mushaf/Mushaf';
 import { AyahSheet } from './AyahSheet';
 import { BookmarksSheet } from './Bookmarks';
 import { DisplaySheet } from './DisplaySheet';
@@ -91,7 +92,10 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
         onBookmarks={() => setSheet('bookmarks')}
       />
       {/* A covered screen measures zero in a browser. */}
-      <View style={{ flex: 1 }} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}>
+      <View
+        style={{ flex: 1, minHeight: FOUR_LINES }}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+      >
         {width > 0 && (
           <Pager index={index} count={count} width={width} onTurn={turnTo} onDrag={onDrag} draw={drawSpread} />
         )}

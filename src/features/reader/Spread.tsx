@@ -33,6 +33,9 @@ const meaningBelow = (ayah: AyahRef) => <MeaningBelow ayah={ayah} />;
 /** A browser would otherwise take a sideways swipe that starts in a scrolling view for its own. */
 const SCROLLS_DOWN_ONLY = Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } as ViewStyle });
 
+/** Enough for a surah's header and basmala. */
+const LINES_ABOVE = 2;
+
 const lineOf = (word: WordRef, { lines }: Page) =>
   lines.findIndex(
     (line) => line.kind === 'text' && line.items.some((item) => item.kind === 'word' && wordKey(item) >= wordKey(word)),
@@ -53,7 +56,8 @@ export const Spread = memo(function Spread({
     [mushaf, firstPage, lastPage, geometry, withMeaning],
   );
   const scroller = useRef<ScrollView>(null);
-  const onPlaced = (y: number) => scroller.current?.scrollTo({ y, animated: false });
+  const onPlaced = (y: number) =>
+    scroller.current?.scrollTo({ y: Math.max(0, y - LINES_ABOVE * geometry.lineHeight), animated: false });
   return (
     <ScrollView
       ref={scroller}

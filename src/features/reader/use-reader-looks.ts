@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../app/state/hooks';
 import { useBookmarksQuery, useWeakSpotsQuery } from '../../app/state/queries';
-import { ayahNumber, pair } from '../../i18n/format';
+import { ayahTitle, pair } from '../../i18n/format';
 import { indexOfAyah, inPassage, wordKey, type LineItem, type Passage } from '../../quran';
 import { HOTTEST, type LookOf } from '../mushaf/looks';
 import type { Uncovered } from './selection';
@@ -28,16 +28,19 @@ export function useReaderLooks({ chosen, uncovered, onPress, onLongPress }: Opti
   return useCallback<LookOf>(
     (item) => {
       const look = { highlighted: chosen !== null && inPassage(chosen, item), onPress, onLongPress };
-      const ayah = () => t('mushaf.ayah', { ayah: ayahNumber(item) });
       if (item.kind === 'marker') {
         const bookmarked = marked.has(indexOfAyah(item));
-        return { ...look, bookmarked, label: bookmarked ? pair(ayah(), t('reader.bookmarked')) : ayah() };
+        return {
+          ...look,
+          bookmarked,
+          label: bookmarked ? pair(ayahTitle(item), t('reader.bookmarked')) : ayahTitle(item),
+        };
       }
       if (uncovered && item.wordIndex > (uncovered.get(indexOfAyah(item)) ?? 0))
         return {
           hidden: true,
           onUncover: onPress,
-          label: pair(ayah(), t('reader.hiddenWord', { word: item.wordIndex })),
+          label: pair(ayahTitle(item), t('reader.hiddenWord', { word: item.wordIndex })),
         };
       const slips = slipsOf.get(wordKey(item));
       if (!slips) return look;

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { inPassage, passageAyahs } from '../../quran';
 import type { SittingRunner } from '../../recording';
 import { inSpan, isInCue, isLessonStep, type PageState } from '../../sitting';
+import { MeaningPanel } from '../meaning/MeaningPanel';
 import type { LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
 import { liveLooksOf } from './live-looks';
@@ -28,5 +29,12 @@ export function SittingPage({ runner, span }: { runner: SittingRunner; span: Pag
     },
     [span, step, peeking],
   );
-  return <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} live={live} />;
+  // Only while the text shows, since a transliteration would give hidden words away.
+  const studied = step?.kind === 'listen' || step?.kind === 'read' ? step.words.first : undefined;
+  return (
+    <>
+      <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} live={live} />
+      {studied && <MeaningPanel ayah={studied} />}
+    </>
+  );
 }

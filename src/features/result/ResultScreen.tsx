@@ -8,6 +8,7 @@ import { totalsOf, type Recitation } from '../../storage';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { Unloaded } from '../common/Unloaded';
+import { MeaningPanel } from '../meaning/MeaningPanel';
 import { Mushaf } from '../mushaf/Mushaf';
 import { fixesOf } from '../practise/drills';
 import { nameOfSpans } from '../recite/wording';
@@ -100,6 +101,7 @@ function Result({
       )}
       {!selected && <ResultNotices parts={parts} newMilestones={route.params.newMilestones} />}
       <Mushaf ayahs={ayahs} focus={focus} lookOf={lookOf} live={playback.live} />
+      {selected && <MeaningPanel ayah={selected.mark} />}
       <Dock>
         {selected && (
           <WordPanel

@@ -8,6 +8,8 @@ import { NextRow, SectionTitle } from '../../ui/Row';
 import { Body, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { TextSettings } from '../packs/TextSettings';
+import { useEdition } from '../packs/use-packs';
 import { useProfiles } from '../profiles/use-profiles';
 import { ReciterChoice } from '../listen/ReciterChoice';
 import { RecitingSettings } from '../recite/RecitingSettings';
@@ -18,7 +20,6 @@ import { ModelRow } from './ModelRow';
 import { ReminderSettings } from './ReminderSettings';
 
 const THEMES = ['system', 'light', 'dark'] as const;
-const ABOUT = ['common.caution', 'common.edition', 'common.privacy', 'settings.credits'] as const;
 
 /** Offline, nobody can say that there is no endings model, so it stays on offer. */
 function useEndingsExist(): boolean {
@@ -33,6 +34,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const [{ theme }, updateSettings] = useSettings();
   const endingsExist = useEndingsExist();
+  const about = [t('common.caution'), useEdition(), t('common.privacy'), t('settings.credits')];
   const { shownName } = useProfiles();
   const navigation = useNavigation();
   return (
@@ -40,6 +42,8 @@ export function SettingsScreen() {
       <Header title={t('tabs.settings')} subtitle={shownName} />
       <Body>
         <CheckingSettings endingsExist={endingsExist} />
+        <SectionTitle title={t('packs.title')} />
+        <TextSettings />
         <SectionTitle title={t('following.title')} />
         <RecitingSettings />
         <ReciterChoice as="row" />
@@ -65,9 +69,9 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('SelfCheck')}
         />
         <View style={styles.block}>
-          {ABOUT.map((text) => (
+          {about.map((text) => (
             <Text key={text} variant="detail" colour="muted">
-              {t(text)}
+              {text}
             </Text>
           ))}
         </View>
