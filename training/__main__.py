@@ -1,21 +1,22 @@
-"""The recipe: align the corpus with the starting model, train, export. Run it again to resume."""
+"""Trains the streaming network: align the corpus, train, export. Run it again to resume."""
 
 import argparse
 from dataclasses import replace
 from pathlib import Path
 
-from training.align import align, aligned
-from training.corpus import HELD_OUT, Clip, load_corpus
+from training.align import align
+from training.corpus import load_corpus
 from training.evaluate import letter_error
-from training.examples import Examples
+from training.examples import Batch, Examples
 from training.export import export, read_exported
-from training.fit import Lesson, Plan, best_device, fit
-from training.lesson import rate_shares, words_loss
-from training.model import WordsModel
+from training.fit import Plan, Task, best_device, fit, open_run
+from training.losses import Student, rate_shares, words_loss
+from training.second.encoded import Encoded, EncodedExamples
+from training.second.encoder import WIDTH
 from training.whisper import SHAPES, from_whisper, toward_whisper
 
-# From Whisper, this share of the time is spent on whole clips, since nothing can be aligned yet.
-UNALIGNED_SHARE = 0.15
+# The projection starts from nothing, so it learns this many times as fast as the top layer.
+PROJECTION_SHARE = 10.0
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -24,6 +25,8 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--run", type=Path, default=Path("training/runs/words"), help="checkpoints and the result")
     parser.add_argument("--start", default="models/words.onnx", help=f"an exported model, or one of {[*SHAPES]}")
+    parser.add_argument("--words", type=Path, default=Path("models/words.onnx"), help="the model that aligns")
+    parser.add_argument("--teacher", type=Path, help="a folder of encoded examples, from training.second encode")
     parser.add_argument("--learning-rate", type=float, default=2e-4, help="at its peak")
     parser.add_argument("--toward-whisper", type=float, default=0, help="the share of lower layers' change to undo")
     return parser.parse_args()
@@ -33,38 +36,37 @@ def main() -> None:
     options = parse_arguments()
     device = best_device()
     run: Path = options.run
-    run.mkdir(parents=True, exist_ok=True)
+    result = open_run(run, "streaming.onnx")
     corpus = load_corpus(options.corpus, run.parent / "decoded")
+    clips = align(options.words, corpus, run.parent / "alignments.json")
     corpus.audio = corpus.audio.to(device)
-    plan = replace(Plan.on(device, options.minutes), learning_rate=options.learning_rate)
-    clips = [clip for clip in corpus.clips if clip.voice not in HELD_OUT]
-    held_out = [(corpus.samples(clip), "".join(clip.words)) for clip in corpus.clips if clip.voice in HELD_OUT][::4]
+    examples = Examples(corpus, [clip for clip in clips if not clip.held_out])
+    encoded = EncodedExamples(options.teacher, examples.random, device) if options.teacher else None
+    held_out = [clip for clip in clips if clip.held_out][::16]
 
-    def report(model: WordsModel) -> str:
-        return f"held-out letter error {letter_error(model, held_out):.1f}%" if held_out else ""
+    def draw(size: int) -> Batch | Encoded:
+        # Encoded examples are short, so half are drawn afresh at a length that fills the network's caches.
+        return encoded.batch() if encoded and examples.random.random() < 0.5 else examples.batch(size)
 
-    def lesson(model: WordsModel, heard: list[Clip], frozen_layers: int) -> Lesson[WordsModel]:
-        return Lesson(Examples(corpus, heard), rate_shares(model.to(device), frozen_layers), words_loss, report)
+    def report(student: Student) -> str:
+        errors = {
+            kind: letter_error(
+                student.model, [(corpus.samples(c), "".join(c.words)) for c in held_out if c.kind == kind]
+            )
+            for kind in sorted({clip.kind for clip in held_out})
+        }
+        return " ".join(f"{kind} {error:.1f}%" for kind, error in errors.items())
 
-    if options.start in SHAPES:
-        first = replace(plan, minutes=plan.minutes * UNALIGNED_SHARE, learning_rate=2e-4)
-        plan = replace(plan, minutes=plan.minutes - first.minutes)
-        model = from_whisper(SHAPES[options.start])
-        model = fit(model, lesson(model, clips, 0), first, run / "unaligned.pt")
-        aligner = run / "unaligned.onnx"
-        export(model.cpu(), aligner)
-    else:
-        aligner = Path(options.start)
-        model = read_exported(aligner)
-    alignments = run / "alignments.json"
-    align(aligner, corpus, alignments)
+    model = from_whisper(SHAPES[options.start]) if options.start in SHAPES else read_exported(Path(options.start))
+    student = Student(model, WIDTH).to(device)
     # Freezing the front and the first layer, which run at twice the frame rate, makes a step a third quicker.
-    frozen_layers = 1 if device == "cpu" else 0
-    model = fit(model, lesson(model, aligned(clips, alignments), frozen_layers), plan, run / "aligned.pt")
+    shares = rate_shares(model, 1 if device == "cpu" else 0) | {PROJECTION_SHARE: list(student.imitate.parameters())}
+    plan = replace(Plan.on(device, options.minutes), learning_rate=options.learning_rate)
+    model = fit(student, Task(draw, examples.random, shares, words_loss, report), plan, run / "words.pt").model.cpu()
     if options.toward_whisper:
-        toward_whisper(model.cpu(), options.toward_whisper)
-    export(model.cpu(), run / "words.onnx")
-    print(f"Wrote {run / 'words.onnx'}")
+        toward_whisper(model, options.toward_whisper)
+    export(model, result)
+    print(f"Wrote {result}")
 
 
 if __name__ == "__main__":

@@ -13,23 +13,31 @@ from training.features import HOP, SAMPLE_RATE, WINDOW
 from training.model import EXTRA_MELS, MELS_PER_CHUNK
 from training.pronunciation import token_ids
 
-EXAMPLE_MELS = 16 * MELS_PER_CHUNK + EXTRA_MELS
-# Learners recite much faster than the corpus does, so an example may be made from up to twice its length.
-SOURCE_SAMPLES = 2 * EXAMPLE_MELS * HOP + WINDOW
+EXAMPLE_CHUNKS = 16
 # The head's delay pushes the last sounds this far.
 END_MARGIN_MELS = 16
 FASTEST_SOUNDS_A_SECOND = 15
 FADE_SAMPLES = 80
-KIND_SHARES = {"recitation": 0.69, "isolated-words": 0.09, "everyday-speech": 0.04, "synthetic": 0.16, "silence": 0.02}
+KIND_SHARES = {"recitation": 0.56, "isolated-words": 0.05, "everyday-speech": 0.03, "clips": 0.35, "silence": 0.01}
 
 
 class Span(NamedTuple):
     start: int
     end: int
-    sounds: str
-    starts_breath: bool
-    ends_breath: bool
     clip: Clip
+    words: range
+
+    @property
+    def sounds(self) -> str:
+        return "".join(self.clip.words[i] for i in self.words)
+
+    @property
+    def starts_breath(self) -> bool:
+        return self.words.start == 0
+
+    @property
+    def ends_breath(self) -> bool:
+        return self.words.stop == len(self.clip.words)
 
 
 @dataclass
@@ -39,9 +47,14 @@ class Batch:
     tempo: Tensor
     targets: Tensor
     target_lengths: Tensor
-    accented: Tensor
+    mel_frames: int
     # For each example, its spans and the sample at which each starts.
     placed: list[list[tuple[int, Span]]]
+
+
+def voice_weights(voices: list[list[Clip]]) -> list[float]:
+    """Grows slowly with each voice's vocabulary, so that neither a long recording nor a list of seven words rules."""
+    return [len({word for clip in clips for word in clip.words}) ** 0.7 for clips in voices]
 
 
 class Examples:
@@ -52,29 +65,30 @@ class Examples:
         for clip in clips:
             self.voices[clip.kind][clip.voice].append(clip)
         self.kinds = [*self.voices, "silence"]
+        self.weights = {kind: voice_weights(list(voices.values())) for kind, voices in self.voices.items()}
 
     def span(self, clip: Clip, most_words: int) -> Span:
         count = len(clip.words)
         if not clip.cuts or most_words >= count:
-            return Span(clip.start, clip.end, "".join(clip.words), True, True, clip)
+            return Span(clip.start, clip.end, clip, range(count))
         # Breaths start and end as often as they are cut into.
         first = min(max(self.random.randint(-1, count - most_words + 1), 0), count - most_words)
         last = first + most_words
         edges = [clip.start, *clip.cuts, clip.end]
-        return Span(edges[first], edges[last], "".join(clip.words[first:last]), first == 0, last == count, clip)
+        return Span(edges[first], edges[last], clip, range(first, last))
 
-    def spans(self, kind: str, room: int) -> list[tuple[int, Span]]:
+    def spans(self, kind: str, room: int, *, whole: bool = False) -> list[tuple[int, Span]]:
         """Spans of one voice, each with its place in an example of `room` samples."""
         if kind == "silence":
             return []
-        voices = list(self.voices[kind].values())
-        clips = self.random.choices(voices, [len(clips) ** 0.5 for clips in voices])[0]
+        clips = self.random.choices(list(self.voices[kind].values()), self.weights[kind])[0]
         most_words = self.random.choice([2, 3, 5, 12])
         hesitation = self.random.choice([0, 0, 0.1, 0.5])
-        at = int(self.random.expovariate(4) * SAMPLE_RATE)
+        at = int(self.random.expovariate(4) * SAMPLE_RATE * self.random.randint(0, 1))
         placed: list[tuple[int, Span]] = []
         for _ in range(24):
-            span = self.span(self.random.choice(clips), self.random.randint(1, most_words))
+            clip = self.random.choice(clips)
+            span = self.span(clip, len(clip.words) if whole else self.random.randint(1, most_words))
             pauses = placed and (placed[-1][1].ends_breath or span.starts_breath or self.random.random() < hesitation)
             start = at + (int(self.random.expovariate(5) * SAMPLE_RATE) if pauses else 0)
             if 0 < span.end - span.start <= room - start:
@@ -82,35 +96,38 @@ class Examples:
                 at = start + span.end - span.start - FADE_SAMPLES
         return placed
 
-    def batch(self, size: int) -> Batch:
+    def batch(self, size: int, chunks: int = EXAMPLE_CHUNKS) -> Batch:
+        mel_frames = chunks * MELS_PER_CHUNK + EXTRA_MELS
+        # Learners recite much faster than the corpus does, so an example may be made from up to twice its length.
+        samples = 2 * mel_frames * HOP + WINDOW
         rows, tempos, targets, examples = [], [], [], []
         kinds = self.random.choices(self.kinds, [KIND_SHARES[kind] for kind in self.kinds], k=size)
         for row, kind in enumerate(kinds):
             tempo = self.random.choice([1.0, self.random.uniform(0.85, 1.3), self.random.uniform(1.2, 2.0)])
-            placed = self.spans(kind, int((EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP))
+            placed = self.spans(kind, int((mel_frames - END_MARGIN_MELS) * tempo * HOP))
             tokens = token_ids("".join(span.sounds for _, span in placed))
             seconds = sum(span.end - span.start for _, span in placed) / SAMPLE_RATE
             while tempo > 1 and tokens and len(tokens) * tempo / seconds > FASTEST_SOUNDS_A_SECOND:
                 tempo = max(1, tempo * 0.85)
-                room = (EXAMPLE_MELS - END_MARGIN_MELS) * tempo * HOP
+                room = (mel_frames - END_MARGIN_MELS) * tempo * HOP
                 placed = [(at, span) for at, span in placed if at + span.end - span.start <= room]
                 tokens = token_ids("".join(span.sounds for _, span in placed))
                 seconds = sum(span.end - span.start for _, span in placed) / SAMPLE_RATE
-            rows += [(row * SOURCE_SAMPLES + at, span.start, span.end - span.start) for at, span in placed]
+            rows += [(row * samples + at, span.start, span.end - span.start) for at, span in placed]
             tempos.append(tempo)
             targets.append(tokens)
             examples.append(placed)
         device = self.audio.device
         return Batch(
-            self.join(rows, size),
+            self.join(rows, size, samples),
             torch.tensor(tempos, device=device),
             torch.tensor([token for tokens in targets for token in tokens], dtype=torch.long, device=device),
             torch.tensor([len(tokens) for tokens in targets]),
-            torch.tensor([kind == "synthetic" for kind in kinds], device=device),
+            mel_frames,
             examples,
         )
 
-    def join(self, rows: list[tuple[int, int, int]], size: int) -> Tensor:
+    def join(self, rows: list[tuple[int, int, int]], size: int, samples: int) -> Tensor:
         """Copies each (destination, source, length) into silence, faded at both ends."""
         device = self.audio.device
         total = sum(length for _, _, length in rows)
@@ -119,5 +136,5 @@ class Examples:
         within = torch.arange(total, device=device) - (table[:, 2].cumsum(0) - table[:, 2])[span]
         fade = (torch.minimum(within, table[span, 2] - within) / FADE_SAMPLES).clamp(max=1)
         sources = (table[span, 1] + within).clamp(max=len(self.audio) - 1)
-        joined = torch.zeros(size * SOURCE_SAMPLES, device=device)
+        joined = torch.zeros(size * samples, device=device)
         return joined.index_add_(0, table[span, 0] + within, self.audio[sources] * fade / 32768).view(size, -1)

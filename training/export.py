@@ -1,6 +1,7 @@
 """Writes the int8 ONNX graph that the app runs, and reads one back to train on from."""
 
 import json
+import re
 import tempfile
 from dataclasses import asdict
 from pathlib import Path
@@ -35,7 +36,7 @@ METADATA: dict[str, object] = {
     "lookAheadMs": LOOK_AHEAD_MS,
 }
 # These are small, and the features and probabilities need their precision.
-FLOAT_NODES = ("/model/front/", "/model/output/", "/features/", "/MatMul")
+FLOAT_NODES = re.compile(r"/(front|output|features)/|(^|layers\.\d+)/MatMul")
 
 
 def described(metadata: dict[str, object]) -> Tensor:
@@ -63,6 +64,36 @@ def write_properties(graph: onnx.ModelProto, properties: dict[str, object], path
     onnx.save(graph, path)
 
 
+def properties_of(graph: onnx.ModelProto) -> dict[str, str]:
+    return {entry.key: entry.value for entry in graph.metadata_props}
+
+
+def quantise(graph: onnx.ModelProto, path: Path) -> None:
+    # Seven bits a weight: with eight, processors without VNNI overflow and give other results than the rest.
+    quantize_dynamic(
+        graph,
+        path,
+        ["MatMul"],
+        per_channel=True,
+        reduce_range=True,
+        weight_type=QuantType.QInt8,
+        nodes_to_exclude=[node.name for node in graph.graph.node if FLOAT_NODES.search(node.name)],
+    )
+
+
+def load_weights(model: nn.Module, graph: onnx.ModelProto, prefix: str) -> None:
+    """Reads a module's weights back from a graph, where their names start with `prefix`."""
+    stored = {item.name: item for item in graph.graph.initializer}
+
+    def weight(name: str) -> Tensor:
+        if name in stored:
+            return torch.tensor(numpy_helper.to_array(stored[name]))
+        quantised, scale = (numpy_helper.to_array(stored[f"{name}_{part}"]) for part in ("quantized", "scale"))
+        return torch.tensor(quantised * scale)
+
+    model.load_state_dict({name: weight(prefix + name) for name in model.state_dict()})
+
+
 class Step(nn.Module):
     """One chunk of audio in. Each other input starts as zeros, and is then the output named `next_` and its name."""
 
@@ -80,30 +111,15 @@ class Step(nn.Module):
 def export(model: WordsModel, path: Path) -> None:
     inputs = {"audio": torch.zeros(1, CHUNK_SAMPLES), "tail": torch.zeros(1, TAIL_SAMPLES), "position": torch.zeros(1)}
     graph = trace(Step(model), inputs | {f"cache_{i}": cache for i, cache in enumerate(model.empty_caches(1))})
-    exact = [node.name for node in graph.graph.node if node.name.startswith(FLOAT_NODES)]
-    # Seven bits a weight: with eight, processors without VNNI overflow and give other results than the rest.
-    quantize_dynamic(
-        graph,
-        path,
-        ["MatMul"],
-        per_channel=True,
-        reduce_range=True,
-        weight_type=QuantType.QInt8,
-        nodes_to_exclude=exact,
-    )
+    quantise(graph, path)
     write_properties(onnx.load(path), METADATA | {"shape": json.dumps(asdict(model.shape))}, path)
 
 
 def read_exported(path: Path) -> WordsModel:
     graph = onnx.load(path)
-    shape = json.loads(next(entry.value for entry in graph.metadata_props if entry.key == "shape"))
+    shape = json.loads(properties_of(graph)["shape"])
     model = WordsModel(Shape(**{**shape, "layers": tuple(shape["layers"])}))
-    stored = {item.name: torch.tensor(numpy_helper.to_array(item)) for item in graph.graph.initializer}
-
-    def weight(name: str) -> Tensor:
-        return stored[name] if name in stored else stored[f"{name}_quantized"] * stored[f"{name}_scale"]
-
-    model.load_state_dict({name: weight(f"model.{name}") for name in model.state_dict()})
+    load_weights(model, graph, "model.")
     return model.eval()
 
 

@@ -2,33 +2,40 @@
 
 import copy
 import math
+import random
 import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from functools import partial, reduce
 from pathlib import Path
-from typing import Generic, TypeVar
+from typing import Generic, Protocol, TypeVar
 
 import torch
 from torch import Tensor, nn
 from torch.optim.swa_utils import get_ema_multi_avg_fn
 
-from training.examples import Batch, Examples
-
 REPORTS = 8
 WARM_UP_STEPS = 150
 # A step that took longer was paused.
 LONGEST_STEP_SECONDS = 15
+
+
+class Labelled(Protocol):
+    targets: Tensor
+    target_lengths: Tensor
+
+
 Model = TypeVar("Model", bound=nn.Module)
+Batch = TypeVar("Batch", bound=Labelled)
 
 
 @dataclass(frozen=True)
 class Plan:
     minutes: float
     batch_size: int = 64
-    # Each step sums this many batches, worked at once. One a core keeps a processor busier than splitting each product.
-    workers: int = 1
+    # Each step sums this many batches. One a core keeps a processor busier than splitting each product.
+    batches: int = 1
     learning_rate: float = 3e-4
     dropout: float = 0.1
 
@@ -37,13 +44,14 @@ class Plan:
         """Without a GPU the corpus is seen only a few times, so there is nothing to overfit and steps are scarce."""
         if device == "cuda":
             return Plan(minutes)
-        cores = torch.get_num_threads()
-        return Plan(minutes, batch_size=math.ceil(16 / cores), workers=cores, dropout=0)
+        return Plan(minutes, batch_size=4, batches=max(2, torch.get_num_threads()), dropout=0)
 
 
 @dataclass(frozen=True)
-class Lesson(Generic[Model]):
-    examples: Examples
+class Task(Generic[Model, Batch]):
+    # Draws a batch of a size, by the chance that is given.
+    draw: Callable[[int], Batch]
+    chance: random.Random
     # The weights that are trained, by their share of the learning rate.
     shares: dict[float, list[nn.Parameter]]
     # Summed over a batch.
@@ -56,24 +64,31 @@ def best_device() -> str:
     return "cuda" if torch.cuda.is_available() else "cpu"
 
 
+def open_run(run: Path, result: str) -> Path:
+    """The path of a run's result. A finished run is refused, since resuming it would train nothing."""
+    if (run / result).exists():
+        raise SystemExit(f"{run} holds a finished run. Name another folder with --run, or delete this one.")
+    run.mkdir(parents=True, exist_ok=True)
+    return run / result
+
+
 def use_one_core() -> None:
     torch.get_num_threads()  # A thread's first call takes the process's setting, and would undo the next line.
     torch.set_num_threads(1)
 
 
-def fit(model: Model, lesson: Lesson[Model], plan: Plan, checkpoint: Path) -> Model:
+def fit(model: Model, task: Task[Model, Batch], plan: Plan, checkpoint: Path) -> Model:
     """Returns a running average of the weights, which holds up better on new voices than the last ones do."""
-    examples, report = lesson.examples, lesson.report
-    trained = [parameter for parameters in lesson.shares.values() for parameter in parameters]
+    trained = [parameter for parameters in task.shares.values() for parameter in parameters]
     device = trained[0].device
     average = copy.deepcopy(model).eval()
-    groups = [{"params": parameters, "share": share} for share, parameters in lesson.shares.items()]
+    groups = [{"params": parameters, "share": share} for share, parameters in task.shares.items()]
     optimiser = torch.optim.AdamW(groups, betas=(0.9, 0.98), weight_decay=0.01, fused=True)
 
     def learn(sounds: int, batch: Batch) -> tuple[Tensor, tuple[Tensor, ...]]:
         """One batch's share of the loss for each sound, and its gradients."""
-        loss = lesson.loss(model, batch) / sounds
-        return loss.detach(), torch.autograd.grad(loss, trained)
+        loss = task.loss(model, batch) / sounds
+        return loss.detach(), torch.autograd.grad(loss, trained, materialize_grads=True)
 
     parts: dict[str, nn.Module | torch.optim.AdamW] = {"model": model, "average": average, "optimiser": optimiser}
     step, progress = 0, 0.0
@@ -82,19 +97,19 @@ def fit(model: Model, lesson: Lesson[Model], plan: Plan, checkpoint: Path) -> Mo
         for name, part in parts.items():
             part.load_state_dict(saved[name])
         step, progress = saved["step"], saved["progress"]
-    examples.random.seed(f"{checkpoint.name} {step}")
+    task.chance.seed(f"{checkpoint.name} {step}")
     for module in model.train().modules():
         if isinstance(module, nn.Dropout):
             module.p = plan.dropout
     recent = torch.zeros((), device=device)
-    pool = ThreadPoolExecutor(plan.workers, initializer=use_one_core)
+    pool = ThreadPoolExecutor(torch.get_num_threads(), initializer=use_one_core)
     while progress < 1:
         started = time.monotonic()
         step += 1
         rate = plan.learning_rate * min(1, step / WARM_UP_STEPS) * (0.05 + 0.475 * (1 + math.cos(math.pi * progress)))
         for group in optimiser.param_groups:
             group["lr"] = rate * group["share"]
-        batches = [examples.batch(plan.batch_size) for _ in range(plan.workers)]
+        batches = [task.draw(plan.batch_size) for _ in range(plan.batches)]
         sounds = max(1, sum(len(batch.targets) for batch in batches))
         losses, gradients = zip(*pool.map(partial(learn, sounds), batches), strict=True)
         for parameter, first, *others in zip(trained, *gradients, strict=True):
@@ -109,7 +124,7 @@ def fit(model: Model, lesson: Lesson[Model], plan: Plan, checkpoint: Path) -> Mo
             progress + min(time.monotonic() - started, LONGEST_STEP_SECONDS) / (60 * plan.minutes),
         )
         if int(progress * REPORTS) > int(before * REPORTS):
-            print(f"{checkpoint.stem} {progress:.0%} step {step} loss {recent:.3f} {report(average)}", flush=True)
+            print(f"{checkpoint.stem} {progress:.0%} step {step} loss {recent:.3f} {task.report(average)}", flush=True)
         # Every five minutes, and at the end.
         if progress >= 1 or int(progress * plan.minutes / 5) > int(before * plan.minutes / 5):
             state = {name: part.state_dict() for name, part in parts.items()}

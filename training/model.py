@@ -127,8 +127,7 @@ class WordsModel(nn.Module):
         shapes = [(2 * layer.heads, layer.past, HEAD_SIZE) for layer in layers] + [(2 * HEAD_DELAY, HEAD_WIDTH)]
         return [self.positions.new_zeros(batch, *shape) for shape in shapes]
 
-    def forward(self, mels: Tensor, first_chunk: Tensor, caches: list[Tensor]) -> tuple[Tensor, list[Tensor]]:
-        """Whole chunks of mels (and EXTRA_MELS) to log probabilities, [batch, frames, vocabulary], and new caches."""
+    def encode(self, mels: Tensor, first_chunk: Tensor, caches: list[Tensor]) -> tuple[Tensor, list[Tensor]]:
         x = functional.gelu(self.stride(windows(functional.gelu(self.front(windows(mels, 3))), 3, 2)))
         chunks = first_chunk[:, None] + torch.arange(mels.shape[1] // MELS_PER_CHUNK, device=mels.device)
         x = x + self.positions[chunks % POSITION_CHUNKS].flatten(1, 2)
@@ -136,10 +135,19 @@ class WordsModel(nn.Module):
         for i, layer in enumerate(self.layers):
             x, cache = layer(halve(x) if i == self.shape.layers[0] else x, caches[i])
             kept.append(cache)
-        x = self.project(self.norm(x))
-        x = torch.cat([caches[-1].to(x.dtype), x], 1)
+        return self.norm(x), kept
+
+    def classify(self, encoded: Tensor, cache: Tensor) -> tuple[Tensor, Tensor]:
+        x = self.project(encoded)
+        x = torch.cat([cache.to(x.dtype), x], 1)
         hidden = x[:, HEAD_DELAY:-HEAD_DELAY] + functional.gelu(self.context(windows(x, 2 * HEAD_DELAY + 1)))
-        return self.output(hidden).float().log_softmax(2), [*kept, x[:, -2 * HEAD_DELAY :]]
+        return self.output(hidden).float().log_softmax(2), x[:, -2 * HEAD_DELAY :]
+
+    def forward(self, mels: Tensor, first_chunk: Tensor, caches: list[Tensor]) -> tuple[Tensor, list[Tensor]]:
+        """Whole chunks of mels (and EXTRA_MELS) to log probabilities, [batch, frames, vocabulary], and new caches."""
+        encoded, kept = self.encode(mels, first_chunk, caches[:-1])
+        log_probs, last = self.classify(encoded, caches[-1])
+        return log_probs, [*kept, last]
 
     @torch.no_grad()
     def listen(self, audio: Tensor) -> Tensor:

@@ -1,7 +1,6 @@
 """Reads the pronunciation table that the grader uses too."""
 
 import json
-import re
 from functools import cache
 from pathlib import Path
 from typing import NamedTuple
@@ -46,18 +45,6 @@ def breath(words: list[Entry], *, pausal: bool = True) -> list[str]:
     last = words[-1].pausal_ending if pausal else words[-1].plain_ending
     endings = [word.joined_ending for word in words[:-1]] + [last]
     return [onset + word.stem + ending for onset, word, ending in zip(onsets, words, endings, strict=True)]
-
-
-def everyday(text: str) -> str:
-    """A fully vowelled everyday word, said alone."""
-    letters = dict(zip("ءبتثجحخدذرزسشصضطظعغفقكلمنهوي", CONSONANTS, strict=True))
-    letters |= {"أ": "2", "إ": "2", "\u064e": "a", "\u0650": "i", "\u064f": "u", "ا": "A", "ى": "A", "ة": "h"}
-    if text.startswith("ال"):
-        text = "أَ" + text[2:]
-    if text.startswith("ا"):
-        text = "إ" + text[1:]
-    sounds = "".join(letters.get(letter, "") for letter in text)
-    return re.sub("aA|(iy|uw)(?![aiuA])", lambda long: long[0][0].upper(), sounds)
 
 
 def token_ids(sounds: str) -> list[int]:

@@ -1,11 +1,15 @@
-"""Makes an exported model the one that the project ships."""
+"""Makes exported models the ones that the project ships."""
 
 import argparse
 import hashlib
 import json
+import shutil
 from pathlib import Path
 
 import onnx
+
+from training.combine import combine
+from training.export import properties_of
 
 MODELS = Path(__file__).parents[1] / "models"
 
@@ -14,10 +18,17 @@ def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m training.publish", description=__doc__)
     parser.add_argument("model", type=Path)
     parser.add_argument("version", help="installed apps update when this changes")
+    parser.add_argument("--second", type=Path, help="the second network, which a streaming network needs")
     options = parser.parse_args()
-    model = options.model.read_bytes()
-    kind = next(entry.value for entry in onnx.load_from_string(model).metadata_props if entry.key == "kind")
-    (MODELS / f"{kind}.onnx").write_bytes(model)
+    kind = properties_of(onnx.load(options.model))["kind"]
+    shipped = MODELS / f"{kind}.onnx"
+    if kind == "words" and options.second:
+        combine(options.model, options.second, options.version, shipped)
+    elif kind == "endings":
+        shutil.copyfile(options.model, shipped)
+    else:
+        parser.error("give an endings model, or a streaming network and --second")
+    model = shipped.read_bytes()
     manifest = MODELS / "manifest.json"
     entry = {
         "version": options.version,

@@ -4,12 +4,12 @@ import argparse
 from dataclasses import replace
 from pathlib import Path
 
-from training.align import align, aligned
-from training.corpus import HELD_OUT, load_corpus
+from training.align import align
+from training.corpus import load_corpus
 from training.endings.model import EndingsModel, export, read_exported
 from training.endings.vowels import BalancedLoss, vowel_error
 from training.examples import Examples
-from training.fit import Lesson, Plan, best_device, fit
+from training.fit import Plan, Task, best_device, fit, open_run
 
 
 def main() -> None:
@@ -21,23 +21,23 @@ def main() -> None:
     parser.add_argument("--start", default="models/endings.onnx", help="an exported model, or 'nothing'")
     options = parser.parse_args()
     run: Path = options.run
-    run.mkdir(parents=True, exist_ok=True)
+    result = open_run(run, "endings.onnx")
     device = best_device()
     corpus = load_corpus(options.corpus, run.parent / "decoded")
-    align(options.words, corpus, run / "alignments.json")
+    clips = align(options.words, corpus, run.parent / "alignments.json")
     corpus.audio = corpus.audio.to(device)
-    clips = aligned(corpus.clips, run / "alignments.json")
-    heard = [clip for clip in clips if clip.voice not in HELD_OUT]
-    held_out = [clip for clip in clips if clip.voice in HELD_OUT]
+    heard = [clip for clip in clips if not clip.held_out]
+    held_out = [clip for clip in clips if clip.held_out][::4]
 
     def report(model: EndingsModel) -> str:
         return f"held-out vowel error {vowel_error(model, corpus, held_out):.1f}%" if held_out else ""
 
     model = (EndingsModel() if options.start == "nothing" else read_exported(Path(options.start))).to(device)
     plan = replace(Plan.on(device, options.minutes), learning_rate=1.5e-3)
-    lesson = Lesson(Examples(corpus, heard), {1: list(model.parameters())}, BalancedLoss(heard), report)
-    export(fit(model, lesson, plan, run / "endings.pt").cpu(), run / "endings.onnx")
-    print(f"Wrote {run / 'endings.onnx'}")
+    examples = Examples(corpus, heard)
+    task = Task(examples.batch, examples.random, {1: list(model.parameters())}, BalancedLoss(heard), report)
+    export(fit(model, task, plan, run / "endings.pt").cpu(), result)
+    print(f"Wrote {result}")
 
 
 if __name__ == "__main__":

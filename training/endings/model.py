@@ -4,10 +4,9 @@ from pathlib import Path
 
 import onnx
 import torch
-from onnx import numpy_helper
 from torch import Tensor, nn
 
-from training.export import METADATA, described, trace, write_properties
+from training.export import METADATA, described, load_weights, trace, write_properties
 from training.features import HOP, MELS, WINDOW, Features
 from training.model import CHUNK_SAMPLES
 
@@ -72,7 +71,6 @@ def export(model: EndingsModel, path: Path) -> None:
 
 
 def read_exported(path: Path) -> EndingsModel:
-    stored = {item.name: torch.tensor(numpy_helper.to_array(item)) for item in onnx.load(path).graph.initializer}
     model = EndingsModel()
-    model.load_state_dict({name: stored[f"model.{name}"] for name in model.state_dict()})
+    load_weights(model, onnx.load(path), "model.")
     return model.eval()

@@ -9,12 +9,14 @@ import pytest
 import soundfile
 import torch
 
+from training.combine import WINDOW_SAMPLES, combine
 from training.evaluate import letter_error
 from training.export import export, listen_exported, read_exported
 from training.features import Features, spectrum
 from training.model import CHUNK_SAMPLES, POSITION_CHUNKS
 from training.pronunciation import VOCABULARY, breath, quran
 from training.publish import MODELS
+from training.second import model as second
 
 
 def noise(chunks):
@@ -33,6 +35,21 @@ def test_chunk_by_chunk_equals_the_whole_clip_and_reads_back(tiny_model, tmp_pat
     streamed = listen_exported(onnxruntime.InferenceSession(tmp_path / "tiny.onnx"), audio)
     for model in (tiny_model, read_exported(tmp_path / "tiny.onnx")):
         assert (model.listen(audio)[: len(streamed)] - streamed).abs().max() < 0.1
+
+
+def test_the_download_holds_both_networks_unchanged(tiny_model, tiny_second, tmp_path):
+    export(tiny_model, tmp_path / "streaming.onnx")
+    second.export(tiny_second, tmp_path / "second.onnx")
+    combine(tmp_path / "streaming.onnx", tmp_path / "second.onnx", "7", tmp_path / "both.onnx")
+    both, alone = (onnxruntime.InferenceSession(tmp_path / f"{name}.onnx") for name in ("both", "streaming"))
+    assert torch.equal(listen_exported(both, noise(3)), listen_exported(alone, noise(3)))
+    inputs = {item.name: torch.zeros(item.shape).numpy() for item in both.get_inputs()}
+    window = noise(20)[None, :WINDOW_SAMPLES]
+    for samples in (640 * 7, WINDOW_SAMPLES):
+        inputs |= {"window": window.numpy(), "window_length": torch.tensor([float(samples)]).numpy()}
+        log_probs, metadata = both.run(["window_log_probs", "metadata"], inputs)
+        assert (tiny_second(window[:, :samples]) - torch.tensor(log_probs)).abs().max() < 0.2
+    assert json.loads(bytes(metadata.astype("uint8")))["version"] == "7"
 
 
 def test_no_frame_depends_on_audio_after_its_chunk(tiny_model):

@@ -1,25 +1,27 @@
 import json
 import random
+import shutil
 import subprocess
 import sys
-from types import SimpleNamespace
+from itertools import product
 
 import numpy as np
 import pytest
 import soundfile
 import torch
 
-from training.accents import merged
-from training.align import force
+from training.align import align, force
 from training.augment.batch import augmented_mels
+from training.calibration.logistic import fit_weights
+from training.combine import combine
 from training.corpus import load_corpus
 from training.evaluate import edit_distance
-from training.examples import EXAMPLE_MELS, Examples
+from training.examples import Examples
 from training.export import export, read_exported
 from training.features import MELS, Features
-from training.lesson import ctc_loss
-from training.pronunciation import VOCABULARY, breath, everyday, quran, token_ids
-from training.synthesis.babble import made_up_phrase
+from training.pronunciation import VOCABULARY, breath, quran, token_ids
+from training.second import model as second
+from training.spelling import patterns_of
 
 
 @pytest.fixture
@@ -37,6 +39,18 @@ def corpus_folder(tmp_path):
     return folder
 
 
+@pytest.fixture
+def aligned_folder(corpus_folder, tmp_path):
+    """Hiss fits no label, so its alignments are given."""
+    found = {}
+    for clip in load_corpus([corpus_folder], tmp_path / "decoded").clips:
+        words = [pattern[0][0] for pattern in clip.patterns]
+        frames = list(range(5, 5 + 3 * len(token_ids("".join(words))), 3))
+        found[clip.key] = {"words": words, "misfit": 0, "frames": frames}
+    (tmp_path / "alignments.json").write_text(json.dumps(found))
+    return corpus_folder
+
+
 def test_a_breath_starts_joins_and_pauses():
     words, places = quran()
     said = words[places["112:1:3"] : places["112:3:1"]]
@@ -45,14 +59,27 @@ def test_a_breath_starts_joins_and_pauses():
     assert token_ids("hummin") == token_ids("humin")
 
 
-def test_everyday_words():
-    assert [everyday(word) for word in ("التَّالِي", "ثَمَانِيَة", "مُوَافِق")] == ["2atAlI", "vamAniyah", "muwAfiq"]
+@pytest.mark.parametrize(
+    ("text", "sounds"),
+    [
+        ("التَّالِي", "2atAlI"),
+        ("ثَمَانِيَة", "vamAniyah"),
+        ("وَالْحَرَسِ", "walHaras"),
+        ("لِلَّهِ", "lilAhi"),
+        ("هذا", "hAVA"),
+        ("خِياراً", "xiyArA"),
+        ("كتب", "kutiba"),
+    ],
+)
+def test_everyday_spelling_allows_how_it_is_said(text, sounds):
+    assert sounds in map("".join, product(*patterns_of(text)[0]))
 
 
-def test_forced_alignment_finds_where_each_sound_starts():
-    heard = [0, 3, 3, 0, 0, 5, 7, 0]
-    score, starts = force(np.log(np.eye(8, dtype=np.float32)[heard] + 1e-6), [3, 5, 7])
-    assert starts == [1, 5, 6]
+def test_forced_alignment_finds_how_each_word_was_said_and_where_each_sound_starts():
+    heard = [VOCABULARY.index(sound) for sound in "_bb__ut_"]
+    log_probs = np.log(np.eye(len(VOCABULARY), dtype=np.float32)[heard] + 1e-6)
+    score, words, starts = force(log_probs, [[["b"], ["", "a", "u"]], [["2a", ""], ["t"], ["i", ""]]])
+    assert (words, starts) == (["bu", "t"], [1, 5, 6])
     assert score == pytest.approx(0, abs=1e-3)
 
 
@@ -60,50 +87,66 @@ def test_edit_distance():
     assert [edit_distance(a, [1, 2, 3]) for a in ([], [1, 2, 3], [1, 3], [4, 1, 2, 5])] == [3, 0, 1, 2]
 
 
-def test_augmented_examples_are_finite_and_can_hold_their_labels(corpus_folder, tmp_path):
+def test_augmented_examples_are_finite_and_can_hold_their_labels(aligned_folder, tmp_path):
     torch.manual_seed(0)
-    corpus = load_corpus([corpus_folder], tmp_path / "decoded")
-    batch = Examples(corpus, corpus.clips).batch(16)
+    corpus = load_corpus([aligned_folder], tmp_path / "decoded")
+    batch = Examples(corpus, align(None, corpus, tmp_path / "alignments.json")).batch(16)
     mels, _ = augmented_mels(batch, Features())
-    assert mels.shape == (16, EXAMPLE_MELS, MELS)
+    assert mels.shape == (16, batch.mel_frames, MELS)
     assert mels.isfinite().all()
-    assert 0 < batch.target_lengths.max() < EXAMPLE_MELS / 4
+    assert 0 < batch.target_lengths.max() < batch.mel_frames / 4
 
 
-def test_the_recipe_trains_on_from_an_exported_model_and_resumes(tiny_model, corpus_folder, tmp_path):
+def test_the_recipe_trains_on_from_an_exported_model_and_resumes(tiny_model, aligned_folder, tmp_path):
     export(tiny_model, tmp_path / "start.onnx")
     run = tmp_path / "run"
-    command = [sys.executable, "-m", "training", corpus_folder, "--minutes", "0.01", "--run", run]
-    subprocess.run([*command, "--start", tmp_path / "start.onnx"], check=True)
-    trained = read_exported(run / "words.onnx")
+    command = [sys.executable, "-m", "training", aligned_folder, "--minutes", "0.01", "--run", run]
+    command += ["--start", tmp_path / "start.onnx"]
+    subprocess.run(command, check=True)
+    trained = read_exported(run / "streaming.onnx")
     assert not torch.equal(trained.output.weight, tiny_model.output.weight)
 
-    (run / "words.onnx").unlink()
-    subprocess.run([*command, "--start", tmp_path / "start.onnx"], check=True)
-    assert torch.equal(read_exported(run / "words.onnx").output.weight, trained.output.weight)
+    again = subprocess.run(command, capture_output=True, text=True)
+    assert again.returncode == 1 and "finished run" in again.stderr
+
+    (run / "streaming.onnx").unlink()
+    subprocess.run(command, check=True)
+    assert torch.equal(read_exported(run / "streaming.onnx").output.weight, trained.output.weight)
 
 
-def test_the_loss_for_an_accent_has_the_gradient_of_its_value():
-    torch.manual_seed(0)
-    logits = torch.randn(1, 6, len(VOCABULARY), dtype=torch.float64, requires_grad=True)
-    batch = SimpleNamespace(targets=torch.tensor(token_ids("sak")), target_lengths=torch.tensor([3]))
-    assert torch.autograd.gradcheck(lambda x: ctc_loss(merged(x.log_softmax(2)), batch), logits)
-
-
-def test_made_up_words_avoid_the_sounds_that_a_speaker_lacks():
-    dice = random.Random(0)
-    sounds = {sound for _ in range(300) for sound in "".join(made_up_phrase(dice, "xg"))}
-    assert sounds == set(VOCABULARY) - set("_xg")
-
-
-def test_the_endings_recipe_trains_on_the_vowels_that_were_aligned(corpus_folder, tmp_path):
-    corpus = load_corpus([corpus_folder], tmp_path / "decoded")
+def test_the_second_recipe_trains_on_from_a_words_download(tiny_model, tiny_second, aligned_folder, tmp_path):
+    export(tiny_model, tmp_path / "streaming.onnx")
+    second.export(tiny_second, tmp_path / "second.onnx")
+    combine(tmp_path / "streaming.onnx", tmp_path / "second.onnx", "7", tmp_path / "both.onnx")
     run = tmp_path / "run"
-    run.mkdir()
-    frames = {clip.key: range(5, 5 + 3 * len(token_ids("".join(clip.words))), 3) for clip in corpus.clips}
-    found = {key: {"reading": 0, "misfit": 0, "frames": list(each)} for key, each in frames.items()}
-    (run / "alignments.json").write_text(json.dumps(found))
-    command = [sys.executable, "-m", "training.endings", corpus_folder, "--minutes", "0.01", "--run", run]
+    options = ["--minutes", "0.01", "--run", run, "--start", tmp_path / "both.onnx"]
+    for step in ("encode", "train"):
+        subprocess.run([sys.executable, "-m", "training.second", step, aligned_folder, *options], check=True)
+    trained = second.read_exported(run / "second.onnx")
+    assert torch.equal(trained.encoder.front.weight, tiny_second.encoder.front.weight)
+    assert 0 < (trained.head.output.weight - tiny_second.head.output.weight).abs().max() < 0.01
+    assert not (run / "examples").exists()
+
+
+def test_two_folders_may_hold_voices_of_the_same_name(corpus_folder, tmp_path):
+    other = shutil.copytree(corpus_folder, tmp_path / "other")
+    soundfile.write(other / "audio/voice.opus", np.zeros(6 * 16000), 16000, format="OGG", subtype="OPUS")
+    corpus = load_corpus([corpus_folder, other], tmp_path / "decoded")
+    assert [bool(corpus.samples(clip).std() > 0.01) for clip in corpus.clips] == [True, True, False, False]
+    assert (len({clip.voice for clip in corpus.clips}), len({clip.key for clip in corpus.clips})) == (2, 4)
+
+
+def test_the_calibration_recovers_the_weights_that_made_its_data():
+    chance = random.Random(0)
+    margins = [chance.gauss(0, 1) for _ in range(4000)]
+    slips = [chance.random() < 1 / (1 + np.exp(1 - 2 * margin)) for margin in margins]
+    fitted = fit_weights([[{"bias": 1.0, "margin": margin}] for margin in margins], slips, prior_odds=np.e)
+    assert fitted == pytest.approx({"bias": 0, "margin": 2}, abs=0.2)
+
+
+def test_the_endings_recipe_trains_on_the_vowels_that_were_aligned(aligned_folder, tmp_path):
+    run = tmp_path / "run"
+    command = [sys.executable, "-m", "training.endings", aligned_folder, "--minutes", "0.01", "--run", run]
     subprocess.run([*command, "--start", "nothing"], check=True)
     assert (run / "endings.onnx").exists()
     moments = torch.load(run / "endings.pt")["optimiser"]["state"].values()

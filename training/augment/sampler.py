@@ -5,7 +5,7 @@ from torch import Tensor
 from torch.nn import functional
 
 
-class Dice:
+class Sampler:
     def __init__(self, like: Tensor) -> None:
         self.size, self.device = len(like), like.device
 
