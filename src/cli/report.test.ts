@@ -7,7 +7,7 @@ import { report } from './report';
 
 test('shows a wrong ending, and does not score it', () => {
   const evidence = evidenceOf('112:1', ayahs('112:1'));
-  evidence.words[2].endingChance = 0;
+  evidence.words[2].rivals = [{ kind: 'ending', letters: '', spelling: '', margins: [20], textChance: 0 }];
   const text = report(grade(evidence, 'medium') as Graded, 'medium', false);
   const word = ayahWords(112, 1)[2];
   assert.ok(text.includes(` _${word}_ `) && text.includes(`Ending    112:1 word 3: ${word}\n`), text);

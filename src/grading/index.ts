@@ -1,7 +1,8 @@
-export { shiftEvidence, type Evidence } from './evidence';
+export { shiftEvidence, type Evidence } from './evidence/evidence';
+export type { StoredEvidence } from './evidence/first-format';
 export type { OpenTakeOptions } from './finding/open-listener';
 export { OpenTake } from './finding/open-take';
-export { groupMistakes } from './mistakes';
+export { groupMistakes } from './verdict/mistakes';
 export { Take, type Live } from './take';
 export * from './types';
-export { grade } from './verdict';
+export { grade } from './verdict/verdict';

@@ -1,114 +1,132 @@
 import type { Passage } from '../quran';
-import type { Frame } from '../recognition';
-import { BLANK, earFor, Moments, type Ear } from './acoustics';
-import { Caution, type Judged } from './caution';
-import { stands, type Evidence } from './evidence';
-import { Examiner } from './examiner';
-import { Expectations } from './expectations';
-import { Follower } from './follower';
-import { Passes } from './passes';
+import type { Frame, Recogniser } from '../recognition';
+import { Aligner, type Segment } from './align/aligner';
+import { isWord, SlotBuilder } from './align/slots';
+import { SilenceTimer } from './align/timing';
+import { calibrate } from './calibrate/calibrate';
+import type { Evidence, Span } from './evidence/evidence';
+import { gather } from './evidence/gather';
+import type { CalibratedSlot } from './evidence/passes';
+import { placing } from './finding/placing';
+import { LiveReport } from './live-report';
+import { LevelGate } from './near-voice';
+import type { HeardFrame } from './posteriors';
+import { Recent } from './recent';
+import { Rescorer, type ScoredSlot, type Stretch } from './rescore/rescorer';
+import { addSecondOpinion } from './rescore/second-opinion';
 import { scriptFor, type Script } from './script';
-import { QuietClock } from './timing';
-import { Transcript } from './transcript';
-import type { Mark, Mode, Progress } from './types';
-import { mistakesIn } from './verdict';
+import type { Mode, Progress } from './types';
+
+export type Model = Pick<Recogniser, 'vocabulary' | 'frameMs' | 'version' | 'second'>;
 
 export interface ListenerOptions {
-  /** The number of the first frame that it is given, within the recording. */
-  firstFrame?: number;
   /** The reciter may stop after any ayah. */
   openEnded?: boolean;
-  /** In place of the passage's own, for benchmarks that plant a change in what is expected. */
+  /** In place of the passage's own: for a phrase, or to plant a change in what is expected. */
   script?: Script;
-  /** Told of each finding as it is settled. */
-  onJudged?(judged: Judged): void;
+  onSegment?(segment: Segment): void;
+  /** For fitting the calibration. A slot's margins are whole once `consult` has run. */
+  onScored?(slot: ScoredSlot): void;
 }
 
-/** Frames in, evidence out: follow, re-listen, weigh, keep the last pass. */
-export class Listener {
-  private readonly passage: Passage;
-  private readonly frameMs: number;
-  private readonly ear: Ear;
-  private readonly expect: Expectations;
-  private readonly moments = new Moments();
-  private readonly quiet = new QuietClock();
-  private readonly follower: Follower;
-  private readonly examiner: Examiner;
-  private readonly caution: Caution;
-  private readonly passes: Passes;
-  private readonly transcript: Transcript;
-  /** Positions: all that `progress` has reported as heard, those judged since it was called, and those ever doubted. */
-  private readonly reported = new Set<number>();
-  private readonly judged: number[] = [];
-  private readonly doubted = new Set<number>();
-  private mistakes: Mark[] = [];
+/** The second network is asked while the text's probability lies between these. Above them, a rival is not kept. */
+const DISPUTED = { least: 0.002, most: 0.985 };
+const REMEMBERED_MS = 40_000;
+/** After this much silence, the last word is scored with no word after it. */
+const LAST_WORD_MS = 1200;
 
-  constructor(
-    passage: Passage,
-    { vocabulary, frameMs }: { vocabulary: string; frameMs: number },
-    { firstFrame = 0, openEnded = false, script = scriptFor(passage), onJudged }: ListenerOptions = {},
-  ) {
-    this.passage = passage;
-    this.frameMs = frameMs;
-    this.ear = earFor(vocabulary);
-    this.expect = new Expectations(script, openEnded);
-    this.passes = new Passes(script);
-    this.transcript = new Transcript(script, this.passes, (frame) => (firstFrame + frame) * frameMs);
-    this.caution = new Caution((judged) => {
-      this.passes.add(judged);
-      onJudged?.(judged);
-      if (judged.kind === 'aside') return;
-      if (judged.kind !== 'extra') this.judged.push(judged.position);
-      if (judged.doubts.some(stands) && this.expect.isGraded(judged.position)) this.doubted.add(judged.position);
+/** Frames in, evidence out: align, rescore, calibrate. */
+export class Listener {
+  readonly script: Script;
+  /** In the order in which they were said. */
+  readonly slots: CalibratedSlot[] = [];
+  private readonly model: Model;
+  private readonly options: ListenerOptions;
+  private readonly gate: LevelGate;
+  private readonly frames: Recent<HeardFrame>;
+  private readonly silence = new SilenceTimer();
+  private readonly aligner: Aligner;
+  private readonly slotBuilder: SlotBuilder;
+  private readonly rescorer: Rescorer;
+  private readonly report: LiveReport;
+  private readonly disputes: (() => Promise<void>)[] = [];
+  private startMs: number | undefined;
+
+  constructor(passage: Passage, model: Model, options: ListenerOptions = {}) {
+    const { script = scriptFor(passage), openEnded = false, onSegment } = options;
+    this.script = script;
+    this.model = model;
+    this.options = options;
+    this.gate = new LevelGate(model.vocabulary);
+    this.frames = new Recent(REMEMBERED_MS / model.frameMs);
+    this.report = new LiveReport(script, this.slots, this.spanOf);
+    this.rescorer = new Rescorer(script, this.frames, model.frameMs, (slot, stretch) => this.addSlot(slot, stretch));
+    this.slotBuilder = new SlotBuilder(script, (slot) => this.rescorer.add(slot));
+    this.aligner = new Aligner(script, model.frameMs, openEnded, (segment) => {
+      onSegment?.(segment);
+      this.slotBuilder.add(segment);
     });
-    this.examiner = new Examiner(this.expect, this.moments, (findings) => this.caution.add(findings));
-    this.follower = new Follower(this.expect, (step) => this.examiner.examine(step));
   }
 
-  hear(frame: Frame): void {
-    const moment = this.ear(frame);
-    this.moments.push(moment);
-    this.quiet.tick(moment.power, moment.likeliest !== BLANK);
-    this.follower.hear(moment);
+  hear(next: Frame): void {
+    this.startMs ??= next.startMs;
+    const frame = this.gate.pass(next);
+    if (!frame) return;
+    this.frames.push(frame);
+    this.silence.tick(frame, this.model.frameMs);
+    this.aligner.hear(frame, this.silence.paused);
+    // What is waiting for a next word must be scored before its frames are forgotten.
+    const isStale = this.slotBuilder.flushBefore(this.frames.length - (0.75 * REMEMBERED_MS) / this.model.frameMs);
+    const isOver = this.silence.ms >= LAST_WORD_MS && !this.slotBuilder.isWaiting;
+    if (isStale || (isOver && !this.aligner.latest(true).unsettled.some(isWord))) this.rescorer.flush();
+  }
+
+  /** Gets a second opinion on the words that have been disputed since the last call. Await it after each chunk. */
+  async consult(): Promise<void> {
+    for (const settle of this.disputes.splice(0)) await settle();
   }
 
   progress(mode: Mode): Progress {
-    const { expect, transcript, passes, reported } = this;
-    const { said, next } = this.follower.latest(this.quiet.paused);
-    const judged = this.judged.splice(0);
-    const heard = [...new Set([...judged, ...said])].filter((at) => expect.isGraded(at) && !reported.has(at));
-    for (const position of heard) reported.add(position);
-    if (judged.length > 0) {
-      const doubted = [...this.doubted].filter((position) => passes.words.has(position));
-      const mistakes = mistakesIn(
-        doubted.map((position) => transcript.word(position)),
-        transcript.extras(),
-        mode,
-      );
-      if (JSON.stringify(mistakes) !== JSON.stringify(this.mistakes)) this.mistakes = mistakes;
-    }
-    return {
-      heard: heard.map((position) => transcript.ref(position)),
-      next: next < expect.script.end ? transcript.ref(Math.max(next, expect.script.start)) : null,
-      mistakes: this.mistakes,
-      quietMs: this.quiet.frames * this.frameMs,
-    };
+    return { ...this.report.next(this.aligner.latest(this.silence.paused), mode), quietMs: this.silence.ms };
   }
 
-  finish(): Evidence {
-    const { passage, caution, transcript } = this;
-    this.follower.finish();
-    this.examiner.examine(undefined);
-    caution.judgeWaiting();
-    this.passes.finish();
-    return {
-      version: 1,
-      passage,
-      wordsHeard: caution.wordsHeard,
-      clarity: caution.clarity,
-      words: transcript.words(),
-      extras: transcript.extras(),
-      drifts: transcript.drifts(),
-    };
+  /** After the last frame. `consult` once more, then take the evidence. */
+  end(): void {
+    this.aligner.finish();
+    this.slotBuilder.finish(this.frames.length);
+    this.rescorer.flush();
+  }
+
+  /** Of the whole take, or of a part of its script and slots. */
+  evidence(script = this.script, slots = this.slots): Evidence {
+    const evidence = gather(script, slots, this.model.version ?? null, this.spanOf);
+    const isWholeTake = this.frames.first === 0 && !this.options.openEnded;
+    const placed = isWholeTake && placing(evidence, slots, this.frames.slice(0), this.model.frameMs);
+    return { ...evidence, ...(placed && { placing: placed }) };
+  }
+
+  async finish(): Promise<Evidence> {
+    this.end();
+    await this.consult();
+    return this.evidence();
+  }
+
+  private readonly spanOf = ({ start, end }: CalibratedSlot): Span => {
+    const msAt = (frame: number) => Math.max(0, Math.round((this.startMs ?? 0) + frame * this.model.frameMs));
+    return [msAt(start), msAt(end)];
+  };
+
+  private addSlot(scored: ScoredSlot, stretch: Stretch): void {
+    const { questions, ...measured } = scored;
+    const answers = questions.map((question) => calibrate(this.script, scored, question));
+    const open = questions.filter((_, i) => answers[i]!.textChance < DISPUTED.most);
+    const slot = { ...measured, rivals: answers.filter(({ textChance }) => textChance < DISPUTED.most) };
+    this.slots.push(slot);
+    this.options.onScored?.(scored);
+    if (slot.rivals.every(({ textChance }) => textChance <= DISPUTED.least)) return;
+    this.disputes.push(async () => {
+      await addSecondOpinion(this.model, this.frames, stretch, open);
+      slot.rivals = open.map((question) => calibrate(this.script, scored, question));
+    });
   }
 }

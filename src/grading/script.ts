@@ -1,10 +1,10 @@
-import { ayahAt, ayahEntries, concordance, rangeOf, TOTAL_AYAHS, type AyahRef, type Passage } from '../quran';
+import { ayahAt, ayahEntries, concordance, rangeOf, TOTAL_AYAHS, type Passage, type WordRef } from '../quran';
 
 /** How much text on each side of the passage may be recited without being graded. */
 const SURROUNDING_WORDS = 400;
 
-export interface ScriptWord extends AyahRef {
-  wordIndex: number;
+export interface ScriptWord extends WordRef {
+  /** In the pronunciation table. */
   entry: number;
   /** Its number and its place in the concordance. */
   word: number;
@@ -28,6 +28,21 @@ function wordsOfAyah(index: number): ScriptWord[] {
     word: quran.wordOf(entry),
     place: quran.placeOf(ref, i + 1),
   }));
+}
+
+export const isGraded = ({ start, end }: Script, position: number): boolean => position >= start && position < end;
+
+export const startsAyah = ({ words }: Script, position: number): boolean => (words[position]?.wordIndex ?? 1) === 1;
+
+/** Whether these words, by their numbers, are the whole ayah that starts at a position. */
+export const isAyahAt = (script: Script, position: number, words: number[]): boolean =>
+  startsAyah(script, position) &&
+  startsAyah(script, position + words.length) &&
+  words.every((word, i) => script.words[position + i]?.word === word);
+
+export function refAt({ words }: Script, position: number): WordRef {
+  const { surah, ayah, wordIndex } = words[position]!;
+  return { surah, ayah, wordIndex };
 }
 
 export function scriptFor(passage: Passage): Script {

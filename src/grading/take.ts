@@ -1,7 +1,7 @@
 import type { Passage } from '../quran';
 import { FrameStream, type Recogniser } from '../recognition';
 import { AudioQueue } from './audio-queue';
-import type { Evidence } from './evidence';
+import type { Evidence } from './evidence/evidence';
 import { Listener } from './listener';
 import { scriptFor } from './script';
 import type { Mode, Progress } from './types';
@@ -25,7 +25,10 @@ export class Take {
       new FrameStream(
         recogniser,
         (frame) => this.listener.hear(frame),
-        () => live?.onProgress(this.listener.progress(live.mode)),
+        async () => {
+          await this.listener.consult();
+          live?.onProgress(this.listener.progress(live.mode));
+        },
       ),
     );
   }

@@ -15,7 +15,7 @@ const unusable = (what: string) => (error: unknown) => {
   throw new InputError(`${what} is damaged or is another kind of model (${messageOf(error).replace(/\.$/, '')}).`);
 };
 
-async function openSession(path: string): Promise<ModelSession> {
+export async function openSession(path: string): Promise<ModelSession> {
   await stat(path).catch(unreadable(`The model ${path}`));
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const ort: typeof import('onnxruntime-node') = createRequire(import.meta.url)('onnxruntime-node');

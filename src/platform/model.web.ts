@@ -13,6 +13,7 @@ export async function openModel(file: FileName): Promise<ModelSession> {
       let begun: Promise<RunChunk> | undefined;
       return (audio) => call(async (worker) => (await (begun ??= worker.begin(id)))(audio));
     },
+    hearWindow: (audio) => call((worker) => worker.hearWindow(id, audio)),
     release: () => call((worker) => worker.release(id)),
   };
 }

@@ -1,3 +1,4 @@
+import type { Passage } from './passage';
 import { ayahEntries, ENTRY_COUNT, lettersAlone } from './pronunciation';
 import { ayahAt, ayahIndex, SURAHS, type AyahRef } from './surahs';
 import { everydayWords } from './text';
@@ -15,7 +16,6 @@ export class Concordance {
   private readonly ayahOfPlace: number[] = [0];
   private readonly ayahStarts: number[] = [];
   private readonly places: number[][] = [[0]];
-  private readonly votes: Float32Array;
 
   constructor() {
     const numbers = new Map<string, number>();
@@ -39,7 +39,6 @@ export class Concordance {
         }
       }
     }
-    this.votes = new Float32Array(this.text.length);
   }
 
   wordOf(entry: number): number {
@@ -54,6 +53,34 @@ export class Concordance {
     return this.ayahStarts[ayahIndex(surah, ayah)]! + wordIndex - 1;
   }
 
+  /** Whether the second word comes straight after the first anywhere. */
+  hasPair(first: number, second: number): boolean {
+    return this.count(first) < this.count(second)
+      ? this.places[first]!.some((at) => this.text[at + 1] === second)
+      : this.places[second]!.some((at) => this.text[at - 1] === first);
+  }
+
+  /** Where a row of words is from, if about half of them stand together somewhere. Some may be misheard. */
+  sourceOf(words: number[], near: AyahRef): Passage | undefined {
+    const { text, ayahOfPlace } = this;
+    const own = ayahIndex(near.surah, near.ayah);
+    let best = { score: Math.max(1.5, words.length * 0.4), first: 0, last: 0 };
+    words.forEach((word, i) => {
+      for (const first of this.places[word]!) {
+        if (text[first + 1] !== words[i + 1]) continue;
+        let [count, last] = [1, first];
+        for (const next of words.slice(i + 1)) {
+          const step = text.slice(last + 1, last + 2 + CONTEXT_WORDS).indexOf(next) + 1;
+          if (step > 0) [count, last] = [count + 1, last + step];
+        }
+        // Of places that fit equally, the nearest.
+        const score = count - Math.abs(ayahOfPlace[first]! - own) / (4 * this.ayahStarts.length);
+        if (score > best.score) best = { score, first, last };
+      }
+    });
+    return best.first ? { start: ayahAt(ayahOfPlace[best.first]!), end: ayahAt(ayahOfPlace[best.last]!) } : undefined;
+  }
+
   /** In everyday spelling. */
   spelling(entry: number): string {
     const place = this.firstPlaceOfEntry[entry]!;
@@ -63,34 +90,23 @@ export class Concordance {
   }
 
   /**
-   * For each word, how much the text around it somewhere else is like the text up to `before` and from `after`:
-   * how improbable by chance the shared words are, in nats.
+   * How much the text around a word, somewhere else, is like the text up to the place `before` and from the place
+   * `after`: how improbable by chance the shared words are, in nats.
    */
-  likenessBetween(before: number, after: number): Uint8Array {
-    const { text, votes } = this;
-    const voted: number[] = [];
-    const vote = (place: number, offset: number) => {
-      const places = this.places[text[place] ?? -1];
-      if (!places) return;
-      const weight = Math.log(text.length / places.length) / Math.sqrt(Math.abs(offset));
-      for (const other of places) {
-        const between = other - offset;
-        if (other === place || !text[between]) continue;
-        if (votes[between] === 0) voted.push(between);
-        votes[between]! += weight;
-      }
-    };
-    for (let distance = 1; distance <= CONTEXT_WORDS; distance++) {
-      vote(before + 1 - distance, -distance);
-      vote(after - 1 + distance, distance);
+  likeness(word: number, before: number, after: number): number {
+    const { text } = this;
+    const shared = (own: number, other: number) =>
+      own !== other && text[own] !== undefined && text[own] === text[other]
+        ? Math.log(text.length / this.count(text[own]))
+        : 0;
+    let best = 0;
+    for (const place of this.places[word]!) {
+      let sum = 0;
+      for (let step = 1; step <= CONTEXT_WORDS; step++)
+        sum += (shared(before + 1 - step, place - step) + shared(after - 1 + step, place + step)) / Math.sqrt(step);
+      best = Math.max(best, sum);
     }
-    const likeness = new Uint8Array(this.places.length);
-    for (const place of voted) {
-      const word = text[place]!;
-      if (votes[place]! > likeness[word]!) likeness[word] = votes[place]! + 0.5;
-      votes[place] = 0;
-    }
-    return likeness;
+    return best;
   }
 
   /** The other ayahs, by index, that have a pair of words in a row from this one: those that share most come first. */

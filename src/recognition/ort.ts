@@ -12,19 +12,25 @@ type Values = Record<string, Float32Array | undefined>;
 /** The phone's binding ignores where a view starts, and would read from the start of its buffer. */
 const whole = (data: Float32Array) => (data.byteLength === data.buffer.byteLength ? data : data.slice());
 
+function checked(logProbs: Float32Array | undefined): Float32Array {
+  if (!logProbs?.every(Number.isFinite)) throw new ModelError('The model is damaged: it gave no probabilities.');
+  return logProbs;
+}
+
 export function wrapOrtSession<OrtTensor>(
   ort: { Tensor: new (type: 'float32', data: Float32Array, dims: readonly number[]) => OrtTensor },
   session: OrtSession<NoInfer<OrtTensor>>,
 ): ModelSession {
   const inputs = session.inputMetadata.map(({ name, shape = [] }) => {
     const dims = shape.map(Number);
-    return { name, dims, size: dims.reduce((size, length) => size * length, 1) };
+    return { name, dims, zeros: new Float32Array(dims.reduce((size, length) => size * length, 1)) };
   });
+  const sizeOf = (input: string) => inputs.find(({ name }) => name === input)?.zeros.length ?? 0;
 
   /** The state comes from the last chunk's outputs. What is not given is zeros: silence, and the state before any audio. */
-  async function run(audio?: Float32Array, last: Values = {}): Promise<Values> {
-    const feeds = inputs.map(({ name, dims, size }) => {
-      const data = (name === 'audio' ? audio : last[`next_${name}`]) ?? new Float32Array(size);
+  async function run(given: Values = {}, last: Values = {}): Promise<Values> {
+    const feeds = inputs.map(({ name, dims, zeros }) => {
+      const data = given[name] ?? last[`next_${name}`] ?? zeros;
       return [name, new ort.Tensor('float32', whole(data), dims)] as const;
     });
     const outputs = await session.run(Object.fromEntries(feeds));
@@ -33,19 +39,23 @@ export function wrapOrtSession<OrtTensor>(
 
   return {
     async describe() {
-      const chunkSamples = inputs.find(({ name }) => name === 'audio')?.size ?? 0;
+      const chunkSamples = sizeOf('audio');
       if (!(chunkSamples > 0)) throw new ModelError('It takes no chunk of audio.');
       const { metadata } = await run();
-      return { ...(metadata && JSON.parse(String.fromCharCode(...metadata))), chunkSamples };
+      return {
+        ...(metadata && JSON.parse(String.fromCharCode(...metadata))),
+        chunkSamples,
+        windowSamples: sizeOf('window'),
+      };
     },
     begin() {
       let last: Values = {};
-      return async (audio) => {
-        last = await run(audio, last);
-        if (!last.log_probs?.every(Number.isFinite))
-          throw new ModelError('The model is damaged: it gave no probabilities.');
-        return last.log_probs;
-      };
+      return async (audio) => checked((last = await run({ audio }, last)).log_probs);
+    },
+    async hearWindow(audio) {
+      const window = new Float32Array(sizeOf('window'));
+      window.set(audio);
+      return checked((await run({ window, window_length: Float32Array.of(audio.length) })).window_log_probs);
     },
     release: () => session.release(),
   };

@@ -8,6 +8,9 @@ export const VOWELS = 'aiu';
 export interface Recogniser {
   session: ModelSession;
   endings?: ModelSession;
+  /** The larger network, if the model holds one. */
+  second?: { hear: ModelSession['hearWindow']; mostSamples: number };
+  version?: string;
   /** One character for each column of the model's output: `_` for CTC's blank, and the pronunciation table's sounds. */
   vocabulary: string;
   frameMs: number;
@@ -18,7 +21,8 @@ export interface Recogniser {
 
 /** With an endings model, each frame also says which vowel it is. */
 export async function loadRecogniser(session: ModelSession, endings?: ModelSession): Promise<Recogniser> {
-  const { kind, sampleRate, vocabulary, frameMs, delayMs, chunkSamples } = await session.describe();
+  const { kind, sampleRate, vocabulary, frameMs, delayMs, chunkSamples, windowSamples, version } =
+    await session.describe();
   if (
     kind !== 'words' ||
     typeof vocabulary !== 'string' ||
@@ -34,5 +38,15 @@ export async function loadRecogniser(session: ModelSession, endings?: ModelSessi
     if (Object.entries(inStep).some(([key, value]) => described[key] !== value))
       throw new ModelError('The second model is not an endings model for this words model.');
   }
-  return { session, endings, vocabulary, frameMs, delayMs, chunkSamples };
+  const hear = (audio: Float32Array) => session.hearWindow(audio);
+  return {
+    session,
+    endings,
+    second: windowSamples > 0 ? { hear, mostSamples: windowSamples } : undefined,
+    version: typeof version === 'string' ? version : undefined,
+    vocabulary,
+    frameMs,
+    delayMs,
+    chunkSamples,
+  };
 }

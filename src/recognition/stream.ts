@@ -4,7 +4,10 @@ import type { RunChunk } from './session';
 export interface Frame {
   /** Natural logarithms of probabilities, in the order of the vocabulary. */
   logProbs: Float32Array;
-  /** The audio's mean square over the frame. */
+  /** From the start of the recording. It can be negative, in the silence that is put before the first sound. */
+  startMs: number;
+  /** Its audio, and that audio's mean square. */
+  samples: Float32Array;
   power: number;
   /** From the endings model: if a short vowel is reported here, the log probability that it is each of `VOWELS`. */
   vowels?: Float32Array;
@@ -13,19 +16,26 @@ export interface Frame {
 /** Silence after the end, so that a word that Stop came right after is still heard out. */
 const FLUSH_MS = 240;
 
-/** Turns one recording into frames, chunk by chunk. Frame `n` is the audio from `n * frameMs`. */
+/** Silence at the start is replaced by this much, so that its length changes nothing. It is anything under -80 dB. */
+const LEAD_IN_MS = 160;
+const SILENCE = 1e-4;
+
+/** Turns one recording into frames, chunk by chunk. */
 export class FrameStream {
   private readonly recogniser: Recogniser;
   private readonly onFrame: (frame: Frame) => void;
   private readonly words: RunChunk;
   private readonly endings: RunChunk | undefined;
-  private readonly onChunk: (() => void) | undefined;
+  private readonly onChunk: (() => unknown) | undefined;
   private chunk: Float32Array;
-  private filled = 0;
-  /** Powers of the frames that the model has been given but has not yet answered for. Null is before the audio. */
-  private readonly awaited: (number | null)[];
+  private filled = (LEAD_IN_MS * SAMPLE_RATE) / 1000;
+  private hasBegun = false;
+  /** The time of the next frame that the model is given. */
+  private nextMs = -LEAD_IN_MS;
+  /** The frames that the model has been given but has not yet answered for. Null is before the audio. */
+  private readonly awaited: (Omit<Frame, 'logProbs'> | null)[];
 
-  constructor(recogniser: Recogniser, onFrame: (frame: Frame) => void, onChunk?: () => void) {
+  constructor(recogniser: Recogniser, onFrame: (frame: Frame) => void, onChunk?: () => unknown) {
     this.recogniser = recogniser;
     this.onFrame = onFrame;
     this.onChunk = onChunk;
@@ -37,7 +47,10 @@ export class FrameStream {
 
   /** Await each call before the next. */
   async write(samples: Float32Array): Promise<void> {
-    for (let taken = 0; taken < samples.length;) {
+    let taken = 0;
+    while (taken < samples.length && !(this.hasBegun ||= Math.abs(samples[taken]!) >= SILENCE)) taken++;
+    this.nextMs += (taken * 1000) / SAMPLE_RATE;
+    while (taken < samples.length) {
       const part = samples.subarray(taken, taken + this.chunk.length - this.filled);
       this.chunk.set(part, this.filled);
       this.filled += part.length;
@@ -64,21 +77,23 @@ export class FrameStream {
         const sample = (audio[i] = Math.max(-1, Math.min(1, audio[i] || 0)));
         energy += sample * sample;
       }
-      this.awaited.push(energy / frameSamples);
+      const samples = audio.subarray(start, start + frameSamples);
+      this.awaited.push({ startMs: this.nextMs, samples, power: energy / frameSamples });
+      this.nextMs += frameMs;
     }
 
     const vowels = await this.endings?.(audio);
     const logProbs = await this.words(audio);
     const row = (table: Float32Array, i: number, width: number) => table.slice(i * width, (i + 1) * width);
     for (let i = 0; i < chunkSamples / frameSamples; i++) {
-      const power = this.awaited.shift();
-      if (typeof power !== 'number') continue;
+      const frame = this.awaited.shift();
+      if (!frame) continue;
       this.onFrame({
+        ...frame,
         logProbs: row(logProbs, i, vocabulary.length),
-        power,
         vowels: vowels && row(vowels, i, VOWELS.length),
       });
     }
-    this.onChunk?.();
+    await this.onChunk?.();
   }
 }

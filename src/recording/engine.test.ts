@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import * as ort from 'onnxruntime-node';
-import { needs, recitation, root } from '../../test/support';
+import { withWrongEnding } from '../../test/acceptance/staging';
+import { needs, root } from '../../test/support';
 import type { Models } from '../media';
 import { passageIn } from '../quran';
 import { wrapOrtSession } from '../recognition';
@@ -24,8 +25,8 @@ test(
     const { engine, settings } = engineWith(files);
     async function hearsEndings() {
       const take = await engine.follow(passageIn(112, 1));
-      await take.hear(recitation('112:1'));
-      return (await take.finish())[0].words.some(({ endingChance }) => endingChance !== undefined);
+      await take.hear(withWrongEnding());
+      return (await take.finish())[0].words.some(({ rivals }) => rivals?.some(({ kind }) => kind === 'ending'));
     }
     settings.checkEndings = true;
     assert.equal(await hearsEndings(), false);

@@ -1,15 +1,15 @@
-import { groupMistakes, type Evidence } from '../grading';
+import { groupMistakes, type StoredEvidence } from '../grading';
 import type { Choices, Grade, Graded, Mode } from '../grading/types';
 import { indexOfAyah, wordKey, type AyahRef } from '../quran';
 import { outcomesOf } from '../revision';
 import type { Db, Schema } from './schema';
 
-export type Grader = (evidence: Evidence, mode: Mode, choices: Choices) => Grade;
+export type Grader = (evidence: StoredEvidence, mode: Mode, choices: Choices) => Grade;
 
 /** A recitation's record: all that its result is derived from. */
 export interface StoredRecitation {
   id: string;
-  evidence: Evidence;
+  evidence: StoredEvidence;
   choices: Choices;
   confirmed: boolean;
   interrupted: boolean;
@@ -28,7 +28,7 @@ export async function loadRecords(db: Db, ids: readonly string[]): Promise<Itera
     for (const row of rows) {
       yield {
         id: row.id,
-        evidence: JSON.parse(row.json) as Evidence,
+        evidence: JSON.parse(row.json) as StoredEvidence,
         choices: JSON.parse(row.choices) as Choices,
         confirmed: row.confirmed === 1,
         interrupted: row.interrupted === 1,

@@ -61,7 +61,7 @@ export const CHECKS: Check[] = [
   {
     name: 'Re-grading',
     async run(phone) {
-      const { microphone, surah, ayah, word } = await withSimilarLetter();
+      const { microphone, surah, ayah, word } = withSimilarLetter();
       const app = await phone.launch({ microphone });
       await chooseMode(app, 'Hard');
       await app.pick(surah, ayah);

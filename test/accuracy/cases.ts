@@ -1,5 +1,5 @@
 import { grade, type Mark } from '../../src/grading';
-import type { Listen } from './ears';
+import type { Listen } from './listen';
 import type { Mistake, Recording } from './recordings';
 import { Tally } from './tally';
 

@@ -1,13 +1,13 @@
 import { grade, MODES, type Evidence, type Graded, type Mark } from '../../src/grading';
-import { accepts, mergeSimilar } from '../../src/grading/modes';
-import { pronounOf } from '../../src/grading/slips';
+import { accepts, editDistance, mergeSimilar } from '../../src/grading/verdict/modes';
 import { ayahEntries, lettersAlone, parsePassage, passageBetween, sameAyah, type Pronunciation } from '../../src/quran';
 import { cut, joinAudio, quiet } from '../support/audio';
-import type { Listen } from './ears';
+import type { Listen } from './listen';
 import { runsOn } from './planted';
 import type { Recording } from './recordings';
-import { picker, Tally } from './tally';
-import { differsByOneLetter, usual } from './variants';
+import { picker } from '../../scripts/calibration/plant';
+import { Tally } from './tally';
+import { usual, withOtherPronoun } from '../../scripts/calibration/variants';
 
 const LONGEST_AYAH_MS = 14000;
 const MOST_JOINS = 100;
@@ -33,6 +33,9 @@ interface Join {
   isMarked(markIn: (mode: (typeof MODES)[number]) => Mark | undefined): boolean;
 }
 
+const differsByOneLetter = (entry: number, other: number): boolean =>
+  editDistance(mergeSimilar(lettersAlone(entry)), mergeSimilar(lettersAlone(other))) === 1 &&
+  !accepts('medium', entry, lettersAlone(other));
 const isFlagged = (mark: Mark | undefined) => mark?.type !== 'ok';
 const body = ({ word }: Spoken) => word.joinedOnset + word.stem;
 
@@ -51,10 +54,8 @@ const JOINS: Join[] = [
   },
   {
     name: 'ها/ه, in every mode',
-    fits(a, b) {
-      const [own, other] = [pronounOf(a.word), pronounOf(b.word)];
-      return !!own && own.owner === other?.owner && own.isHa !== other.isHa;
-    },
+    fits: (a, b) =>
+      withOtherPronoun(b.word).length > 0 && withOtherPronoun(a.word)[0]?.stem === b.word.stem + b.word.pausalEnding,
     isMarked: (at) => MODES.every((mode) => isFlagged(at(mode))),
   },
   {
@@ -101,7 +102,6 @@ const faded = (samples: Float32Array) =>
 
 function joined({ recording, mark, span, ayahSpan }: Spoken, other?: Spoken) {
   return {
-    key: JSON.stringify([recording.key, ayahSpan, span, other?.recording.key, other?.span]),
     passage: passageBetween(mark),
     async audio() {
       const samples = await recording.audio();

@@ -1,21 +1,24 @@
 import { grade, type Evidence, type Mode } from '../../src/grading';
-import { stands } from '../../src/grading/evidence';
-import { accepts } from '../../src/grading/modes';
+import { wasSaid } from '../../src/grading/evidence/evidence';
+import { accepts } from '../../src/grading/verdict/modes';
 import { scriptFor, type ScriptWord } from '../../src/grading/script';
-import { wordMark } from '../../src/grading/verdict';
-import { ayahAt, ayahEntries, concordance, TOTAL_AYAHS, type Pronunciation } from '../../src/quran';
-import table from '../../src/quran/data/pronunciation.json';
-import type { Listen } from './ears';
+import { wordMark } from '../../src/grading/verdict/marks';
+import type { Listen } from './listen';
 import type { Recording } from './recordings';
-import { picker, Tally } from './tally';
-import { usual, withOtherEnding, withOtherLetter, withOtherPronoun, withSimilarLetter } from './variants';
+import { altered, anyWord, picker, type Pick } from '../../scripts/calibration/plant';
+import { Tally } from './tally';
+import {
+  usual,
+  withOtherEnding,
+  withOtherLetter,
+  withOtherPronoun,
+  withOtherVowel,
+  withSimilarLetter,
+} from '../../scripts/calibration/variants';
 
 /** Changes in one take stay at least this many words apart. */
 const SPACING = 8;
 const CHANCES = [0, 0.1, 0.6, 0.9];
-const AYAHS = Array.from({ length: TOTAL_AYAHS }, (_, index) => ayahAt(index));
-
-type Pick = ReturnType<typeof picker>;
 
 interface Change {
   name: string;
@@ -24,19 +27,6 @@ interface Change {
   mode?: Mode;
 }
 
-function anyWord(like: ScriptWord, pick: Pick): ScriptWord {
-  const { surah, ayah } = pick(AYAHS)!;
-  const entry = pick(ayahEntries(surah, ayah))!;
-  const word = concordance().wordOf(entry);
-  return word === like.word ? anyWord(like, pick) : { ...like, entry, word };
-}
-
-/** The made-up word joins the pronunciation table in this process only. */
-const altered = (variants: (word: Pronunciation) => Pronunciation[]) => (word: ScriptWord, pick: Pick) => {
-  const variant = pick(variants(usual(word.entry)));
-  return variant && [{ ...word, word: 0, entry: table.entries.push(Object.values(variant).join()) - 1 }];
-};
-
 const CHANGES: Change[] = [
   { name: 'Word added', expect: (word, pick) => [anyWord(word, pick), word] },
   { name: 'Word removed', expect: () => [] },
@@ -44,6 +34,7 @@ const CHANGES: Change[] = [
   { name: 'One letter', expect: altered(withOtherLetter) },
   { name: 'ها/ه', expect: altered(withOtherPronoun) },
   { name: 'Similar letter, in Hard', expect: altered(withSimilarLetter), mode: 'hard' },
+  { name: 'Inner vowel', expect: altered(withOtherVowel) },
   { name: 'Last vowel', expect: (word, pick, joined) => (joined ? altered(withOtherEnding)(word, pick) : undefined) },
 ];
 
@@ -78,15 +69,16 @@ async function plant(recording: Recording, clean: Evidence, change: Change, roun
   const isMarked = (i: number) => !!expected[i] && markAt(i).type !== 'ok';
   const addedBefore = (i: number) => {
     const { ayah, wordIndex } = expected[i - 1] ?? { ...expected[0], wordIndex: 0 };
-    return evidence.extras.some((extra) => stands(extra) && extra.ayah === ayah && extra.wordIndex === wordIndex);
+    return evidence.extras.some((extra) => wasSaid(extra) && extra.ayah === ayah && extra.wordIndex === wordIndex);
   };
   const found = places.map((i) => {
     if (change.name === 'Last vowel') return markAt(i).endingWrong;
+    if (change.name === 'Inner vowel') return markAt(i).vowelWrong;
     return isMarked(i) || (change.name === 'Word removed' && (addedBefore(i) || isMarked(i - 1)));
   });
-  const doubted = evidence.words.flatMap(({ doubts = [] }, i) =>
-    doubts
-      .filter(({ letters }) => !accepts('medium', expected[i].entry, letters))
+  const doubted = evidence.words.flatMap(({ rivals = [] }, i) =>
+    rivals
+      .filter(({ kind, letters }) => kind === 'word' && !accepts('medium', expected[i].entry, letters))
       .slice(0, 1)
       .map(({ textChance }) => ({ textChance, wasText: !places.includes(i) })),
   );

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { modelFile } from '../../src/node/model';
 import { fixture } from '../support/needs';
 import { measureCases } from './cases';
-import { listenerWith } from './ears';
+import { listenerWith } from './listen';
 import { measureJoined } from './joined';
 import { measurePlanted } from './planted';
 import { heldOut, readCases } from './recordings';

@@ -18,9 +18,3 @@ export class Tally {
       .join('\n');
   }
 }
-
-/** A seeded choice, so that two models meet the same changes. */
-export function picker(seed: string) {
-  let state = [...seed].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 0x7fffffff, 7) || 1;
-  return <T>(options: T[]): T | undefined => options[(state = (state * 48271) % 0x7fffffff) % options.length];
-}

@@ -22,6 +22,12 @@ test('a wrong last vowel is underlined, and costs nothing', () => {
   }
 });
 
+test('a wrong vowel inside a word is underlined, and costs nothing', () => {
+  const { marks, score } = graded('103:3', withWord('103:3', 3, '2AminU'));
+  assert.deepEqual([marks.filter(({ vowelWrong }) => vowelWrong).map((mark) => mark.wordIndex), score], [[3], 100]);
+  assert.ok(graded('2:25', ayahs('2:25')).marks.every(({ vowelWrong }) => !vowelWrong));
+});
+
 test('a word before a pause is not judged', () => {
   assert.deepEqual(underlined(graded('2:2', withWord('2:2', 2, `lkitAba${PAUSE}`))), []);
 });

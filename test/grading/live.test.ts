@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { grade, type Graded, type Mark, type Progress } from '../../src/grading';
-import { SYMBOLS } from '../../src/grading/acoustics';
+import { SYMBOLS } from '../../src/grading/posteriors';
 import { Listener } from '../../src/grading/listener';
 import { parsePassage, SOUNDS, type WordRef } from '../../src/quran';
-import { ayahs, framesOf, PAUSE, words } from './perfect-ear';
+import { ayahs, finished, framesOf, PAUSE, words } from './perfect-ear';
 
 const CHUNK_FRAMES = 12;
 const name = ({ ayah, wordIndex }: WordRef) => `${ayah}:${wordIndex}`;
@@ -18,7 +18,7 @@ function follow(passage: string, said: string[]) {
     listener.hear(frame);
     if (i % CHUNK_FRAMES === CHUNK_FRAMES - 1) reports.push(listener.progress('medium'));
   });
-  return { reports, last: reports.at(-1)!, result: grade(listener.finish(), 'medium') as Graded };
+  return { reports, last: reports.at(-1)!, result: grade(finished(listener), 'medium') as Graded };
 }
 
 test('each word is reported once and in order, through refrains and a repeat', () => {
@@ -52,13 +52,17 @@ test('with no going back, every mark that is shown is in the result', () => {
         ayahs('87:1-15'),
       );
       const { reports, result } = follow('87:1-15', said);
+      // Babble just before a word is a wrong try at it, which the word then corrects.
+      const corrected = result.marks.filter((mark) => mark.corrected).map(name);
       const final = result.marks.map(described);
-      for (const mark of new Set(reports.flatMap(({ mistakes }) => mistakes.map(described)))) {
+      for (const mark of new Set(
+        reports.flatMap(({ mistakes }) => mistakes.filter((mark) => !corrected.includes(name(mark))).map(described)),
+      )) {
         assert.ok(final.includes(mark), mark);
         shown++;
       }
     }),
-    { seed: 87, numRuns: 40 },
+    { seed: 87, numRuns: 40, endOnFailure: true },
   );
   assert.ok(shown > 20);
 });
@@ -66,7 +70,7 @@ test('with no going back, every mark that is shown is in the result', () => {
 test('words that were given as a cue may be said or left out', () => {
   const listener = new Listener(parsePassage('2:2'), { vocabulary: SYMBOLS, frameMs: 40 });
   for (const frame of framesOf(words('2:2', 3))) listener.hear(frame);
-  const evidence = listener.finish();
+  const evidence = finished(listener);
   assert.ok((grade(evidence, 'medium') as Graded).score < 100);
   const { score, marks } = grade(evidence, 'medium', { givenWords: 3 }) as Graded;
   assert.deepEqual([score, marks[0]!.wordIndex], [100, 3]);

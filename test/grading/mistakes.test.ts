@@ -164,8 +164,10 @@ describe('re-listening', () => {
     assert.equal(score(1e-7), 75);
   });
 
-  test("forgives a breath's lost first consonant, but not a dropped و", () => {
-    everyMode('89:21', words('89:21').with(0, '2alA'), []);
+  test("forgives a breath's faint first consonant, but not a plain slip in the first word", () => {
+    everyMode('89:21', words('89:21').with(0, '[2k]alA'), []);
+    assert.deepEqual(mistakes('89:21', words('89:21').with(0, '2alA')), ['wrong 21:1']);
+    assert.deepEqual(mistakes('108:2', words('108:2').with(0, 'waSali')), ['wrong 2:1']);
     assert.deepEqual(mistakes('37:182', words('1:2')), ['wrong 182:1']);
   });
 });

@@ -1,6 +1,6 @@
 import type { Evidence, Graded, Mode } from '../../src/grading';
 import { grade } from '../../src/grading';
-import { SYMBOLS } from '../../src/grading/acoustics';
+import { SYMBOLS } from '../../src/grading/posteriors';
 import { Listener } from '../../src/grading/listener';
 import { ayahEntries, parsePassage, passageAyahs, pronunciations } from '../../src/quran';
 import type { Frame } from '../../src/recognition';
@@ -26,24 +26,35 @@ export function words(ayah: string, from = 1, to = Infinity): string[] {
 export const ayahs = (passage: string): string[] =>
   passageAyahs(parsePassage(passage, Infinity)).flatMap(({ surah, ayah }) => [...words(`${surah}:${ayah}`), PAUSE]);
 
-function frame(chances: Record<string, number>, power: number): Frame {
+function frame(chances: Record<string, number>, power: number) {
   const logProbs = Float32Array.from(SYMBOLS, (symbol) => Math.log(chances[symbol] ?? 1e-8));
   const vowels = Float32Array.from('aiu', (vowel) => Math.log(chances[vowel] ?? chances[vowel.toUpperCase()] ?? 1e-8));
-  return { logProbs, power, vowels };
+  return { logProbs, power, vowels, samples: new Float32Array() };
 }
 
 /** What a model would give for these sounds. `[ab]` is heard as a, and as b with the probability `doubt`. */
 export function framesOf(said: string[], doubt = 0.2): Frame[] {
-  return [...`${PAUSE}${said.join('')}${PAUSE}`.matchAll(/\[(.)(.)\]|./g)].flatMap(([sound, likely, unlikely]) => {
-    if (sound === PAUSE) return Array.from({ length: 15 }, () => frame({ _: 1 }, 1e-6));
-    return [frame(likely ? { [likely]: 1 - doubt, [unlikely!]: doubt } : { [sound]: 1 }, 0.01), frame({ _: 1 }, 0.01)];
-  });
+  return [...`${PAUSE}${said.join('')}${PAUSE}`.matchAll(/\[(.)(.)\]|./g)]
+    .flatMap(([sound, likely, unlikely]) => {
+      if (sound === PAUSE) return Array.from({ length: 15 }, () => frame({ _: 1 }, 1e-6));
+      return [
+        frame(likely ? { [likely]: 1 - doubt, [unlikely!]: doubt } : { [sound]: 1 }, 0.01),
+        frame({ _: 1 }, 0.01),
+      ];
+    })
+    .map((each, i) => ({ ...each, startMs: 40 * i }));
+}
+
+/** With no second network there is nothing to wait for. */
+export function finished(listener: Listener): Evidence {
+  listener.end();
+  return JSON.parse(JSON.stringify(listener.evidence()));
 }
 
 export function evidenceOf(passage: string, said: string[], doubt?: number): Evidence {
   const listener = new Listener(parsePassage(passage), { vocabulary: SYMBOLS, frameMs: 40 });
   for (const each of framesOf(said, doubt)) listener.hear(each);
-  return JSON.parse(JSON.stringify(listener.finish()));
+  return finished(listener);
 }
 
 export function graded(passage: string, said: string[], mode: Mode = 'medium'): Graded {

@@ -12,7 +12,9 @@ export interface ModelOutput {
 /** The same code runs in both engines. */
 export function gradesOf({ passage, frames, ...model }: ModelOutput) {
   const listener = new Listener(parsePassage(passage), model);
-  for (const { logProbs, power } of frames) listener.hear({ logProbs: Float32Array.from(logProbs), power });
-  const evidence = listener.finish();
+  for (const { logProbs, power } of frames)
+    listener.hear({ logProbs: Float32Array.from(logProbs), power, startMs: 0, samples: new Float32Array() });
+  listener.end();
+  const evidence = listener.evidence();
   return MODES.map((mode) => grade(evidence, mode));
 }

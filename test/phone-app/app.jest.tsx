@@ -173,7 +173,7 @@ async function save(evidence: Evidence) {
 
   test('a wrong ending is shown and explained, and is nothing to fix', async () => {
     const evidence = perfectEar.evidenceOf('112', perfectEar.ayahs('112'));
-    evidence.words[2].endingChance = 0;
+    evidence.words[2].rivals = [{ kind: 'ending', letters: '', spelling: '', margins: [20], textChance: 0 }];
     await save(evidence);
     await tab('History');
     await press(/^Al-Ikhlas 1–4 · 100%/);

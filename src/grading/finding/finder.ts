@@ -20,7 +20,7 @@ const SCORES = {
 const UNEXPLAINED_SOUND = 0.3;
 const MOST_ALIGNED = 40;
 /** What is older is forgotten, so that memory stays flat however long nothing is found. */
-const REMEMBERED_MS = 90_000;
+export const REMEMBERED_MS = 90_000;
 const REMEMBERED_SOUNDS = 320;
 /** After this many sounds that add nothing to it, a phrase is over. */
 const PHRASE_OVER_SOUNDS = 4;
@@ -44,6 +44,8 @@ export interface Search {
   starts: Start[];
   /** There is one, and more words would not change it. */
   settled: boolean;
+  /** Enough was said to show that it is one of them. */
+  isSure: boolean;
 }
 
 const isAyah = ({ part }: Match) => part < TOTAL_AYAHS;
@@ -57,27 +59,29 @@ export class Finder {
   /** Since the last opening phrase. The first is numbered `oldest`. */
   private readonly sounds: HeardSound[] = [];
   private oldest = 0;
-  private readonly frames: Frame[] = [];
-  private frameCount = 0;
+  private readonly firstFrame: number;
+  private frameCount: number;
   /** The last opening phrase, the frame to replay it from, its last frame, and the number of the sound after it. */
   private opening: { isBasmala: boolean; frame: number; lastFrame: number; to: number } | undefined;
   /** Undefined once more has been heard. */
   private matches: Match[] | undefined;
 
-  constructor({ vocabulary, frameMs }: Pick<Recogniser, 'vocabulary' | 'frameMs'>) {
+  /** `firstFrame` is the number, within the take, of the first frame that it will hear. */
+  constructor({ vocabulary, frameMs }: Pick<Recogniser, 'vocabulary' | 'frameMs'>, firstFrame = 0) {
+    this.frameCount = this.firstFrame = firstFrame;
     this.pickSound = soundPicker(vocabulary);
     this.frameMs = frameMs;
   }
 
-  hear(frame: Frame): void {
+  hear(frame: Pick<Frame, 'logProbs'>): void {
     const sound = this.pickSound(frame, this.frameCount++);
-    if (this.frames.push(frame) > REMEMBERED_MS / this.frameMs) this.frames.shift();
+    const firstKept = this.frameCount - REMEMBERED_MS / this.frameMs;
     if (sound) {
       this.leads.hear(sound.likeliest, this.oldest + this.sounds.length);
       this.sounds.push(sound);
       this.matches = undefined;
     }
-    if (this.sounds.length > REMEMBERED_SOUNDS || (this.sounds[0] && this.sounds[0].frame < this.firstKeptFrame)) {
+    if (this.sounds.length > REMEMBERED_SOUNDS || (this.sounds[0] && this.sounds[0].frame < firstKept)) {
       this.sounds.shift();
       this.oldest++;
       this.matches = undefined;
@@ -94,23 +98,19 @@ export class Finder {
     if (!best || !isAyah(best) || !explains(best)) {
       const onlyBasmala = this.opening?.isBasmala && this.sounds.length < FEW_SOUNDS;
       const starts = ended && onlyBasmala ? [{ ayah: ayahAt(0), frame: this.opening!.frame }] : [];
-      return { starts, settled: false };
+      return { starts, settled: false, isSure: false };
     }
     const near = matches.filter((match) => isAyah(match) && match.score >= best.score - SCORES.near);
     return {
       starts: near.map((match) => this.startOf(match, matches)),
+      isSure: best.score >= SCORES.sure,
       settled: best.score >= SCORES.sure && best.score - (second?.score ?? 0) >= SCORES.lead,
     };
   }
 
-  /** The frames that are remembered, from this one on. */
-  framesFrom(frame: number): { first: number; frames: Frame[] } {
-    const first = Math.max(frame, this.firstKeptFrame);
-    return { first, frames: this.frames.slice(first - this.firstKeptFrame) };
-  }
-
-  private get firstKeptFrame(): number {
-    return this.frameCount - this.frames.length;
+  /** The best match for each ayah, the best first. None unless some place is worth naming. */
+  placesHeard(): Match[] {
+    return this.search(true).starts.length > 0 ? this.matches!.filter(isAyah) : [];
   }
 
   /** The best match for each part, the best first. An isti'adha or a basmala that is over is set aside first. */
@@ -158,7 +158,7 @@ export class Finder {
     if (start === 0 && opening?.to === this.oldest && (sounds[0]!.frame - opening.lastFrame) * frameMs < BREATH_MS)
       return opening.frame;
     if (start > 0 && !isAfterBreath(start)) start = first;
-    const silentFrom = start > 0 ? sounds[start - 1]!.frame + 2 : (opening?.lastFrame ?? -2) + 2;
+    const silentFrom = start > 0 ? sounds[start - 1]!.frame + 2 : (opening?.lastFrame ?? this.firstFrame - 2) + 2;
     return Math.min(
       sounds[start]!.frame,
       Math.max(silentFrom, sounds[start]!.frame - Math.round(LEAD_IN_MS / frameMs)),

@@ -1,5 +1,6 @@
 import {
   indexOfAyah,
+  inPassage,
   MAX_PASSAGE_AYAHS,
   passageAt,
   sameAyah,
@@ -7,71 +8,128 @@ import {
   type AyahRef,
   type Passage,
 } from '../../quran';
-import type { Frame, Recogniser } from '../../recognition';
-import type { Judged } from '../caution';
-import type { Evidence } from '../evidence';
-import { Listener } from '../listener';
+import type { Frame } from '../../recognition';
+import type { Evidence } from '../evidence/evidence';
+import { Listener, type Model } from '../listener';
+import { Recent } from '../recent';
+import { hearAgain } from '../rescore/second-opinion';
 import { scriptFor } from '../script';
 import type { Live } from '../take';
-import { Finder, type Start } from './finder';
+import { Continuity } from './continuity';
+import { Finder, REMEMBERED_MS, type Start } from './finder';
 import { recitedPart } from './recited-part';
 
 /** Places are offered while the reciter goes on only if they are few enough to choose from at a glance. */
 const MOST_OFFERED = 5;
 /** Replay reports as often as a live take does, or words would pass unreported between a guess and a verdict. */
 const REPLAY_FRAMES = 12;
+/** After this many words that do not follow on, another passage is looked for. */
+const STRAY_WORDS = 3;
 
 export interface OpenTakeOptions extends Partial<Live> {
-  /** When the places that fit what was said change: two to five, the likeliest first, or none. */
+  /** The most ayahs in one passage. What is recited beyond them is the next passage. */
+  maxAyahs?: number;
+  /** When the places that fit the first words change: two to five, the likeliest first, or none. */
   onCandidates?(ayahs: AyahRef[]): void;
-  /** Once, before any progress: the longest passage that starts at the place. */
+  /** Before any progress in each passage: the longest passage that starts at its place. */
   onPlace?(passage: Passage): void;
 }
 
-/** Frames in, evidence out, with no passage given: find the place, then listen from there. */
+/** Frames in, evidence out, with no passage given: find the place, listen from there, and look again if the reciter leaves. */
 export class OpenListener {
-  private readonly model: Pick<Recogniser, 'vocabulary' | 'frameMs'>;
+  private readonly model: Model;
   private readonly options: OpenTakeOptions;
-  private stage: Finder | Listener;
+  private readonly frames: Recent<Frame>;
+  private readonly finished: Evidence[] = [];
+  /** It has heard every frame up to `heard`, as the listener has. */
+  private finder: Finder | undefined;
+  private heard = 0;
+  private current: { passage: Passage; firstFrame: number; listener: Listener; continuity: Continuity } | undefined;
   private offered: Start[] = [];
-  private trim = (evidence: Evidence) => evidence;
+  private chosen: Start | undefined;
 
-  constructor(model: Pick<Recogniser, 'vocabulary' | 'frameMs'>, options: OpenTakeOptions = {}) {
+  constructor(model: Model, options: OpenTakeOptions = {}) {
     this.model = model;
     this.options = options;
-    this.stage = new Finder(model);
+    this.frames = new Recent(REMEMBERED_MS / model.frameMs);
+    this.finder = new Finder(model);
   }
 
   hear(frame: Frame): void {
-    this.stage.hear(frame);
+    this.frames.push(frame);
   }
 
-  /** Call it after each chunk of frames. */
-  report(): void {
-    if (this.stage instanceof Finder) {
-      const { starts, settled } = this.stage.search();
-      if (settled) this.follow(starts[0]!);
-      else this.offer(starts.length > 1 && starts.length <= MOST_OFFERED ? starts : []);
-    } else this.options.onProgress?.(this.stage.progress(this.options.mode ?? 'medium'));
+  /** Await it after each chunk of frames. */
+  async report(): Promise<void> {
+    while (this.chosen || this.heard < this.frames.length) {
+      if (this.chosen) await this.follow(this.chosen);
+      for (const frame of this.frames.slice(this.heard, this.heard + REPLAY_FRAMES)) {
+        this.finder?.hear(frame);
+        this.current?.listener.hear(frame);
+        this.heard++;
+      }
+      await this.current?.listener.consult();
+      if (this.current) this.options.onProgress?.(this.current.listener.progress(this.options.mode ?? 'medium'));
+      this.chosen ??= this.nextPlace(false);
+    }
   }
 
-  /** Does nothing once the place is known. */
+  /** Does nothing once the first place is known. */
   choose(ayah: AyahRef): void {
-    if (!(this.stage instanceof Finder)) return;
-    const known = [...this.offered, ...this.stage.search(true).starts];
-    this.follow({ ayah, frame: known.find((start) => sameAyah(start.ayah, ayah))?.frame ?? 0 });
+    if (this.current) return;
+    const known = [...this.offered, ...this.finder!.search(true).starts];
+    this.chosen = { ayah, frame: known.find((start) => sameAyah(start.ayah, ayah))?.frame ?? 0 };
   }
 
-  /** After the last frame: the places that still fit, the likeliest first. None once the place is known. */
+  /** After the last frame: a short take that has no place yet is heard again, by the second network. */
+  async searchAgain(): Promise<void> {
+    if (this.current || this.chosen || this.undecided().length > 0) return;
+    const heard = await hearAgain(this.model, this.frames.slice(0));
+    if (!heard) return;
+    this.finder = new Finder(this.model);
+    for (const logProbs of heard) this.finder.hear({ logProbs });
+  }
+
+  /** After the last frame: the places that still fit, the likeliest first. None once the first place is known. */
   undecided(): AyahRef[] {
-    return this.stage instanceof Finder ? this.stage.search(true).starts.map(({ ayah }) => ayah) : [];
+    return this.current || this.chosen ? [] : this.finder!.search(true).starts.map(({ ayah }) => ayah);
   }
 
-  /** Null if no place fits. */
-  finish(): Evidence | null {
-    const [likeliest] = this.undecided();
-    if (likeliest) this.choose(likeliest);
-    return this.stage instanceof Listener ? this.trim(this.stage.finish()) : null;
+  /** The evidence of each passage. */
+  async finish(): Promise<Evidence[]> {
+    do {
+      await this.report();
+      this.current?.listener.end();
+      this.chosen = this.nextPlace(true);
+    } while (this.chosen);
+    await this.close(Infinity);
+    return this.finished;
+  }
+
+  private nextPlace(ended: boolean): Start | undefined {
+    const { current } = this;
+    if (!current) {
+      const { starts, settled } = this.finder!.search(ended);
+      if (!settled && !ended) this.offer(starts.length > 1 && starts.length <= MOST_OFFERED ? starts : []);
+      return settled || ended ? starts[0] : undefined;
+    }
+    const { continuity, passage, firstFrame } = current;
+    if (continuity.strayWords < STRAY_WORDS) return (this.finder = undefined);
+    if (!this.finder) {
+      const from = Math.max(this.frames.first, firstFrame + continuity.lastFrame + 1);
+      this.finder = new Finder(this.model, from);
+      for (const [i, frame] of this.frames.slice(from, this.heard).entries()) {
+        this.finder.hear(frame);
+        // A basmala is set aside only if a search meets it before the ayah that follows.
+        if (i % REPLAY_FRAMES === 0) this.finder.search();
+      }
+    }
+    const { starts, settled, isSure } = this.finder.search(ended);
+    if (!settled && !(ended && isSure)) return undefined;
+    const isSamePassage = starts.some(({ ayah }) => inPassage(passage, ayah) && !continuity.leaves(ayah));
+    if (!isSamePassage && starts[0]!.frame > firstFrame) return starts[0];
+    this.finder = new Finder(this.model, this.heard);
+    return undefined;
   }
 
   private offer(starts: Start[]): void {
@@ -81,20 +139,36 @@ export class OpenListener {
     if (hasChanged) this.options.onCandidates?.(starts.map(({ ayah }) => ayah));
   }
 
-  private follow({ ayah, frame }: Start): void {
-    const { first, frames } = (this.stage as Finder).framesFrom(frame);
+  /** Ends the passage that is being followed, at a frame of the take. */
+  private async close(frame: number): Promise<void> {
+    if (!this.current) return;
+    const { listener, firstFrame } = this.current;
+    listener.end();
+    await listener.consult();
+    this.finished.push(
+      recitedPart(
+        listener,
+        listener.slots.filter((slot) => firstFrame + slot.firstFrame < frame),
+      ),
+    );
+  }
+
+  private async follow({ ayah, frame }: Start): Promise<void> {
+    await this.close(frame);
     const startIndex = indexOfAyah(ayah);
-    const passage = passageAt({ startIndex, endIndex: Math.min(startIndex + MAX_PASSAGE_AYAHS, TOTAL_AYAHS) - 1 });
+    const endIndex = Math.min(startIndex + (this.options.maxAyahs ?? MAX_PASSAGE_AYAHS), TOTAL_AYAHS) - 1;
+    const passage = passageAt({ startIndex, endIndex });
     const script = scriptFor(passage);
-    const findings: Judged[] = [];
-    const onJudged = (judged: Judged) => findings.push(judged);
-    this.stage = new Listener(passage, this.model, { script, firstFrame: first, openEnded: true, onJudged });
-    this.trim = (evidence) => recitedPart(evidence, script, findings, (at) => (first + at) * this.model.frameMs);
+    const continuity = new Continuity(script);
+    const listener = new Listener(passage, this.model, {
+      script,
+      openEnded: true,
+      onSegment: (segment) => continuity.add(segment),
+    });
+    this.heard = Math.max(frame, this.frames.first);
+    this.current = { passage, firstFrame: this.heard, listener, continuity };
+    this.finder = this.chosen = undefined;
     this.offer([]);
     this.options.onPlace?.(passage);
-    for (const [i, each] of frames.entries()) {
-      this.hear(each);
-      if ((frames.length - 1 - i) % REPLAY_FRAMES === 0) this.report();
-    }
   }
 }

@@ -1,7 +1,7 @@
 import type { AyahRef } from '../../quran';
 import { FrameStream, type Recogniser } from '../../recognition';
 import { AudioQueue } from '../audio-queue';
-import type { Evidence } from '../evidence';
+import type { Evidence } from '../evidence/evidence';
 import { OpenListener, type OpenTakeOptions } from './open-listener';
 
 /** A `Take` with no passage: it starts where the first words are found, and ends where the reciter stops. */
@@ -32,8 +32,9 @@ export class OpenTake {
   /** One for each passage that was found. If several places still fit, `ask` picks one, or else the likeliest is taken. */
   async finish(ask?: (ayahs: AyahRef[]) => Promise<AyahRef>): Promise<Evidence[]> {
     await this.audio.end();
+    await this.listener.searchAgain();
     const ayahs = this.listener.undecided();
     if (ask && ayahs.length > 1) this.choose(await ask(ayahs));
-    return [this.listener.finish() ?? []].flat();
+    return this.listener.finish();
   }
 }

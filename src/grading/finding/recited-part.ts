@@ -1,46 +1,35 @@
-import { passageBetween, sameAyah } from '../../quran';
-import type { Judged } from '../caution';
-import type { Evidence } from '../evidence';
-import { Passes } from '../passes';
+import { isWord } from '../align/slots';
+import type { Evidence } from '../evidence/evidence';
+import type { CalibratedSlot } from '../evidence/passes';
+import type { Listener } from '../listener';
 import type { Script } from '../script';
-import { Transcript } from '../transcript';
+import { Continuity } from './continuity';
 
 /** What a word that is not the text's takes from the case that the recitation goes on. A word that follows on adds 1. */
 const DEPARTURE = 0.5;
-/** The follower can take almost any sound for the next word. */
-const LEAST_CONFIDENCE = 0.2;
 /** More added words than this before the first word or after the last are talk, and no slip. */
 const MOST_EDGE_EXTRAS = 2;
 /** To leave out fewer of the first ayah's words than this is a mistake, and more a choice of where to start. */
 const FEWEST_BEFORE_START = 3;
 
-const isWord = ({ kind }: Judged) => kind === 'text' || kind === 'other';
+const isSaidWord = (slot: CalibratedSlot) => isWord(slot) && !!slot.said;
 
-/** The findings that follow on from the word before, up to where the reciter stopped, talked, or took up another surah. */
-function followingOn({ words, start, end }: Script, findings: Judged[]): Judged[] {
-  const following: Judged[] = [];
-  let [expected, furthest] = [start, start];
+/** The slots that follow on from the word before, up to where the reciter stopped, talked, or took up another passage. */
+function followingOn(script: Script, slots: CalibratedSlot[]): CalibratedSlot[] {
+  const continuity = new Continuity(script);
+  const following: CalibratedSlot[] = [];
   let [sum, bestSum, bestCount] = [0, 0, 0];
-  for (const finding of findings) {
-    const { kind, position } = finding;
-    if (kind === 'extra' || kind === 'other') sum -= following.length > 0 ? DEPARTURE : 0;
-    if (!isWord(finding)) continue;
-    const isHeard = kind === 'text' && finding.confidence >= LEAST_CONFIDENCE;
-    if (isHeard && position === expected && position >= start && position < end) {
-      const [from, to] = [words[furthest]!, words[position]!];
-      // To leave out all that comes before another surah is a choice, unless that is no more than an ayah.
-      const tookUpAnother = to.surah > from.surah && !sameAyah(from, words[position - to.wordIndex]!);
-      if (tookUpAnother && following.length > 0) break;
-      following.push(finding);
-      if (++sum > bestSum) [bestSum, bestCount, furthest] = [sum, following.length, Math.max(furthest, position + 1)];
-    }
-    expected = position + 1;
+  for (const slot of slots) {
+    if (continuity.add(slot)) {
+      following.push(slot);
+      if (++sum > bestSum) [bestSum, bestCount] = [sum, following.length];
+    } else if (following.length > 0 && (slot.kind === 'insertion' || slot.kind === 'substitution')) sum -= DEPARTURE;
   }
   return following.slice(0, bestCount);
 }
 
 /** The position after the last ayah that was recited. One word of an ayah is chance, unless that is half of it. */
-function endOfRecital({ words, start }: Script, following: Judged[]): number {
+function endOfRecital({ words, start }: Script, following: CalibratedSlot[]): number {
   const said = new Set(following.map(({ position }) => position));
   const ayahAround = (position: number) => {
     const from = position - words[position]!.wordIndex + 1;
@@ -57,44 +46,31 @@ function endOfRecital({ words, start }: Script, following: Judged[]): number {
 
 /**
  * The evidence for the ayahs that were recited, from all that was found in a take. Whatever came afterwards is left
- * out, since the follower takes any of its words that it can for another pass over the text.
+ * out, since the aligner takes any of its words that it can for another pass over the text.
  */
-export function recitedPart(
-  whole: Evidence,
-  script: Script,
-  findings: Judged[],
-  msAt: (frame: number) => number,
-): Evidence {
-  const following = followingOn(script, findings);
+export function recitedPart(listener: Listener, slots: CalibratedSlot[]): Evidence {
+  const { script } = listener;
+  const following = followingOn(script, slots);
   const end = endOfRecital(script, following);
   const lastRight = following.findLast(({ position }) => position < end);
-  let count = lastRight ? findings.indexOf(lastRight) + 1 : findings.length;
+  let count = lastRight ? slots.indexOf(lastRight) + 1 : slots.length;
   // The last ayah may end in mistakes.
-  for (let i = count, at = lastRight?.position ?? 0; i < findings.length; i++) {
-    const finding = findings[i]!;
-    if (finding.position <= at || finding.position >= end) break;
-    if (isWord(finding)) [at, count] = [finding.position, i + 1];
+  for (let i = count, at = lastRight?.position ?? 0; i < slots.length; i++) {
+    const slot = slots[i]!;
+    if (slot.position <= at || slot.position >= end) break;
+    if (isSaidWord(slot)) [at, count] = [slot.position, i + 1];
   }
-  const afterwards = findings.slice(count).filter(({ kind }) => kind !== 'aside' && kind !== 'skipped');
-  const firstWord = Math.max(0, findings.findIndex(isWord));
-  const before = findings.slice(0, firstWord).filter(({ kind }) => kind === 'extra');
+  const afterwards = slots.slice(count).filter(({ kind }) => kind !== 'aside' && kind !== 'deletion');
+  const firstWord = Math.max(0, slots.findIndex(isSaidWord));
+  const before = slots.slice(0, firstWord).filter(({ kind }) => kind === 'insertion');
   const kept = [
-    ...findings.slice(0, count).filter((each) => before.length <= MOST_EDGE_EXTRAS || !before.includes(each)),
-    ...(afterwards.length <= MOST_EDGE_EXTRAS ? afterwards.filter(({ kind }) => kind === 'extra') : []),
+    ...slots.slice(0, count).filter((each) => before.length <= MOST_EDGE_EXTRAS || !before.includes(each)),
+    ...(afterwards.length <= MOST_EDGE_EXTRAS ? afterwards.filter(({ kind }) => kind === 'insertion') : []),
   ];
 
-  const recited = { ...script, end };
-  const passes = new Passes(recited);
-  for (const finding of kept) passes.add(finding);
-  passes.finish();
-  const transcript = new Transcript(recited, passes, msAt);
-  const wordsBeforeStart = (findings[firstWord]?.position ?? script.start) - script.start;
+  const wordsBeforeStart = (slots[firstWord]?.position ?? script.start) - script.start;
   return {
-    ...whole,
+    ...listener.evidence({ ...script, end }, kept),
     ...(wordsBeforeStart >= FEWEST_BEFORE_START && { wordsBeforeStart }),
-    passage: passageBetween(whole.passage.start, script.words[end - 1]),
-    words: transcript.words(),
-    extras: transcript.extras(),
-    drifts: transcript.drifts(),
   };
 }

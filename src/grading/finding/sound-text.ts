@@ -1,5 +1,5 @@
 import { ayahEntries, pronunciations, SURAHS } from '../../quran';
-import { BASMALAS, ISTIADHAS } from '../asides';
+import { BASMALAS, ISTIADHAS } from '../align/asides';
 import { fold } from './sounds';
 
 /** Matches nothing, and is too long for an alignment to cross. */

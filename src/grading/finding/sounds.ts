@@ -1,6 +1,6 @@
 import { SOUNDS } from '../../quran';
 import type { Frame } from '../../recognition';
-import { SIMILAR_LETTERS } from '../modes';
+import { SIMILAR_LETTERS } from '../verdict/modes';
 
 /** Finding hears each group as its first sound: accents and the length of a vowel say nothing about the place. */
 const ALIKE = [...SIMILAR_LETTERS, 'aA', 'iI', 'uU'];
@@ -26,7 +26,9 @@ export interface HeardSound {
 }
 
 /** Makes a function that takes each frame in turn, and returns the sound that starts there, if one does. */
-export function soundPicker(vocabulary: string): (frame: Frame, number: number) => HeardSound | undefined {
+export function soundPicker(
+  vocabulary: string,
+): (frame: Pick<Frame, 'logProbs'>, number: number) => HeardSound | undefined {
   const blank = vocabulary.indexOf('_');
   const folded = fold(vocabulary);
   const columns = [...SOUNDS].map((sound) => vocabulary.indexOf(sound));

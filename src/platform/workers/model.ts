@@ -30,6 +30,8 @@ const models = {
   /** Comlink lets go of the recording's state once the page has let go of this function. */
   begin: (id: number) => proxy(sessionOf(id).begin()),
 
+  hearWindow: (id: number, audio: Float32Array) => sessionOf(id).hearWindow(audio),
+
   async release(id: number) {
     const session = sessions.get(id);
     sessions.delete(id);

@@ -1,4 +1,4 @@
-import { SoundTree } from './sound-tree';
+import { PrefixTree } from '../prefix-tree';
 
 export const ISTIADHAS = ['2a3UVubilAhiminacayTAnirajIm', '2a3UVubilAhisamI3il3alIminacayTAnirajIm'];
 export const BASMALAS = ['bismilAhiraHmAniraHIm', 'bismilAh2araHmAn2araHIm'];
@@ -18,6 +18,6 @@ const PHRASES = [
   ['SadaqalAhul3aliyul3aZIm', 'u'],
 ] as const;
 
-export const ASIDES = new SoundTree(
+export const ASIDES = new PrefixTree(
   PHRASES.flatMap(([pausal, vowel]) => [pausal, pausal + vowel]).map((sounds) => ({ sounds, letters: '' })),
 );

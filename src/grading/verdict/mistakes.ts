@@ -1,5 +1,5 @@
-import { ayahEntries, indexOfAyah } from '../quran';
-import type { Graded, JudgedMark } from './types';
+import { ayahEntries, indexOfAyah } from '../../quran';
+import type { Graded, JudgedMark } from '../types';
 
 /**
  * The marks of each mistake, in the order of the text. An ayah that is skipped whole, an ayah's words that are out of

@@ -1,5 +1,5 @@
 import { ENTRY_COUNT, formsOf, pronunciations, type Form } from '../quran';
-import { SYMBOLS } from './acoustics';
+import { SYMBOLS } from './posteriors';
 
 export interface Utterance extends Form {
   /** In the pronunciation table, if it is a word of the Quran. */
@@ -19,24 +19,27 @@ const opened = (word: Utterance | Unopened): Utterance[] =>
   word.letters === undefined ? utterancesOf(word.entry).filter(({ sounds }) => sounds.startsWith(word.sounds)) : [word];
 
 /** Words by their sounds. Branches grow when first followed, since a take touches little of the Quran's lexicon. */
-export class SoundTree {
+export class PrefixTree {
+  /** The sounds that lead here, and the symbol of the last. */
+  readonly sounds: string;
   readonly symbol: number;
   readonly depth: number;
   /** The words that end here. */
   readonly complete: Utterance[];
   private longer: (Utterance | Unopened)[];
-  private grown: SoundTree[] | undefined;
+  private grown: PrefixTree[] | undefined;
 
-  constructor(words: (Utterance | Unopened)[], symbol = 0, depth = 0) {
-    this.symbol = symbol;
-    this.depth = depth;
+  constructor(words: (Utterance | Unopened)[], sounds = '') {
+    this.sounds = sounds;
+    this.symbol = SYMBOLS.indexOf(sounds.slice(-1));
+    const depth = (this.depth = sounds.length);
     this.complete = [];
     this.longer = [];
     for (const word of depth === OPENED_AT_DEPTH ? words.flatMap(opened) : words)
       (word.sounds.length > depth ? this.longer : this.complete).push(word as Utterance);
   }
 
-  get branches(): SoundTree[] {
+  get branches(): PrefixTree[] {
     if (this.grown) return this.grown;
     const bySound = new Map<string, (Utterance | Unopened)[]>();
     for (const utterance of this.longer) {
@@ -44,9 +47,7 @@ export class SoundTree {
       if (!bySound.get(sound)?.push(utterance)) bySound.set(sound, [utterance]);
     }
     this.longer = [];
-    return (this.grown = [...bySound].map(
-      ([sound, group]) => new SoundTree(group, SYMBOLS.indexOf(sound), this.depth + 1),
-    ));
+    return (this.grown = [...bySound].map(([sound, group]) => new PrefixTree(group, this.sounds + sound)));
   }
 }
 
@@ -68,6 +69,6 @@ function everyWord(): (Utterance | Unopened)[] {
   return words;
 }
 
-let built: SoundTree | undefined;
+let built: PrefixTree | undefined;
 
-export const lexicon = (): SoundTree => (built ??= new SoundTree(everyWord()));
+export const lexicon = (): PrefixTree => (built ??= new PrefixTree(everyWord()));

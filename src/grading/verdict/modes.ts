@@ -1,5 +1,5 @@
-import { formsOf, lettersOf } from '../quran';
-import type { Mode } from './types';
+import { formsOf, lettersOf } from '../../quran';
+import type { Mode } from '../types';
 
 /** Letters that accents confuse. Medium and Easy hear each group as one letter: the app checks memory, not articulation. */
 export const SIMILAR_LETTERS = ['sSv', 'tT', 'zVZ', 'hH', '23', 'kq', 'dD'];
@@ -21,7 +21,7 @@ export function editDistance(a: string, b: string): number {
   return row[b.length]!;
 }
 
-const swapsPronoun = (a: string, b: string) =>
+export const swapsPronoun = (a: string, b: string) =>
   (a.endsWith('hA') && b.endsWith('h')) || (a.endsWith('h') && b.endsWith('hA'));
 
 /** Whether a mode accepts these letters for a word of the pronunciation table. */

@@ -1,0 +1,55 @@
+// Runs the grader over takes with slips planted in their text, and prints what it measured, for training/calibration.
+// Arguments: the folder of takes, the words model and the endings model.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { featuresOf } from '../../src/grading/calibrate/features';
+import type { ScoredSlot } from '../../src/grading/rescore/rescorer';
+import type { ScriptWord } from '../../src/grading/script';
+import { passageIn } from '../../src/quran';
+import { loadCachedModel } from './cached-model';
+import { listenWith } from './listen';
+import { picker, plant, QURAN } from './plant';
+import { newEntry } from './variants';
+
+/** A word of the Quran is its place among them all. Any other is its sounds. */
+function scriptWord(word: number | string): ScriptWord {
+  if (typeof word === 'number') return QURAN[word]!;
+  const [, stem = '', ending = ''] = /^(.+?)([aiu]?)$/.exec(word) ?? [];
+  const reading = {
+    startingOnset: '',
+    joinedOnset: '',
+    stem,
+    joinedEnding: ending,
+    pausalEnding: '',
+    plainEnding: ending,
+    lastVowel: ending,
+  };
+  return { surah: 1, ayah: 1, wordIndex: 2, entry: newEntry(reading), word: 0, place: 0 };
+}
+
+async function main([folder = '', wordsModel = '', endingsModel = '']: string[]) {
+  const model = await loadCachedModel(wordsModel, endingsModel);
+  const takes: { file: string; words: (number | string)[] }[] = JSON.parse(
+    readFileSync(join(folder, 'takes.json'), 'utf8'),
+  );
+  for (const take of takes) {
+    const audio = new Float32Array(new Uint8Array(readFileSync(join(folder, take.file))).buffer);
+    const { words, slips } = plant(take.words.map(scriptWord), picker(take.file));
+    const script = { words, start: 0, end: words.length };
+    const slots: ScoredSlot[] = [];
+    await listenWith(model, audio, passageIn(1, 1), { script, onScored: (slot) => slots.push(slot) });
+    const questions = slots.flatMap((slot) =>
+      slot.questions.map((question) => ({
+        kind: question.kind,
+        planted: slips.get(slot.position) ?? null,
+        // For each number of networks, then for each rival.
+        features: question.rivals[0]!.margins.map((_, i) =>
+          question.rivals.map((rival) => featuresOf(script, slot, question, rival, i + 1)),
+        ),
+      })),
+    );
+    console.log(JSON.stringify({ file: take.file, words: words.length, planted: [...slips.values()], questions }));
+  }
+}
+
+void main(process.argv.slice(2));

@@ -1,0 +1,138 @@
+import { concordance, formsOf } from '../../quran';
+import type { Utterance } from '../prefix-tree';
+import { isAyahAt, isGraded, type Script } from '../script';
+import { editDistance } from '../verdict/modes';
+import type { Segment } from './aligner';
+import { firstSkipped } from './costs';
+
+/** One place in the take at which a question is asked: a segment, or a word of the text that was passed over. */
+export interface Slot extends Omit<Segment, 'kind' | 'said'> {
+  kind: Segment['kind'] | 'substitution' | 'deletion';
+  /** A deletion has none. Its frames are those of the sounds on each side. */
+  said?: Utterance;
+}
+
+/** A longer skip is plain to hear, and gets no slots. */
+const MOST_DELETIONS = 2;
+/** An insertion that has this many after it replaces no word. */
+const MOST_WAITING = 12;
+/** Of leaving a word unpaired. Pairing costs from 0, for the same sounds, to 1. */
+const UNPAIRED = 0.7;
+
+export const isWord = ({ kind }: Pick<Slot, 'kind'>): boolean => kind !== 'insertion' && kind !== 'aside';
+
+/** Turns segments into slots. Words inserted where others were skipped are paired with them, as substitutions. */
+export class SlotBuilder {
+  private readonly script: Script;
+  private readonly onSlot: (slot: Slot) => void;
+  private readonly inserted: Segment[] = [];
+  private position: number;
+  private furthest: number;
+  private lastFrame = 0;
+
+  constructor(script: Script, onSlot: (slot: Slot) => void) {
+    this.script = script;
+    this.onSlot = onSlot;
+    this.position = this.furthest = script.start;
+  }
+
+  get isWaiting(): boolean {
+    return this.inserted.length > 0;
+  }
+
+  add(segment: Segment): void {
+    if (segment.kind === 'insertion') {
+      if (this.inserted.push(segment) > MOST_WAITING) this.emit(this.inserted.shift()!);
+      return;
+    }
+    this.matchInsertedAyah();
+    this.reach(segment.position, segment.firstFrame);
+    this.emit(segment);
+    this.position = segment.position + Number(segment.kind === 'match');
+    if (isGraded(this.script, segment.position)) this.furthest = Math.max(this.furthest, this.position);
+  }
+
+  /** Gives up waiting on insertions that began before a frame. Returns whether the last slot is that old. */
+  flushBefore(frame: number): boolean {
+    const waiting = this.inserted.length;
+    if (waiting > 0 && this.inserted[0]!.firstFrame < frame) {
+      // With no word after it to say otherwise, a single word was said in place of the next one.
+      const target = this.position + Number(waiting === 1);
+      this.reach(target, this.inserted.at(-1)!.lastFrame);
+      this.position = target;
+    }
+    return this.lastFrame < frame;
+  }
+
+  finish(frameCount: number): void {
+    this.matchInsertedAyah();
+    this.reach(this.script.end, frameCount);
+    this.position = this.script.end;
+  }
+
+  /** Inserting a short ayah of the passage costs the aligner less than the jumps to it and back. */
+  private matchInsertedAyah(): void {
+    const { script, inserted } = this;
+    if (inserted.length < 2) return;
+    const said = inserted.map((segment) => concordance().wordOf(segment.said.entry!));
+    const at = script.words.findIndex((_, from) => isGraded(script, from) && isAyahAt(script, from, said));
+    if (at >= 0) inserted.splice(0).forEach((segment, i) => this.add({ ...segment, kind: 'match', position: at + i }));
+  }
+
+  private emit(slot: Slot): void {
+    if (slot.said) this.lastFrame = slot.lastFrame;
+    this.onSlot(slot);
+  }
+
+  /** Gives the slots between the last word and the one at `target`, which begins at `frame`. */
+  private reach(target: number, frame: number): void {
+    const { script, position, furthest } = this;
+    const inserted = this.inserted.splice(0);
+    const replacesAll = target - position <= inserted.length;
+    const from = Math.max(script.start, replacesAll ? position : firstSkipped({ position, furthest }, target));
+    let skipped = Array.from({ length: Math.min(target, script.end) - from }, (_, i) => from + i);
+    const isLong = skipped.length > 2 * inserted.length + MOST_DELETIONS;
+    if (isLong && inserted.length > 0) {
+      // They belong to the end of the skip that they were said nearest to.
+      const leadsIn = frame - inserted.at(-1)!.lastFrame < inserted[0]!.firstFrame - this.lastFrame;
+      skipped = leadsIn && target < script.end ? skipped.slice(-inserted.length) : skipped.slice(0, inserted.length);
+    } else if (isLong) skipped = [];
+    let next = skipped[0] ?? position;
+    for (const { segment, at } of this.pair(inserted, skipped)) {
+      if (at !== undefined) next = at + 1;
+      if (at === undefined) this.emit({ ...segment!, position: next });
+      else if (segment) this.emit({ ...segment, kind: 'substitution', position: at });
+      else this.emit({ kind: 'deletion', position: at, firstFrame: this.lastFrame, lastFrame: frame, confidence: 0 });
+    }
+  }
+
+  /** The two lists side by side, by the least edit distance between their sounds. */
+  private pair(inserted: Segment[], skipped: number[]): { segment?: Segment; at?: number }[] {
+    const distance = ({ said }: Segment, at: number) =>
+      Math.min(
+        ...formsOf(this.script.words[at]!.entry).map(
+          ({ sounds }) => editDistance(sounds, said.sounds) / Math.max(sounds.length, said.sounds.length),
+        ),
+      );
+    type Pairing = { cost: number; pairs: { segment?: Segment; at?: number }[] };
+    const plus = ({ cost, pairs }: Pairing, more: number, segment?: Segment, at?: number) => ({
+      cost: cost + more,
+      pairs: [...pairs, { segment, at }],
+    });
+    let row: Pairing[] = [{ cost: 0, pairs: [] }];
+    for (const at of skipped) row.push(plus(row.at(-1)!, UNPAIRED, undefined, at));
+    for (const segment of inserted) {
+      const above = row;
+      row = [plus(above[0]!, UNPAIRED, segment)];
+      skipped.forEach((at, i) => {
+        const options = [
+          plus(above[i]!, distance(segment, at), segment, at),
+          plus(above[i + 1]!, UNPAIRED, segment),
+          plus(row[i]!, UNPAIRED, undefined, at),
+        ];
+        row.push(options.reduce((best, each) => (each.cost < best.cost ? each : best)));
+      });
+    }
+    return row.at(-1)!.pairs;
+  }
+}

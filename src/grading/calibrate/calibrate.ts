@@ -1,0 +1,32 @@
+import { concordance, spell } from '../../quran';
+import type { RivalEvidence, RivalKind } from '../evidence/evidence';
+import type { Question } from '../rescore/questions';
+import type { ScoredSlot } from '../rescore/rescorer';
+import type { Script } from '../script';
+import { featuresOf, type Features } from './features';
+import fitted from './weights.json';
+
+/** From `python -m training.calibration`. For each kind of question: the weights after one opinion, and after two. */
+const WEIGHTS = fitted as unknown as Record<RivalKind, Features[]>;
+
+const rounded = (value: number, steps: number) => Math.round(value * steps) / steps;
+
+/** A multinomial logistic model, in which the text has the score 0. Gives the likeliest rival, and the text's probability. */
+export function calibrate(script: Script, slot: ScoredSlot, question: Question): RivalEvidence & { entry?: number } {
+  const { kind, rivals } = question;
+  const networks = rivals[0]!.margins.length;
+  const weights = WEIGHTS[kind][networks - 1]!;
+  const odds = rivals.map((rival) => {
+    const features = Object.entries(featuresOf(script, slot, question, rival, networks));
+    return Math.exp(features.reduce((sum, [name, value]) => sum + value * (weights[name] ?? 0), 0));
+  });
+  const { letters, sounds, entry, margins } = rivals[odds.indexOf(Math.max(...odds))]!;
+  return {
+    kind,
+    letters,
+    spelling: entry === undefined ? spell(sounds) : concordance().spelling(entry),
+    margins: margins.map((margin) => rounded(margin, 10)),
+    textChance: rounded(1 / odds.reduce((sum, each) => sum + each, 1), 1000),
+    entry,
+  };
+}

@@ -1,0 +1,104 @@
+import { concordance, lettersOf } from '../../quran';
+import type { MeasuredRival, Question } from '../rescore/questions';
+import type { ScoredSlot } from '../rescore/rescorer';
+import type { Script } from '../script';
+import { editDistance, mergeSimilar, swapsPronoun } from '../verdict/modes';
+
+/** By name. One that is left out is 0. */
+export type Features = Record<string, number>;
+
+/** Pairs of letters, after Medium's merging, that noise and accents also confuse. */
+const NEAR_SOUNDS = /^(mn|ln|hx|gx|kx|gk|gr|dz|st|fs|jz|dj|cs|Iy|Uw|2h|bf|bm|bw|bd|dt|kt|lr)$/;
+
+/** In nats. One misheard sound seldom gives more. */
+const LARGE_MARGIN = 12;
+
+/** Beyond a few nats, each further one says less. */
+const soften = (nats: number) => Math.asinh(Math.max(-40, Math.min(40, nats)) / 4);
+
+/** How much a similar ayah has this word here, or leaves the text's word out. In nats. */
+function likenessOf(
+  { words }: Script,
+  { position }: ScoredSlot,
+  { kind }: Question,
+  { entry, letters }: MeasuredRival,
+): number {
+  const quran = concordance();
+  const [own, next] = [words[position], words[position + 1]];
+  if (!own) return 0;
+  if (letters === '') return next ? quran.likeness(next.word, own.place - 1, next.place + 1) : 0;
+  if (entry === undefined) return 0;
+  return quran.likeness(quran.wordOf(entry), own.place - 1, own.place + Number(kind === 'word'));
+}
+
+function editFeatures(slot: ScoredSlot, { text }: Question, rival: MeasuredRival): Features {
+  const said = mergeSimilar(lettersOf(rival.sounds));
+  const forms = text.map(({ sounds }) => mergeSimilar(lettersOf(sounds)));
+  const written = forms.reduce((best, form) => (editDistance(form, said) < editDistance(best, said) ? form : best));
+  const shortest = Math.min(said.length, written.length);
+  let [start, end] = [0, 0];
+  while (start < shortest && said[start] === written[start]) start++;
+  while (start + end < shortest && said.at(-1 - end) === written.at(-1 - end)) end++;
+  const [dropped, added] = [written.slice(start, written.length - end), said.slice(start, said.length - end)];
+  const changed = [...dropped, ...added].sort().join('');
+  const isConjunction = start === 0 && /^2?(f|w|fw)$/.test(changed);
+  return {
+    severalEdits: Number(editDistance(written, said) > 1 && !rival.isAffix),
+    drops: Number(added === '' && !isConjunction),
+    adds: Number(dropped === '' && !isConjunction),
+    vowelLength: Number(/^[AIU]+$/.test(changed)),
+    faintLetter: Number(/^2?[AIU]*h?$/.test(changed)),
+    nearSound: Number(NEAR_SOUNDS.test(changed) && !rival.isAffix),
+    lostOnset: Number(start === 0 && slot.pausedBefore && /^2?$/.test(added)),
+    conjunction: Number(isConjunction),
+    pronoun: Number(swapsPronoun(text[0]!.letters, rival.letters)),
+    affix: Number(!!rival.isAffix),
+    nonWord: Number(rival.entry === undefined && !rival.isAffix),
+    startsBreath: Number(start === 0 && slot.pausedBefore && !isConjunction),
+    endsBreath: Number(end === 0 && slot.pausedAfter),
+    endsWord: Number(end === 0 && !rival.isAffix),
+  };
+}
+
+/** What the calibration knows of a rival, from the first `networks` opinions. */
+export function featuresOf(
+  script: Script,
+  slot: ScoredSlot,
+  question: Question,
+  rival: MeasuredRival,
+  networks: number,
+): Features {
+  const margins = rival.margins.slice(0, networks);
+  const [first = 0, second = 0] = margins.map(soften);
+  const [misfit = 0, secondMisfit = 0] = rival.scores.map((score) => soften(Math.max(0, -score)));
+  const acoustic = {
+    bias: 1,
+    margin: first,
+    largeMargin: Math.max(0, Math.min(...margins, 50) - LARGE_MARGIN) / LARGE_MARGIN,
+    misfit,
+    usualMisfit: soften(slot.usualMisfit),
+    ...(networks > 1 && { secondMargin: second, leastMargin: Math.min(first, second), secondMisfit }),
+    ...(rival.vowelMargin !== undefined && { vowelMargin: soften(rival.vowelMargin) }),
+  };
+  if (rival.changed) return acoustic;
+  const quran = concordance();
+  const lexical = {
+    ...acoustic,
+    likeness: Math.min(2, likenessOf(script, slot, question, rival) / 10),
+    frequency: rival.entry === undefined ? 0 : Math.log10(1 + quran.count(quran.wordOf(rival.entry))),
+  };
+  if (question.kind === 'extra')
+    return {
+      ...lexical,
+      alone: Number(slot.pausedBefore && slot.pausedAfter),
+      sounds: Math.log(rival.sounds.length),
+      confidence: slot.confidence,
+    };
+  const edits = Math.max(1, editDistance(question.text[0]!.sounds, rival.sounds));
+  return {
+    ...lexical,
+    marginPerEdit: soften(Math.min(...margins) / edits),
+    unaligned: Number(slot.kind !== 'match'),
+    ...(rival.letters === '' ? { noWord: 1 } : editFeatures(slot, question, rival)),
+  };
+}

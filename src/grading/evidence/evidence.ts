@@ -1,0 +1,75 @@
+import type { AyahRef, Passage, WordRef } from '../../quran';
+
+export type Span = [startMs: number, endMs: number];
+
+/** Another word or none, a similar-sounding letter, another short vowel inside the word or at its end, or an added word. */
+export type RivalKind = 'word' | 'letter' | 'vowel' | 'ending' | 'extra';
+
+/** The likeliest thing of its kind that may have been said in place of the text. */
+export interface RivalEvidence {
+  kind: RivalKind;
+  /** Empty when nothing was said. */
+  letters: string;
+  spelling: string;
+  /** From each network that was asked: the log-likelihood of the rival less that of the text, in nats. */
+  margins: number[];
+  /** The calibrated probability that the text was said all the same. */
+  textChance: number;
+}
+
+export interface WordEvidence extends WordRef {
+  /** Of the last pass. Null when the reciter was never near it. */
+  span: Span | null;
+  rivals?: RivalEvidence[];
+  /** From passes before the last. */
+  earlierRivals?: RivalEvidence[];
+}
+
+/** Its place is that of the word before it. */
+export interface ExtraEvidence extends RivalEvidence, WordRef {
+  span: Span;
+  /** Where the run of added words that it is in stands in the Quran. */
+  source?: Passage;
+}
+
+/** Raised when the same audio and model would give other evidence. */
+export const GRADER_VERSION = 2;
+
+/** All that was measured of a take's audio. It is stored, and any mode's marks follow from it without the model. */
+export interface Evidence {
+  version: 2;
+  /** Null for a model that does not state its version. */
+  model: string | null;
+  grader: number;
+  passage: Passage;
+  /** In the passage or not, but without the isti'adha and the like. */
+  wordsHeard: number;
+  /** Those of them that are the text before or after the passage. */
+  wordsAround: number;
+  clarity: number;
+  words: WordEvidence[];
+  extras: ExtraEvidence[];
+  /** Each unbroken run of the passage's words, as indexes of `words`, in the order in which they were said. */
+  runs: [first: number, last: number][];
+  /** In a take with no passage that began in the middle of an ayah: how many words came before that. */
+  wordsBeforeStart?: number;
+  /** The ayahs that best explain what was heard in place of an ayah's text. */
+  drifts: { from: AyahRef; into: AyahRef }[];
+  /** For a short take that fits badly: how well its sounds match the passage, and the best place elsewhere, in nats. */
+  placing?: { here: number; elsewhere: number };
+}
+
+/** The same evidence, for a recording whose first `ms` have been cut off. */
+export function shiftEvidence(evidence: Evidence, ms: number): Evidence {
+  const shifted = ([start, end]: Span): Span => [Math.max(0, start - ms), Math.max(0, end - ms)];
+  return {
+    ...evidence,
+    words: evidence.words.map((word) => ({ ...word, span: word.span && shifted(word.span) })),
+    extras: evidence.extras.map((extra) => ({ ...extra, span: shifted(extra.span) })),
+  };
+}
+
+/** The specification's threshold for re-listening. */
+const TEXT_ACCEPTED = 0.6;
+
+export const wasSaid = ({ textChance }: { textChance: number }): boolean => textChance < TEXT_ACCEPTED;

@@ -1,0 +1,105 @@
+import { formsOf } from '../../quran';
+import { isWord } from '../align/slots';
+import type { ScoredSlot } from '../rescore/rescorer';
+import { isAyahAt, isGraded, type Script } from '../script';
+import { editDistance } from '../verdict/modes';
+import { wasSaid, type RivalEvidence } from './evidence';
+
+/** A slot with the answer to each of its questions. */
+export interface CalibratedSlot extends Omit<ScoredSlot, 'questions'> {
+  /** With each one's entry in the pronunciation table, if it is a word of the Quran. */
+  rivals: (RivalEvidence & { entry?: number })[];
+}
+
+/** What counts of a take in which the reciter may have gone back, or left the passage. */
+export interface Passes {
+  /** By position: each pass over the word, the last one last. */
+  words: Map<number, CalibratedSlot[]>;
+  /** Each run of added words, and the position that it came before. */
+  extras: { position: number; slots: CalibratedSlot[] }[];
+  /** The first and last positions of each unbroken run of the passage's words. */
+  runs: [number, number][];
+  wordsAround: number;
+}
+
+/** Splits the slots wherever the reciter jumped, or crossed an edge of the passage. */
+function splitAtJumps(script: Script, slots: CalibratedSlot[]): CalibratedSlot[][] {
+  const runs: CalibratedSlot[][] = [];
+  let next = -1;
+  for (const slot of slots.filter(isWord)) {
+    if (slot.position !== next || next === script.start || next === script.end) runs.push([]);
+    runs.at(-1)!.push(slot);
+    next = slot.position + 1;
+  }
+  return runs;
+}
+
+/** Whether the words are a whole ayah that the script has three times or more. */
+function isRefrain(script: Script, from: number, to: number): boolean {
+  const ayah = script.words.slice(from, to).map(({ word }) => word);
+  const isAt = (at: number) => isAyahAt(script, at, ayah);
+  return isAt(from) && script.words.filter((_, at) => isAt(at)).length >= 3;
+}
+
+/**
+ * The words that were aligned to the script, but are additions: text from around the passage that is neither a run-up
+ * nor an overrun, and a refrain that is said between two words which follow each other.
+ */
+function detours(script: Script, slots: CalibratedSlot[]): Set<CalibratedSlot> {
+  const runs = splitAtJumps(script, slots);
+  const inPassage = runs.map((run) => isGraded(script, run[0]!.position) && run.some(({ said }) => said));
+  const isDetour = (run: CalibratedSlot[], i: number) => {
+    if (i <= inPassage.indexOf(true) || i >= inPassage.lastIndexOf(true)) return false;
+    const [from, to] = [run[0]!.position, run.at(-1)!.position + 1];
+    const [left, resumed] = [runs[i - 1]!.at(-1)!.position + 1, runs[i + 1]![0]!.position];
+    if (left === from || to === resumed) return false;
+    if (inPassage[i]) return left === resumed && isRefrain(script, from, to);
+    return inPassage[i - 1]! && inPassage[i + 1]!;
+  };
+  return new Set(runs.filter(isDetour).flat());
+}
+
+/** A word, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
+function isCorrection(script: Script, added: CalibratedSlot[], { kind, position }: CalibratedSlot): boolean {
+  const slip = added[0];
+  if (kind !== 'match' || slip?.position !== position || added.length > 1) return false;
+  const { entry, wordIndex } = script.words[position]!;
+  const alike = formsOf(entry).some(({ letters }) => editDistance(letters, slip.said!.letters) <= letters.length / 3);
+  return slip.pausedAfter && (alike || wordIndex > 1);
+}
+
+export function passesOf(script: Script, slots: CalibratedSlot[]): Passes {
+  const passes: Passes = { words: new Map(), extras: [], runs: [], wordsAround: 0 };
+  const record = (slot: CalibratedSlot) =>
+    passes.words.get(slot.position)?.push(slot) ?? passes.words.set(slot.position, [slot]);
+  const detoured = detours(script, slots);
+  let added: CalibratedSlot[] = [];
+  let next = script.start;
+  const keepAdded = (position: number) => {
+    if (added.length > 0 && position >= script.start && position <= script.end)
+      passes.extras.push({ position, slots: added });
+  };
+  for (const slot of slots) {
+    if (slot.kind === 'aside') continue;
+    if (slot.kind === 'insertion' || detoured.has(slot)) {
+      added.push(slot);
+      continue;
+    }
+    const { position } = slot;
+    // Repeating a word wipes what was added after it the first time.
+    passes.extras = passes.extras.filter((extra) => extra.position !== position + 1);
+    if (position >= next && !isCorrection(script, added, slot)) keepAdded(next);
+    else for (const slip of added) if (slip.rivals.some(wasSaid)) record({ ...slip, position: next });
+    added = [];
+    if (!isGraded(script, position)) passes.wordsAround++;
+    else {
+      record(slot);
+      const run = passes.runs.at(-1);
+      if (slot.said && run?.[1] === position - 1) run[1] = position;
+      else if (slot.said) passes.runs.push([position, position]);
+    }
+    next = position + 1;
+  }
+  keepAdded(next);
+  return passes;
+}

@@ -1,0 +1,46 @@
+import { indexOfAyah, type AyahRef } from '../../quran';
+import type { Slot } from '../align/slots';
+import { isGraded, type Script } from '../script';
+
+/** The aligner can take almost any sound for the next word. */
+const LEAST_CONFIDENCE = 0.2;
+/** To leave out more ayahs than this is a choice of another passage, and no slip. */
+const MOST_SKIPPED = { withinSurah: 3, betweenSurahs: 1 };
+
+/** Tracks whether a take with no passage is still following on in the text. */
+export class Continuity {
+  /** Since the last word that followed on, whose last frame is `lastFrame`. */
+  strayWords = 0;
+  lastFrame = 0;
+  private readonly script: Script;
+  private expected: number;
+  private furthest: number;
+
+  constructor(script: Script) {
+    this.script = script;
+    this.expected = this.furthest = script.start;
+  }
+
+  /** Whether going on at an ayah would be taking up another passage. */
+  leaves(ayah: AyahRef): boolean {
+    const reached = this.script.words[this.furthest]!;
+    const skipped = indexOfAyah(ayah) - indexOfAyah(reached) - 1;
+    if (ayah.surah === reached.surah) return skipped > MOST_SKIPPED.withinSurah;
+    return ayah.surah < reached.surah || skipped > MOST_SKIPPED.betweenSurahs;
+  }
+
+  /** Returns whether it follows on. */
+  add({ kind, position, confidence, lastFrame }: Slot): boolean {
+    if (kind === 'aside' || kind === 'deletion') return false;
+    const followsOn =
+      kind === 'match' &&
+      confidence >= LEAST_CONFIDENCE &&
+      position === this.expected &&
+      isGraded(this.script, position) &&
+      !this.leaves(this.script.words[position]!);
+    if (kind !== 'insertion') this.expected = position + 1;
+    this.strayWords = followsOn ? 0 : this.strayWords + 1;
+    if (followsOn) [this.lastFrame, this.furthest] = [lastFrame, Math.max(this.furthest, position)];
+    return followsOn;
+  }
+}

@@ -1,0 +1,179 @@
+import { formsOf } from '../../quran';
+import { isWord, type Slot } from '../align/slots';
+import { extentOf, type Extent } from '../align/timing';
+import { allowingSilence, decibels, type HeardFrame } from '../posteriors';
+import type { Recent } from '../recent';
+import { isGraded, startsAyah, type Script } from '../script';
+import { withOtherPrefix } from './affixes';
+import type { Context, Readings } from './forward';
+import { questionsOfExtra, questionsOfWord, type Question } from './questions';
+import { greedySounds, NO_WORD } from './rivals';
+
+/** A slot with all that was measured of it. */
+export interface ScoredSlot extends Slot, Extent {
+  questions: Question[];
+  /** Of its audio, in decibels. */
+  level: number;
+  pausedBefore: boolean;
+  /** How much worse the text fits than the likeliest sounds do, in nats: here, and as a rule in the words before. */
+  misfit: number;
+  usualMisfit: number;
+}
+
+/** The frames over which a slot was scored, from `start` up to `end`, and the neighbours in them. */
+export interface Stretch {
+  start: number;
+  end: number;
+  context: Context;
+}
+
+/** How far a stretch reaches into the neighbours, and into a pause. */
+const CONTEXT_MS = { least: 480, most: 1400, pause: 400 };
+/** How far into a pause a word that the model dropped is listened for. */
+const DELETION_MS = 1600;
+/** The prior of a neighbour's not being the text. Two neighbours then cannot both be blamed for one slip. */
+const OTHER_READING = 0.02;
+const USUAL_WORDS = 20;
+/** A slip says nothing of how well this voice is heard, so one word's misfit counts up to here. */
+const MOST_MISFIT = 12;
+
+/** Scores each slot against its rivals, between its neighbours, as soon as the next word is known. */
+export class Rescorer {
+  private readonly script: Script;
+  private readonly frames: Recent<HeardFrame>;
+  private readonly frameMs: number;
+  private readonly onScored: (slot: ScoredSlot, stretch: Stretch) => void;
+  private readonly waiting: Slot[] = [];
+  /** The last slot in which something was said, and the deletions since. */
+  private before: ScoredSlot[] = [];
+  /** It starts from what an ordinary voice gives. */
+  private readonly misfits = [3, 3];
+
+  constructor(
+    script: Script,
+    frames: Recent<HeardFrame>,
+    frameMs: number,
+    onScored: (slot: ScoredSlot, stretch: Stretch) => void,
+  ) {
+    this.script = script;
+    this.frames = frames;
+    this.frameMs = frameMs;
+    this.onScored = onScored;
+  }
+
+  add(slot: Slot): void {
+    this.waiting.push(slot);
+    while (slot.said && this.waiting.length > 1) this.scoreNext();
+  }
+
+  /** No word follows closely. */
+  flush(): void {
+    while (this.waiting.length > 0) this.scoreNext();
+  }
+
+  private scoreNext(): void {
+    const { script, frames, misfits } = this;
+    const slot = this.waiting.shift()!;
+    const previous = this.before.find(({ said }) => said);
+    const next = this.waiting.find(({ said }) => said);
+    const extent = slot.said
+      ? extentOf(slot, previous, next, frames, this.frameMs)
+      : this.deletionExtent(slot, !previous, !next);
+    const [first, last] = slot.said ? [slot.firstFrame, slot.lastFrame] : [extent.start, extent.end];
+    const { start, end, context } = this.stretchAround(first, last, previous, next, extent);
+    const pausedBefore = previous?.pausedAfter ?? true;
+    const own = slot.said ? frames.slice(first, last + 1) : frames.slice(first + 1, last);
+
+    const isInPause = (frame: number) =>
+      !slot.said || (frame < extent.start - 1 && pausedBefore) || (frame > extent.end && extent.pausedAfter);
+    const heard = frames.slice(start, end).map((frame, i) => (isInPause(start + i) ? allowingSilence(frame) : frame));
+
+    let [questions, misfit]: [Question[], number] = [[], 0];
+    if (isWord(slot) && isGraded(script, slot.position)) {
+      const isJoined = !extent.pausedAfter && next?.position === slot.position + 1;
+      const word = {
+        said: slot.said,
+        entry: script.words[slot.position]!.entry,
+        heard: greedySounds(own),
+        isJoined,
+        isBeforeOther: !extent.pausedAfter && (!isJoined || next.kind !== 'match'),
+      };
+      const asked = questionsOfWord(word, heard, context);
+      [questions, misfit] = [asked.questions, Math.max(0, -asked.textScore)];
+    } else if (slot.kind === 'insertion') questions = questionsOfExtra(slot, heard, context);
+
+    const scored = {
+      ...slot,
+      ...extent,
+      questions,
+      level: decibels(own.reduce((sum, { power }) => sum + power, 0) / (own.length || 1)),
+      pausedBefore,
+      misfit,
+      usualMisfit: misfits.reduce((sum, each) => sum + each) / misfits.length,
+    };
+    if (
+      slot.kind === 'match' &&
+      isGraded(script, slot.position) &&
+      misfits.push(Math.min(misfit, MOST_MISFIT)) > USUAL_WORDS
+    )
+      misfits.shift();
+    this.before = slot.said ? [scored] : [...this.before, scored];
+    this.onScored(scored, { start, end, context });
+  }
+
+  private stretchAround(
+    first: number,
+    last: number,
+    previous: ScoredSlot | undefined,
+    next: Slot | undefined,
+    { pausedAfter }: Extent,
+  ): Stretch {
+    const { frames } = this;
+    const reach = (gap: number, isPause = true) => {
+      const pastHeldSound = Math.min(gap * this.frameMs + CONTEXT_MS.least / 2, CONTEXT_MS.most);
+      return Math.round((isPause ? CONTEXT_MS.pause : Math.max(CONTEXT_MS.least, pastHeldSound)) / this.frameMs);
+    };
+    const start = Math.max(
+      previous?.firstFrame ?? 0,
+      first - reach(first - (previous?.lastFrame ?? 0), previous?.pausedAfter),
+    );
+    const end =
+      Math.min(next?.lastFrame ?? frames.length - 1, last + reach((next?.firstFrame ?? 0) - last, pausedAfter)) + 1;
+    // One more than was heard there, since the model drops sounds.
+    const cutOff = (from: number, to: number) => greedySounds(frames.slice(from, to)).length + 1;
+    const cut = {
+      before: previous && previous.lastFrame >= start ? cutOff(previous.firstFrame, start) : Infinity,
+      after: next && next.firstFrame < end ? cutOff(end, next.lastFrame + 1) : Infinity,
+    };
+    const readingsOf = (neighbour: Slot | ScoredSlot) => this.readingsOf(neighbour);
+    return { start, end, context: { before: this.before.map(readingsOf), after: this.waiting.map(readingsOf), cut } };
+  }
+
+  /** In a long pause, an ayah's first word would have come at its end, and any other word at its start. */
+  private deletionExtent({ firstFrame, lastFrame, position }: Slot, isFirst: boolean, isLast: boolean): Extent {
+    const length = Math.max(1, Math.min(lastFrame - firstFrame, Math.round(DELETION_MS / this.frameMs)));
+    const start = isFirst || (!isLast && startsAyah(this.script, position)) ? lastFrame - length : firstFrame;
+    return { start: Math.max(0, start), end: Math.max(1, start + length), pausedAfter: isLast };
+  }
+
+  private readingsOf(slot: Slot | ScoredSlot): Readings {
+    if (slot.kind === 'aside')
+      return [
+        { sounds: slot.said!.sounds, prior: 1 },
+        { sounds: '', prior: 1 },
+      ];
+    const text = isWord(slot) ? formsOf(this.script.words[slot.position]!.entry) : [NO_WORD];
+    const rivals =
+      'questions' in slot
+        ? slot.questions
+            .flatMap((question) => question.rivals)
+            .filter(({ margins }) => margins[0]! > 1 - Math.log(OTHER_READING))
+        : slot.kind === 'match'
+          ? withOtherPrefix(slot.said!)
+          : [];
+    return [
+      ...text.map(({ sounds }) => ({ sounds, prior: 1 })),
+      ...[slot.said ?? NO_WORD, ...rivals].map(({ sounds }) => ({ sounds, prior: OTHER_READING })),
+    ];
+  }
+}
