@@ -60,6 +60,24 @@ describe('data over weeks of use', inChromium, () => {
       await text(/Recitations not backed up/).waitFor({ state: 'detached' });
     });
 
+    await t.test('a skipped ayah is one mistake with one overrule, and counting a take can be undone', async () => {
+      const heard = scriptedEvidence(wholeSurah(114), 900, () => false);
+      const words = heard.words.map((word) => (word.ayah === 4 ? { ...word, span: null } : word));
+      await saveScripted(page, [{ evidence: { ...heard, words, clarity: 0.3 }, durationMs: 16_000 }]);
+      await tab('History');
+      await button(/^An-Nas 1–6 · 80% · .*Not counted/).click();
+      await button('Count it anyway').click();
+      await button('Do not count it').click();
+      await button('Count it anyway').waitFor();
+      await button('Next mistake').click();
+      await text('Mistake 1 of 1').waitFor();
+      await button('The ayah was right').click();
+      await page.getByRole('img', { name: 'Score 100%' }).waitFor();
+      await button('Undo for the ayah').click();
+      await page.getByRole('img', { name: 'Score 80%' }).waitFor();
+      await button('Back').click();
+    });
+
     await t.test('the only profile is asked for a name to put on its report', async () => {
       await tab('History');
       await button('Report').click();
