@@ -52,3 +52,7 @@ test('slips hold the word beside an extra, and no word that was never reached', 
     ['1:1', '2:2', '3:1'],
   );
 });
+
+test('some other passage that the user counts anyway counts for every ayah', () => {
+  assert.equal(take('+____ __ ____ _____', { otherPassage: true }).outcomes, 'mmmm');
+});

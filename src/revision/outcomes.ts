@@ -9,6 +9,8 @@ export interface MarkedTake {
   assistedAyahs: readonly AyahRef[];
   /** Something other than the reciter ended it. */
   interrupted: boolean;
+  /** It did not sound like this passage, so its marks cannot say how far it reached. */
+  otherPassage?: boolean;
 }
 
 export interface TakeOutcomes {
@@ -22,7 +24,8 @@ export interface TakeOutcomes {
  * A take that stops early or starts late shows that the very next word was forgotten, and nothing about the ayahs
  * beyond that word's. One that was interrupted does not show even that.
  */
-function marksReached({ marks, interrupted }: MarkedTake): MarkedTake['marks'] {
+function marksReached({ marks, interrupted, otherPassage }: MarkedTake): MarkedTake['marks'] {
+  if (otherPassage && !interrupted) return marks;
   const words = marks.filter(({ added }) => !added);
   const first = words.findIndex(({ type }) => type !== 'missed');
   const last = words.findLastIndex(({ type }) => type !== 'missed');

@@ -1,5 +1,6 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
+import { persistence } from '../platform/persistence';
 import type { Device, Exchange, Platform } from '../platform/types';
 import {
   SittingVoice,
@@ -14,6 +15,7 @@ import { Sittings } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
 import { ChosenTexts } from './chosen-texts';
+import { EvictionGuard } from './eviction-guard';
 import { Outbox } from './outbox';
 import { openPlayback } from './playback';
 import { Reminders } from './reminders';
@@ -36,6 +38,7 @@ export interface Services {
   keptAudio: KeptAudio;
   referenceAudio: ReferenceAudio;
   reminders: Reminders;
+  evictionGuard: EvictionGuard;
   device: Device;
   selfCheck(request: SelfCheckRequest): Promise<void>;
 }
@@ -97,6 +100,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     takePlayer: new TakePlayer(speaker, files),
     ...playback,
     reminders,
+    evictionGuard: new EvictionGuard(household, persistence, now),
     device,
     selfCheck: (request) => runSelfCheck({ platform, household, models, reminders, source, speaker }, request),
   };

@@ -1,14 +1,11 @@
 import { openPlatform } from '../platform';
 import { storageFailure } from '../platform/failure';
-import { persistence } from '../platform/persistence';
 import type { Platform } from '../platform/types';
-import { assembleServices, type Services as Assembled } from './assemble';
-import { EvictionGuard } from './eviction-guard';
+import { assembleServices, type Services } from './assemble';
 
+export type { Services } from './assemble';
 export type { ReminderWording } from './reminders';
 export { CHECKS, type Check, type Finding } from './self-check';
-
-export type Services = Assembled & { evictionGuard: EvictionGuard };
 
 let platform: Platform | undefined;
 
@@ -16,8 +13,7 @@ let platform: Platform | undefined;
 export async function openServices(): Promise<Services> {
   try {
     platform ??= await openPlatform();
-    const services = await assembleServices(platform);
-    return { ...services, evictionGuard: new EvictionGuard(services.household, persistence, () => Date.now()) };
+    return await assembleServices(platform);
   } catch (error) {
     throw storageFailure(error);
   }

@@ -51,10 +51,13 @@ export function movesCards(graded: Graded, confirmed: boolean): boolean {
   return confirmed || (graded.clarityLevel !== 'poor' && !graded.otherPassage);
 }
 
-export function recordOutcomes({ choices, assistedAyahs, interrupted }: StoredRecitation, { passage, marks }: Graded) {
+export function recordOutcomes(
+  { choices, assistedAyahs, interrupted }: StoredRecitation,
+  { passage, marks, otherPassage }: Graded,
+) {
   // An opening that was given is no help, but its ayah has not been recalled whole.
   const unproven = choices.givenWords ? [passage.start, ...assistedAyahs] : assistedAyahs;
-  return outcomesOf({ passage, marks, assistedAyahs: unproven, interrupted });
+  return outcomesOf({ passage, marks, assistedAyahs: unproven, interrupted, otherPassage });
 }
 
 export function resultRow(record: StoredRecitation, graded: Graded, mode: Mode): Schema['result'] {

@@ -144,7 +144,7 @@ describe('a family on one phone', inChromium, () => {
       await switchTo(phone, FORMULA);
       await streak(phone, 1);
       await phone.tab('Settings');
-      await phone.text(/^1 recording · /).waitFor();
+      await phone.text(/^2 recordings · /).waitFor();
       await phone.tab('History');
       await phone.button(/^Al-Ikhlas 1–2 · 100%/).click();
       await phone.button(/^قُل/).click();

@@ -12,7 +12,7 @@ interface Props {
 export function UnsureButton({ unsure, selected, onListen }: Props) {
   const { t } = useTranslation();
   const next = unsure.find(({ order }) => order > (selected?.order ?? -1)) ?? unsure[0];
-  if (!next) return null;
+  if (!next || next === selected) return null;
   return (
     <TextButton
       icon="unsure"
