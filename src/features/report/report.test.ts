@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { evidenceOf, PAUSE, words } from '../../../test/grading/perfect-ear';
+import { ayahs, evidenceOf, PAUSE, words } from '../../../test/grading/perfect-ear';
 import { grade, type Graded } from '../../grading';
-import { ayahWords } from '../../quran';
+import { ayahWords, formatPassage } from '../../quran';
 import { asText, csvLines } from '../../formats/csv';
 import { remarksOn } from './remarks';
 import { reportPage } from './report-page';
@@ -53,4 +53,23 @@ test('remarks join a run of missed words, and show prompts and what the reciter 
       ['missed', ayahWords(112, 3)],
     ],
   );
+});
+
+test('an added ayah is one remark that names it, and so is each ayah that is out of order', () => {
+  const remarks = (passage: string, ...said: string[]) =>
+    remarksOn(
+      grade(
+        evidenceOf(
+          passage,
+          said.flatMap((part) => ayahs(part)),
+        ),
+        'medium',
+      ) as Graded,
+      [],
+    ).map(({ kind, ayah, source }) => [kind, ayah, source && formatPassage(source)]);
+  assert.deepEqual(remarks('114:1-6', '114:1-2', '113:3', '114:3-6'), [['extra', 2, '113:3']]);
+  assert.deepEqual(remarks('112:1-4', '112:1', '112:3', '112:2', '112:4'), [
+    ['outOfOrder', 2, undefined],
+    ['outOfOrder', 3, undefined],
+  ]);
 });
