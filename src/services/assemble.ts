@@ -77,7 +77,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
   });
 
   const playback = await openPlayback(platform, source, speaker, household);
-  const reminders = new Reminders(library, platform.notifier, device, now);
+  const reminders = new Reminders(library, platform.notifier, device, now, texts);
   return {
     household,
     library,

@@ -3,6 +3,7 @@ import { localMoment } from '../platform/local-time';
 import type { DatedNotification, Device, Notifier } from '../platform/types';
 import type { Passage } from '../quran';
 import type { Library } from '../storage';
+import type { ChosenTexts } from './chosen-texts';
 
 /** iOS keeps at most 64 notifications. Every use of the app moves this horizon on. */
 const DAYS_AHEAD = 60;
@@ -23,7 +24,9 @@ export class Reminders {
     private readonly notifier: Notifier,
     device: Pick<Device, 'onForeground'>,
     private readonly now: () => number,
+    private readonly texts?: ChosenTexts,
   ) {
+    texts?.subscribe(() => void this.update());
     library.subscribe(() => void this.update());
     device.onForeground(() => void this.update());
   }
@@ -73,7 +76,7 @@ export class Reminders {
     if (reminderOn && !(await notifier.isPermitted())) return library.updateSettings({ reminderOn: false });
 
     const now = this.now();
-    const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD) : [])
+    const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD, this.texts?.current.mushaf) : [])
       .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage) }))
       .concat(this.trial)
       .filter(({ at }) => at > now)

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { itemsOn, MADINAH, passageIn, type Mushaf, type Page } from '../../src/quran';
 import { mushafPack, PACKED_MUSHAFS } from '../support/packs';
@@ -142,5 +143,24 @@ describe('mushafs', { ...inChromium, timeout: process.env.HIFZ_EVERY_PAGE ? Infi
       assert.deepEqual([played.surah, played.ayah, played.wordIndex], [surah, ayah, wordIndex]);
       await app.button('Back').click();
     }
+
+    await t.test('and the report has that mushaf’s words, pages and font', async () => {
+      await page.evaluate(`services.household.rename(services.household.current.id, 'Yusuf')`);
+      await app.button('Report').click();
+      const [download] = await Promise.all([page.waitForEvent('download'), app.button('Share the report').click()]);
+      const report = await app.browser.context.newPage();
+      await report.setContent(readFileSync(await download.path(), 'utf8'));
+      const words = (await report.locator('.quran').allTextContents()).map((word) => word.replace(/[^ء-ي]/g, ''));
+      assert.deepEqual(
+        words,
+        cases.map(([, , , letters]) => letters),
+      );
+      const { asPrinted, font } = await mushafPack('indopak-15');
+      assert.match(
+        await report.innerText('body'),
+        new RegExp(`Page ${asPrinted.pageOf({ surah: 72, ayah: 16 })}[^]*IndoPak, 15 lines`),
+      );
+      assert.ok((await report.content()).includes(Buffer.from(font.bytes).toString('base64')));
+    });
   });
 });

@@ -29,6 +29,11 @@ export function describePhone(os: 'android' | 'ios') {
       );
     }
 
+    test('a pack’s font is handed to the system as a file', async () => {
+      await phone.platform.loadFont('Mushaf-1', Uint8Array.of(1, 2, 3));
+      assert.deepEqual([...phone.fonts.get('Mushaf-1')], [1, 2, 3]);
+    });
+
     test('recordings, models and the database are kept out of backups', () => {
       const excluded = phone.blobUtil.excludedFromBackup.map((path) => basename(path));
       assert.deepEqual(excluded, os === 'ios' ? [...FOLDERS, 'SQLite'] : []);
