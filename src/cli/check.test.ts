@@ -89,6 +89,12 @@ describe('hifz check', needs('fixtures', 'ffmpeg'), () => {
     assert.match(silence.message, /couldn't tell where/);
   });
 
+  test('gives one result for several passages in a recording', async () => {
+    const file = writeAudio(joinAudio(recitation('1'), quiet(2), recitation('112', { omit: '112:4:2' })));
+    const [{ passage, passages, marks, score }] = jsonLines((await hifz(['check', file, '--json'])).stdout);
+    assert.deepEqual([passage, passages, marks.length, score], ['1:1-7', ['1:1-7', '112:1-4'], 44, 97.7]);
+  });
+
   test("with --endings, a professional's endings pass, and the endings model must fit the words model", async () => {
     const { stdout } = await hifz(['check', writeAudio(recitation('114')), '--endings']);
     assert.match(stdout, /Score 100%: no mistakes\. Clarity/);

@@ -30,8 +30,8 @@ async function checkPassage(file: string, passage: Passage, { mode, getRecognise
 }
 
 async function checkAnywhere(file: string, { mode, getRecogniser, onProgress }: Checker): Promise<Outcome> {
-  const options = { mode, maxAyahs: Infinity };
-  const take = await feed(readMono(file), async () => new OpenTake(await getRecogniser(), options), onProgress);
+  const begin = async () => new OpenTake(await getRecogniser(), { maxAyahs: Infinity });
+  const take = await feed(readMono(file), begin, onProgress);
   let alsoFits: AyahRef[] = [];
   const found = await take.finish(async ([likeliest, ...others]) => {
     alsoFits = others;
