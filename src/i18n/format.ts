@@ -93,7 +93,9 @@ export const localDigits = (text: string) => inDigitsOf(currentLanguage(), text)
 
 export function stopwatch(ms: number): string {
   const seconds = Math.floor(ms / 1000);
-  return localDigits(`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60)];
+  const pad = (count: number) => String(count % 60).padStart(2, '0');
+  return localDigits(`${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(seconds)}`);
 }
 
 export const percent = (value: number) => t('units.percent', { value });

@@ -43,6 +43,7 @@ describe('sittings, with the app’s own sound in the microphone', inChromium, (
     await button('Hold to show the page').click();
     await say(recitation('112:2-3', { omit: '112:3:2' }));
     await button('Hold to show the page').click({ delay: 1300 });
+    await button('Dark screen').click();
     await say(recitation('112:4'));
 
     await heading('Al-Kawthar 1, and 1 more').waitFor();

@@ -106,7 +106,7 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     assert.equal(await app.score(), 100);
   });
 
-  test('Just recite asks when two places fit', async (t) => {
+  test('Just recite asks when two places fit, and keeps a take that is left unplaced until it is named', async (t) => {
     const microphone = cut(ayahAudio(113, 1), 0, sampleTimings()['113:1'][2][1]);
     const app = await launch(t, { microphone });
     await app.button(/^Just recite/).click();
@@ -115,5 +115,18 @@ describe('as a teacher would', { ...inChromium, concurrency: 2 }, () => {
     await app.button(/^An-Nas 114:1/).click();
     assert.equal(await app.score(), 100);
     await heading(app, 'An-Nas 1');
+
+    await app.button('Done').click();
+    await app.button(/^Just recite/).click();
+    await app.record(microphone);
+    await app.button(/^Al-Falaq 113:1/).waitFor();
+    await app.button('Back').click();
+    await app.button('Check or discard it').click();
+    await app.button('Name the passage').click();
+    await app.chooseSurah(113);
+    await app.button('Continue').click();
+    await app.button('Check it').click();
+    assert.equal(await app.score(), 100);
+    await heading(app, 'Al-Falaq 1');
   });
 });
