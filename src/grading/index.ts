@@ -1,4 +1,4 @@
-export { shiftEvidence, type Evidence } from './evidence/evidence';
+export { shiftEvidence, withoutExtrasAfter, type Evidence } from './evidence/evidence';
 export type { StoredEvidence } from './evidence/first-format';
 export type { OpenTakeOptions } from './finding/open-listener';
 export { OpenTake } from './finding/open-take';

@@ -1,5 +1,5 @@
 // From what the engine heard in a take to its recitations.
-import { grade, shiftEvidence, type Choices, type Evidence, type Graded } from '../grading';
+import { grade, shiftEvidence, withoutExtrasAfter, type Choices, type Evidence, type Graded } from '../grading';
 import type { FileStore } from '../platform/types';
 import { ayahAt, indexOfAyah, inPassage } from '../quran';
 import { assess, choicesFor, isKept, NOTHING_HEARD, type Outcome, type Step, type TakeEnd } from '../sitting';
@@ -41,10 +41,16 @@ export const MOST_CARRIED_SAMPLES = msToSamples(120_000);
 /** Kept before each passage of a take that has several. */
 const LEAD_IN_MS = 500;
 
+const lastEndMs = (marks: Graded['marks']) => Math.max(0, ...marks.flatMap(({ segEndMs }) => segEndMs ?? []));
+
 function gradeEach({ evidence: all, step, end }: HeardTake, { mode }: Library['settings']): Found[] {
-  return all.flatMap((evidence) => {
+  return all.flatMap((whole) => {
+    const plain = grade(whole, mode);
+    // If the next part's first ayah was skipped, what followed would pass for text that was added to this one.
+    const words = end === 'join' && plain.status === 'graded' ? plain.marks.filter(({ added }) => !added) : null;
+    const evidence = words ? withoutExtrasAfter(whole, lastEndMs(words)) : whole;
     const choices = {
-      ...choicesFor(step, end, grade(evidence, mode)),
+      ...choicesFor(step, end, plain),
       ...(evidence.wordsBeforeStart && { givenWords: evidence.wordsBeforeStart }),
     };
     const graded = grade(evidence, mode, choices);
@@ -72,7 +78,7 @@ async function cutUp({ files }: SavingTools, id: string, found: Found[], samples
   const pieces = [];
   for (const [index, each] of found.entries()) {
     const [start = 0, end = samples] = starts.slice(index);
-    const lastMs = Math.max(0, ...each.graded.marks.flatMap(({ segEndMs }) => segEndMs ?? []));
+    const lastMs = lastEndMs(each.graded.marks);
     // The same names each time, so that a second try after a crash leaves no stray file.
     const pieceId = `${id}-${index + 1}`;
     await copySamples(files, audioFileOf(id), audioFileOf(pieceId), start, Math.max(end, msToSamples(lastMs)));

@@ -189,6 +189,9 @@ export class SittingRunner {
       (outcome) => {
         this.takeId = null;
         this.send({ type: 'checked', take, outcome });
+        // Read now, each part is ready for the summary, which then has only the last one to grade.
+        if (outcome.recitationIds.length > 0 && this.state.phase.name === 'running')
+          this.tools.library.sittings.parts(this.id).catch(() => undefined);
       },
       (error: unknown) => this.send({ type: 'failed', take, problem: failureCode(error) }),
     );

@@ -101,7 +101,8 @@ export class StoredSittings {
     const graded = new Map<string, Recitation | null>();
     for (const row of await this.rowsOf(id)) {
       const key = JSON.stringify([mode, row]);
-      graded.set(key, this.graded.get(key) ?? (await recitation(db, grade, row.id)));
+      // Frozen, since it is shared. That also spares the Redux store from freezing each of its marks.
+      graded.set(key, this.graded.get(key) ?? Object.freeze(await recitation(db, grade, row.id)));
     }
     this.graded = graded;
     return [...graded.values()].filter((part) => part !== null);

@@ -73,6 +73,8 @@ export async function openRoom() {
       const hearing = await counted(follow(...request));
       return { ...hearing, hear: (samples) => counted(hearing.hear(samples)) };
     };
+    const fetchAhead = services.referenceAudio.fetchAhead.bind(services.referenceAudio);
+    services.referenceAudio.fetchAhead = (ayahs) => counted(fetchAhead(ayahs));
     return services;
   }
 

@@ -69,6 +69,12 @@ export function shiftEvidence(evidence: Evidence, ms: number): Evidence {
   };
 }
 
+/** For a take whose audio from `ms` on is heard again as the start of the next one. */
+export const withoutExtrasAfter = (evidence: Evidence, ms: number): Evidence => ({
+  ...evidence,
+  extras: evidence.extras.filter(({ span: [, end] }) => end <= ms),
+});
+
 /** The specification's threshold for re-listening. */
 const TEXT_ACCEPTED = 0.6;
 
