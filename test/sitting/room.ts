@@ -62,6 +62,8 @@ export async function openRoom() {
     announce() {},
     onFailure: (error) => Promise.reject(error),
   };
+  // Empty buffers, so that a long wait for the app is not taken for a microphone that has died.
+  setInterval(() => microphone.listener?.onSamples(new Float32Array(), RATE), 200).unref();
   let pending = 0;
   const counted = <T>(work: Promise<T>) => (pending++, work.finally(() => pending--));
 
