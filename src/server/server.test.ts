@@ -21,7 +21,7 @@ import {
   writeAudio,
 } from '../../test/support';
 import { hifz } from '../../test/support/cli';
-import { listen, sampleUpstream, serveMedia } from '../../test/support/server';
+import { everyUpstreamAt, listen, sampleUpstream, serveMedia } from '../../test/support/server';
 import { parseWordTimes } from '../media';
 import { BUNDLED_MODELS, loadWordsModel, readManifest } from '../node/model';
 import { ayahWords } from '../quran';
@@ -296,8 +296,7 @@ describe('the media server', needs('fixtures', 'ffmpeg'), () => {
     t.after(other.close);
     const args = [
       'serve',
-      '--upstream',
-      upstream.url,
+      ...everyUpstreamAt(upstream.url),
       '--reciter-upstream',
       `minshawi=${other.url}`,
       '--cache',

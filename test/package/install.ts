@@ -10,7 +10,7 @@ import { pathToFileURL } from 'node:url';
 import { name } from '../../package.json';
 import { toolEnv } from '../../scripts/setup/run.mjs';
 import { needs, root, sampleFile, tempFile, tempFolder } from '../support';
-import { listen, sampleUpstream } from '../support/server';
+import { everyUpstreamAt, listen, sampleUpstream } from '../support/server';
 
 const source = process.argv.includes('git') ? 'git' : 'pack';
 const folder = tempFolder();
@@ -58,7 +58,7 @@ describe(`installed from ${source}`, needs('fixtures'), () => {
   test('npx hifz serve serves the whole app, the models and reference audio', async (t) => {
     const upstream = await listen(sampleUpstream());
     t.after(upstream.close);
-    const args = ['--no', 'hifz', 'serve', '--port', '0', '--upstream', upstream.url, '--cache', tempFolder()];
+    const args = ['--no', 'hifz', 'serve', '--port', '0', ...everyUpstreamAt(upstream.url), '--cache', tempFolder()];
     // In a group of its own, since npx does not pass a signal on.
     const server = spawn('npx', args, { cwd: folder, env, detached: true, stdio: ['ignore', 'pipe', 'inherit'] });
     t.after(() => process.kill(-server.pid));

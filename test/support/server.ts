@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import express from 'express';
 import { buildWeb } from '../../scripts/setup/build.mjs';
+import { DEFAULT_RECITER, RECITER_IDS } from '../../src/media/reciters';
 import { PackFolder } from '../../src/packs/pack-folder';
 import { packRoutes } from '../../src/packs/pack-routes';
 import { ReferenceAudio } from '../../src/server/reference-audio';
@@ -29,6 +30,13 @@ export async function listen(handler: RequestListener): Promise<RunningServer> {
 /** Answers as the upstream host does, for the ayahs in the media sample. */
 export const sampleUpstream = (sample = 'media-sample'): RequestListener =>
   express().use(express.static(fixture(sample)));
+
+/** Options that point every upstream of `hifz serve` at one address, since the defaults are on the internet. */
+export const everyUpstreamAt = (url: string): string[] => [
+  `--upstream=${url}`,
+  `--pack-upstream=${url}`,
+  ...RECITER_IDS.filter((id) => id !== DEFAULT_RECITER).map((id) => `--reciter-upstream=${id}=${url}`),
+];
 
 /** The real media server, with an empty cache and the media samples as the upstreams of Alafasy and Minshawi. */
 export async function serveMedia(options: { appFolder?: string; modelsFolder?: string; port?: number } = {}) {
