@@ -38,13 +38,11 @@ describe('sittings, with the app’s own sound in the microphone', inChromium, (
     await text('Listen, then recite').waitFor();
     await heading('Al-Ikhlas 2–4').waitFor();
     await recording();
+    // In one breath, since a wait for the taps could be long enough for a prompt.
+    const reciting = say(recitation('112:2-4', { omit: '112:3:2' }));
     await button('Dark screen').click();
     await page.mouse.click(180, 660);
-    await button('Hold to show the page').click();
-    await say(recitation('112:2-3', { omit: '112:3:2' }));
-    await button('Hold to show the page').click({ delay: 1300 });
-    await button('Dark screen').click();
-    await say(recitation('112:4'));
+    await reciting;
 
     await heading('Al-Kawthar 1, and 1 more').waitFor();
     await text(/^Time 0:\d\d · 1 mistake$/).waitFor();
@@ -85,6 +83,9 @@ describe('sittings, with the app’s own sound in the microphone', inChromium, (
     await recording();
     await say(recitation('112:3'));
     await heading('An-Nas 2').waitFor();
+    await button('Dark screen').click();
+    await button('Hold to show the page').click();
+    await button('Hold to show the page').click({ delay: 1300 });
     await button('Pause').click();
     await button('End here').click();
     assert.equal(await app.score(), 100);
