@@ -13,8 +13,8 @@ from training.calibration.takes import write_takes
 from training.corpus import load_corpus
 
 WEIGHTS = Path(__file__).parents[2] / "src/grading/calibrate/weights.json"
-# The share of words that have a slip of each kind. docs/accuracy.md says how these were chosen.
-SLIP_RATES = {"word": 0.03, "extra": 0.002, "letter": 0.01, "vowel": 0.01, "ending": 0.01}
+# The share of words that have a slip of each kind. They set the balance of slips caught and false marks.
+SLIP_RATES = {"word": 0.025, "extra": 0.002, "letter": 0.01, "vowel": 0.01, "ending": 0.01}
 
 
 def fit_all(takes: list[dict[str, Any]]) -> dict[str, list[Features]]:

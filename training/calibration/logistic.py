@@ -9,6 +9,15 @@ Features = dict[str, float]
 # The clips are model-labelled, so a few words that count as right are not.
 MISLABELLED = 0.01
 PENALTY = 0.15
+# The held-out voices are better than users', so what can only excuse a reciter is never allowed to accuse one.
+EXCUSES = {
+    *("misfit", "secondMisfit", "usualMisfit", "alone", "startsBreath", "endsBreath", "endsWord", "lostOnset"),
+    *("vowelLength", "faintLetter", "nearSound", "shorter"),
+}
+
+
+def has_wrong_sign(name: str, weight: float) -> bool:
+    return weight > 0 if name in EXCUSES else weight < 0 and "margin" in name.lower()
 
 
 def slip_log_odds(rivals: Tensor, present: Tensor, weights: Tensor) -> Tensor:
@@ -35,5 +44,8 @@ def fit_weights(questions: list[list[Features]], slips: list[bool], prior_odds: 
 
     optimiser.step(loss)
     fitted = dict(zip(names, weights.tolist(), strict=True))
+    if wrong := {name for name, weight in fitted.items() if has_wrong_sign(name, weight)}:
+        without = [[{k: v for k, v in rival.items() if k not in wrong} for rival in rivals] for rivals in questions]
+        return fit_weights(without, slips, prior_odds)
     fitted["bias"] += float(torch.tensor(prior_odds).log())
     return {name: round(weight, 3) for name, weight in fitted.items()}

@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from training.corpus import Clip, Corpus
-from training.examples import Examples
+from training.examples import Examples, Span
 from training.features import SAMPLE_RATE
 
 SHARES = {"recitation": 0.8, "clips": 0.17, "everyday-speech": 0.03}
@@ -17,6 +17,8 @@ SHARES = {"recitation": 0.8, "clips": 0.17, "everyday-speech": 0.03}
 SHUFFLED_SHARE = 0.3
 # Stricter than for training: a wrong label here would teach the grader to forgive plain slips.
 WORST_FIT = 0.5
+PLOSIVES = set("btdkqTDj")
+CLIPPED_EVERY = 2
 TAKE_SAMPLES = 14 * SAMPLE_RATE
 RAW = ["-f", "f32le", "-ar", str(SAMPLE_RATE), "-ac", "1"]
 
@@ -40,6 +42,12 @@ def roughened(audio: NDArray[np.float32], chance: random.Random) -> bytes:
     return bytes(subprocess.run(command, input=audio.tobytes(), capture_output=True, check=True).stdout)
 
 
+def start_of(span: Span, take: int) -> int:
+    """A recording that starts late, or a noise gate, can take away a breath's first plosive."""
+    is_clipped = span.starts_breath and span.sounds[:1] in PLOSIVES and take % CLIPPED_EVERY == 0
+    return min(span.clip.heard_at[0] + SAMPLE_RATE // 50, span.end - 1) if is_clipped else span.start
+
+
 def write_takes(corpus: Corpus, held_out: list[Clip], count: int, folder: Path) -> None:
     examples = Examples(corpus, [clip for clip in held_out if clip.misfit <= WORST_FIT])
     chance = examples.random
@@ -50,7 +58,7 @@ def write_takes(corpus: Corpus, held_out: list[Clip], count: int, folder: Path) 
         placed = examples.spans(kind, TAKE_SAMPLES, whole=chance.random() > SHUFFLED_SHARE)
         if not placed:
             continue
-        rows = [(at, span.start, span.end - span.start) for at, span in placed]
+        rows = [(at, start_of(span, len(takes)), span.end - start_of(span, len(takes))) for at, span in placed]
         audio = examples.join(rows, 1, rows[-1][0] + rows[-1][2] + SAMPLE_RATE // 4)[0].numpy()
         file = f"{kind}-{len(takes)}.f32"
         (folder / file).write_bytes(roughened(audio, chance))

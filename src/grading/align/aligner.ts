@@ -262,10 +262,9 @@ export class Aligner {
       (each) => each.score > best.score - DISPUTE_BEAM && olderPart(each, SETTLE_MS.undisputed) !== recent,
     );
     // Twin ayahs sound the same, and only what follows them tells which was meant.
-    const isTwin = ({ trace: { segment } }: Hypothesis) =>
-      segment?.kind === 'match' &&
-      segment.position !== best.trace.segment?.position &&
-      segment.said.sounds === best.trace.segment?.said.sounds;
+    const { words } = this.script;
+    const isTwin = ({ trace: { position } }: Hypothesis) =>
+      position !== best.trace.position && words[position - 1]?.word === words[best.trace.position - 1]?.word;
     const age = SETTLE_MS[disputing.length === 0 ? 'undisputed' : disputing.some(isTwin) ? 'unplaced' : 'disputed'];
     const agreed = olderPart(best, age);
     this.beam = this.beam.filter((each) => olderPart(each, age) === agreed);

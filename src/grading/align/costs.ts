@@ -81,6 +81,9 @@ export function asideCost(script: Script, position: number, openEnded: boolean):
 export function stopCost(script: Script, place: Place, openEnded: boolean): number {
   const { start, end } = script;
   if (place.position < end && !(openEnded && place.position > start))
-    return skipCost(script, place, end) + (place.furthest + place.inserted <= start ? COSTS.missPassage : 0);
+    return (
+      skipCost(script, place, end) +
+      (Math.max(place.furthest, place.position + place.inserted) <= start ? COSTS.missPassage : 0)
+    );
   return startsAyah(script, place.position + place.inserted) ? 0 : COSTS.leavePassage;
 }

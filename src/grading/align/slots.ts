@@ -1,6 +1,6 @@
 import { concordance, formsOf } from '../../quran';
 import type { Utterance } from '../prefix-tree';
-import { isAyahAt, isGraded, type Script } from '../script';
+import { isAyahAt, isGraded, startsAyah, type Script } from '../script';
 import { editDistance } from '../verdict/modes';
 import type { Segment } from './aligner';
 import { firstSkipped } from './costs';
@@ -12,7 +12,7 @@ export interface Slot extends Omit<Segment, 'kind' | 'said'> {
   said?: Utterance;
 }
 
-/** A longer skip is plain to hear, and gets no slots. */
+/** A longer skip, or one of a whole ayah, is plain to hear, and gets no slots. */
 const MOST_DELETIONS = 2;
 /** An insertion that has this many after it replaces no word. */
 const MOST_WAITING = 12;
@@ -20,6 +20,8 @@ const MOST_WAITING = 12;
 const UNPAIRED = 0.7;
 
 export const isWord = ({ kind }: Pick<Slot, 'kind'>): boolean => kind !== 'insertion' && kind !== 'aside';
+
+const wordOf = ({ said }: Segment) => concordance().wordOf(said.entry!);
 
 /** Turns segments into slots. Words inserted where others were skipped are paired with them, as substitutions. */
 export class SlotBuilder {
@@ -74,7 +76,7 @@ export class SlotBuilder {
   private matchInsertedAyah(): void {
     const { script, inserted } = this;
     if (inserted.length < 2) return;
-    const said = inserted.map((segment) => concordance().wordOf(segment.said.entry!));
+    const said = inserted.map(wordOf);
     const at = script.words.findIndex((_, from) => isGraded(script, from) && isAyahAt(script, from, said));
     if (at >= 0) inserted.splice(0).forEach((segment, i) => this.add({ ...segment, kind: 'match', position: at + i }));
   }
@@ -91,7 +93,8 @@ export class SlotBuilder {
     const replacesAll = target - position <= inserted.length;
     const from = Math.max(script.start, replacesAll ? position : firstSkipped({ position, furthest }, target));
     let skipped = Array.from({ length: Math.min(target, script.end) - from }, (_, i) => from + i);
-    const isLong = skipped.length > 2 * inserted.length + MOST_DELETIONS;
+    const isWholeAyahs = inserted.length === 0 && startsAyah(script, from) && startsAyah(script, from + skipped.length);
+    const isLong = isWholeAyahs || skipped.length > 2 * inserted.length + MOST_DELETIONS;
     if (isLong && inserted.length > 0) {
       // They belong to the end of the skip that they were said nearest to.
       const leadsIn = frame - inserted.at(-1)!.lastFrame < inserted[0]!.firstFrame - this.lastFrame;
@@ -101,7 +104,12 @@ export class SlotBuilder {
     for (const { segment, at } of this.pair(inserted, skipped)) {
       if (at !== undefined) next = at + 1;
       if (at === undefined) this.emit({ ...segment!, position: next });
-      else if (segment) this.emit({ ...segment, kind: 'substitution', position: at });
+      else if (segment)
+        this.emit({
+          ...segment,
+          kind: wordOf(segment) === script.words[at]!.word ? 'match' : 'substitution',
+          position: at,
+        });
       else this.emit({ kind: 'deletion', position: at, firstFrame: this.lastFrame, lastFrame: frame, confidence: 0 });
     }
   }

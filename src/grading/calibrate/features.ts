@@ -50,6 +50,7 @@ function editFeatures(slot: ScoredSlot, { text }: Question, rival: MeasuredRival
     faintLetter: Number(/^2?[AIU]*h?$/.test(changed)),
     nearSound: Number(NEAR_SOUNDS.test(changed) && !rival.isAffix),
     lostOnset: Number(start === 0 && slot.pausedBefore && /^2?$/.test(added)),
+    addsConjunction: Number(isConjunction && /^2?$/.test(dropped)),
     conjunction: Number(isConjunction),
     pronoun: Number(swapsPronoun(text[0]!.letters, rival.letters)),
     affix: Number(!!rival.isAffix),
@@ -98,7 +99,8 @@ export function featuresOf(
   return {
     ...lexical,
     marginPerEdit: soften(Math.min(...margins) / edits),
+    shorter: Number(rival.sounds.length < question.text[0]!.sounds.length),
     unaligned: Number(slot.kind !== 'match'),
-    ...(rival.letters === '' ? { noWord: 1 } : editFeatures(slot, question, rival)),
+    ...(rival.letters === '' ? { noWord: 1, skipped: Number(!slot.said) } : editFeatures(slot, question, rival)),
   };
 }

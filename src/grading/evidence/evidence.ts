@@ -46,6 +46,8 @@ export interface Evidence {
   wordsHeard: number;
   /** Those of them that are the text before or after the passage. */
   wordsAround: number;
+  /** The passage's words that were aligned as themselves, before rescoring gave any the benefit of the doubt. */
+  wordsMatched: number;
   clarity: number;
   words: WordEvidence[];
   extras: ExtraEvidence[];

@@ -32,5 +32,15 @@ export function upgraded(stored: StoredEvidence): Evidence {
     return { ...word, rivals, earlierRivals: asRivals('word', earlierDoubts) };
   });
   const extras = stored.extras.map((extra) => ({ ...extra, kind: 'extra' as const, margins: [] }));
-  return { ...stored, version: 2, model: null, grader: 1, wordsAround: 0, words, extras, runs: [] };
+  return {
+    ...stored,
+    version: 2,
+    model: null,
+    grader: 1,
+    wordsAround: 0,
+    wordsMatched: words.length,
+    words,
+    extras,
+    runs: [],
+  };
 }

@@ -112,6 +112,7 @@ export function gather(script: Script, allSlots: CalibratedSlot[], model: string
     passage: passageBetween(words[start]!, words[end - 1]),
     wordsHeard: spoken.filter(isAudible).length,
     wordsAround: passes.wordsAround,
+    wordsMatched: [...passes.words.values()].filter((each) => each.some(({ kind }) => kind === 'match')).length,
     clarity:
       Math.round((100 * spoken.reduce((sum, { confidence }) => sum + confidence, 0)) / (spoken.length || 1)) / 100,
     words: Array.from({ length: end - start }, (_, i) => wordEvidence(script, passes, start + i, spanOf)),

@@ -59,13 +59,16 @@ function detours(script: Script, slots: CalibratedSlot[]): Set<CalibratedSlot> {
   return new Set(runs.filter(isDetour).flat());
 }
 
-/** A word, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
+/** In words. */
+const LONGEST_SLIP = 4;
+
+/** A slip, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
 function isCorrection(script: Script, added: CalibratedSlot[], { kind, position }: CalibratedSlot): boolean {
-  const slip = added[0];
-  if (kind !== 'match' || slip?.position !== position || added.length > 1) return false;
+  const slip = added.at(-1);
+  if (kind !== 'match' || slip?.position !== position || added.length > LONGEST_SLIP) return false;
   const { entry, wordIndex } = script.words[position]!;
   const alike = formsOf(entry).some(({ letters }) => editDistance(letters, slip.said!.letters) <= letters.length / 3);
-  return slip.pausedAfter && (alike || wordIndex > 1);
+  return slip.pausedAfter && (wordIndex > 1 || (alike && added.length === 1));
 }
 
 export function passesOf(script: Script, slots: CalibratedSlot[]): Passes {

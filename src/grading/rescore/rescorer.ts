@@ -78,7 +78,7 @@ export class Rescorer {
     const next = this.waiting.find(({ said }) => said);
     const extent = slot.said
       ? extentOf(slot, previous, next, frames, this.frameMs)
-      : this.deletionExtent(slot, !previous, !next);
+      : this.deletionExtent({ ...slot, lastFrame: next?.firstFrame ?? slot.lastFrame }, !previous, !next);
     const [first, last] = slot.said ? [slot.firstFrame, slot.lastFrame] : [extent.start, extent.end];
     const { start, end, context } = this.stretchAround(first, last, previous, next, extent);
     const pausedBefore = previous?.pausedAfter ?? true;

@@ -28,8 +28,12 @@ function shorten(marks: Mark[], recited: number, { wholeAyahs }: Choices): Mark[
   return marks.slice(0, whole || recited);
 }
 
-function isOtherPassage({ wordsAround, placing }: Evidence, words: Mark[], extras: ExtraEvidence[]): boolean {
-  const matched = count(words, 'ok');
+function isOtherPassage(
+  { wordsAround, wordsMatched, placing }: Evidence,
+  words: Mark[],
+  extras: ExtraEvidence[],
+): boolean {
+  const matched = Math.min(wordsMatched, count(words, 'ok'));
   // Text from elsewhere, or from around the passage, does not count against a passage that is mostly there.
   const isMostlyThere = matched > (1 - OWN_PASSAGE_SHARE) * words.length;
   const added = isMostlyThere ? extras.filter(({ source }) => !source).length : extras.length + wordsAround;
