@@ -258,13 +258,13 @@ export class Aligner {
     };
     const best = this.beam[0]!;
     const recent = olderPart(best, SETTLE_MS.undisputed);
-    const disputing = this.beam.filter(
-      (each) => each.score > best.score - DISPUTE_BEAM && olderPart(each, SETTLE_MS.undisputed) !== recent,
-    );
+    const likely = this.beam.filter(({ score }) => score > best.score - DISPUTE_BEAM);
+    const disputing = likely.filter((each) => olderPart(each, SETTLE_MS.undisputed) !== recent);
     // Twin ayahs sound the same, and only what follows them tells which was meant.
-    const { words } = this.script;
-    const isTwin = ({ trace: { position } }: Hypothesis) =>
-      position !== best.trace.position && words[position - 1]?.word === words[best.trace.position - 1]?.word;
+    const lastWords = ({ trace: { position } }: Hypothesis) =>
+      [1, 2].map((back) => this.script.words[position - back]?.word).join();
+    const isTwin = (one: Hypothesis) =>
+      likely.some((other) => other.trace.position !== one.trace.position && lastWords(other) === lastWords(one));
     const age = SETTLE_MS[disputing.length === 0 ? 'undisputed' : disputing.some(isTwin) ? 'unplaced' : 'disputed'];
     const agreed = olderPart(best, age);
     this.beam = this.beam.filter((each) => olderPart(each, age) === agreed);

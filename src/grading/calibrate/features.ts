@@ -101,6 +101,8 @@ export function featuresOf(
     marginPerEdit: soften(Math.min(...margins) / edits),
     shorter: Number(rival.sounds.length < question.text[0]!.sounds.length),
     unaligned: Number(slot.kind !== 'match'),
-    ...(rival.letters === '' ? { noWord: 1, skipped: Number(!slot.said) } : editFeatures(slot, question, rival)),
+    ...(rival.letters === ''
+      ? { noWord: 1, skipped: Number(!slot.said || rival.sounds !== '') }
+      : editFeatures(slot, question, rival)),
   };
 }
