@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { ayahWords } from '../../src/quran';
+import { upgraded } from '../../src/grading/evidence/first-format';
+import { ayahWords, wholeSurah } from '../../src/quran';
 import { ayahAudio, joinAudio, quiet, recitation, wordAudio } from '../support';
 import { appLauncher, inChromium } from './launch';
+import { exposeServices, saveScripted, scriptedEvidence } from './scripted';
 
 describe('Result', inChromium, () => {
-  const { recite } = appLauncher();
+  const { launch, recite } = appLauncher();
 
   test('mistakes can be stepped through and overruled, and an overrule outlasts a re-grade', async (t) => {
     const added = joinAudio(quiet(0.3), wordAudio('1:6:2'), quiet(0.3));
@@ -45,6 +47,40 @@ describe('Result', inChromium, () => {
     await button(/^Al-Ikhlas 1–4 · 86.7%/).click();
     await text(/Easy mode/).waitFor();
     assert.deepEqual(await app.marks(), [`Wrong: ${ayahWords(112, 1)[0]}`, `Missed: ${ayahWords(112, 4)[2]}`]);
+  });
+
+  test('an unsure word is no mistake until the user settles it, either way', async (t) => {
+    const app = await launch(t);
+    const { page, button, text } = app;
+    const panel = page.getByRole('region', { name: 'Selected word' });
+    const heard = upgraded(scriptedEvidence(wholeSurah(112), 900, () => false));
+    const rivals = [{ kind: 'word' as const, letters: '', spelling: '', margins: [0], textChance: 0.7 }];
+    const words = heard.words.map((word) => (word.ayah === 2 ? { ...word, rivals } : word));
+    const [first, second] = ayahWords(112, 2);
+    await exposeServices(page);
+    await saveScripted(page, [{ evidence: { ...heard, words }, durationMs: 14_000 }]);
+    await app.tab('History');
+    await button(/^Al-Ikhlas 1–4 · 100%/).click();
+    await text('No mistake was heard').waitFor();
+    await button(`Unsure: ${first}`).waitFor();
+
+    await button('Listen to 2 unsure words').click();
+    await button('I said it right').click();
+    await panel.getByText('Marked right by you').waitFor();
+    assert.equal(await app.score(), 100);
+    await button('Listen to 1 unsure word').click();
+    await button('Mark as a mistake').click();
+    await button('Undo my change').click();
+    await button(`Unsure: ${second}`).waitFor();
+    await button('Mark as a mistake').click();
+    await page.getByRole('img', { name: 'Score 93.3%' }).waitFor();
+
+    await app.open(app.url);
+    await app.tab('History');
+    await button(/^Al-Ikhlas 1–4 · 93.3%/).click();
+    assert.equal(await app.score(), 93.3);
+    assert.deepEqual(await app.marks(), [`Wrong: ${second}`]);
+    assert.equal(await button(/unsure/i).count(), 0);
   });
 
   test('stopping on purpose shortens the passage; offline, a tap still plays the user’s own word', async (t) => {
