@@ -8,9 +8,11 @@ export function appOn(page: Page) {
   const tab = (name: string) => page.getByRole('tab', { name }).click();
 
   /** On a fresh profile this waits for the model to download. */
+  const ready = () => button('Test a passage').waitFor({ timeout: 60_000 });
+
   async function open(url: string) {
     await page.goto(url);
-    await button('Test a passage').waitFor({ timeout: 60_000 });
+    await ready();
   }
 
   async function chooseSurah(surah: number | string) {
@@ -88,6 +90,7 @@ export function appOn(page: Page) {
     button,
     text,
     tab,
+    ready,
     open,
     chooseSurah,
     chooseRange,

@@ -32,7 +32,7 @@ describe('starting, and Settings', inChromium, () => {
     await page.reload();
     server = 'well';
     await button('Resume').click();
-    await button('Test a passage').waitFor();
+    await app.ready();
   });
 
   test('a second tab says why it cannot open, and opens once the first is closed', async (t) => {
