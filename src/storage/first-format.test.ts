@@ -1,21 +1,12 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { openSqlite } from '../../test/platform/support/disk';
+import { frozenBackup, frozenPhone, schemasOf } from '../../test/platform/support/frozen';
 import { TestLibrary } from '../../test/platform/support/library';
 import { snapshot } from '../../test/platform/support/snapshot';
-import { root } from '../../test/support/needs';
 import { grade } from '../grading';
 import { formatPassage } from '../quran';
 
-const FROZEN = join(root, 'test/fixtures/first-format');
-
-function oldPhone(): Promise<TestLibrary> {
-  const app = new TestLibrary(grade).on('2027-03-02');
-  cpSync(join(FROZEN, 'phone'), app.disk.folder, { recursive: true });
-  return app.restart();
-}
+const oldPhone = () => frozenPhone('first-format');
 
 async function assertAllThere(app: TestLibrary) {
   const { profiles, recordings } = await snapshot(app);
@@ -57,27 +48,6 @@ async function assertAllThere(app: TestLibrary) {
   assert.equal(recordings.length, 5);
 }
 
-/** By what SQLite understands of each table and index, since `alter table` words a statement in its own way. */
-async function schemasOf(app: TestLibrary) {
-  await snapshot(app);
-  await app.household.close();
-  const schemas = new Set<string>();
-  for (const name of app.databases) {
-    const sqlite = openSqlite(app.disk.path(name));
-    const queries = [
-      'pragma user_version',
-      `select name, wr, strict from pragma_table_list order by name`,
-      `select m.type, m.name, m.tbl_name from sqlite_master m order by m.name`,
-      ...['table_xinfo', 'index_xinfo', 'index_list', 'foreign_key_list'].map(
-        (pragma) => `select m.name as owner, p.* from sqlite_master m, pragma_${pragma}(m.name) p order by m.name`,
-      ),
-    ];
-    schemas.add(JSON.stringify(await Promise.all(queries.map((query) => sqlite.query(query, [])))));
-    await sqlite.close();
-  }
-  return [...schemas].sort().map((schema) => JSON.parse(schema));
-}
-
 describe('what the first format stored', () => {
   test('opens from its databases, and survives a re-grade', async () => {
     const app = await oldPhone();
@@ -89,7 +59,7 @@ describe('what the first format stored', () => {
 
   test('is restored from its backup', async () => {
     const app = (await TestLibrary.open(grade)).on('2027-03-02');
-    await app.restore(readFileSync(join(FROZEN, 'backup.tar')));
+    await app.restore(frozenBackup('first-format'));
     await assertAllThere(app);
   });
 
