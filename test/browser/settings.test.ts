@@ -126,7 +126,7 @@ describe('starting, and Settings', inChromium, () => {
     for (const [tab, sign] of [
       ['History', 'No recitations yet'],
       ['Progress', 'Hifz map'],
-      ['Listen', 'Page 1'],
+      ['Listen', /^Page 1$/],
       ['Settings', 'Space used'],
       ['Today', 'Nothing due'],
     ]) {
