@@ -131,11 +131,12 @@ def open_exported(path: Path) -> onnxruntime.InferenceSession:
 
 def listen_exported(session: onnxruntime.InferenceSession, audio: Tensor) -> Tensor:
     """Feeds whole chunks through the graph, as the app does."""
-    state = {item.name: np.zeros(item.shape, np.float32) for item in session.get_inputs() if item.name != "audio"}
+    inputs = {item.name: np.zeros(item.shape, np.float32) for item in session.get_inputs()}
+    state = [item.name.removeprefix("next_") for item in session.get_outputs() if item.name.startswith("next_")]
     frames = []
     for chunk in audio.unfold(0, CHUNK_SAMPLES, CHUNK_SAMPLES):
         names = ["log_probs", *(f"next_{name}" for name in state)]
-        log_probs, *kept = session.run(names, {"audio": chunk[None].numpy(), **state})
-        state = dict(zip(state, kept, strict=True))
+        log_probs, *kept = session.run(names, inputs | {"audio": chunk[None].numpy()})
+        inputs |= dict(zip(state, kept, strict=True))
         frames.append(torch.tensor(log_probs[0]))
     return torch.cat(frames)
