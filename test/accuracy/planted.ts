@@ -8,7 +8,6 @@ import type { Recording } from './recordings';
 import { altered, anyWord, picker, type Pick } from '../../scripts/calibration/plant';
 import { Tally } from './tally';
 import {
-  usual,
   withOtherEnding,
   withOtherLetter,
   withOtherPronoun,
