@@ -106,6 +106,7 @@ async function inEnglish(url: string) {
     await button('Next mistake').click();
     await photograph(app, 'result');
     await button('Done').click();
+    await button('Later').click();
     await photograph(app, 'today');
     await tab('History');
     await photograph(app, 'history');
@@ -118,6 +119,8 @@ async function inEnglish(url: string) {
     await page.emulateMedia({ colorScheme: 'dark' });
     await tab('Listen');
     await button('Play from ayah 5').click();
+    await app.text(/^Ayah 5$/).waitFor();
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
     await photograph(app, 'listen');
     await tab('Settings');
     await photograph(app, 'settings');
