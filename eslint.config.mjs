@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 
 const PURE = ['quran', 'recognition', 'grading', 'revision', 'sitting'];
 const SERVICES = [...PURE, 'formats', 'platform', 'storage', 'media', 'recording', 'playback'];
-const SCREENS = ['ui', 'i18n', 'features', 'app'];
+const SCREENS = ['ui', 'i18n', 'state', 'features', 'app'];
 const NODE_ONLY = ['node', 'server', 'packs', 'cli'];
 
 /** What each folder of src/ may import. */
@@ -26,7 +26,8 @@ const LAYERS = {
   services: SERVICES,
   i18n: PURE,
   ui: ['quran', 'i18n'],
-  features: [...SERVICES, 'services', ...SCREENS],
+  state: [...SERVICES, 'services', 'i18n'],
+  features: [...SERVICES, 'services', 'i18n', 'ui', 'state'],
   app: [...SERVICES, 'services', ...SCREENS],
   node: SERVICES,
   server: [...SERVICES, 'node'],

@@ -7,6 +7,8 @@ import { Provider } from 'react-redux';
 import { i18n } from '../i18n';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { openServices } from '../services';
+import { ServicesContext, useAppSelector } from '../state/hooks';
+import { createStore } from '../state/store';
 import { InLanguageDirection } from '../ui/direction';
 import { Loading, Message } from '../ui/Message';
 import { Screen } from '../ui/Screen';
@@ -14,8 +16,6 @@ import { ChosenTheme, useScheme } from '../ui/use-theme';
 import { CrashGuard } from './CrashGuard';
 import { followLanguage, speak } from './language';
 import { Navigation } from './Navigation';
-import { ServicesContext, useAppSelector } from './state/hooks';
-import { createStore } from './state/store';
 import { Toast } from './Toast';
 
 async function start() {

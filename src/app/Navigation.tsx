@@ -12,16 +12,16 @@ import { ListenScreen } from '../features/listen/ListenScreen';
 import { PacksScreen } from '../features/packs/PacksScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
-import { OwnLookAlikesScreen } from '../features/practise/OwnLookAlikesScreen';
-import { WeakSpotsScreen } from '../features/practise/WeakSpotsScreen';
 import { SpanScreen } from '../features/picker/SpanScreen';
 import { GoalScreen } from '../features/plan/GoalScreen';
 import { KnownScreen } from '../features/plan/KnownScreen';
 import { PlanScreen } from '../features/plan/PlanScreen';
-import { JuzScreen } from '../features/progress/JuzScreen';
+import { OwnLookAlikesScreen } from '../features/practise/OwnLookAlikesScreen';
+import { WeakSpotsScreen } from '../features/practise/WeakSpotsScreen';
 import { AddProfileScreen } from '../features/profiles/AddProfileScreen';
 import { ProfileScreen } from '../features/profiles/ProfileScreen';
 import { ProfilesScreen } from '../features/profiles/ProfilesScreen';
+import { JuzScreen } from '../features/progress/JuzScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SurahScreen } from '../features/progress/SurahScreen';
 import { ReaderScreen } from '../features/reader/ReaderScreen';
@@ -30,15 +30,15 @@ import { JustReciteScreen, ReciteScreen, ResumeScreen } from '../features/recite
 import { UnplacedScreen } from '../features/recite/UnplacedScreen';
 import { ReportScreen } from '../features/report/ReportScreen';
 import { ResultScreen } from '../features/result/ResultScreen';
+import type { StackRoutes, TabRoutes } from '../features/routes';
 import { SelfCheckScreen } from '../features/self-check/SelfCheckScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { useMushaf, useServices } from '../state/hooks';
 import { useDirection } from '../ui/direction';
 import { Icon } from '../ui/Icon';
 import { fonts, typeScale } from '../ui/theme';
 import { useColours, useScheme } from '../ui/use-theme';
 import { browserHistory, closeSheetsOnBack } from './browser-history';
-import type { StackRoutes, TabRoutes } from './routes';
-import { useMushaf, useServices } from './state/hooks';
 
 // Screens are given by `getComponent`, so that each one's code runs only when it is first opened.
 const Stack = createNativeStackNavigator<StackRoutes>();

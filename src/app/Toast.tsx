@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { toast } from '../state/slices';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { column, size, space } from '../ui/theme';
 import { useColours } from '../ui/use-theme';
-import { useAppDispatch, useAppSelector } from './state/hooks';
-import { toast } from './state/slices';
 
 const NEWS_MS = 3500;
 const PROBLEM_MS = 7000;

@@ -5,8 +5,8 @@ import {
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import type { StackRoutes } from '../features/routes';
 import { openSheets } from '../ui/open-sheets';
-import type { StackRoutes } from './routes';
 
 const FIRST_SCREENS = ['Tabs', 'today'];
 

@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import { passageName } from '../i18n/format';
 import { chooseLanguage, WRITING, type Language, type LanguageSetting } from '../i18n/languages';
 import type { ReminderWording, Services } from '../services';
-import { loadFonts } from './load-fonts';
+import { loadFonts } from '../ui/load-fonts';
 
 let wanted: Language | undefined;
 

@@ -16,7 +16,7 @@ import { tour } from './tour';
 function declaredRoutes(): string[] {
   const file = ts.createSourceFile(
     'routes.ts',
-    readFileSync(join(root, 'src/app/routes.ts'), 'utf8'),
+    readFileSync(join(root, 'src/features/routes.ts'), 'utf8'),
     ts.ScriptTarget.Latest,
     true,
   );

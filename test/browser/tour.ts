@@ -1,6 +1,6 @@
 // One walk through every screen, in any language. The language test audits each stop, and the screenshots draw it.
 import type { Page } from 'playwright-core';
-import type { StackRoutes, TabRoutes } from '../../src/app/routes';
+import type { StackRoutes, TabRoutes } from '../../src/features/routes';
 import { i18n } from '../../src/i18n';
 import type { Language } from '../../src/i18n/languages';
 import { numberIn } from '../../src/i18n/numbers';

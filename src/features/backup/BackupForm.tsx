@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../app/state/hooks';
-import { useTotalsQuery } from '../../app/state/queries';
 import { fileSize } from '../../i18n/format';
+import { useServices } from '../../state/hooks';
+import { useTotalsQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/SwitchRow';

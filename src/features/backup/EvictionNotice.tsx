@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt, useServices } from '../../app/state/hooks';
 import { homeScreen } from '../../platform/home-screen';
 import type { EvictionRisk } from '../../services/eviction-guard';
+import { useAttempt, useServices } from '../../state/hooks';
 import type { Action } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { BackupSheet } from './BackupSheet';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAttempt, useServices, useToast } from '../../app/state/hooks';
 import { dayAndTime, pair } from '../../i18n/format';
 import type { PickedFile } from '../../platform/types';
+import { useAttempt, useServices, useToast } from '../../state/hooks';
 import type { Backup, Identities, RestoreMode, UncertainProfile } from '../../storage';
 import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useServices } from '../../app/state/hooks';
 import { Failure, failureCode, type FailureCode } from '../../platform/failure';
+import { useServices } from '../../state/hooks';
 import type { OnProgress } from '../../storage';
 
 /** Long work with a progress bar. It keeps the screen on, and stops if it is told to or its component goes away. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt, useServices } from '../../app/state/hooks';
+import { useAttempt, useServices } from '../../state/hooks';
 import type { IconName } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 

@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useAppSelector, useServices } from '../../app/state/hooks';
 import { homeScreen } from '../../platform/home-screen';
+import { useAppSelector, useServices } from '../../state/hooks';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Cover } from '../../ui/Cover';
 import { Icon } from '../../ui/Icon';
@@ -13,6 +12,7 @@ import { Star } from '../../ui/ornaments/Star';
 import { Dock, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { column, space } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
 import { DownloadProgress } from './DownloadProgress';
 import { useDownloadAction } from './use-download-action';
 

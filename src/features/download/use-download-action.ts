@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useAttempt, useServices } from '../../app/state/hooks';
 import type { DownloadStatus, ModelKind } from '../../media';
+import { useAppSelector, useAttempt, useServices } from '../../state/hooks';
 import type { Action } from '../../ui/Button';
 
 export function useDownloadAction(kind: ModelKind): Action | null {

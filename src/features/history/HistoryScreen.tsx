@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useHistoryInfiniteQuery } from '../../app/state/queries';
+import { useHistoryInfiniteQuery } from '../../state/queries';
 import { TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Header, Screen } from '../../ui/Screen';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useMushaf } from '../../app/state/hooks';
 import { dayAndTime, pair, percent } from '../../i18n/format';
+import { useMushaf } from '../../state/hooks';
 import type { HistoryEntry } from '../../storage';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';

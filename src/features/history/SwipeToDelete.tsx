@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useMushaf } from '../../app/state/hooks';
+import { useMushaf } from '../../state/hooks';
 import type { HistoryEntry } from '../../storage';
 import { Directed, useDirection } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';

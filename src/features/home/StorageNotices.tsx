@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useEvictionRiskQuery, useTotalsQuery } from '../../app/state/queries';
+import { useEvictionRiskQuery, useTotalsQuery } from '../../state/queries';
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
 import { EvictionNotice } from '../backup/EvictionNotice';

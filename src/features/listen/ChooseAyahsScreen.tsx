@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
 import { ayahNumber, ayahTitle, pair, passageName, surahName } from '../../i18n/format';
 import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Row';
 import { Dock, Header, listContent, Screen } from '../../ui/Screen';
 import { NumberTiles } from '../common/NumberTiles';
+import type { ScreenProps } from '../routes';
 import { useChoosePlaylist } from './use-choose-playlist';
 
 export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyahs'>) {

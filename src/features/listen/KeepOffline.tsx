@@ -1,10 +1,10 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useServices } from '../../app/state/hooks';
 import { fileSize } from '../../i18n/format';
 import { failureCode, type FailureCode } from '../../platform/failure';
 import { reciterOf, type KeptPassage } from '../../playback';
 import { indexOfAyah, passageAyahs, wordsAt, type AyahRef } from '../../quran';
+import { useAppSelector, useServices } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMushaf, useServices } from '../../app/state/hooks';
 import { fileSize, pair, spanName } from '../../i18n/format';
 import type { KeptPassage } from '../../playback';
+import { useMushaf, useServices } from '../../state/hooks';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Row, SectionTitle } from '../../ui/Row';
 

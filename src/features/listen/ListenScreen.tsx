@@ -1,11 +1,11 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
 import { i18n } from '../../i18n';
 import { passageName, spanName, surahName } from '../../i18n/format';
 import { reciterOf } from '../../playback';
 import { countAyahs, passageBetween, type AyahRef, type Mushaf } from '../../quran';
+import { useAppSelector, useMushaf, useServices } from '../../state/hooks';
 import { TextButton } from '../../ui/Button';
 import { Header, Screen } from '../../ui/Screen';
 import { KeepOffline } from './KeepOffline';

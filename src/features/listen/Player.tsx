@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
 import { ayahNumber, pair } from '../../i18n/format';
 import { indexOfAyah, inPassage, sameAyah, unitsOf, type AyahRef } from '../../quran';
+import { useAppSelector, useMushaf, useServices } from '../../state/hooks';
 import { Notice } from '../../ui/Notice';
 import { Dock } from '../../ui/Screen';
 import { Text } from '../../ui/Text';

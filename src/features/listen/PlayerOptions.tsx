@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useSettings } from '../../app/state/hooks';
 import { number } from '../../i18n/format';
+import { useServices, useSettings } from '../../state/hooks';
 import type { Settings } from '../../storage';
 import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
 import { RECITER_IDS } from '../../media/reciters';
 import { reciterOf } from '../../playback';
+import { useSettings } from '../../state/hooks';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { NextRow, Row } from '../../ui/Row';

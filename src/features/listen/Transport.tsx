@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useServices } from '../../app/state/hooks';
 import type { ListenState } from '../../playback';
+import { useServices } from '../../state/hooks';
 import { IconButton } from '../../ui/Button';
 import { Directed } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';

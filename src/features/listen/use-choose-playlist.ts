@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useAppDispatch, useAttempt, useServices } from '../../app/state/hooks';
-import { player } from '../../app/state/slices';
 import type { AyahRef } from '../../quran';
+import { useAppDispatch, useAttempt, useServices } from '../../state/hooks';
+import { player } from '../../state/slices';
 import { playlistPassages } from './playlist';
 
 /** Sets what Listen plays, at once and for this profile's next visit. */

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useAppSelector, useServices } from '../../app/state/hooks';
 import { Emitter } from '../../platform/emitter';
 import { reciterOf } from '../../playback';
 import { wordKey } from '../../quran';
+import { useAppSelector, useServices } from '../../state/hooks';
 import type { LiveLooks, Look } from '../mushaf/looks';
 
 const EVERY_MS = 80;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMushaf } from '../../app/state/hooks';
 import { ayahName, pair } from '../../i18n/format';
 import { differenceBetween, lastWordOf, type AyahRef, type LineItem } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Directed } from '../../ui/direction';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useAppSelector, useTexts } from '../../app/state/hooks';
 import { transliterate, type AyahRef } from '../../quran';
+import { useAppSelector, useTexts } from '../../state/hooks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { TranslatedText } from './TranslatedText';

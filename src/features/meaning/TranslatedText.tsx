@@ -1,8 +1,8 @@
 import { useFonts } from 'expo-font';
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
-import { URDU_FONT } from '../../app/load-fonts';
 import { isFoundBy, searchWords, type Translation } from '../../quran';
 import { Directed } from '../../ui/direction';
+import { URDU_FONT } from '../../ui/load-fonts';
 import { Text } from '../../ui/Text';
 import { fonts } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';

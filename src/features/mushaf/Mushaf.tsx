@@ -1,7 +1,7 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { useAppSelector, useMushaf } from '../../app/state/hooks';
 import { passageBetween, type AyahRef, type Page } from '../../quran';
+import { useAppSelector, useMushaf } from '../../state/hooks';
 import { size } from '../../ui/theme';
 import { LARGE_PHONE, PAGE_MARGIN, pageGeometry, pageHeight, reflowedGeometry, widthToFit } from './geometry';
 import type { LiveLooks, LookOf } from './looks';

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useMushaf } from '../../app/state/hooks';
+import { useMushaf } from '../../state/hooks';
 import { Text } from '../../ui/Text';
 
 /** For words of the chosen mushaf away from its page. They can be set only in its own font. */

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttempt, useServices } from '../../app/state/hooks';
 import { fileSize, pair } from '../../i18n/format';
 import type { DownloadStatus, PackEntry } from '../../media';
+import { useAttempt, useServices } from '../../state/hooks';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Star } from '../../ui/ornaments/Star';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useSettings, useTexts } from '../../app/state/hooks';
-import { usePacksListedQuery } from '../../app/state/queries';
+import { useSettings, useTexts } from '../../state/hooks';
+import { usePacksListedQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Loading } from '../../ui/Message';
 import { Notice } from '../../ui/Notice';
@@ -13,6 +12,7 @@ import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
 import { AyahMeaning } from '../meaning/AyahMeaning';
 import { QuranText } from '../mushaf/QuranText';
+import type { ScreenProps } from '../routes';
 import { Option, PackRow } from './PackRow';
 import { useChoice, usePacks } from './use-packs';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
 import { pair } from '../../i18n/format';
 import type { PackKind } from '../../media';
+import { useSettings } from '../../state/hooks';
 import { Choices } from '../../ui/Choices';
 import { NextRow } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';

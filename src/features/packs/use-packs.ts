@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMushaf, useServices, useSettings } from '../../app/state/hooks';
 import { currentLanguage } from '../../i18n';
 import type { PackKind, PackState, Wording } from '../../media';
+import { useMushaf, useServices, useSettings } from '../../state/hooks';
 import { DEFAULT_SETTINGS } from '../../storage';
 
 export const worded = (wording: Wording): string => wording[currentLanguage()] ?? wording.en;

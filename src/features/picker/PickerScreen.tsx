@@ -2,10 +2,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ScreenProps } from '../../app/routes';
-import { useMushaf } from '../../app/state/hooks';
 import { divisionName, pair, paraTitle, passageLength, passageName, surahDetail, surahName } from '../../i18n/format';
 import { divisionPassage, isPagePart, placeOnPage, type Division, type Mushaf } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Message } from '../../ui/Message';
 import { Row } from '../../ui/Row';
 import { Header, listContent, Screen } from '../../ui/Screen';
@@ -13,6 +12,7 @@ import { column, space } from '../../ui/theme';
 import { ListChoice } from '../common/ListChoice';
 import { SearchBar } from '../common/SearchBar';
 import { SurahNumber, SurahRow } from '../common/SurahRow';
+import type { ScreenProps } from '../routes';
 import { find, listsIn, readerAt, type Found, type List } from './find';
 
 function describe(division: Division, mushaf: Mushaf): [number: number, title: string, detail: string] {

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useMushaf } from '../../app/state/hooks';
 import { pair, surahDetail, surahName } from '../../i18n/format';
 import {
   ayahCount,
@@ -16,6 +14,7 @@ import {
   type AyahRef,
   type Passage,
 } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { TextButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -23,6 +22,7 @@ import { Header, Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { ArabicName, SurahRow } from '../common/SurahRow';
+import type { ScreenProps } from '../routes';
 import { openingWords } from './counting';
 import { NumberField } from './NumberField';
 import { SpanForm } from './SpanForm';

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Purpose } from '../../app/routes';
-import { useMushaf } from '../../app/state/hooks';
 import { pair, passageLength, passageName } from '../../i18n/format';
 import { splitPassage, surahsOf, type Passage } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Button, TextButton } from '../../ui/Button';
 import { Body, Dock } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import type { Purpose } from '../routes';
 import { useChosenSpan } from './use-chosen-span';
 
 interface Props {

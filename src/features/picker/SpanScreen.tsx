@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useMushaf } from '../../app/state/hooks';
 import { divisionName, pair, passageName } from '../../i18n/format';
 import { divisionPassage, oneOf, parseNumber, type Division } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Choices } from '../../ui/Choices';
 import { Header, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
 import { countingOf, edgeWords, PAGE_UNITS, recut } from './counting';
 import { NumberField } from './NumberField';
 import { SpanForm } from './SpanForm';

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Purpose } from '../../app/routes';
 import { passageAyahs, type Passage } from '../../quran';
 import { useChoosePlaylist } from '../listen/use-choose-playlist';
+import type { Purpose } from '../routes';
 
 /** Goes on to what a span was picked for. */
 export function useChosenSpan() {

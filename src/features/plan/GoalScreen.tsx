@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useAppSelector, useAttempt, useMushaf, useServices } from '../../app/state/hooks';
-import { useProgressQuery, useTodayQuery } from '../../app/state/queries';
 import { passageLength, shortDate, spanName, surahName } from '../../i18n/format';
 import { JUZ_COUNT, rangeOf, unitsOf, type Parts, type Passage } from '../../quran';
 import { addDays, earliestDate, goalProgress, isLearntAt, type Day, type Goal, type Levels } from '../../revision';
+import { useAppSelector, useAttempt, useMushaf, useServices } from '../../state/hooks';
+import { useProgressQuery, useTodayQuery } from '../../state/queries';
 import { Button, TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { DateField } from '../../ui/DateField';
@@ -17,6 +16,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { space } from '../../ui/theme';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
+import type { ScreenProps } from '../routes';
 import { MOST_MINUTES } from './PlanScreen';
 import { minutes, paceNeeded } from './wording';
 

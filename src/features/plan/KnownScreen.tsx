@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useAttempt, useMushaf, useServices } from '../../app/state/hooks';
-import { useKnownQuery } from '../../app/state/queries';
 import { divisionName, passageLength, surahName } from '../../i18n/format';
 import { indexOfAyah, JUZ_COUNT, oneOf, passageAyahs, SURAHS, unitsOf, wholeSurah, type Passage } from '../../quran';
 import { LEVEL, type Levels } from '../../revision';
+import { useAttempt, useMushaf, useServices } from '../../state/hooks';
+import { useKnownQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -20,6 +19,7 @@ import { NumberTiles, type Checked } from '../common/NumberTiles';
 import { SurahNumber } from '../common/SurahRow';
 import { Unloaded } from '../common/Unloaded';
 import { UnsavedGuard } from '../common/UnsavedGuard';
+import type { ScreenProps } from '../routes';
 
 /** Indexes of ayahs. */
 type Ticks = ReadonlySet<number>;

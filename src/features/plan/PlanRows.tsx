@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useMushaf } from '../../app/state/hooks';
 import type { GoalProgress } from '../../revision';
+import { useAppSelector, useMushaf } from '../../state/hooks';
 import { LinkRow } from '../common/LinkRow';
 import { goalName, goalStatus } from './wording';
 

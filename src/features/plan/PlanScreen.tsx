@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useSettings } from '../../app/state/hooks';
-import { useTodayQuery } from '../../app/state/queries';
 import { number } from '../../i18n/format';
+import { useSettings } from '../../state/hooks';
+import { useTodayQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { SectionTitle } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
 import { GoalRow, KnownRow } from './PlanRows';
 import { minutes } from './wording';
 

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useLookAlikesQuery } from '../../app/state/queries';
 import { indexOfAyah } from '../../quran';
+import { useLookAlikesQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
@@ -12,6 +11,7 @@ import { space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
 import { AyahPair } from '../look-alikes/AyahPair';
 import { reciteInTurn } from '../recite/turns';
+import type { ScreenProps } from '../routes';
 import { lookAlikeDrill } from './drills';
 
 export function OwnLookAlikesScreen({ navigation }: ScreenProps<'OwnLookAlikes'>) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAttempt, useServices, useToast } from '../../app/state/hooks';
+import { useAttempt, useServices, useToast } from '../../state/hooks';
 import type { IconName } from '../../ui/Icon';
 import { SectionTitle } from '../../ui/Row';
 import { LinkRow } from '../common/LinkRow';

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps, Turns } from '../../app/routes';
-import { useWeakSpotsQuery } from '../../app/state/queries';
 import { ayahName, pair } from '../../i18n/format';
 import { countAyahs, indexOfAyah, wordKey, type LineItem } from '../../quran';
 import type { WeakSpot } from '../../revision';
+import { useWeakSpotsQuery } from '../../state/queries';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
@@ -16,6 +15,7 @@ import { LookAlikesSheet } from '../look-alikes/LookAlikesSheet';
 import { HOTTEST, type LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
 import { reciteInTurn } from '../recite/turns';
+import type { ScreenProps, Turns } from '../routes';
 import { drillOf } from './drills';
 
 export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>) {

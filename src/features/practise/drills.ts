@@ -1,7 +1,7 @@
-import type { Turn } from '../../app/routes';
 import { ayahAt, indexOfAyah, passageAt, passageAyahs, passageBetween, runsOf, type AyahRef } from '../../quran';
 import { OUTCOME, type WeakSpot } from '../../revision';
 import type { LookAlikePair, Recitation } from '../../storage';
+import type { Turn } from '../routes';
 
 /** Short enough for one sitting. */
 const DRILL_AYAHS = 10;

@@ -1,6 +1,6 @@
-import type { Turn } from '../../app/routes';
 import { everydayWords, indexOfAyah, passageBetween, type AyahRef } from '../../quran';
 import { openingLength } from '../../sitting';
+import type { Turn } from '../routes';
 
 const QUESTIONS = 3;
 const FEWEST_ANSWER_WORDS = 3;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useAttempt, useServices } from '../../app/state/hooks';
+import { useAttempt, useServices } from '../../state/hooks';
 import { nameProblem } from '../../storage';
 import { Button } from '../../ui/Button';
 import { NextRow } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { LossSheet } from '../backup/LossSheet';
 import { UnsavedGuard } from '../common/UnsavedGuard';
+import type { ScreenProps } from '../routes';
 import { NameField } from './NameField';
 import { isolated, useProfiles } from './use-profiles';
 

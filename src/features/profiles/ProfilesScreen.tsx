@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
 import { MAX_PROFILES } from '../../storage';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -7,6 +6,7 @@ import { NextRow } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
 import { Initial } from './Initial';
 import { useProfiles } from './use-profiles';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../app/state/hooks';
+import { useAppSelector } from '../../state/hooks';
 import type { Profile } from '../../storage';
 
 export function useProfiles() {

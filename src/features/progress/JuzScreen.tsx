@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useMushaf } from '../../app/state/hooks';
-import { useProgressQuery } from '../../app/state/queries';
 import { divisionName, pair, passageName } from '../../i18n/format';
 import { oneOf, pagesOfEachJuz, unitsOf, type Unit } from '../../quran';
 import { tally } from '../../revision';
+import { useMushaf } from '../../state/hooks';
+import { useProgressQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Unloaded } from '../common/Unloaded';
+import type { ScreenProps } from '../routes';
 import { masteryDetail, MasteryStar } from './MasteryStar';
 
 /** A juz, page by page. */

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useProgressQuery, useScoresQuery } from '../../app/state/queries';
 import { surahName } from '../../i18n/format';
 import { wholeSurah } from '../../quran';
 import { tally } from '../../revision';
+import { useProgressQuery, useScoresQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { SectionTitle } from '../../ui/Row';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { RecitationList } from '../history/RecitationList';
+import type { ScreenProps } from '../routes';
 import { masteryDetail, MasteryStar } from './MasteryStar';
 import { ScoreChart } from './ScoreChart';
 

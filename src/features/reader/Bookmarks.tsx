@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttempt, useMushaf, useServices } from '../../app/state/hooks';
-import { useBookmarksQuery } from '../../app/state/queries';
 import { ayahName, pair } from '../../i18n/format';
 import { indexOfAyah, sameAyah, type AyahRef } from '../../quran';
+import { useAttempt, useMushaf, useServices } from '../../state/hooks';
+import { useBookmarksQuery } from '../../state/queries';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Message } from '../../ui/Message';

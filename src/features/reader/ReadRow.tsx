@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector, useMushaf } from '../../app/state/hooks';
 import { pair, surahName } from '../../i18n/format';
 import { wordOfKey } from '../../quran';
+import { useAppSelector, useMushaf } from '../../state/hooks';
 import { LinkRow } from '../common/LinkRow';
 
 export function ReadRow() {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMushaf } from '../../app/state/hooks';
 import { splitPassage, type Passage } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { IconButton, type Action } from '../../ui/Button';
 import { Directed, InLanguageDirection } from '../../ui/direction';
 import { Icon } from '../../ui/Icon';

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useAppSelector, useMushaf, useServices } from '../../app/state/hooks';
 import { passageBetween, type AyahRef, type LineItem, type Passage } from '../../quran';
+import { useAppSelector, useMushaf, useServices } from '../../state/hooks';
 import { Dock, Screen } from '../../ui/Screen';
 import { useHasMeaning } from '../meaning/AyahMeaning';
 import { FOUR_LINES } from '../mushaf/Mushaf';
+import type { ScreenProps } from '../routes';
 import { AyahSheet } from './AyahSheet';
 import { BookmarksSheet } from './Bookmarks';
 import { DisplaySheet } from './DisplaySheet';

@@ -2,10 +2,9 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, Text as NativeText, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ScreenProps } from '../../app/routes';
-import { useMushaf, useTexts } from '../../app/state/hooks';
 import { ayahName } from '../../i18n/format';
 import { ayahAt, passageBetween, searchText, searchWords, type FoundWords, type WordRef } from '../../quran';
+import { useMushaf, useTexts } from '../../state/hooks';
 import { Message } from '../../ui/Message';
 import { Header, listContent, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -16,6 +15,7 @@ import { SearchBar } from '../common/SearchBar';
 import { TranslationCredit } from '../meaning/AyahMeaning';
 import { TranslatedText } from '../meaning/TranslatedText';
 import { QuranText } from '../mushaf/QuranText';
+import type { ScreenProps } from '../routes';
 
 /** Shown on either side of the words that were found. */
 const WORDS_AROUND = 5;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
 import { wordKey, wordOfKey, type WordRef } from '../../quran';
+import { useSettings } from '../../state/hooks';
 
 /** A saved setting makes other screens read their data again, which must not hold up a run of page turns. */
 const SAVE_AFTER_MS = 700;

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../app/state/hooks';
-import { useBookmarksQuery, useWeakSpotsQuery } from '../../app/state/queries';
 import { ayahTitle, pair } from '../../i18n/format';
 import { indexOfAyah, inPassage, wordKey, type LineItem, type Passage } from '../../quran';
+import { useAppSelector } from '../../state/hooks';
+import { useBookmarksQuery, useWeakSpotsQuery } from '../../state/queries';
 import { HOTTEST, type LookOf } from '../mushaf/looks';
 import type { Uncovered } from './selection';
 

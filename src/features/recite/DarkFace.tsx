@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useMushaf } from '../../app/state/hooks';
 import { stopwatch } from '../../i18n/format';
-import type { SittingRunner } from '../../recording';
 import { wordKey, wordOfKey, type Mushaf } from '../../quran';
+import type { SittingRunner } from '../../recording';
 import type { Sitting } from '../../sitting';
+import { useMushaf } from '../../state/hooks';
 import { Icon } from '../../ui/Icon';
 import { useOpenSheet } from '../../ui/open-sheets';
 import { Star } from '../../ui/ornaments/Star';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
 import { number } from '../../i18n/format';
 import { MOST_ROUNDS } from '../../sitting';
+import { useSettings } from '../../state/hooks';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';

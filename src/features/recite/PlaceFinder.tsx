@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMushaf } from '../../app/state/hooks';
 import { ayahName, juzName, pair } from '../../i18n/format';
 import { indexOfAyah, type AyahRef } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Message } from '../../ui/Message';
 import { SectionTitle } from '../../ui/Row';
 import { Body } from '../../ui/Screen';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps, Turns } from '../../app/routes';
-import { useAttempt, useServices, useToast } from '../../app/state/hooks';
 import { failureCode } from '../../platform/failure';
+import { useAttempt, useServices, useToast } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
+import type { ScreenProps, Turns } from '../routes';
 import { SittingView } from './SittingView';
 import { turnsIn } from './turns';
 import { useOpenSitting, type OpenSitting } from './use-sitting';

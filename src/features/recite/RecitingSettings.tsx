@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
+import { useSettings } from '../../state/hooks';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 const SWITCHES = [

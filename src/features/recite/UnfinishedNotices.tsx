@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMushaf } from '../../app/state/hooks';
 import { passageName, stopwatch } from '../../i18n/format';
 import type { Unfinished } from '../../recording';
+import { useMushaf } from '../../state/hooks';
 import { Notice } from '../../ui/Notice';
 import { nameOfStep } from './wording';
 

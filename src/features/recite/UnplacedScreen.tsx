@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/routes';
-import { useAttempt, useServices } from '../../app/state/hooks';
-import { useUnfinishedQuery } from '../../app/state/queries';
 import { dayAndTime, pair, passageName, stopwatch } from '../../i18n/format';
 import { MAX_PASSAGE_AYAHS, passageAt, rangeOf, type Passage } from '../../quran';
+import { useAttempt, useServices } from '../../state/hooks';
+import { useUnfinishedQuery } from '../../state/queries';
 import { Button, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Notice } from '../../ui/Notice';
@@ -12,6 +11,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Confirm } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import type { ScreenProps } from '../routes';
 
 /** Only its start matters, since the result ends where the recording does. */
 function oneRecitationOf(passage: Passage): Passage {

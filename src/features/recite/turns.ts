@@ -1,4 +1,4 @@
-import type { Turn, Turns } from '../../app/routes';
+import type { Turn, Turns } from '../routes';
 
 /** Recite's params for several turns in one sitting. */
 export function reciteInTurn([first, ...queue]: readonly Turn[]): Turns {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useAppDispatch, useAttempt, useServices, useToast } from '../../app/state/hooks';
-import { refreshQueries } from '../../app/state/queries';
 import { wordText } from '../../quran';
 import type { Feedback, SittingRunner, Sittings } from '../../recording';
 import { recordOf, type Sitting } from '../../sitting';
+import { useAppDispatch, useAttempt, useServices, useToast } from '../../state/hooks';
+import { refreshQueries } from '../../state/queries';
 import { knock } from '../../ui/haptics';
 
 export type OpenSitting = (sittings: Sittings, feedback: Feedback) => Promise<SittingRunner | null>;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps, Turn } from '../../app/routes';
-import { useAttempt, useServices } from '../../app/state/hooks';
 import type { Passage } from '../../quran';
+import { useAttempt, useServices } from '../../state/hooks';
 import { Button, TextButton, type Action } from '../../ui/Button';
 import { space } from '../../ui/theme';
 import { reciteInTurn } from '../recite/turns';
+import type { ScreenProps, Turn } from '../routes';
 
 interface Props {
   spans: Passage[];

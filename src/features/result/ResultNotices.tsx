@@ -1,10 +1,10 @@
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useAttempt, useServices } from '../../app/state/hooks';
 import { pair, passageName } from '../../i18n/format';
 import { ayahAt, formatPassage, indexOfAyah, inPassage, passagesOf, sameAyah } from '../../quran';
 import type { MilestoneCode } from '../../revision';
+import { useAttempt, useServices } from '../../state/hooks';
 import type { Recitation } from '../../storage';
 import { Notice } from '../../ui/Notice';
 import { column, space } from '../../ui/theme';

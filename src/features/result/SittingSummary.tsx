@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMushaf } from '../../app/state/hooks';
 import { pair, passageName, percent, stopwatch } from '../../i18n/format';
+import { useMushaf } from '../../state/hooks';
 import type { Recitation, SittingTotals } from '../../storage';
 import { TextButton } from '../../ui/Button';
 import { NextRow, Row, SectionTitle } from '../../ui/Row';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector, useAttempt, useMushaf, useServices } from '../../app/state/hooks';
 import type { JudgedMark } from '../../grading/types';
 import { ayahNumber, passageName } from '../../i18n/format';
+import { useAppSelector, useAttempt, useMushaf, useServices } from '../../state/hooks';
 import type { Recitation } from '../../storage';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Text } from '../../ui/Text';

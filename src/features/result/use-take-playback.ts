@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt, useServices } from '../../app/state/hooks';
 import { wordKey } from '../../quran';
+import { useAttempt, useServices } from '../../state/hooks';
 import type { Recitation } from '../../storage';
 import type { Action } from '../../ui/Button';
 import type { LiveLooks, Look } from '../mushaf/looks';

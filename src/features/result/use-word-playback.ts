@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useToast } from '../../app/state/hooks';
+import { useServices, useToast } from '../../state/hooks';
 import type { Entry } from './review';
 
 /** Added text has no word of the reciter's to go with it, and is played as one stretch. */

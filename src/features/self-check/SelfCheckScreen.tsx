@@ -2,9 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { ScreenProps } from '../../app/routes';
-import { useAppSelector, useAttempt, useServices, useToast } from '../../app/state/hooks';
 import { CHECKS, type Check, type Finding } from '../../services';
+import { useAppSelector, useAttempt, useServices, useToast } from '../../state/hooks';
 import { Button, TextButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Star } from '../../ui/ornaments/Star';
@@ -13,6 +12,7 @@ import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
+import type { ScreenProps } from '../routes';
 import { describeFinding, report, verdictOf, type Findings } from './report';
 
 function CheckRow({ check, finding, running }: { check: Check; finding?: Finding; running: boolean }) {

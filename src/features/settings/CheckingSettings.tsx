@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector, useAttempt, useServices, useSettings } from '../../app/state/hooks';
 import { MODES } from '../../grading/types';
 import { fileSize } from '../../i18n/format';
+import { useAppSelector, useAttempt, useServices, useSettings } from '../../state/hooks';
 import { Choices } from '../../ui/Choices';
 import { SectionTitle } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt, useServices, useToast } from '../../app/state/hooks';
-import { useSpaceQuery, useTotalsQuery } from '../../app/state/queries';
 import { fileSize } from '../../i18n/format';
 import { eraseAll } from '../../services/erase';
+import { useAttempt, useServices, useToast } from '../../state/hooks';
+import { useSpaceQuery, useTotalsQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { NextRow, Row, SectionTitle } from '../../ui/Row';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSettings } from '../../app/state/hooks';
 import { currentLanguage } from '../../i18n';
 import { LANGUAGES, WRITING } from '../../i18n/languages';
+import { useSettings } from '../../state/hooks';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppSelector, useAttempt, useServices, useSettings } from '../../app/state/hooks';
 import { fileSize, localDigits, pair } from '../../i18n/format';
 import type { ModelKind } from '../../media';
+import { useAppSelector, useAttempt, useServices, useSettings } from '../../state/hooks';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Confirm } from '../../ui/Sheet';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAttempt, useServices, useSettings } from '../../app/state/hooks';
+import { useAttempt, useServices, useSettings } from '../../state/hooks';
 import { Row, SectionTitle } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { space } from '../../ui/theme';

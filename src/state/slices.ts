@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ModelKind, DownloadStatus } from '../../media';
-import { NOT_LISTENING, type ListenState } from '../../playback';
-import { passageAyahs, wholeSurah, type AyahRef } from '../../quran';
-import { DEFAULT_SETTINGS, type Profile, type Settings } from '../../storage';
+import type { ModelKind, DownloadStatus } from '../media';
+import { NOT_LISTENING, type ListenState } from '../playback';
+import { passageAyahs, wholeSurah, type AyahRef } from '../quran';
+import { DEFAULT_SETTINGS, type Profile, type Settings } from '../storage';
 
 export const settings = createSlice({
   name: 'settings',

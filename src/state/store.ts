@@ -1,8 +1,8 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { i18n } from '../../i18n';
-import { numberAyahsAs } from '../../i18n/format';
-import { passageAyahs } from '../../quran';
-import type { Services } from '../../services';
+import { i18n } from '../i18n';
+import { numberAyahsAs } from '../i18n/format';
+import { passageAyahs } from '../quran';
+import type { Services } from '../services';
 import { queries, refreshQueries } from './queries';
 import { downloads, household, player, settings, toast } from './slices';
 

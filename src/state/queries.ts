@@ -1,9 +1,9 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { failureCode, type FailureCode } from '../../platform/failure';
-import type { AyahRef } from '../../quran';
-import type { Day } from '../../revision';
-import type { Services } from '../../services';
-import type { HistoryEntry } from '../../storage';
+import { failureCode, type FailureCode } from '../platform/failure';
+import type { AyahRef } from '../quran';
+import type { Day } from '../revision';
+import type { Services } from '../services';
+import type { HistoryEntry } from '../storage';
 
 const HISTORY_PAGE = 50;
 

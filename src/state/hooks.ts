@@ -1,9 +1,9 @@
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { failureCode } from '../../platform/failure';
-import type { Services } from '../../services';
-import type { Settings } from '../../storage';
+import { failureCode } from '../platform/failure';
+import type { Services } from '../services';
+import type { Settings } from '../storage';
 import { toast } from './slices';
 import type { Store } from './store';
 

@@ -5,7 +5,7 @@ import nastaliq from '@expo-google-fonts/noto-nastaliq-urdu/500Medium/NotoNastal
 import { loadAsync } from 'expo-font';
 import uthmanicHafs from '../../assets/fonts/uthmanic-hafs-v22.ttf';
 import type { Language } from '../i18n/languages';
-import { fonts } from '../ui/theme';
+import { fonts } from './theme';
 
 export const URDU_FONT = { [fonts.urduDisplay]: nastaliq };
 
