@@ -9,13 +9,14 @@ import {
   type PageLine,
   type TextLine,
   type WordItem,
+  type WordKey,
 } from '../quran';
 
 /** The width of an extra word's chip, in em of the line's text: its padding, and each of its letters. */
 const CHIP_EM = { padding: 1, letter: 0.35 };
 
-/** A word's own mark and the extra words after it, by `wordKey`. */
-type MarksByWord = Map<number, JudgedMark[]>;
+/** A word's own mark and the extra words after it. */
+type MarksByWord = Map<WordKey, JudgedMark[]>;
 
 function marksOn(item: WordItem, marks: MarksByWord): JudgedMark[] {
   // Index 0 holds the extra words before an ayah's first.

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PackKind } from '../media';
-import type { AyahRef, Division, Passage, WordRef } from '../quran';
+import type { AyahRef, Division, Passage, SurahNumber, WordRef } from '../quran';
 import type { MilestoneCode } from '../revision';
 import type { Turn } from '../sitting';
 
@@ -20,9 +20,9 @@ export type StackRoutes = {
   Download: Turns | undefined;
   Picker: { purpose: Purpose | 'read' };
   /** With a passage that was typed, it starts out as that. */
-  Range: { purpose: Purpose; surah: number; passage?: Passage };
+  Range: { purpose: Purpose; surah: SurahNumber; passage?: Passage };
   Span: { purpose: Purpose; division: Division };
-  ChooseAyahs: { surahs: number[]; ayahs: AyahRef[] };
+  ChooseAyahs: { surahs: SurahNumber[]; ayahs: AyahRef[] };
   Plan: undefined;
   /** With the passage that has just been picked for it. */
   Goal: { passage: Passage } | undefined;
@@ -39,7 +39,7 @@ export type StackRoutes = {
   OwnLookAlikes: undefined;
   /** The id is a recitation's or a sitting's. With the milestones that it has just earned. */
   Result: { id: string; newMilestones?: MilestoneCode[] };
-  Surah: { surah: number };
+  Surah: { surah: SurahNumber };
   Juz: { juz: number };
   SelfCheck: undefined;
   Profiles: undefined;

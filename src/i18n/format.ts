@@ -18,6 +18,7 @@ import {
   type Mushaf,
   type PagePart,
   type Passage,
+  type SurahNumber,
 } from '../quran';
 import { currentLanguage, i18n } from '.';
 import { withUrduDayPart } from './day-parts';
@@ -111,7 +112,7 @@ export function timeLeft(seconds: number): string {
     : t('download.minutesLeft', { count: Math.round(seconds / 60) });
 }
 
-export function surahName(surah: number): string {
+export function surahName(surah: SurahNumber): string {
   const { nameArabic, nameTranslit } = getSurah(surah);
   // The data spells a final hamza as it is after the word سورة. Alone, the names are سبأ and النبأ.
   const arabic = nameArabic.replace(/إ$/, 'أ');
@@ -119,10 +120,10 @@ export function surahName(surah: number): string {
 }
 
 /** Readers of Arabic and Urdu know a surah by its Arabic name alone. */
-const surahMeaning = (surah: number): string | null =>
+const surahMeaning = (surah: SurahNumber): string | null =>
   ({ en: getSurah(surah).meaning, ar: null, ur: null, id: inIndonesian(surah).meaning })[currentLanguage()];
 
-export function surahDetail(surah: number): string {
+export function surahDetail(surah: SurahNumber): string {
   const [meaning, length] = [surahMeaning(surah), t('units.ayahs', { count: getSurah(surah).ayahCount })];
   return meaning ? pair(meaning, length) : length;
 }

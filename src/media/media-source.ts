@@ -1,5 +1,5 @@
 import { Failure } from '../platform/failure';
-import type { AyahRef } from '../quran';
+import type { AyahRef, WordIndex } from '../quran';
 import { parseManifest, type FileEntry, type Manifest, type ModelEntry } from './manifest';
 import { parsePackManifest, type PackEntry } from './pack-manifest';
 import { DEFAULT_RECITER, type ReciterId } from './reciters';
@@ -14,7 +14,7 @@ export interface MediaSource {
   /** The JSON that `parseWordTimes` reads. */
   wordTimesUrl(ayah: AyahRef, reciter?: ReciterId): string;
   /** Words are numbered from 1. */
-  wordAudioUrl(ayah: AyahRef, wordIndex: number, reciter?: ReciterId): string;
+  wordAudioUrl(ayah: AyahRef, wordIndex: WordIndex, reciter?: ReciterId): string;
 }
 
 /** The server answered, but not with what was asked for. */
@@ -41,7 +41,7 @@ export function wordTimesPath(ayah: AyahRef, reciter?: ReciterId): string {
   return `${audioFolder(reciter)}/${ayahFileStem(ayah)}.json`;
 }
 
-export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: number, reciter?: ReciterId): string {
+export function wordAudioPath({ surah, ayah }: AyahRef, wordIndex: WordIndex, reciter?: ReciterId): string {
   return `${audioFolder(reciter)}/words/${surah}_${ayah}_${wordIndex}.mp3`;
 }
 

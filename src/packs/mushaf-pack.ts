@@ -9,7 +9,10 @@ import {
   OPENING_PAGES,
   rightToLeft,
   wordKey,
+  type AyahIndex,
   type PrintStyle,
+  type WordIndex,
+  type WordKey,
 } from '../quran';
 import { at } from '../quran/at';
 import { measurer, type Measure } from './measure';
@@ -68,7 +71,7 @@ const ayahEntry = (items: PlacedItem[]) =>
 
 /** What is drawn on each line of the print. */
 function setLines(ayahs: PlacedItem[][], measure: Measure) {
-  const lines = new Map<PrintedLine, { ayahIndex: number; wordIndex: number | null; width: number }[]>();
+  const lines = new Map<PrintedLine, { ayahIndex: AyahIndex; wordIndex: WordIndex | null; width: number }[]>();
   ayahs.forEach((items, ayahIndex) => {
     for (const { line, text, wordIndex } of items.filter((item) => item.text)) {
       lines.set(line, [...(lines.get(line) ?? []), { ayahIndex, wordIndex, width: measure(text) }]);
@@ -89,7 +92,7 @@ export async function mushafFiles({ id, style, pages, font, centredOpening }: Pr
   const measure = font ? await measurer(font) : bundledMeasure();
   const { itemsOf, pageEntry } = setLines(ayahs, measure);
 
-  function firstWordOf(page: PrintedPage, index: number): number {
+  function firstWordOf(page: PrintedPage, index: number): WordKey {
     const { ayahIndex, wordIndex } = at(page.flatMap(itemsOf), 0);
     if (wordIndex === null) throw new Error(`Page ${index + 1} starts with an ayah's marker.`);
     return wordKey({ ...ayahAt(ayahIndex), wordIndex });

@@ -1,10 +1,10 @@
-import { ayahAt, ayahWords, TOTAL_AYAHS, type AyahRef } from '../quran';
+import { ayahAt, ayahWords, TOTAL_AYAHS, type AyahRef, type WordIndex } from '../quran';
 import type { PrintedLine, PrintedPage } from './printed-pages';
 
 /** One of the record's words, or an ayah's marker, with the line that a print has it on. */
 export interface PlacedItem {
   /** Null for a marker. */
-  wordIndex: number | null;
+  wordIndex: WordIndex | null;
   /** Empty where the word before holds this one too. */
   text: string;
   line: PrintedLine;

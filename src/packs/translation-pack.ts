@@ -1,5 +1,5 @@
 import { PACK_FORMAT, type TranslationHead } from '../media/pack-file';
-import { searchWords, TOTAL_AYAHS, type Meaning } from '../quran';
+import { searchWords, TOTAL_AYAHS, type AyahIndex, type Meaning } from '../quran';
 import type { PackFiles } from './zip';
 
 const FOOTNOTE = /^\[\^(\d+)\]: (.*)$/;
@@ -19,7 +19,7 @@ function readMeaning(section: string): Meaning {
 
 /** The vocabulary on one line, then a line for each of its words, with the indexes of the ayahs that hold it. */
 function searchIndex(meanings: Meaning[]): string[] {
-  const ayahsWith = new Map<string, number[]>();
+  const ayahsWith = new Map<string, AyahIndex[]>();
   meanings.forEach(({ text }, index) => {
     for (const word of new Set(searchWords(text))) {
       if (!ayahsWith.get(word)?.push(index)) ayahsWith.set(word, [index]);

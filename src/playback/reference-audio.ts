@@ -2,7 +2,7 @@ import type { MediaSource } from '../media';
 import type { ReciterId } from '../media/reciters';
 import type { WordTimes } from '../media/word-times';
 import type { Device, Sound } from '../platform/types';
-import { ayahWords, indexOfAyah, type AyahRef } from '../quran';
+import { ayahWords, indexOfAyah, type AyahRef, type WordIndex } from '../quran';
 import { isMissing, MISSING_IN_A_ROW, type AudioServer } from './audio-server';
 import type { KeptAudio } from './kept-audio';
 import { mp3Clip } from './mp3-clip';
@@ -25,7 +25,7 @@ interface Tools {
 }
 
 /** A word that could not be placed lies between its neighbours. Words are numbered from 1. */
-function spanOf({ words, durationMs }: WordTimes, first: number, last: number): [number, number] | null {
+function spanOf({ words, durationMs }: WordTimes, first: WordIndex, last: WordIndex): [number, number] | null {
   const startMs = words[first - 1]?.[0] ?? (first === 1 ? 0 : words[first - 2]?.[1]);
   const endMs = words[last - 1]?.[1] ?? (last >= words.length ? durationMs : words[last]?.[0]);
   return startMs === undefined || endMs === undefined ? null : [startMs, endMs];
@@ -50,13 +50,13 @@ export class ReferenceAudio {
     return fetched ? { mp3: new Uint8Array(fetched.audio) } : { url: source.ayahAudioUrl(ayah, reciter) };
   }
 
-  async word(ayah: AyahRef, wordIndex: number): Promise<Sound['source']> {
+  async word(ayah: AyahRef, wordIndex: WordIndex): Promise<Sound['source']> {
     const url = this.tools.source.wordAudioUrl(ayah, wordIndex, this.tools.reciter());
     return (await this.span(ayah, wordIndex, wordIndex)) ?? { url };
   }
 
   /** Words `first` to `last`. Null at once unless they are on the device, or it is told to wait for a download. */
-  async span(ayah: AyahRef, first: number, last: number, { wait = false } = {}): Promise<Sound['source'] | null> {
+  async span(ayah: AyahRef, first: WordIndex, last: WordIndex, { wait = false } = {}): Promise<Sound['source'] | null> {
     const reciter = this.tools.reciter();
     const { audio, times } = (await (wait ? this.fetch(ayah, reciter) : this.local(ayah, reciter))) ?? {};
     if (!audio) return null;

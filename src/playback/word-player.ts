@@ -1,7 +1,7 @@
 import type { Mark } from '../grading/types';
 import { Emitter } from '../platform/emitter';
 import type { Device, FileStore, Sound } from '../platform/types';
-import type { AyahRef } from '../quran';
+import type { AyahRef, WordIndex } from '../quran';
 import { ownClip } from './own-clip';
 import type { ReferenceAudio } from './reference-audio';
 import type { Speaker } from './speaker';
@@ -51,8 +51,8 @@ export class WordPlayer {
   /** Words `first` to `last`, from 1. Unless told to wait, it uses only what is kept or was fetched ahead. */
   async playSpan(
     ayah: AyahRef,
-    first: number,
-    last: number,
+    first: WordIndex,
+    last: WordIndex,
     options?: { wait?: boolean },
   ): Promise<'played' | 'unavailable' | null> {
     const turn = this.beginTurn();

@@ -1,5 +1,6 @@
 import { at } from './at';
 import quarterStarts from './data/hizb-quarters.json';
+import type { AyahNumber, SurahNumber } from './indexes';
 import { passageAt, type Passage } from './passage';
 import { ayahIndex, partHolding, TOTAL_AYAHS } from './surahs';
 
@@ -8,10 +9,10 @@ export const HIZB_COUNT = 60;
 export const QUARTER_COUNT = 240;
 
 /** From 1 to 240. */
-export const hizbQuarterOf = (surah: number, ayah: number): number =>
+export const hizbQuarterOf = (surah: SurahNumber, ayah: AyahNumber): number =>
   partHolding(quarterStarts, ayahIndex(surah, ayah));
-export const hizbOf = (surah: number, ayah: number): number => Math.ceil(hizbQuarterOf(surah, ayah) / 4);
-export const juzOf = (surah: number, ayah: number): number => Math.ceil(hizbQuarterOf(surah, ayah) / 8);
+export const hizbOf = (surah: SurahNumber, ayah: AyahNumber): number => Math.ceil(hizbQuarterOf(surah, ayah) / 4);
+export const juzOf = (surah: SurahNumber, ayah: AyahNumber): number => Math.ceil(hizbQuarterOf(surah, ayah) / 8);
 
 const quarters = (first: number, last: number): Passage =>
   passageAt({ startIndex: at(quarterStarts, first - 1), endIndex: (quarterStarts[last] ?? TOTAL_AYAHS) - 1 });

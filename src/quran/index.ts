@@ -1,4 +1,5 @@
 export * from './divisions';
+export type * from './indexes';
 export { inIndonesian } from './indonesian-names';
 export * from './madinah';
 export * from './margin';

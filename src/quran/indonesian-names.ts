@@ -1,4 +1,5 @@
 import { at } from './at';
+import type { SurahNumber } from './indexes';
 
 /** Each surah's name as Indonesian mushafs spell it, and its meaning. Model-made, like the other translations. */
 const NAMES: [name: string, meaning: string][] = [
@@ -118,7 +119,7 @@ const NAMES: [name: string, meaning: string][] = [
   ['An-Nas', 'Manusia'],
 ];
 
-export function inIndonesian(surah: number): { name: string; meaning: string } {
+export function inIndonesian(surah: SurahNumber): { name: string; meaning: string } {
   const [name, meaning] = at(NAMES, surah - 1);
   return { name, meaning };
 }

@@ -1,5 +1,6 @@
 import { at } from './at';
 import layout from './data/layout.json';
+import type { AyahIndex } from './indexes';
 import { MARKER, Mushaf, type PrintStyle } from './mushaf';
 import { ayahAt } from './surahs';
 import { ayahWords, BASMALA } from './text';
@@ -17,7 +18,7 @@ export const MADINAH_STYLE: PrintStyle = {
 };
 
 /** The bundled text, as `MushafData.ayahItems` gives a text. */
-export function bundledItems(index: number): string[] {
+export function bundledItems(index: AyahIndex): string[] {
   const { surah, ayah } = ayahAt(index);
   return [...ayahWords(surah, ayah), MARKER + ayahMarker(ayah)];
 }

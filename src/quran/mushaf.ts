@@ -1,4 +1,5 @@
 import { at } from './at';
+import type { AyahIndex, WordIndex, WordKey } from './indexes';
 import { itemsOn, lastWordOf, type LineItem, type Page, type PageLine } from './page';
 import { indexOfAyah, passageAt, passageBetween, type Passage } from './passage';
 import { ayahAt, partHolding, TOTAL_AYAHS, type AyahRef } from './surahs';
@@ -31,14 +32,14 @@ export interface MushafData {
   basmala: string;
   /** Whether the basmala is ayah 1 of al-Fatiha. If not, the record's 1:7 is shown as ayahs 6 and 7. */
   countsBasmala: boolean;
-  /** The `wordKey` of each page's first word. */
-  pageStarts: readonly number[];
+  /** Each page's first word. */
+  pageStarts: readonly WordKey[];
   /** By page, the numbers of the lines that are centred. */
   centredLines: Readonly<Record<number, readonly number[]>>;
   /** Each is `header`, `basmala`, `header basmala`, or the widths of its items in hundredths of an em. */
   pageLines(page: number): readonly string[];
   /** Its markers, and one text for each of the record's words: empty where the word before holds that one too. */
-  ayahItems(index: number): readonly string[];
+  ayahItems(index: AyahIndex): readonly string[];
 }
 
 /** Past the last word of any ayah. */
@@ -65,7 +66,7 @@ export class Mushaf {
   }
 
   /** The page of a word, or the one on which an ayah starts. */
-  pageOf({ surah, ayah, wordIndex = 1 }: AyahRef & { wordIndex?: number }): number {
+  pageOf({ surah, ayah, wordIndex = 1 }: AyahRef & { wordIndex?: WordIndex }): number {
     return partHolding(this.data.pageStarts, wordKey({ surah, ayah, wordIndex: Math.max(1, wordIndex) }));
   }
 
@@ -98,7 +99,7 @@ export class Mushaf {
     const whole = this.pagePassage(number);
     const items = itemsOn(this.page(number));
     let fromMiddle = -items.reduce((sum, { widthEm }) => sum + widthEm, 0) / 2;
-    let cut: { index: number; distance: number } | undefined;
+    let cut: { index: AyahIndex; distance: number } | undefined;
     for (const item of items) {
       const [index, distance] = [indexOfAyah(item), Math.abs(fromMiddle)];
       const startsAyah = item.kind === 'word' && item.wordIndex === 1 && index > indexOfAyah(whole.start);
@@ -156,7 +157,7 @@ export class Mushaf {
   }
 
   /** Some of an ayah's words as this mushaf writes them, from `first` to `last` by the record's numbers. */
-  phrase(ayah: AyahRef, first: number, last = first): string {
+  phrase(ayah: AyahRef, first: WordIndex, last = first): string {
     return this.items(ayah)
       .filter((item) => item.kind === 'word' && item.wordIndex <= last && lastWordOf(item) >= first)
       .map(({ text }) => text)
@@ -164,7 +165,7 @@ export class Mushaf {
   }
 
   /** The index of the first ayah that starts on this page or after it. */
-  private firstAyahFrom(page: number): number {
+  private firstAyahFrom(page: number): AyahIndex {
     if (page > this.pageCount) return TOTAL_AYAHS;
     const first = this.firstWordOn(page);
     return indexOfAyah(first) + (first.wordIndex > 1 ? 1 : 0);

@@ -1,10 +1,11 @@
 // IndoPak prints give al-Fatiha's basmala no number, and split the record's 1:7 into their ayahs 6 and 7.
+import type { AyahNumber } from './indexes';
 import type { Passage } from './passage';
 import type { AyahRef } from './surahs';
 
 const LAST = 7;
 
-const renumbered = ({ surah, ayah }: AyahRef, number: number): AyahRef => ({
+const renumbered = ({ surah, ayah }: AyahRef, number: AyahNumber): AyahRef => ({
   surah,
   ayah: surah === 1 ? number : ayah,
 });

@@ -1,3 +1,4 @@
+import type { AyahNumber, SurahNumber, WordIndex } from './indexes';
 import type { AyahRef } from './surahs';
 
 interface Drawn extends AyahRef {
@@ -9,7 +10,7 @@ interface Drawn extends AyahRef {
 export interface WordItem extends Drawn {
   kind: 'word';
   /** From 1, as the record numbers words. */
-  wordIndex: number;
+  wordIndex: WordIndex;
   /** This mushaf writes the record's next word as part of this one. */
   holdsNext?: boolean;
 }
@@ -28,18 +29,18 @@ export interface TextLine {
 
 export interface HeaderLine {
   kind: 'header';
-  surah: number;
+  surah: SurahNumber;
   /** The surah's basmala shares the line with its name. */
   withBasmala?: boolean;
 }
 
-export type PageLine = TextLine | HeaderLine | { kind: 'basmala'; surah: number };
+export type PageLine = TextLine | HeaderLine | { kind: 'basmala'; surah: SurahNumber };
 
 export interface Page {
   number: number;
   /** Of the page's first word. */
-  surah: number;
-  ayah: number;
+  surah: SurahNumber;
+  ayah: AyahNumber;
   lines: PageLine[];
 }
 
@@ -49,4 +50,4 @@ export const itemsOn = ({ lines }: Page): LineItem[] =>
 /** Prints set the first two pages larger, in a panel. */
 export const OPENING_PAGES = 2;
 
-export const lastWordOf = ({ wordIndex, holdsNext }: WordItem): number => wordIndex + (holdsNext ? 1 : 0);
+export const lastWordOf = ({ wordIndex, holdsNext }: WordItem): WordIndex => wordIndex + (holdsNext ? 1 : 0);

@@ -1,12 +1,13 @@
 import { at } from './at';
+import type { AyahIndex, AyahNumber, SurahNumber } from './indexes';
 import { PARA_BOUNDS, RUKU_ENDS } from './indopak-bounds';
 import { passageAt, type Passage } from './passage';
 import { ayahIndex, partHolding, SURAHS, TOTAL_AYAHS } from './surahs';
 
 /** Parts that cover the Quran, numbered from 1, given the index of the ayah at which each starts. */
-const partsStartingAt = (starts: number[]) => ({
+const partsStartingAt = (starts: AyahIndex[]) => ({
   count: starts.length,
-  holding: (surah: number, ayah: number): number => partHolding(starts, ayahIndex(surah, ayah)),
+  holding: (surah: SurahNumber, ayah: AyahNumber): number => partHolding(starts, ayahIndex(surah, ayah)),
   passage: (part: number): Passage =>
     passageAt({ startIndex: at(starts, part - 1), endIndex: (starts[part] ?? TOTAL_AYAHS) - 1 }),
 });

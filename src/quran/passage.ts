@@ -1,3 +1,4 @@
+import type { AyahIndex, AyahNumber, SurahNumber } from './indexes';
 import { ayahAt, ayahCount, ayahIndex, isAyah, type AyahRef } from './surahs';
 
 /** From one ayah to another, both included. It may cross surahs. */
@@ -11,7 +12,7 @@ export const MAX_RECORDING_SECONDS = 15 * 60;
 
 export const compareAyahs = (a: AyahRef, b: AyahRef): number => a.surah - b.surah || a.ayah - b.ayah;
 export const sameAyah = (a: AyahRef, b: AyahRef): boolean => a.surah === b.surah && a.ayah === b.ayah;
-export const indexOfAyah = ({ surah, ayah }: AyahRef): number => ayahIndex(surah, ayah);
+export const indexOfAyah = ({ surah, ayah }: AyahRef): AyahIndex => ayahIndex(surah, ayah);
 
 /** Copies the ends, so a mark or a card can stand for its ayah. */
 export const passageBetween = (start: AyahRef, end = start): Passage => ({
@@ -19,15 +20,15 @@ export const passageBetween = (start: AyahRef, end = start): Passage => ({
   end: { surah: end.surah, ayah: end.ayah },
 });
 
-export const passageIn = (surah: number, from: number, to = from): Passage =>
+export const passageIn = (surah: SurahNumber, from: AyahNumber, to = from): Passage =>
   passageBetween({ surah, ayah: from }, { surah, ayah: to });
 
-export const wholeSurah = (surah: number): Passage => passageIn(surah, 1, ayahCount(surah));
+export const wholeSurah = (surah: SurahNumber): Passage => passageIn(surah, 1, ayahCount(surah));
 
 /** A passage as the places of its ends in the whole Quran, which is how it is stored. */
 export interface IndexRange {
-  startIndex: number;
-  endIndex: number;
+  startIndex: AyahIndex;
+  endIndex: AyahIndex;
 }
 
 export const rangeOf = ({ start, end }: Passage): IndexRange => ({
@@ -50,7 +51,7 @@ export function passageAyahs(passage: Passage): AyahRef[] {
   return Array.from({ length: countAyahs(passage) }, (_, offset) => ayahAt(first + offset));
 }
 
-export const surahsOf = ({ start, end }: Passage): number[] =>
+export const surahsOf = ({ start, end }: Passage): SurahNumber[] =>
   Array.from({ length: end.surah - start.surah + 1 }, (_, offset) => start.surah + offset);
 
 export type PassageProblem = 'noSuchSurah' | 'startOutOfRange' | 'endOutOfRange' | 'startAfterEnd' | 'tooManyAyahs';

@@ -1,5 +1,6 @@
 import { at } from './at';
 import table from './data/pronunciation.json';
+import type { AyahNumber, SurahNumber } from './indexes';
 import { getSurah } from './surahs';
 
 /** A word sounds as one onset, then the stem, then one ending. Each character is one sound. */
@@ -30,7 +31,7 @@ const IN_ARABIC = ['ء', ...'بتثجحخدذرزسشصضطظعغفقكلمنه�
 export const ENTRY_COUNT = table.entries.length;
 
 /** The entry of each word. */
-export const ayahEntries = (surah: number, ayah: number): number[] =>
+export const ayahEntries = (surah: SurahNumber, ayah: AyahNumber): number[] =>
   JSON.parse(`[${at(at(table.ayahs, getSurah(surah).number - 1), ayah - 1).replaceAll(' ', ',')}]`);
 
 /** The usual reading, then any other that Hafs accepts. */

@@ -1,3 +1,4 @@
+import type { AyahIndex, ConcordancePlace, WordIndex } from './indexes';
 import type { Passage } from './passage';
 import { ayahEntries, ENTRY_COUNT, lettersAlone } from './pronunciation';
 import { ayahAt, ayahIndex, SURAHS, type AyahRef } from './surahs';
@@ -13,9 +14,9 @@ export class Concordance {
   private readonly wordOfEntry = new Int32Array(ENTRY_COUNT);
   private readonly firstPlaceOfEntry = new Int32Array(ENTRY_COUNT);
   private readonly text: number[] = [BREAK];
-  private readonly ayahOfPlace: number[] = [0];
-  private readonly ayahStarts: number[] = [];
-  private readonly places: number[][] = [[0]];
+  private readonly ayahOfPlace: AyahIndex[] = [0];
+  private readonly ayahStarts: ConcordancePlace[] = [];
+  private readonly places: ConcordancePlace[][] = [[0]];
 
   constructor() {
     const numbers = new Map<string, number>();
@@ -49,7 +50,7 @@ export class Concordance {
     return this.places[word]!.length;
   }
 
-  placeOf({ surah, ayah }: AyahRef, wordIndex: number): number {
+  placeOf({ surah, ayah }: AyahRef, wordIndex: WordIndex): ConcordancePlace {
     return this.ayahStarts[ayahIndex(surah, ayah)]! + wordIndex - 1;
   }
 
@@ -93,7 +94,7 @@ export class Concordance {
    * How much the text around a word, somewhere else, is like the text up to the place `before` and from the place
    * `after`: how improbable by chance the shared words are, in nats.
    */
-  likeness(word: number, before: number, after: number): number {
+  likeness(word: number, before: ConcordancePlace, after: ConcordancePlace): number {
     const { text } = this;
     const shared = (own: number, other: number) =>
       own !== other && text[own] !== undefined && text[own] === text[other]
@@ -110,10 +111,10 @@ export class Concordance {
   }
 
   /** The other ayahs, by index, that have a pair of words in a row from this one: those that share most come first. */
-  sharingPairsWith({ surah, ayah }: AyahRef): number[] {
+  sharingPairsWith({ surah, ayah }: AyahRef): AyahIndex[] {
     const { text } = this;
     const own = ayahIndex(surah, ayah);
-    const shared = new Map<number, number>();
+    const shared = new Map<AyahIndex, number>();
     for (let place = this.ayahStarts[own]!; place < (this.ayahStarts[own + 1] ?? text.length); place++) {
       const [first, second] = [text[place - 1]!, text[place]!];
       const pairs =
@@ -132,7 +133,7 @@ export class Concordance {
   lookAlikes({ surah, ayah }: AyahRef, said: number[]): AyahRef[] {
     const own = ayahIndex(surah, ayah);
     const padded = [BREAK, ...said, BREAK];
-    const shared = new Map<number, { all: number; departing: number }>();
+    const shared = new Map<AyahIndex, { all: number; departing: number }>();
     for (let i = 1; i <= said.length; i++) {
       const [previous, word = BREAK, next] = padded.slice(i - 1, i + 2);
       const places = (this.places[word] ?? []).filter(
@@ -144,7 +145,7 @@ export class Concordance {
         shared.set(index, { all: all + 1, departing: departing + Number(!ayahs.has(own)) });
       }
     }
-    const length = (index: number) => (this.ayahStarts[index + 1] ?? this.text.length) - this.ayahStarts[index]! - 1;
+    const length = (index: AyahIndex) => (this.ayahStarts[index + 1] ?? this.text.length) - this.ayahStarts[index]! - 1;
     // One shared run of three words is chance, unless the ayah is hardly longer than that.
     const ranked = [...shared]
       .filter(([index, { all, departing }]) => departing > 0 && (all > 1 || length(index) <= 3))

@@ -1,3 +1,4 @@
+import type { AyahIndex } from './indexes';
 import { MADINAH } from './madinah';
 import type { Mushaf } from './mushaf';
 import {
@@ -14,8 +15,8 @@ import { ayahWords } from './text';
 
 const wordCounts = new Uint8Array(TOTAL_AYAHS);
 
-/** Of the ayah with this index. */
-export function wordsAt(index: number): number {
+/** How many words an ayah has. */
+export function wordsAt(index: AyahIndex): number {
   const known = wordCounts[index];
   if (known) return known;
   const { surah, ayah } = ayahAt(index);
@@ -40,7 +41,7 @@ export function startOf({ startIndex, endIndex }: IndexRange, maxWords: number):
 }
 
 /** Where people stop: at the end of a surah, or else of a page, unless that leaves only a scrap. */
-function naturalEnd({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): number {
+function naturalEnd({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): AyahIndex {
   const { surah, ayah } = ayahAt(endIndex + 1);
   const ends = [ayahIndex(surah, 1) - 1, indexOfAyah(mushaf.pagePassage(mushaf.pageOf({ surah, ayah })).start) - 1];
   return ends.find((end) => end >= startIndex + (endIndex - startIndex) / 4) ?? endIndex;

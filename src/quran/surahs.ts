@@ -1,8 +1,9 @@
 import { at } from './at';
 import surahs from './data/surahs.json';
+import type { AyahIndex, AyahNumber, SurahNumber } from './indexes';
 
 export interface Surah {
-  number: number;
+  number: SurahNumber;
   /** Without vowel marks. The mushaf font can draw it. */
   nameArabic: string;
   nameTranslit: string;
@@ -12,8 +13,8 @@ export interface Surah {
 }
 
 export interface AyahRef {
-  surah: number;
-  ayah: number;
+  surah: SurahNumber;
+  ayah: AyahNumber;
 }
 
 export const SURAHS: readonly Surah[] = surahs;
@@ -22,23 +23,22 @@ let ayahsSoFar = 0;
 const FIRST_AYAH_INDEXES = SURAHS.map((surah) => (ayahsSoFar += surah.ayahCount) - surah.ayahCount);
 export const TOTAL_AYAHS = ayahsSoFar;
 
-export const getSurah = (surah: number): Surah => at(SURAHS, surah - 1);
-export const ayahCount = (surah: number): number => getSurah(surah).ayahCount;
+export const getSurah = (surah: SurahNumber): Surah => at(SURAHS, surah - 1);
+export const ayahCount = (surah: SurahNumber): number => getSurah(surah).ayahCount;
 
 /** Whether a basmala stands before the surah. In surah 1 it is the first ayah instead. */
-export const hasBasmala = (surah: number): boolean => surah !== 1 && surah !== 9;
+export const hasBasmala = (surah: SurahNumber): boolean => surah !== 1 && surah !== 9;
 
-export function isAyah(surah: number, ayah: number): boolean {
+export function isAyah(surah: SurahNumber, ayah: AyahNumber): boolean {
   return Number.isInteger(ayah) && ayah >= 1 && ayah <= (SURAHS[surah - 1]?.ayahCount ?? 0);
 }
 
-/** An ayah's place in the whole Quran, from 0. */
-export function ayahIndex(surah: number, ayah: number): number {
+export function ayahIndex(surah: SurahNumber, ayah: AyahNumber): AyahIndex {
   if (!isAyah(surah, ayah)) throw new RangeError(`There is no ayah ${surah}:${ayah}`);
   return at(FIRST_AYAH_INDEXES, surah - 1) + ayah - 1;
 }
 
-export function ayahAt(index: number): AyahRef {
+export function ayahAt(index: AyahIndex): AyahRef {
   if (!(index >= 0 && index < TOTAL_AYAHS)) throw new RangeError(`There is no ayah at index ${index}`);
   const surah = partHolding(FIRST_AYAH_INDEXES, index);
   return { surah, ayah: index - at(FIRST_AYAH_INDEXES, surah - 1) + 1 };

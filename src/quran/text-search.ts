@@ -1,20 +1,21 @@
 import { at } from './at';
 import everyday from './data/everyday.json';
+import type { AyahIndex, WordIndex } from './indexes';
 import { ayahAt, type AyahRef } from './surahs';
 
 /** Words of one ayah, counted from 1. */
 export interface FoundWords extends AyahRef {
-  first: number;
-  last: number;
+  first: WordIndex;
+  last: WordIndex;
 }
 
 export interface TextSearch {
   /** The indexes of the ayahs found, in the mushaf's order. */
-  found: number[];
+  found: AyahIndex[];
   /** They hold the phrase as it was typed, and not only something like it. */
   isExact: boolean;
   /** Which words matched in one of them. */
-  wordsIn(index: number): FoundWords;
+  wordsIn(index: AyahIndex): FoundWords;
 }
 
 const MIN_LETTERS = 2;
@@ -66,7 +67,7 @@ function attemptsFor(words: string[]): string[][] {
   return words.length > 1 ? [...asPhrase, words.map(loosely)] : asPhrase;
 }
 
-function wordsMatching(pattern: RegExp | undefined, index: number): FoundWords {
+function wordsMatching(pattern: RegExp | undefined, index: AyahIndex): FoundWords {
   const text = at(everyday, index);
   const match = pattern?.exec(text);
   const wordAt = (offset: number) => text.slice(0, offset).split('|').length;
@@ -78,7 +79,7 @@ function wordsMatching(pattern: RegExp | undefined, index: number): FoundWords {
 export function searchText(typed: string): TextSearch {
   let patterns: RegExp[] = [];
   let isExact = true;
-  const found: number[] = [];
+  const found: AyahIndex[] = [];
   for (const attempt of attemptsFor(typedWords(typed))) {
     // The longest is the rarest, and so rules most ayahs out.
     patterns = attempt.sort((a, b) => b.length - a.length).map((source) => new RegExp(source));

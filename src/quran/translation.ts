@@ -1,3 +1,4 @@
+import type { AyahIndex } from './indexes';
 import { indexOfAyah } from './passage';
 import type { AyahRef } from './surahs';
 
@@ -14,11 +15,11 @@ export interface TranslationData {
   script: 'latin' | 'urdu';
   /** Its translator, source and version, to be shown with it. */
   credit: string;
-  meaningAt(index: number): Meaning;
+  meaningAt(index: AyahIndex): Meaning;
   /** Every distinct word of the text, as `searchWords` gives them. */
   vocabulary(): readonly string[];
   /** The indexes of the ayahs that hold the word at this place of the vocabulary. */
-  ayahsWith(place: number): readonly number[];
+  ayahsWith(place: number): readonly AyahIndex[];
 }
 
 /** Urdu is written with Arabic's letters and with its own forms of them, even within one text. */
@@ -65,11 +66,11 @@ export class Translation {
   }
 
   /** The indexes of the ayahs that hold every word typed. Those with the exact phrase come first. */
-  search(typed: string): number[] {
+  search(typed: string): AyahIndex[] {
     const terms = searchWords(typed);
-    let found: number[] | undefined;
+    let found: AyahIndex[] | undefined;
     for (const term of new Set(terms)) {
-      const holding = new Set<number>();
+      const holding = new Set<AyahIndex>();
       this.data.vocabulary().forEach((word, place) => {
         if (isFoundBy(word, term)) this.data.ayahsWith(place).forEach((index) => holding.add(index));
       });

@@ -9,6 +9,7 @@ import {
   QUARTER_COUNT,
   quarterPassage,
 } from './divisions';
+import type { AyahNumber, SurahNumber } from './indexes';
 import type { Mushaf } from './mushaf';
 import { PARA_QUARTERS, PARAS, RUKUS } from './paras';
 import { passageBetween, rangeOf, sameAyah, type Passage } from './passage';
@@ -24,7 +25,7 @@ export const isPagePart = (unit: string): unit is PagePart => unit === 'halfPage
 /** Parts that cover the Quran, numbered from 1. */
 export interface Parts {
   count: number;
-  holding(surah: number, ayah: number): number;
+  holding(surah: SurahNumber, ayah: AyahNumber): number;
   passage(number: number): Passage;
 }
 

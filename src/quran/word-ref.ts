@@ -1,19 +1,19 @@
 import { at } from './at';
+import type { WordIndex, WordKey } from './indexes';
 import { ayahAt, ayahIndex, TOTAL_AYAHS, type AyahRef } from './surahs';
 import { ayahWords } from './text';
 
 export interface WordRef extends AyahRef {
-  /** From 1. */
-  wordIndex: number;
+  wordIndex: WordIndex;
 }
 
 /** More than the longest ayah has words. */
 const WORD_SLOTS = 256;
 
-/** One number for a word, rising through the mushaf. */
-export const wordKey = ({ surah, ayah, wordIndex }: WordRef): number => ayahIndex(surah, ayah) * WORD_SLOTS + wordIndex;
+export const wordKey = ({ surah, ayah, wordIndex }: WordRef): WordKey =>
+  ayahIndex(surah, ayah) * WORD_SLOTS + wordIndex;
 
-export const wordOfKey = (key: number): WordRef => ({
+export const wordOfKey = (key: WordKey): WordRef => ({
   ...ayahAt(Math.floor(key / WORD_SLOTS)),
   wordIndex: key % WORD_SLOTS,
 });

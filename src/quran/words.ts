@@ -1,3 +1,5 @@
+import type { AyahNumber } from './indexes';
+
 /** Splits an ayah into words. The ۞ sign, which a no-break space joins to the next word, is not one. */
 export function splitWords(ayahText: string): string[] {
   return ayahText.split(ayahText.includes('\u00a0') ? / |(?<!۞)\u00a0/ : ' ');
@@ -13,7 +15,7 @@ const END_OF_OVERRIDE = '\u202c';
 export const rightToLeft = (digits: string): string => RIGHT_TO_LEFT_OVERRIDE + digits + END_OF_OVERRIDE;
 
 /** An ayah's number as Arabic-Indic digits, around which the bundled font draws the medallion. */
-export function ayahMarker(ayah: number): string {
+export function ayahMarker(ayah: AyahNumber): string {
   const digits = `${ayah}`.replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));
   return rightToLeft(digits);
 }

@@ -1,6 +1,6 @@
 import type { Evidence, Progress } from '../grading';
 import type { FileName, FileStore } from '../platform/types';
-import { MAX_RECORDING_SECONDS, type AyahRef, type Passage } from '../quran';
+import { MAX_RECORDING_SECONDS, type AyahRef, type Passage, type WordIndex } from '../quran';
 import { SAMPLE_RATE } from '../recognition';
 import { countSamples, readSamples } from './audio-file';
 import { VoiceDetector } from './voice-detector';
@@ -21,7 +21,7 @@ export interface Hearing {
 /** What the engine is told, and reports as it listens. The last three are for a take with no passage. */
 export interface Following {
   /** The word of the passage's first ayah at which the reciter is to begin. */
-  firstWord?: number;
+  firstWord?: WordIndex;
   onProgress?(progress: Progress): void;
   onCandidates?(ayahs: AyahRef[]): void;
   onPlace?(passage: Passage): void;

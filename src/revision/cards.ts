@@ -1,4 +1,4 @@
-import { ayahAt, indexOfAyah, type AyahRef } from '../quran';
+import { ayahAt, indexOfAyah, type AyahIndex, type AyahRef, type SurahNumber } from '../quran';
 import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
@@ -17,8 +17,7 @@ export const OUTCOME = { perfect: 'p', unproven: 'u', mistake: 'm', unreached: '
 
 /** One recitation, as revision sees it. */
 export interface Review {
-  /** Of its first ayah in the whole Quran. */
-  startIndex: number;
+  startIndex: AyahIndex;
   day: Day;
   createdAt: number;
   /** An OUTCOME for each ayah from the first on. */
@@ -27,7 +26,7 @@ export interface Review {
 
 /** An ayah that the user says they know, and when it is first asked for. */
 export interface KnownAyah {
-  ayahIndex: number;
+  ayahIndex: AyahIndex;
   dueDate: Day;
   /** Places the tick after the recitations that the ayah already had. It is 0 if there were none. */
   tickedAt: number;
@@ -69,10 +68,10 @@ interface CardState extends AyahRef {
 
 /** The cards that a history leads to. Give it the reviews in the order in which they were made. */
 export class Deck {
-  private readonly states = new Map<number, CardState>();
+  private readonly states = new Map<AyahIndex, CardState>();
   /** Ticks that the replay has not come to yet. */
-  private readonly ticks = new Map<number, KnownAyah>();
-  private readonly masteredIn = new Map<number, number>();
+  private readonly ticks = new Map<AyahIndex, KnownAyah>();
+  private readonly masteredIn = new Map<SurahNumber, number>();
   private masteredTotal = 0;
 
   constructor(known: Iterable<KnownAyah> = []) {
@@ -128,13 +127,13 @@ export class Deck {
     this.states.set(ayahIndex, card);
   }
 
-  private countMastered(surah: number, gained: number): void {
+  private countMastered(surah: SurahNumber, gained: number): void {
     this.masteredIn.set(surah, this.mastered(surah) + gained);
     this.masteredTotal += gained;
   }
 
   /** The number of mastered ayahs in a surah, or in all. */
-  mastered(surah?: number): number {
+  mastered(surah?: SurahNumber): number {
     return surah === undefined ? this.masteredTotal : (this.masteredIn.get(surah) ?? 0);
   }
 
@@ -159,7 +158,7 @@ export class Deck {
   }
 }
 
-function newCard(index: number, due: number): CardState {
+function newCard(index: AyahIndex, due: number): CardState {
   const { surah, ayah } = ayahAt(index);
   return {
     surah,

@@ -1,4 +1,13 @@
-import { indexOfAyah, MADINAH, passageAt, splitRange, wordsIn, type IndexRange, type Passage } from '../quran';
+import {
+  indexOfAyah,
+  MADINAH,
+  passageAt,
+  splitRange,
+  wordsIn,
+  type AyahIndex,
+  type IndexRange,
+  type Passage,
+} from '../quran';
 import type { Card } from './cards';
 import { addDays, dayNumber, remembering, type Day } from './days';
 
@@ -29,7 +38,7 @@ type Run = IndexRange & Pick<DuePassage, 'part'>;
  */
 export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = MADINAH): DuePassage[] {
   const recentSince = addDays(day, -RECENT_DAYS);
-  const due = new Map<number, ScheduledAyah>();
+  const due = new Map<AyahIndex, ScheduledAyah>();
   const runs: Run[] = [];
   let open: Run | undefined;
   let previous: ScheduledAyah | undefined;

@@ -1,4 +1,4 @@
-import { countAyahs, rangeOf, surahsOf, wholeSurah, wordsAt, type Passage } from '../quran';
+import { countAyahs, rangeOf, surahsOf, wholeSurah, wordsAt, type AyahIndex, type Passage } from '../quran';
 import { dayNumber, type Day } from './days';
 
 /** What the user is memorising. */
@@ -20,9 +20,9 @@ export interface GoalProgress {
 export const SECONDS_TO_LEARN_A_WORD = 15;
 
 /** The indexes of a goal's ayahs, in the order in which they are learnt. */
-export function learningOrder({ passage, fromEnd }: Goal): number[] {
+export function learningOrder({ passage, fromEnd }: Goal): AyahIndex[] {
   const goal = rangeOf(passage);
-  const order: number[] = [];
+  const order: AyahIndex[] = [];
   for (const surah of fromEnd ? surahsOf(passage).reverse() : surahsOf(passage)) {
     const { startIndex, endIndex } = rangeOf(wholeSurah(surah));
     for (let index = Math.max(startIndex, goal.startIndex); index <= Math.min(endIndex, goal.endIndex); index++)
@@ -31,13 +31,14 @@ export function learningOrder({ passage, fromEnd }: Goal): number[] {
   return order;
 }
 
-export const wordsOf = (indexes: readonly number[]): number => indexes.reduce((sum, index) => sum + wordsAt(index), 0);
+export const wordsOf = (indexes: readonly AyahIndex[]): number =>
+  indexes.reduce((sum, index) => sum + wordsAt(index), 0);
 
 /** Counting today and the date itself. */
 export const daysLeft = ({ by }: Goal, today: Day): number | null =>
   by === null || by < today ? null : dayNumber(by) - dayNumber(today) + 1;
 
-export function goalProgress(goal: Goal, today: Day, isLearnt: (index: number) => boolean): GoalProgress {
+export function goalProgress(goal: Goal, today: Day, isLearnt: (index: AyahIndex) => boolean): GoalProgress {
   const left = learningOrder(goal).filter((index) => !isLearnt(index));
   const days = daysLeft(goal, today);
   const pace =

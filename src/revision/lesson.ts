@@ -1,4 +1,4 @@
-import { ayahAt, ayahCount, passagesOf, wordsAt, type Passage } from '../quran';
+import { ayahAt, ayahCount, passagesOf, wordsAt, type AyahIndex, type Passage } from '../quran';
 import { INTERVAL_DAYS } from './cards';
 import { addDays, type Day } from './days';
 import { learningOrder, SECONDS_TO_LEARN_A_WORD, wordsOf, type Goal } from './goal';
@@ -22,14 +22,14 @@ export interface Lesson {
 export const secondsForLesson = (budget: number, spare: number): number =>
   Math.floor(Math.max(budget * LESSON_SHARE, spare));
 
-const isOneShortAyah = (ayahs: readonly number[]) => ayahs.length === 1 && wordsOf(ayahs) <= SHORT_AYAH_WORDS;
+const isOneShortAyah = (ayahs: readonly AyahIndex[]) => ayahs.length === 1 && wordsOf(ayahs) <= SHORT_AYAH_WORDS;
 
 /**
  * The next ayahs, up to `most` words and at least one ayah. With `needed`, it goes on into further surahs to reach that
  * many. One short ayah is not worth a day, so the end of a surah joins the lesson before it, or else the one after.
  */
-export function nextLesson(unlearnt: readonly number[], most: number, needed: number | null): number[] {
-  const lesson: number[] = [];
+export function nextLesson(unlearnt: readonly AyahIndex[], most: number, needed: number | null): AyahIndex[] {
+  const lesson: AyahIndex[] = [];
   let words = 0;
   let surah = 0;
   for (const index of unlearnt) {
@@ -49,7 +49,11 @@ export function nextLesson(unlearnt: readonly number[], most: number, needed: nu
 }
 
 /** An ayah that is too long for one day gets the time there is, and stays the lesson until it is learnt. */
-export function lessonProgress(ayahs: readonly number[], allowedSeconds: number, isLearnt: (index: number) => boolean) {
+export function lessonProgress(
+  ayahs: readonly AyahIndex[],
+  allowedSeconds: number,
+  isLearnt: (index: AyahIndex) => boolean,
+) {
   const left = ayahs.filter((index) => !isLearnt(index));
   const seconds = Math.min(allowedSeconds, wordsOf(ayahs) * SECONDS_TO_LEARN_A_WORD);
   const secondsLeft = Math.round((seconds * wordsOf(left)) / wordsOf(ayahs));
@@ -69,7 +73,7 @@ function revisionsWithin(days: number): number {
 }
 
 /** The first date that so many minutes a day can meet. Lessons are even, so the last day, with most revision, decides. */
-export function earliestDate(goal: Goal, today: Day, minutes: number, isLearnt: (index: number) => boolean): Day {
+export function earliestDate(goal: Goal, today: Day, minutes: number, isLearnt: (index: AyahIndex) => boolean): Day {
   const words = wordsOf(learningOrder(goal).filter((index) => !isLearnt(index)));
   for (let lastDay = 0; ; lastDay++) {
     const withRevision = SECONDS_TO_LEARN_A_WORD + revisionsWithin(lastDay) * SECONDS_TO_REVISE_A_WORD;

@@ -1,4 +1,4 @@
-import { indexOfAyah, rangeOf, TOTAL_AYAHS, type Passage } from '../quran';
+import { indexOfAyah, rangeOf, TOTAL_AYAHS, type AyahIndex, type Passage } from '../quran';
 import { isLearnt, MASTERED_STEP } from './cards';
 import type { ScheduledAyah } from './due';
 
@@ -8,7 +8,7 @@ export const LEVEL = { none: '-', untested: 'u', learning: 'l', revising: 'r', m
 /** A LEVEL for each ayah of the Quran. Any map can be drawn from it. */
 export type Levels = string;
 
-export const isLearntAt = (levels: Levels, index: number): boolean =>
+export const isLearntAt = (levels: Levels, index: AyahIndex): boolean =>
   levels[index] !== LEVEL.none && levels[index] !== LEVEL.learning;
 
 function levelOf(card: ScheduledAyah): string {

@@ -1,4 +1,4 @@
-import { ayahCount } from '../quran';
+import { ayahCount, type SurahNumber } from '../quran';
 import type { Day } from './days';
 import { longestStreak } from './streak';
 
@@ -26,7 +26,7 @@ export function activityMilestones(activeDays: readonly Day[]): MilestoneCode[] 
   return STREAK_NEEDED.filter(([, days]) => longest >= days).map(([code]) => code);
 }
 
-export function masteryMilestones(surah: number, masteredInSurah: number, masteredInAll: number): MilestoneCode[] {
+export function masteryMilestones(surah: SurahNumber, masteredInSurah: number, masteredInAll: number): MilestoneCode[] {
   const reached: MilestoneCode[] = [];
   if (masteredInSurah === ayahCount(surah)) reached.push('surah-mastered');
   if (masteredInAll >= 1000) reached.push('ayahs-1000');

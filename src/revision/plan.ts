@@ -1,4 +1,13 @@
-import { indexOfAyah, inPassage, passageAt, rangeOf, startOf, type IndexRange, type Mushaf } from '../quran';
+import {
+  indexOfAyah,
+  inPassage,
+  passageAt,
+  rangeOf,
+  startOf,
+  type AyahIndex,
+  type IndexRange,
+  type Mushaf,
+} from '../quran';
 import { isLearnt } from './cards';
 import type { Day } from './days';
 import { duePassages, type DuePassage, type ScheduledAyah } from './due';
@@ -74,7 +83,7 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf 
   const inGoal = new Map(
     goal ? cards.filter((card) => inPassage(goal.passage, card)).map((card) => [indexOfAyah(card), card]) : [],
   );
-  const isLearntAt = (index: number) => inGoal.has(index) && isLearnt(inGoal.get(index)!);
+  const isLearntAt = (index: AyahIndex) => inGoal.has(index) && isLearnt(inGoal.get(index)!);
 
   // The lesson is chosen from how things stood this morning, so that learning it does not bring on another.
   const unlearnt = (goal ? learningOrder(goal) : []).filter(

@@ -1,4 +1,4 @@
-import { indexOfAyah, wordKey, wordOfKey, type WordRef } from '../quran';
+import { indexOfAyah, wordKey, wordOfKey, type AyahIndex, type WordKey, type WordRef } from '../quran';
 import { OUTCOME } from './cards';
 
 /** Once is chance. */
@@ -7,7 +7,7 @@ const CLEAN_TIMES_TO_CLEAR = 3;
 
 /** One recitation, as weak spots see it. */
 export interface Attempt {
-  startIndex: number;
+  startIndex: AyahIndex;
   /** An OUTCOME for each ayah from `startIndex` on. */
   outcomes: string;
   /** The words that were wrong, missed, prompted or followed by an extra word. */
@@ -20,7 +20,7 @@ export interface WeakSpot extends WordRef {
 
 /** Counts slips word by word. A word is forgiven once it has been recited cleanly three times running. */
 export class SlipTally {
-  private readonly byAyah = new Map<number, Map<number, { slips: number; clean: number }>>();
+  private readonly byAyah = new Map<AyahIndex, Map<WordKey, { slips: number; clean: number }>>();
 
   /** In the order in which they were made. */
   add({ startIndex, outcomes, slips }: Attempt): void {
@@ -35,7 +35,7 @@ export class SlipTally {
     for (const [key, index] of slipped) {
       // A prompt can lie past the place where the reciter chose to stop.
       if (index >= startIndex + outcomes.length) continue;
-      const words = this.byAyah.get(index) ?? new Map<number, { slips: number; clean: number }>();
+      const words = this.byAyah.get(index) ?? new Map<WordKey, { slips: number; clean: number }>();
       this.byAyah.set(index, words.set(key, { slips: (words.get(key)?.slips ?? 0) + 1, clean: 0 }));
     }
   }

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { ayahAudioPath, ayahFileStem, wordAudioPath, wordTimesPath } from '../media/media-source';
 import { DEFAULT_RECITER, type ReciterId } from '../media/reciters';
 import { parseWordTimes, type WordTimes } from '../media/word-times';
-import { ayahWords, type AyahRef } from '../quran';
+import { ayahWords, type AyahRef, type WordIndex } from '../quran';
 import { ayahTasks, type AyahTasks } from './ayah-tasks';
 import { publish } from './files';
 import { download, UpstreamError } from './upstream';
@@ -49,7 +49,7 @@ export class ReferenceAudio {
   }
 
   /** Null if the word could not be placed in the recording: no clip is better than a neighbour's. */
-  async wordFile(ayah: AyahRef, wordIndex: number): Promise<string | null> {
+  async wordFile(ayah: AyahRef, wordIndex: WordIndex): Promise<string | null> {
     const files = await this.ayahFiles(ayah);
     const clip = this.clipPath(ayah, wordIndex);
     if (existsSync(clip)) return clip;
@@ -66,7 +66,7 @@ export class ReferenceAudio {
     };
   }
 
-  private clipPath(ayah: AyahRef, wordIndex: number): string {
+  private clipPath(ayah: AyahRef, wordIndex: WordIndex): string {
     return resolve(this.options.folder, wordAudioPath(ayah, wordIndex, this.reciter));
   }
 

@@ -1,5 +1,5 @@
 import type { Mark, Progress } from '../grading/types';
-import type { AyahRef, Passage, WordRef } from '../quran';
+import type { AyahRef, Passage, WordKey, WordRef } from '../quran';
 import type { MilestoneCode } from '../revision';
 import type { Step, TestStep } from './steps';
 import type { WordSpan } from './word-spans';
@@ -53,15 +53,15 @@ export interface TakeState {
   signalled: { word: WordRef; atMs: number } | null;
 }
 
-/** What the mushaf shows. Words are by `wordKey`. */
+/** What the mushaf shows. */
 export interface PageState {
   span: Passage;
   /** The word to keep in view. */
   focus: WordRef;
   /** Every word of the span before this one was passed in an earlier part. */
-  passedBefore: number;
-  heard: ReadonlySet<number>;
-  prompted: ReadonlySet<number>;
+  passedBefore: WordKey;
+  heard: ReadonlySet<WordKey>;
+  prompted: ReadonlySet<WordKey>;
   mistakes: readonly Mark[];
   /** From the span's earlier parts. */
   earlierMistakes: readonly Mark[];

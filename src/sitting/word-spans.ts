@@ -1,4 +1,4 @@
-import { ayahWords, passageAyahs, wordKey, type AyahRef, type Passage, type WordRef } from '../quran';
+import { ayahWords, passageAyahs, wordKey, type AyahRef, type Passage, type WordIndex, type WordRef } from '../quran';
 
 /** From one word to another, both included. */
 export interface WordSpan {
@@ -15,7 +15,7 @@ const MOST_PHRASE_WORDS = 12;
 export const countWords = ({ surah, ayah }: AyahRef): number => ayahWords(surah, ayah).length;
 
 /** Words of one ayah. An end past its last word stops there. */
-export const wordsOfAyah = ({ surah, ayah }: AyahRef, from = 1, to = Infinity): WordSpan => ({
+export const wordsOfAyah = ({ surah, ayah }: AyahRef, from: WordIndex = 1, to: WordIndex = Infinity): WordSpan => ({
   first: { surah, ayah, wordIndex: from },
   last: { surah, ayah, wordIndex: Math.min(to, countWords({ surah, ayah })) },
 });

@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureCode, type FailureCode } from '../platform/failure';
-import type { AyahRef } from '../quran';
+import type { AyahRef, SurahNumber } from '../quran';
 import type { Day } from '../revision';
 import type { Services } from '../services';
 import type { HistoryEntry } from '../storage';
@@ -44,7 +44,7 @@ export const queries = createApi({
         return { levels, milestones, recentSurahs: [...new Set(recent.map(({ passage }) => passage.start.surah))] };
       }),
       known: query(async ({ library }) => ({ levels: await library.levels(), known: await library.known() })),
-      scores: queryBy(({ library }, surah: number) => library.scores(surah)),
+      scores: queryBy(({ library }, surah: SurahNumber) => library.scores(surah)),
       weakSpots: query(({ library }) => library.weakSpots()),
       ayahHistory: queryBy(({ library }, ayah: AyahRef) => library.ayahHistory(ayah)),
       bookmarks: query(({ library }) => library.bookmarks()),
@@ -52,7 +52,7 @@ export const queries = createApi({
       space: query(({ library }) => library.space()),
       recitationsBetween: queryBy(({ library }, { from, to }: { from: Day; to: Day }) => library.between(from, to)),
       totals: query(({ household }) => household.totals()),
-      history: build.infiniteQuery<HistoryEntry[], { surah?: number }, HistoryEntry | null>({
+      history: build.infiniteQuery<HistoryEntry[], { surah?: SurahNumber }, HistoryEntry | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
           getNextPageParam: (page) => page[HISTORY_PAGE - 1],

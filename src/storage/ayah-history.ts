@@ -1,4 +1,4 @@
-import { indexOfAyah, sameAyah, wordOfKey, type AyahRef, type WordRef } from '../quran';
+import { indexOfAyah, sameAyah, wordOfKey, type AyahRef, type WordIndex, type WordKey, type WordRef } from '../quran';
 import { OUTCOME, type Day } from '../revision';
 import type { Db } from './schema';
 
@@ -7,7 +7,7 @@ export interface AyahHistory {
   recited: number;
   withMistakes: number;
   /** Each word that was ever wrong, missed or prompted, in the ayah's order. */
-  words: { wordIndex: number; slips: number; lastDay: Day }[];
+  words: { wordIndex: WordIndex; slips: number; lastDay: Day }[];
 }
 
 export async function ayahHistory(db: Db, ayah: AyahRef): Promise<AyahHistory> {
@@ -25,9 +25,9 @@ export async function ayahHistory(db: Db, ayah: AyahRef): Promise<AyahHistory> {
     .map((row) => ({ ...row, outcome: row.outcomes[index - row.startIndex] ?? OUTCOME.unreached }))
     .filter(({ outcome }) => outcome !== OUTCOME.unreached);
 
-  const words = new Map<number, AyahHistory['words'][number]>();
+  const words = new Map<WordIndex, AyahHistory['words'][number]>();
   for (const { day, slips, prompts } of attempts) {
-    const slipped = [...(JSON.parse(slips) as number[]).map(wordOfKey), ...(JSON.parse(prompts) as WordRef[])];
+    const slipped = [...(JSON.parse(slips) as WordKey[]).map(wordOfKey), ...(JSON.parse(prompts) as WordRef[])];
     for (const wordIndex of new Set(slipped.flatMap((word) => (sameAyah(word, ayah) ? word.wordIndex : [])))) {
       words.set(wordIndex, { wordIndex, slips: (words.get(wordIndex)?.slips ?? 0) + 1, lastDay: day });
     }

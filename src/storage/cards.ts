@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Mode } from '../grading/types';
-import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange, type Passage } from '../quran';
+import { inPassage, passageAt, SURAHS, surahsOf, type IndexRange, type Passage, type SurahNumber } from '../quran';
 import {
   Deck,
   MASTERED_STEP,
@@ -20,7 +20,7 @@ const ROWS_AT_ONCE = 500;
 const REVIEWS_AT_ONCE = 200;
 
 export interface SurahMastery {
-  surah: number;
+  surah: SurahNumber;
   mastered: number;
   /** Ayahs that have a card. */
   started: number;
@@ -124,7 +124,7 @@ export async function mastery(db: Db): Promise<SurahMastery[]> {
   }));
 }
 
-export function cardsOf(db: Db, surah: number): Promise<Card[]> {
+export function cardsOf(db: Db, surah: SurahNumber): Promise<Card[]> {
   return db.selectFrom('card').selectAll().where('surah', '=', surah).orderBy('ayah').execute();
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { groupMistakes } from '../grading';
 import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
-import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type WordRef } from '../quran';
+import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type SurahNumber, type WordRef } from '../quran';
 import { addDays, type Day } from '../revision';
 import { gradeRecord, loadRecords, movesCards, recordOutcomes, type Grader } from './results';
 import type { Db } from './schema';
@@ -39,7 +39,7 @@ export interface Recitation extends RecitationSummary {
 }
 
 export interface HistoryQuery {
-  surah?: number;
+  surah?: SurahNumber;
   /** The last row of the page before. */
   before?: Pick<RecitationSummary, 'createdAt' | 'seq'>;
   limit?: number;
@@ -51,7 +51,7 @@ export interface ScorePoint {
   score: number;
 }
 
-function touching(surah: number) {
+function touching(surah: SurahNumber) {
   const { startIndex, endIndex } = rangeOf(wholeSurah(surah));
   return sql<boolean>`startIndex <= ${endIndex} and endIndex >= ${startIndex}`;
 }
@@ -92,7 +92,7 @@ export async function history(db: Db, query: HistoryQuery): Promise<RecitationSu
   return (await summariesPage(db, query).execute()).map(toSummary);
 }
 
-export async function scores(db: Db, surah: number): Promise<ScorePoint[]> {
+export async function scores(db: Db, surah: SurahNumber): Promise<ScorePoint[]> {
   const latest = newestFirst(db)
     .select(['id', 'createdAt', 'score'])
     .where(touching(surah))

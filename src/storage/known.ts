@@ -1,5 +1,5 @@
 import { localDay } from '../platform/local-time';
-import { ayahAt, indexOfAyah, runsOf, splitRange } from '../quran';
+import { ayahAt, indexOfAyah, runsOf, splitRange, type AyahIndex } from '../quran';
 import { replay, spreadKnown, type Day, type KnownAyah } from '../revision';
 import { insertCards, replayPassage, schedule } from './cards';
 import { anyOf, putRows } from './many-rows';
@@ -12,8 +12,8 @@ export const knownAyahs = (db: Db): Promise<KnownAyah[]> =>
   db.selectFrom('known').selectAll().orderBy('ayahIndex').execute();
 
 /** By the index of each ayah that has been recited. */
-async function lastRecited(db: Db): Promise<Map<number, Day>> {
-  const days = new Map<number, Day>();
+async function lastRecited(db: Db): Promise<Map<AyahIndex, Day>> {
+  const days = new Map<AyahIndex, Day>();
   for (const card of await schedule(db)) if (card.lastReviewed !== null) days.set(indexOfAyah(card), card.lastReviewed);
   return days;
 }
@@ -36,7 +36,7 @@ export async function spreadFirstTests(trx: Db, today: Day, { onlySooner = false
  * Makes the ayahs with these indexes the ones that are ticked. A tick is stored for a recited ayah too, so that it
  * outlives the recitation. One that later recitations have built on is never taken back.
  */
-export async function setKnown(trx: Db, indexes: readonly number[], now: number): Promise<void> {
+export async function setKnown(trx: Db, indexes: readonly AyahIndex[], now: number): Promise<void> {
   const today = localDay(now);
   const recited = await lastRecited(trx);
   const before = await knownAyahs(trx);

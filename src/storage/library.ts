@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
-import type { AyahRef, Mushaf } from '../quran';
+import type { AyahIndex, AyahRef, Mushaf, SurahNumber } from '../quran';
 import { levelsOf, type Card, type Day, type Levels } from '../revision';
 import {
   audioFileOf,
@@ -174,12 +174,12 @@ export class Library {
   }
 
   /** The indexes of the ayahs that are ticked as known. */
-  async known(): Promise<number[]> {
+  async known(): Promise<AyahIndex[]> {
     return (await knownAyahs(this.db)).map(({ ayahIndex }) => ayahIndex);
   }
 
   /** "I already know this." It replaces the last choice, by the ayahs' indexes. */
-  setKnown(indexes: readonly number[]): Promise<void> {
+  setKnown(indexes: readonly AyahIndex[]): Promise<void> {
     return this.change((trx) => setKnown(trx, indexes, this.tools.now()));
   }
 
@@ -195,11 +195,11 @@ export class Library {
     return this.change((trx) => setBookmark(trx, ayah, marked));
   }
 
-  cards(surah: number): Promise<Card[]> {
+  cards(surah: SurahNumber): Promise<Card[]> {
     return cardsOf(this.db, surah);
   }
 
-  scores(surah: number): Promise<ScorePoint[]> {
+  scores(surah: SurahNumber): Promise<ScorePoint[]> {
     return scores(this.db, surah);
   }
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ayahAt, MAX_PASSAGE_AYAHS, type AyahRef } from '../quran';
+import { ayahAt, MAX_PASSAGE_AYAHS, type AyahIndex, type AyahRef } from '../quran';
 import { OUTCOME } from '../revision';
 import type { Db } from './schema';
 
@@ -23,7 +23,7 @@ const counted = (db: Db) =>
     .orderBy('createdAt', 'desc')
     .orderBy('seq', 'desc');
 
-async function isCleared(db: Db, index: number): Promise<boolean> {
+async function isCleared(db: Db, index: AyahIndex): Promise<boolean> {
   const outcome = sql<string>`substr(outcomes, ${index} - startIndex + 1, 1)`;
   const latest = await counted(db)
     .select(outcome.as('outcome'))
@@ -37,8 +37,8 @@ async function isCleared(db: Db, index: number): Promise<boolean> {
 /** The most recent first. */
 export async function ownLookAlikes(db: Db): Promise<LookAlikePair[]> {
   const rows = await counted(db).select('drifts').where('drifts', '!=', '[]').limit(LATEST_SLIPS).execute();
-  const pairs = new Map<string, { from: number; into: number; slips: number }>();
-  for (const [from, into] of rows.flatMap(({ drifts }) => JSON.parse(drifts) as [number, number][])) {
+  const pairs = new Map<string, { from: AyahIndex; into: AyahIndex; slips: number }>();
+  for (const [from, into] of rows.flatMap(({ drifts }) => JSON.parse(drifts) as [AyahIndex, AyahIndex][])) {
     const key = `${Math.min(from, into)} ${Math.max(from, into)}`;
     const known = pairs.get(key) ?? { from, into, slips: 0 };
     pairs.set(key, { ...known, slips: known.slips + 1 });

@@ -1,7 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
 import type { ClarityLevel, Mode } from '../grading/types';
 import type { FileName } from '../platform/types';
-import type { IndexRange } from '../quran';
+import type { AyahIndex, IndexRange } from '../quran';
 import type { Card, Day, KnownAyah, MilestoneCode } from '../revision';
 
 type Flag = 0 | 1;
@@ -20,8 +20,8 @@ interface RecordingColumns {
 
 /** A recording that has begun and has not been graded yet. It has no passage if the app is to find the place. */
 interface TakeTable extends RecordingColumns {
-  startIndex: number | null;
-  endIndex: number | null;
+  startIndex: AyahIndex | null;
+  endIndex: AyahIndex | null;
 }
 
 interface RecitationTable extends RecordingColumns, IndexRange {
@@ -60,7 +60,7 @@ export interface Schema {
   recitation: RecitationTable;
   evidence: { recitationId: string; json: Json };
   known: KnownAyah;
-  bookmark: { ayahIndex: number };
+  bookmark: { ayahIndex: AyahIndex };
   setting: { name: string; json: Json };
   // These outlive the recitations that earned them.
   activeDay: { day: Day; recitationCount: number };

@@ -1,5 +1,5 @@
 import type { Mode } from '../grading/types';
-import { MADINAH, wholeSurah, type Passage } from '../quran';
+import { MADINAH, wholeSurah, type Passage, type WordKey } from '../quran';
 import type { Goal } from '../revision';
 import type { Db } from './schema';
 
@@ -39,8 +39,8 @@ export interface Settings {
   /** The id of a pack, or empty for none. */
   translation: string;
   transliteration: boolean;
-  /** The `wordKey` of the first word on the page that the reader last showed. */
-  readerPlace: number;
+  /** The first word on the page that the reader last showed. */
+  readerPlace: WordKey;
   readerShowsMeaning: boolean;
   readerShowsWeakWords: boolean;
   theme: 'system' | 'light' | 'dark';

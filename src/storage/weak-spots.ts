@@ -1,4 +1,4 @@
-import { wordOfKey, type WordRef } from '../quran';
+import { wordOfKey, type WordKey, type WordRef } from '../quran';
 import { SlipTally, type WeakSpot } from '../revision';
 import type { Db } from './schema';
 
@@ -17,7 +17,7 @@ export async function weakSpots(db: Db): Promise<WeakSpot[]> {
     .limit(AT_ONCE);
   for (let page = await attempts.execute(); ;) {
     for (const { startIndex, outcomes, slips, prompts } of page) {
-      const marked = (JSON.parse(slips) as number[]).map(wordOfKey);
+      const marked = (JSON.parse(slips) as WordKey[]).map(wordOfKey);
       tally.add({ startIndex, outcomes, slips: [...marked, ...(JSON.parse(prompts) as WordRef[])] });
     }
     const last = page[AT_ONCE - 1];

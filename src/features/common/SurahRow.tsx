@@ -1,11 +1,11 @@
 import { number, pair, surahName } from '../../i18n/format';
-import { getSurah } from '../../quran';
+import { getSurah, type SurahNumber } from '../../quran';
 import { useDirection } from '../../ui/direction';
 import { Star } from '../../ui/ornaments/Star';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-export function SurahNumber({ surah }: { surah: number }) {
+export function SurahNumber({ surah }: { surah: SurahNumber }) {
   return (
     <Star size={42} fill="page">
       <Text variant="caption" allowFontScaling={false}>
@@ -16,7 +16,7 @@ export function SurahNumber({ surah }: { surah: number }) {
 }
 
 /** Left out where the name beside it is in Arabic already. */
-export function ArabicName({ surah }: { surah: number }) {
+export function ArabicName({ surah }: { surah: SurahNumber }) {
   if (useDirection() === 'rtl') return null;
   return (
     <Text variant="quran" colour="accent" allowFontScaling={false}>
@@ -26,7 +26,7 @@ export function ArabicName({ surah }: { surah: number }) {
 }
 
 interface Props {
-  surah: number;
+  surah: SurahNumber;
   title?: string;
   detail: string;
   onPress: () => void;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import type { SurahNumber } from '../../quran';
 import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useHistoryInfiniteQuery } from '../../state/queries';
 import type { HistoryEntry } from '../../storage';
@@ -14,7 +15,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
   /** Left out, every surah. */
-  surah?: number;
+  surah?: SurahNumber;
   /** Above the rows, when there are any. */
   header: ReactElement;
   empty: ReactElement;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ayahNumber, ayahTitle, pair, passageName, surahName } from '../../i18n/format';
-import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah } from '../../quran';
+import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah, type AyahIndex } from '../../quran';
 import { Button, TextButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Row';
 import { Dock, Header, listContent, Screen } from '../../ui/Screen';
@@ -18,7 +18,7 @@ export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyah
   const [chosen, setChosen] = useState(() => new Set(ayahs.map(indexOfAyah)));
   const choosePlaylist = useChoosePlaylist();
 
-  function toggle(index: number) {
+  function toggle(index: AyahIndex) {
     const next = new Set(chosen);
     if (!next.delete(index)) next.add(index);
     setChosen(next);

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Emitter } from '../../platform/emitter';
 import { reciterOf } from '../../playback';
-import { wordKey } from '../../quran';
+import { wordKey, type WordKey } from '../../quran';
 import { useAppSelector, useServices } from '../../state/hooks';
 import type { LiveLooks, Look } from '../mushaf/looks';
 
@@ -14,8 +14,8 @@ function oneWordLooks() {
   let spoken: number | null = null;
   return {
     subscribe: changes.subscribe,
-    lookAt: (key: number) => (key === spoken ? SPOKEN : undefined),
-    show(key: number | null) {
+    lookAt: (key: WordKey) => (key === spoken ? SPOKEN : undefined),
+    show(key: WordKey | null) {
       if (key === spoken) return;
       spoken = key;
       changes.emit();

@@ -2,7 +2,16 @@ import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { juzName, surahName } from '../../i18n/format';
-import { indexOfAyah, lastWordOf, wordsAt, type AyahRef, type Mushaf, type Page, type PageLine } from '../../quran';
+import {
+  indexOfAyah,
+  lastWordOf,
+  wordsAt,
+  type AyahRef,
+  type Mushaf,
+  type Page,
+  type PageLine,
+  type SurahNumber,
+} from '../../quran';
 import { Directed } from '../../ui/direction';
 import { Lattice } from '../../ui/ornaments/Lattice';
 import { Text } from '../../ui/Text';
@@ -19,7 +28,7 @@ interface Props {
   page: Page;
   geometry: Geometry;
   /** The surahs being read. Other surahs' headers are dimmed. Left out, none is. */
-  surahs?: readonly number[];
+  surahs?: readonly SurahNumber[];
   /** The surah whose basmala is playing. */
   highlightedBasmala?: number;
   lookOf: LookOf;

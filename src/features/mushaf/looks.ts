@@ -1,4 +1,4 @@
-import type { LineItem } from '../../quran';
+import type { LineItem, WordKey } from '../../quran';
 
 export type MarkLook = 'wrong' | 'missed' | 'unsure' | 'corrected' | 'prompted';
 
@@ -48,8 +48,8 @@ export type LookOf = (item: LineItem) => Look;
 /** Changes laid over a page's looks, for when they come too often to redraw the page. */
 export interface LiveLooks {
   subscribe(onChange: () => void): () => void;
-  /** By `wordKey`. The same object until it changes. */
-  lookAt(key: number): Look | undefined;
+  /** Returns the same object until the word's look changes. */
+  lookAt(key: WordKey): Look | undefined;
 }
 
 /** Stands in for `subscribe` where nothing is live. */

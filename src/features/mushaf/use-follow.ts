@@ -1,12 +1,20 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { inPassage, lastWordOf, type AyahRef, type LineItem, type Mushaf, type Page } from '../../quran';
+import {
+  inPassage,
+  lastWordOf,
+  type AyahRef,
+  type LineItem,
+  type Mushaf,
+  type Page,
+  type WordIndex,
+} from '../../quran';
 import { lineSpan, type Geometry } from './geometry';
 
 /** One word, one ayah, or the ayahs up to `last`. */
 export interface Focus extends AyahRef {
-  wordIndex?: number;
+  wordIndex?: WordIndex;
   last?: AyahRef;
 }
 

@@ -15,6 +15,7 @@ import {
   type Division,
   type Mushaf,
   type Passage,
+  type SurahNumber,
   type WordRef,
 } from '../../quran';
 
@@ -28,7 +29,7 @@ export const listsIn = (language: string, { style }: Mushaf): List[] =>
 
 const surahsFor = (query: string): Found[] => searchSurahs(query).map(({ number: surah }) => ({ surah }));
 
-export type Found = { surah: number } | { division: Division } | { passage: Passage };
+export type Found = { surah: SurahNumber } | { division: Division } | { passage: Passage };
 
 export interface Findings {
   found: Found[];

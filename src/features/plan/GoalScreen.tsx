@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { passageLength, shortDate, spanName, surahName } from '../../i18n/format';
-import { JUZ_COUNT, rangeOf, unitsOf, type Parts, type Passage } from '../../quran';
+import { JUZ_COUNT, rangeOf, unitsOf, type AyahIndex, type Parts, type Passage } from '../../quran';
 import { addDays, earliestDate, goalProgress, isLearntAt, type Day, type Goal, type Levels } from '../../revision';
 import { useAppSelector, useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useProgressQuery, useTodayQuery } from '../../state/queries';
@@ -64,7 +64,7 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
   const passage = route.params?.passage ?? ongoing?.passage ?? usualNext(levels, juz);
   const { start, end } = passage;
   const goal: Goal = { passage, by, fromEnd: chosenOrder ?? juz.holding(start.surah, start.ayah) === JUZ_COUNT };
-  const learnt = (index: number) => isLearntAt(levels, index);
+  const learnt = (index: AyahIndex) => isLearntAt(levels, index);
   const { ayahsLeft, pace } = goalProgress(goal, day, learnt);
   const save = (next: Goal | null) => attempt(library.updateSettings({ goal: next }).then(() => navigation.goBack()));
 

@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { divisionName, passageLength, surahName } from '../../i18n/format';
-import { indexOfAyah, JUZ_COUNT, oneOf, passageAyahs, SURAHS, unitsOf, wholeSurah, type Passage } from '../../quran';
+import {
+  indexOfAyah,
+  JUZ_COUNT,
+  oneOf,
+  passageAyahs,
+  SURAHS,
+  unitsOf,
+  wholeSurah,
+  type AyahIndex,
+  type Passage,
+} from '../../quran';
 import { LEVEL, type Levels } from '../../revision';
 import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useKnownQuery } from '../../state/queries';
@@ -22,7 +32,7 @@ import { UnsavedGuard } from '../common/UnsavedGuard';
 import type { ScreenProps } from '../routes';
 
 /** Indexes of ayahs. */
-type Ticks = ReadonlySet<number>;
+type Ticks = ReadonlySet<AyahIndex>;
 
 const indexesIn = (passage: Passage) => passageAyahs(passage).map(indexOfAyah);
 
@@ -65,7 +75,7 @@ export function KnownScreen({ navigation }: ScreenProps<'Known'>) {
   );
 }
 
-function KnownForm({ levels, known }: { levels: Levels; known: number[] }) {
+function KnownForm({ levels, known }: { levels: Levels; known: AyahIndex[] }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { library } = useServices();

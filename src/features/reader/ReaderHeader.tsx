@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ayahTitle, passageLength, passageName, surahName } from '../../i18n/format';
-import { sameAyah, type Passage } from '../../quran';
+import { sameAyah, type Passage, type SurahNumber } from '../../quran';
 import { IconButton } from '../../ui/Button';
 import { Header } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { BookmarkButton } from './Bookmarks';
 
 interface Props {
-  surah: number;
+  surah: SurahNumber;
   chosen: Passage | null;
   hidden: boolean;
   onClear: () => void;

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, Text as NativeText, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ayahName } from '../../i18n/format';
-import { ayahAt, passageBetween, searchText, searchWords, type FoundWords, type WordRef } from '../../quran';
+import {
+  ayahAt,
+  passageBetween,
+  searchText,
+  searchWords,
+  type AyahIndex,
+  type FoundWords,
+  type WordRef,
+} from '../../quran';
 import { useMushaf, useTexts } from '../../state/hooks';
 import { Message } from '../../ui/Message';
 import { Header, listContent, Screen } from '../../ui/Screen';
@@ -63,7 +71,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
     return { inText, found: [...new Set([...inText.found, ...inMeaning])], terms: searchWords(query) };
   }, [query, translation]);
 
-  function hit({ item, index }: { item: number; index: number }) {
+  function hit({ item, index }: { item: AyahIndex; index: number }) {
     const ayah = ayahAt(item);
     const words = index < inText.found.length ? inText.wordsIn(item) : null;
     const place = { ...ayah, wordIndex: words?.first ?? 1 };

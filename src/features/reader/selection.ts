@@ -5,6 +5,7 @@ import {
   passageBetween,
   sameAyah,
   wordsAt,
+  type AyahIndex,
   type AyahRef,
   type LineItem,
   type Passage,
@@ -19,7 +20,7 @@ export function afterTap(chosen: Passage | null, tapped: AyahRef): Passage | nul
 }
 
 /** By an ayah's index, how many of its words show while the text is hidden. */
-export type Uncovered = ReadonlyMap<number, number>;
+export type Uncovered = ReadonlyMap<AyahIndex, number>;
 
 /** A touch uncovers an ayah as far as that word, or covers it again from there. Its marker does either to all of it. */
 export function afterTouch(uncovered: Uncovered, item: LineItem): Uncovered {

@@ -1,7 +1,7 @@
 import type { Mark } from '../../grading/types';
 import { i18n } from '../../i18n';
 import { shallowEqual } from 'react-redux';
-import { wordKey, wordOfKey, wordText } from '../../quran';
+import { wordKey, wordOfKey, wordText, type WordKey } from '../../quran';
 import type { SittingRunner } from '../../recording';
 import type { PageState } from '../../sitting';
 import type { LiveLooks, Look } from '../mushaf/looks';
@@ -11,13 +11,13 @@ type Faults = Pick<Look, 'mark' | 'label' | 'extraBefore' | 'extraAfter'>;
 const spoken = (mark: 'wrong' | 'missed' | 'extra' | 'prompted', word: string): string =>
   i18n.t('marks.spoken', { mark: i18n.t(`marks.${mark}`), word });
 
-const faultsOfList = new WeakMap<readonly Mark[], Map<number, Faults>>();
+const faultsOfList = new WeakMap<readonly Mark[], Map<WordKey, Faults>>();
 
-function faultsByWord(mistakes: readonly Mark[]): Map<number, Faults> {
+function faultsByWord(mistakes: readonly Mark[]): Map<WordKey, Faults> {
   const known = faultsOfList.get(mistakes);
   if (known) return known;
-  const faults = new Map<number, Faults>();
-  const added = new Map<number, (string | null)[]>();
+  const faults = new Map<WordKey, Faults>();
+  const added = new Map<WordKey, (string | null)[]>();
   for (const mark of mistakes) {
     const key = wordKey({ ...mark, wordIndex: Math.max(1, mark.wordIndex) });
     const here = faults.get(key) ?? {};
@@ -39,7 +39,7 @@ function faultsByWord(mistakes: readonly Mark[]): Map<number, Faults> {
 }
 
 /** A page that is kept hidden shows no marks either. */
-function lookOfWord(page: PageState, key: number, reveal: boolean): Look | undefined {
+function lookOfWord(page: PageState, key: WordKey, reveal: boolean): Look | undefined {
   const passed =
     page.heard.has(key) || (key < page.passedBefore && key > wordKey({ ...page.span.start, wordIndex: 0 }));
   const faults = reveal && (faultsByWord(page.mistakes).get(key) ?? faultsByWord(page.earlierMistakes).get(key));
@@ -55,7 +55,7 @@ function lookOfWord(page: PageState, key: number, reveal: boolean): Look | undef
 
 /** Each word watches its own look, so a chunk of audio redraws only what it changed. */
 export function liveLooksOf(runner: SittingRunner): LiveLooks {
-  const looks = new Map<number, Look | undefined>();
+  const looks = new Map<WordKey, Look | undefined>();
   return {
     subscribe(onChange) {
       let { page } = runner.state;

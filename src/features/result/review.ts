@@ -1,5 +1,5 @@
 import { groupMistakes, type Graded, type JudgedMark } from '../../grading';
-import { indexOfAyah, wordKey, type AyahRef, type Passage, type WordRef } from '../../quran';
+import { indexOfAyah, wordKey, type AyahRef, type Passage, type WordIndex, type WordRef } from '../../quran';
 
 export interface Entry {
   mark: JudgedMark;
@@ -41,7 +41,7 @@ function groupAccepted(marks: readonly JudgedMark[]): JudgedMark[][] {
   return [...groups.values()];
 }
 
-const placeOf = ({ surah, ayah }: AyahRef, wordIndex: number) => `${surah}:${ayah}:${wordIndex}`;
+const placeOf = ({ surah, ayah }: AyahRef, wordIndex: WordIndex) => `${surah}:${ayah}:${wordIndex}`;
 
 export const steppingThrough = (mistakes: readonly Entry[]) => ({
   /** The first word of each, with the wrong vowels and the prompts. */
@@ -78,14 +78,14 @@ export function review(
     return entry;
   });
   const mistakes = entries.filter(({ mark, group, prompted }) => (isFaulted(mark) ? mark === group[0] : prompted));
-  const at = (ayah: AyahRef, wordIndex: number) => places.get(placeOf(ayah, wordIndex)) ?? [];
+  const at = (ayah: AyahRef, wordIndex: WordIndex) => places.get(placeOf(ayah, wordIndex)) ?? [];
 
   return {
     entries,
     ...steppingThrough(mistakes),
     unsure: entries.filter((entry) => verdictOf(entry) === 'unsure'),
     find: (markKey: string | null) => entries.find(({ mark }) => mark.markKey === markKey),
-    word: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).find(({ mark }) => !mark.added),
-    addedAfter: (ayah: AyahRef, wordIndex: number) => at(ayah, wordIndex).filter(({ mark }) => mark.added),
+    word: (ayah: AyahRef, wordIndex: WordIndex) => at(ayah, wordIndex).find(({ mark }) => !mark.added),
+    addedAfter: (ayah: AyahRef, wordIndex: WordIndex) => at(ayah, wordIndex).filter(({ mark }) => mark.added),
   };
 }

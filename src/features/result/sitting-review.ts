@@ -1,4 +1,4 @@
-import { indexOfAyah, passageAyahs, type AyahRef } from '../../quran';
+import { indexOfAyah, passageAyahs, type AyahRef, type WordIndex } from '../../quran';
 import type { Recitation } from '../../storage';
 import { review, steppingThrough } from './review';
 
@@ -28,8 +28,8 @@ export function sittingReview(parts: readonly Part[]) {
       };
       return {
         holds: (ayah: AyahRef) => holders.has(indexOfAyah(ayah)),
-        word: (ayah: AyahRef, wordIndex: number) => reviewOf(ayah)?.word(ayah, wordIndex),
-        addedAfter: (ayah: AyahRef, wordIndex: number) => reviewOf(ayah)?.addedAfter(ayah, wordIndex) ?? [],
+        word: (ayah: AyahRef, wordIndex: WordIndex) => reviewOf(ayah)?.word(ayah, wordIndex),
+        addedAfter: (ayah: AyahRef, wordIndex: WordIndex) => reviewOf(ayah)?.addedAfter(ayah, wordIndex) ?? [],
       };
     },
   };

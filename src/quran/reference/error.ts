@@ -1,3 +1,5 @@
+import type { SurahNumber } from '../indexes';
+
 type Problem =
   | 'unreadable'
   | 'disagreement'
@@ -15,7 +17,7 @@ export class PassageError extends Error {
     readonly problem: Problem,
     message: string,
     /** The surah that was named, when it was given another's number. */
-    readonly surah?: number,
+    readonly surah?: SurahNumber,
   ) {
     super(message);
   }

@@ -1,4 +1,5 @@
 // From places to a passage: looks up what they name, and checks that their parts agree.
+import type { AyahNumber, SurahNumber } from '../indexes';
 import type { Mushaf } from '../mushaf';
 import {
   formatPassage,
@@ -37,10 +38,10 @@ function partsOf(level: Level, mushaf: Mushaf): Parts {
   if (isPagePart(level)) throw new PassageError('unreadable', 'Name the page too, as in page 50 lines 1-5.');
   return {
     ...unitsOf(mushaf),
-    surah: { count: SURAHS.length, holding: (surah: number) => surah, passage: wholeSurah },
+    surah: { count: SURAHS.length, holding: (surah: SurahNumber) => surah, passage: wholeSurah },
     ayah: {
       count: TOTAL_AYAHS,
-      holding: (surah: number, ayah: number) => ayahIndex(surah, ayah) + 1,
+      holding: (surah: SurahNumber, ayah: AyahNumber) => ayahIndex(surah, ayah) + 1,
       passage: (number: number) => passageBetween(ayahAt(number - 1)),
     },
   }[level];
@@ -116,7 +117,7 @@ function inParaQuarters(place: Place, mushaf: Mushaf): Place {
   return { ...para, edge: { side: halfPage === 1 ? 'first' : 'last', count: 2, level: 'paraQuarter' } };
 }
 
-function surahOf({ name, surah = name }: Place): number | undefined {
+function surahOf({ name, surah = name }: Place): SurahNumber | undefined {
   if (name === undefined || name === surah) return surah;
   throw new PassageError('disagreement', `${getSurah(name).nameTranslit} is surah ${name}, not ${surah}.`, name);
 }

@@ -1,3 +1,4 @@
+import type { SurahNumber } from '../indexes';
 import { namesOfPara } from '../para-names';
 import { PARAS } from '../paras';
 import type { Passage } from '../passage';
@@ -31,7 +32,7 @@ export interface NumberToken {
 export type Token =
   | NumberToken
   | { kind: 'label'; level: Level; counts?: 'two' | 'several' }
-  | { kind: 'name'; surah: number }
+  | { kind: 'name'; surah: SurahNumber }
   | { kind: 'passage'; passage: Passage }
   | { kind: Join | 'colon' | 'first' | 'last' | 'filler' };
 

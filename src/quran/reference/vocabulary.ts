@@ -1,4 +1,5 @@
 // The words of a reference, in English, Arabic, Urdu (in either script) and Indonesian.
+import type { SurahNumber } from '../indexes';
 import { passageIn, type Passage } from '../passage';
 import type { Unit } from '../units';
 
@@ -82,7 +83,10 @@ export const JUZ_OF_NAME: Record<number, number> = { 67: 29, 78: 30 };
 /** Urdu's three, تین or teen, is also the name of this surah. */
 export const AT_TIN = 95;
 
-const lastSurahs = (first: number): Passage => ({ start: { surah: first, ayah: 1 }, end: { surah: 114, ayah: 6 } });
+const lastSurahs = (first: SurahNumber): Passage => ({
+  start: { surah: first, ayah: 1 },
+  end: { surah: 114, ayah: 6 },
+});
 
 export const KNOWN_PASSAGES: [Passage, names: string][] = [
   [

@@ -1,7 +1,7 @@
 // What a backup's rows may hold. Checksums catch accidents; these stop a forged file from leaving the app unable to open.
 import * as z from 'zod/mini';
 import { MODES } from '../../grading/types';
-import { compareAyahs, isAyah, passageProblem, TOTAL_AYAHS, wordKey } from '../../quran';
+import { compareAyahs, isAyah, passageProblem, TOTAL_AYAHS, wordKey, type AyahIndex } from '../../quran';
 import { MOST_ROUNDS } from '../../sitting';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
