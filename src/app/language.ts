@@ -19,9 +19,9 @@ export async function speak(setting: LanguageSetting): Promise<void> {
   await i18n.changeLanguage(language);
 }
 
-const reminderWording: ReminderWording = (passage) => ({
+const reminderWording: ReminderWording = (passage, mushaf) => ({
   title: i18n.t('reminder.title'),
-  body: passage ? i18n.t('reminder.due', { passage: passageName(passage) }) : i18n.t('reminder.nothingDue'),
+  body: passage ? i18n.t('reminder.due', { passage: passageName(passage, mushaf) }) : i18n.t('reminder.nothingDue'),
 });
 
 /** Keeps the screens and the scheduled reminders in the language of the setting, or else of the device. */

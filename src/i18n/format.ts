@@ -128,29 +128,23 @@ export function surahDetail(surah: SurahNumber): string {
   return meaning ? pair(meaning, length) : length;
 }
 
-let countsBasmala = true;
+const asNumbered = (passage: Passage, mushaf: Mushaf) =>
+  mushaf.countsBasmala ? passage : withoutBasmalaCounted(passage);
 
-/** Like the digits, al-Fatiha's numbering is a way of writing that every name follows. */
-export function numberAyahsAs(mushaf: Mushaf): void {
-  countsBasmala = mushaf.countsBasmala;
-}
-
-const asNumbered = (passage: Passage) => (countsBasmala ? passage : withoutBasmalaCounted(passage));
-
-/** As the chosen mushaf numbers it: mostly one number, but `6–7` or `basmala` in an IndoPak al-Fatiha. */
-export function ayahNumber(ayah: AyahRef, unnumbered: string = t('passage.basmala')): string {
-  const { start, end } = asNumbered(passageBetween(ayah));
+/** As the mushaf numbers it: mostly one number, but `6–7` or `basmala` in an IndoPak al-Fatiha. */
+export function ayahNumber(ayah: AyahRef, mushaf: Mushaf, unnumbered: string = t('passage.basmala')): string {
+  const { start, end } = asNumbered(passageBetween(ayah), mushaf);
   if (start.ayah === 0) return unnumbered;
   return start.ayah === end.ayah ? number(start.ayah) : `${number(start.ayah)}–${number(end.ayah)}`;
 }
 
-export const ayahTitle = (ayah: AyahRef): string =>
-  asNumbered(passageBetween(ayah)).start.ayah === 0
+export const ayahTitle = (ayah: AyahRef, mushaf: Mushaf): string =>
+  asNumbered(passageBetween(ayah), mushaf).start.ayah === 0
     ? t('listen.basmala')
-    : t('mushaf.ayah', { ayah: ayahNumber(ayah) });
+    : t('mushaf.ayah', { ayah: ayahNumber(ayah, mushaf) });
 
-export function passageName(passage: Passage): string {
-  const { start, end } = asNumbered(passage);
+export function passageName(passage: Passage, mushaf: Mushaf): string {
+  const { start, end } = asNumbered(passage, mushaf);
   const point = ({ surah, ayah }: AyahRef) =>
     t('passage.ayah', { surah: surahName(surah), ayah: ayah || t('passage.basmala') });
   if (start.surah !== end.surah) {
@@ -201,10 +195,10 @@ export function spanName(passage: Passage, mushaf: Mushaf): string {
   if (ayah === 1 && passage.end.surah === surah && passage.end.ayah === getSurah(surah).ayahCount)
     return surahName(surah);
   const division = divisionOf(passage, mushaf);
-  return division ? divisionName(division, mushaf) : passageName(passage);
+  return division ? divisionName(division, mushaf) : passageName(passage, mushaf);
 }
 
 export const passageLength = (passage: Passage) => t('units.ayahs', { count: countAyahs(passage) });
 
-export const ayahName = ({ surah, ayah }: AyahRef) =>
-  t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah: ayahNumber({ surah, ayah }) });
+export const ayahName = ({ surah, ayah }: AyahRef, mushaf: Mushaf) =>
+  t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah: ayahNumber({ surah, ayah }, mushaf) });

@@ -18,7 +18,7 @@ import {
 } from '.';
 
 const span = (typed: string) => parsePassage(typed, Infinity);
-const parts = (typed: string) => splitPassage(span(typed)).map(formatPassage);
+const parts = (typed: string) => splitPassage(span(typed), MADINAH).map(formatPassage);
 
 test('each unit covers the Quran once, in order', () => {
   for (const { count, passage } of Object.values(unitsOf(MADINAH))) {
@@ -47,8 +47,8 @@ test('a long span is cut at the ends of surahs, or else of pages', () => {
 test('the parts of any span are the span, each within 50 ayahs and 15 slow minutes', () => {
   const property = fc.property(fc.nat(TOTAL_AYAHS - 1), fc.nat(600), (startIndex, more) => {
     const whole = passageAt({ startIndex, endIndex: Math.min(startIndex + more, TOTAL_AYAHS - 1) });
-    assert.deepEqual(splitPassage(whole).flatMap(passageAyahs), passageAyahs(whole));
-    for (const part of splitPassage(whole)) {
+    assert.deepEqual(splitPassage(whole, MADINAH).flatMap(passageAyahs), passageAyahs(whole));
+    for (const part of splitPassage(whole, MADINAH)) {
       assert.equal(passageProblem(part), null);
       assert.ok(passageAyahs(part).flatMap(({ surah, ayah }) => ayahWords(surah, ayah)).length <= 450);
     }
@@ -58,5 +58,5 @@ test('the parts of any span are the span, each within 50 ayahs and 15 slow minut
 
 test('ayahs are grouped into runs within a surah', () => {
   const ayahs = ['112:1-2', '112:4-113:2'].map(span).flatMap(passageAyahs);
-  assert.deepEqual(passagesOf(ayahs).map(formatPassage), ['112:1-2', '112:4', '113:1-2']);
+  assert.deepEqual(passagesOf(ayahs, MADINAH).map(formatPassage), ['112:1-2', '112:4', '113:1-2']);
 });

@@ -1,5 +1,4 @@
 import type { AyahIndex } from './indexes';
-import { MADINAH } from './madinah';
 import type { Mushaf } from './mushaf';
 import {
   indexOfAyah,
@@ -48,7 +47,7 @@ function naturalEnd({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): AyahI
 }
 
 /** Cuts a range into parts that each fit one recording: 50 ayahs, and 15 minutes at a slow pace. */
-export function splitRange({ startIndex, endIndex }: IndexRange, mushaf = MADINAH): IndexRange[] {
+export function splitRange({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): IndexRange[] {
   const parts: IndexRange[] = [];
   for (let next = startIndex; next <= endIndex;) {
     const part = startOf(
@@ -62,7 +61,7 @@ export function splitRange({ startIndex, endIndex }: IndexRange, mushaf = MADINA
   return parts;
 }
 
-export const splitPassage = (span: Passage, mushaf = MADINAH): Passage[] =>
+export const splitPassage = (span: Passage, mushaf: Mushaf): Passage[] =>
   splitRange(rangeOf(span), mushaf).map(passageAt);
 
 /** Joins each ayah to the one before it in the list, where it is the next of the same surah. */
@@ -78,7 +77,7 @@ export function runsOf(ayahs: readonly AyahRef[]): IndexRange[] {
 }
 
 /** Groups ayahs into unbroken passages within a surah, each of which fits one recording. */
-export const passagesOf = (ayahs: readonly AyahRef[], mushaf = MADINAH): Passage[] =>
+export const passagesOf = (ayahs: readonly AyahRef[], mushaf: Mushaf): Passage[] =>
   runsOf(ayahs)
     .flatMap((run) => splitRange(run, mushaf))
     .map(passageAt);

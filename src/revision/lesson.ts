@@ -1,4 +1,4 @@
-import { ayahAt, ayahCount, passagesOf, wordsAt, type AyahIndex, type Passage } from '../quran';
+import { ayahAt, ayahCount, passagesOf, wordsAt, type AyahIndex, type Mushaf, type Passage } from '../quran';
 import { INTERVAL_DAYS } from './cards';
 import { addDays, type Day } from './days';
 import { learningOrder, SECONDS_TO_LEARN_A_WORD, wordsOf, type Goal } from './goal';
@@ -53,13 +53,14 @@ export function lessonProgress(
   ayahs: readonly AyahIndex[],
   allowedSeconds: number,
   isLearnt: (index: AyahIndex) => boolean,
+  mushaf: Mushaf,
 ) {
   const left = ayahs.filter((index) => !isLearnt(index));
   const seconds = Math.min(allowedSeconds, wordsOf(ayahs) * SECONDS_TO_LEARN_A_WORD);
   const secondsLeft = Math.round((seconds * wordsOf(left)) / wordsOf(ayahs));
   const lesson: Lesson = {
     state: left.length > 0 ? 'ready' : 'done',
-    passages: passagesOf(left.map(ayahAt)),
+    passages: passagesOf(left.map(ayahAt), mushaf),
     seconds: secondsLeft,
   };
   return { lesson, secondsDone: seconds - secondsLeft };

@@ -1,6 +1,7 @@
 import {
   indexOfAyah,
   inPassage,
+  MADINAH,
   passageAt,
   rangeOf,
   startOf,
@@ -75,7 +76,7 @@ function fit(due: readonly DuePassage[], seconds: number, pace: number): DailyPl
 const PAUSED = { lesson: { state: 'paused', passages: [], seconds: 0 } satisfies Lesson, secondsDone: 0 };
 
 /** The plan, and all that is due, whether it fits today or not. */
-export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf }: PlanRequest): {
+export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf = MADINAH }: PlanRequest): {
   plan: DailyPlan;
   due: DuePassage[];
 } {
@@ -109,7 +110,7 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf 
   const catchingUp = load > BACKLOG_DAYS * budget;
 
   const allowed = lessonSeconds(load);
-  const offered = unlearnt.length > 0 ? lessonProgress(lessonIn(allowed), allowed, isLearntAt) : null;
+  const offered = unlearnt.length > 0 ? lessonProgress(lessonIn(allowed), allowed, isLearntAt, mushaf) : null;
   const learning = offered?.secondsDone === 0 && catchingUp ? PAUSED : offered;
   const lesson = learning?.lesson ?? null;
   const secondsDone = revised + (learning?.secondsDone ?? 0);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { FakeDevice } from '../../test/platform/support/device';
 import { TestLibrary } from '../../test/platform/support/library';
 import type { DatedNotification } from '../platform/types';
-import { formatPassage } from '../quran';
+import { formatPassage, MADINAH } from '../quran';
 import { Reminders } from './reminders';
 
 process.env.TZ = 'Europe/London';
@@ -19,7 +19,8 @@ async function setUp() {
     requestPermission: async () => notifier.permitted,
     schedule: async (notifications: readonly DatedNotification[]) => void (notifier.scheduled = notifications),
   };
-  const reminders = new Reminders(app.library, notifier, device, () => app.now);
+  const texts = { current: { mushaf: MADINAH }, subscribe() {} };
+  const reminders = new Reminders(app.library, notifier, device, () => app.now, texts);
   reminders.keepScheduled((passage) => ({ title: 'Revision', body: passage ? formatPassage(passage) : 'streak' }));
   async function coming(count: number) {
     await reminders.idle();

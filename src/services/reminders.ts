@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { localMoment } from '../platform/local-time';
 import type { DatedNotification, Device, Notifier } from '../platform/types';
-import type { Passage } from '../quran';
+import type { Mushaf, Passage } from '../quran';
 import type { Library } from '../storage';
 import type { ChosenTexts } from './chosen-texts';
 
@@ -10,7 +10,7 @@ const DAYS_AHEAD = 60;
 const TRIAL_DELAY_MS = 3000;
 
 /** The passage is null on a day when nothing is due. */
-export type ReminderWording = (passage: Passage | null) => { title: string; body: string };
+export type ReminderWording = (passage: Passage | null, mushaf: Mushaf) => { title: string; body: string };
 
 /** One dated notification a day, because a repeating one could not name what is due on each. */
 export class Reminders {
@@ -24,9 +24,9 @@ export class Reminders {
     private readonly notifier: Notifier,
     device: Pick<Device, 'onForeground'>,
     private readonly now: () => number,
-    private readonly texts?: ChosenTexts,
+    private readonly texts: ChosenTexts,
   ) {
-    texts?.subscribe(() => void this.update());
+    texts.subscribe(() => void this.update());
     library.subscribe(() => void this.update());
     device.onForeground(() => void this.update());
   }
@@ -76,8 +76,9 @@ export class Reminders {
     if (reminderOn && !(await notifier.isPermitted())) return library.updateSettings({ reminderOn: false });
 
     const now = this.now();
-    const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD, this.texts?.current.mushaf) : [])
-      .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage) }))
+    const { mushaf } = this.texts.current;
+    const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD, mushaf) : [])
+      .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage, mushaf) }))
       .concat(this.trial)
       .filter(({ at }) => at > now)
       .sort((a, b) => a.at - b.at);

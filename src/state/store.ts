@@ -1,6 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { i18n } from '../i18n';
-import { numberAyahsAs } from '../i18n/format';
 import { passageAyahs } from '../quran';
 import type { Services } from '../services';
 import { queries, refreshQueries } from './queries';
@@ -29,12 +28,7 @@ export function createStore(services: Services) {
   });
   device.onForeground(() => dispatch(refreshQueries()));
 
-  function followMushaf() {
-    numberAyahsAs(services.texts.current.mushaf);
-    dispatch(refreshQueries());
-  }
-  followMushaf();
-  services.texts.subscribe(followMushaf);
+  services.texts.subscribe(() => dispatch(refreshQueries()));
 
   function showHousehold() {
     const { profiles, current } = services.household;

@@ -1,5 +1,5 @@
 import { localDay } from '../platform/local-time';
-import { ayahAt, indexOfAyah, runsOf, splitRange, type AyahIndex } from '../quran';
+import { ayahAt, indexOfAyah, MADINAH, runsOf, splitRange, type AyahIndex } from '../quran';
 import { replay, spreadKnown, type Day, type KnownAyah } from '../revision';
 import { insertCards, replayPassage, schedule } from './cards';
 import { anyOf, putRows } from './many-rows';
@@ -53,7 +53,8 @@ export async function setKnown(trx: Db, indexes: readonly AyahIndex[], now: numb
     added.map((ayahIndex) => ({ ayahIndex, dueDate: today, tickedAt: recited.has(ayahIndex) ? now : 0 })),
   );
   const changed = [...removed, ...added.filter((index) => recited.has(index))].sort((a, b) => a - b);
-  for (const range of runsOf(changed.map(ayahAt)).flatMap((run) => splitRange(run))) await replayPassage(trx, range);
+  for (const range of runsOf(changed.map(ayahAt)).flatMap((run) => splitRange(run, MADINAH)))
+    await replayPassage(trx, range);
   // An addition spreads them all again, so that marking a juz at a time is no heavier than marking them together.
   if (added.some((index) => !recited.has(index))) await spreadFirstTests(trx, today);
 }

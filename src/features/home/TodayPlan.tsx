@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayName, pair, passageLength, passageName, shortDate } from '../../i18n/format';
 import { formatPassage, passageBetween, type Passage } from '../../quran';
 import type { DailyPlan, Day, DuePassage, Lesson } from '../../revision';
+import { useMushaf } from '../../state/hooks';
 import type { Today } from '../../storage';
 import { TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
@@ -17,11 +18,12 @@ import { timeNeeded } from '../plan/wording';
 const ROWS_AT_FIRST = 3;
 
 function PassageRow({ passage, note, lesson }: { passage: Passage; note: string; lesson?: boolean }) {
+  const mushaf = useMushaf();
   const navigation = useNavigation();
   return (
     <SurahRow
       surah={passage.start.surah}
-      title={passageName(passage)}
+      title={passageName(passage, mushaf)}
       detail={pair(passageLength(passage), note)}
       onPress={() => navigation.navigate('Recite', { passage: passageBetween(passage.start, passage.end), lesson })}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ayahNumber, ayahTitle, pair, passageName, surahName } from '../../i18n/format';
 import { ayahAt, ayahCount, ayahIndex, indexOfAyah, passageAyahs, wholeSurah, type AyahIndex } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Button, TextButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Row';
 import { Dock, Header, listContent, Screen } from '../../ui/Screen';
@@ -12,6 +13,7 @@ import { useChoosePlaylist } from './use-choose-playlist';
 
 export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyahs'>) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const { surahs, ayahs } = route.params;
   const [first = 1, last = first] = [surahs[0], surahs.at(-1)];
   const several = first !== last;
@@ -30,7 +32,9 @@ export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyah
       <Header
         title={t('listen.chooseTitle')}
         subtitle={
-          several ? passageName({ start: wholeSurah(first).start, end: wholeSurah(last).end }) : surahName(first)
+          several
+            ? passageName({ start: wholeSurah(first).start, end: wholeSurah(last).end }, mushaf)
+            : surahName(first)
         }
         onBack={() => navigation.goBack()}
         trailing={
@@ -53,9 +57,11 @@ export function ChooseAyahsScreen({ navigation, route }: ScreenProps<'ChooseAyah
             <NumberTiles
               count={ayahCount(surah)}
               labelOf={(ayah) =>
-                several ? pair(surahName(surah), ayahTitle({ surah, ayah })) : ayahTitle({ surah, ayah })
+                several
+                  ? pair(surahName(surah), ayahTitle({ surah, ayah }, mushaf))
+                  : ayahTitle({ surah, ayah }, mushaf)
               }
-              textOf={(ayah) => ayahNumber({ surah, ayah }, '–')}
+              textOf={(ayah) => ayahNumber({ surah, ayah }, mushaf, '–')}
               checked={(ayah) => chosen.has(ayahIndex(surah, ayah))}
               onToggle={(ayah) => toggle(ayahIndex(surah, ayah))}
             />

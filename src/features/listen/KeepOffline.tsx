@@ -4,7 +4,7 @@ import { fileSize } from '../../i18n/format';
 import { failureCode, type FailureCode } from '../../platform/failure';
 import { reciterOf, type KeptPassage } from '../../playback';
 import { indexOfAyah, passageAyahs, wordsAt, type AyahRef } from '../../quran';
-import { useAppSelector, useServices } from '../../state/hooks';
+import { useAppSelector, useMushaf, useServices } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -20,6 +20,7 @@ const BYTES_A_WORD = 22_000;
 
 export function KeepOffline({ ayahs }: { ayahs: readonly AyahRef[] }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const services = useServices();
   const { keptAudio, library } = services;
   const setPlaylist = useSetPlaylist();
@@ -73,7 +74,7 @@ export function KeepOffline({ ayahs }: { ayahs: readonly AyahRef[] }) {
         </Text>
         {failure && <Notice problem message={t(`failure.${failure}`)} />}
         {missing.length > 0 && (
-          <Notice message={missingMessage(missing)} actions={[{ label: t('common.retry'), onPress: keep }]} />
+          <Notice message={missingMessage(missing, mushaf)} actions={[{ label: t('common.retry'), onPress: keep }]} />
         )}
         {kept ? (
           <Button kind="secondary" label={t('offline.remove')} onPress={() => run(keptAudio.remove(ayahs, reciter))} />

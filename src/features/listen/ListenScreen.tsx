@@ -17,7 +17,7 @@ function playlistName(playlist: readonly AyahRef[], mushaf: Mushaf): string {
   if (!first) return '';
   const whole = passageBetween(first, playlist.at(-1));
   const inOneSurah = whole.end.surah === first.surah;
-  if (countAyahs(whole) === playlist.length) return inOneSurah ? passageName(whole) : spanName(whole, mushaf);
+  if (countAyahs(whole) === playlist.length) return inOneSurah ? passageName(whole, mushaf) : spanName(whole, mushaf);
   const ayahs = i18n.t('units.ayahs', { count: playlist.length });
   return inOneSurah ? i18n.t('listen.chosen', { surah: surahName(first.surah), ayahs }) : ayahs;
 }

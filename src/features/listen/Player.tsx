@@ -25,10 +25,11 @@ const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 function Place({ whileIdle }: { whileIdle?: string }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const { current, pass, repeat, inGap } = useAppSelector(({ player }) => player.queue);
   const { repeatCount, ayahRepeats } = useAppSelector(({ settings }) => settings);
   const parts: string[] | null = current && [
-    inGap ? t('listen.yourTurn') : itemName(current),
+    inGap ? t('listen.yourTurn') : itemName(current, mushaf),
     ...(ayahRepeats > 1 && !current.basmala ? [t('listen.repeatOf', { repeat, total: ayahRepeats })] : []),
     ...(repeatCount === 1
       ? []
@@ -53,6 +54,7 @@ interface Props {
 /** The pages of a playlist, and the controls that play it. */
 export function Player({ playlist, aboveTabs, beside, below }: Props) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const services = useServices();
   const { listenQueue } = services;
   const spokenWord = useSpokenWord();
@@ -76,16 +78,16 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
       if (!indexes.has(indexOfAyah(item))) return { dimmed: true };
       return {
         highlighted: playing !== null && !playing.basmala && sameAyah(item, playing),
-        label: item.kind === 'marker' ? t('listen.playFrom', { ayah: ayahNumber(item) }) : undefined,
+        label: item.kind === 'marker' ? t('listen.playFrom', { ayah: ayahNumber(item, mushaf) }) : undefined,
         onPress: playFrom,
         onLongPress: setCompared,
       };
     },
-    [indexes, playing, playFrom, t],
+    [indexes, playing, playFrom, mushaf, t],
   );
 
   const place = playing ?? playlist[0] ?? FIRST_AYAH;
-  const { holding, passage } = unitsOf(useMushaf()).juz;
+  const { holding, passage } = unitsOf(mushaf).juz;
   const juz = playlist.length > AYAHS_SHOWN ? holding(place.surah, place.ayah) : null;
   const shown = useMemo(() => {
     const part = juz && passage(juz);
@@ -110,7 +112,7 @@ export function Player({ playlist, aboveTabs, beside, below }: Props) {
             message={t(failure === 'offline' ? 'listen.offline' : `failure.${failure}`)}
           />
         )}
-        {!failure && missing.length > 0 && <Notice message={missingMessage(missing.slice(-3))} />}
+        {!failure && missing.length > 0 && <Notice message={missingMessage(missing.slice(-3), mushaf)} />}
         <View style={styles.status}>
           <Place whileIdle={beside ? undefined : t('listen.hint')} />
           {beside}

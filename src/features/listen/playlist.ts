@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import { ayahName, pair } from '../../i18n/format';
-import { indexOfAyah, passageAt, type AyahRef, type IndexRange, type Passage } from '../../quran';
+import { indexOfAyah, passageAt, type AyahRef, type IndexRange, type Mushaf, type Passage } from '../../quran';
 
 /** A playlist as unbroken passages, which is how it is saved. The ayahs are in order. */
 export function playlistPassages(ayahs: readonly AyahRef[]): Passage[] {
@@ -13,5 +13,7 @@ export function playlistPassages(ayahs: readonly AyahRef[]): Passage[] {
   return runs.map(passageAt);
 }
 
-export const missingMessage = (ayahs: readonly AyahRef[]) =>
-  i18n.t('listen.missing', { ayahs: ayahs.map<string>(ayahName).reduce((names, name) => pair(names, name)) });
+export const missingMessage = (ayahs: readonly AyahRef[], mushaf: Mushaf) =>
+  i18n.t('listen.missing', {
+    ayahs: ayahs.map<string>((ayah) => ayahName(ayah, mushaf)).reduce((names, name) => pair(names, name)),
+  });

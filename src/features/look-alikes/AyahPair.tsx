@@ -11,8 +11,9 @@ import { QuranText } from '../mushaf/QuranText';
 
 function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; caption?: string }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const colours = useColours();
-  const items = useMushaf().items(ayah);
+  const items = mushaf.items(ayah);
   const isDifferent = (item: LineItem) =>
     item.kind === 'word' && (differs[item.wordIndex - 1] || differs[lastWordOf(item) - 1]);
   const textOf = (some: LineItem[]) => some.map(({ text }) => text).join(' ');
@@ -27,7 +28,7 @@ function Ayah({ ayah, differs, caption }: { ayah: AyahRef; differs: boolean[]; c
           </Text>
         )}
         <Text variant="label" centred>
-          {ayahName(ayah)}
+          {ayahName(ayah, mushaf)}
         </Text>
       </View>
       <Directed

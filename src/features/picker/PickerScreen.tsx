@@ -21,7 +21,7 @@ function describe(division: Division, mushaf: Mushaf): [number: number, title: s
   return [
     isPagePart(unit) ? placeOnPage(unit, first, mushaf).page : first,
     unit === 'para' && first === last ? pair(name, paraTitle(first)) : name,
-    passageName(divisionPassage(division, mushaf)),
+    passageName(divisionPassage(division, mushaf), mushaf),
   ];
 }
 
@@ -33,7 +33,7 @@ function FoundRow({ found, onPress }: { found: Found; onPress: () => void }) {
   }
   const [number, title, detail] =
     'passage' in found
-      ? [found.passage.start.surah, passageName(found.passage), passageLength(found.passage)]
+      ? [found.passage.start.surah, passageName(found.passage, mushaf), passageLength(found.passage)]
       : describe(found.division, mushaf);
   return (
     <Row

@@ -63,10 +63,10 @@ export function SpanForm({ purpose, span, shortcut, children }: Props) {
       <Dock>
         {span && (
           <Text variant="detail" colour="muted" centred>
-            {pair(passageName(span), passageLength(span))}
+            {pair(passageName(span, mushaf), passageLength(span))}
             {firstPart &&
               parts.length > 1 &&
-              `\n${t('picker.inParts', { parts: parts.length, first: passageName(firstPart) })}`}
+              `\n${t('picker.inParts', { parts: parts.length, first: passageName(firstPart, mushaf) })}`}
           </Text>
         )}
         <Button label={t('picker.continue')} disabled={!span} onPress={() => span && goOn(purpose, span)} />

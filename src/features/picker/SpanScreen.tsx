@@ -55,7 +55,7 @@ function Fields({ navigation, route, opened, above }: FieldsProps) {
 
   const placeOf = (edge: 'start' | 'end') => (value: number) => {
     const one = oneOf(unit, before + value);
-    const name = passageName(divisionPassage(one, mushaf));
+    const name = passageName(divisionPassage(one, mushaf), mushaf);
     const needsName = unit === 'quarter' || unit === 'paraQuarter';
     return { words: edgeWords(one, edge, mushaf), name: needsName ? pair(divisionName(one, mushaf), name) : name };
   };

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ayahName, pair } from '../../i18n/format';
 import { countAyahs, indexOfAyah, wordKey, type LineItem } from '../../quran';
 import type { WeakSpot } from '../../revision';
+import { useMushaf } from '../../state/hooks';
 import { useWeakSpotsQuery } from '../../state/queries';
 import { Button, IconButton, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
@@ -38,6 +39,7 @@ export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>) {
 
 function HeatMap({ spots, first, onDrill }: { spots: WeakSpot[]; first: WeakSpot; onDrill: (turns: Turns) => void }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const [chosenKey, setChosenKey] = useState(wordKey(first));
   const [comparing, setComparing] = useState(false);
   const byWord = useMemo(() => new Map(spots.map((spot) => [wordKey(spot), spot])), [spots]);
@@ -69,7 +71,7 @@ function HeatMap({ spots, first, onDrill }: { spots: WeakSpot[]; first: WeakSpot
               {t('weakSpots.slips', { count: chosen.slips })}
             </Text>
             <Text variant="caption" colour="muted" centred>
-              {pair(ayahName(chosen), t('weakSpots.position', { index: position + 1, total: spots.length }))}
+              {pair(ayahName(chosen, mushaf), t('weakSpots.position', { index: position + 1, total: spots.length }))}
             </Text>
           </View>
           <IconButton icon="next" label={t('weakSpots.next')} onPress={() => step(1)} />

@@ -32,7 +32,7 @@ export function JuzScreen({ navigation, route }: ScreenProps<'Juz'>) {
           {pagesOfEachJuz(mushaf)[juz - 1]?.map((page) => {
             const counts = tally(levels, mushaf.pagePassage(page));
             const [title, detail] = [
-              pair(divisionName(oneOf('page', page), mushaf), passageName(mushaf.pagePassage(page))),
+              pair(divisionName(oneOf('page', page), mushaf), passageName(mushaf.pagePassage(page), mushaf)),
               masteryDetail(counts),
             ];
             return (

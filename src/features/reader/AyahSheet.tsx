@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ayahName, dayName } from '../../i18n/format';
 import { ayahAt, indexOfAyah, TOTAL_AYAHS, type AyahRef } from '../../quran';
-import { useTexts } from '../../state/hooks';
+import { useMushaf, useTexts } from '../../state/hooks';
 import { useAyahHistoryQuery } from '../../state/queries';
 import { TextButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
@@ -74,11 +74,12 @@ const TOPICS = ['meaning', 'lookAlikes', 'mistakes'] as const;
 /** What there is to know about an ayah, with a step to the ayah on either side. */
 export function AyahSheet({ ayah: opened, onClose }: { ayah: AyahRef; onClose: () => void }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const [ayah, setAyah] = useState<AyahRef>({ surah: opened.surah, ayah: opened.ayah });
   const [topic, setTopic] = useState<(typeof TOPICS)[number]>('meaning');
   const index = indexOfAyah(ayah);
   return (
-    <Sheet title={ayahName(ayah)} onClose={onClose}>
+    <Sheet title={ayahName(ayah, mushaf)} onClose={onClose}>
       <Choices
         label={t('reader.about')}
         options={TOPICS.map((value) => ({ value, label: t(`reader.topics.${value}`) }))}

@@ -39,7 +39,7 @@ export function BookmarksSheet({ onOpen, onClose }: { onOpen: (ayah: AyahRef) =>
   const query = useBookmarksQuery();
 
   function row(ayah: AyahRef) {
-    const [title, detail] = [ayahName(ayah), t('mushaf.page', { page: mushaf.pageOf(ayah) })];
+    const [title, detail] = [ayahName(ayah, mushaf), t('mushaf.page', { page: mushaf.pageOf(ayah) })];
     return (
       <View key={indexOfAyah(ayah)} style={styles.bookmark}>
         <View style={styles.fill}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ayahTitle, passageLength, passageName, surahName } from '../../i18n/format';
 import { sameAyah, type Passage, type SurahNumber } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { IconButton } from '../../ui/Button';
 import { Header } from '../../ui/Screen';
 import { space } from '../../ui/theme';
@@ -18,12 +19,14 @@ interface Props {
 
 export function ReaderHeader({ surah, chosen, hidden, onClear, onBookmarks }: Props) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const navigation = useNavigation();
 
   function titles() {
     if (!chosen) return { title: surahName(surah), subtitle: t(hidden ? 'reader.uncoverHint' : 'reader.firstHint') };
-    if (!sameAyah(chosen.start, chosen.end)) return { title: passageLength(chosen), subtitle: passageName(chosen) };
-    return { title: ayahTitle(chosen.start), subtitle: t('reader.lastHint') };
+    if (!sameAyah(chosen.start, chosen.end))
+      return { title: passageLength(chosen), subtitle: passageName(chosen, mushaf) };
+    return { title: ayahTitle(chosen.start, mushaf), subtitle: t('reader.lastHint') };
   }
 
   const buttons = chosen ? (

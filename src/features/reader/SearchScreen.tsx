@@ -44,12 +44,13 @@ function FoundText({ words }: { words: FoundWords }) {
 
 function Hit({ place, onPress, children }: { place: WordRef; onPress: () => void; children: ReactNode }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   return (
     <Touchable onPress={onPress} style={[styles.hit, { borderColor: useColours().rule }]}>
       <View style={styles.place}>
-        <Text variant="label">{ayahName(place)}</Text>
+        <Text variant="label">{ayahName(place, mushaf)}</Text>
         <Text variant="detail" colour="muted">
-          {t('mushaf.page', { page: useMushaf().pageOf(place) })}
+          {t('mushaf.page', { page: mushaf.pageOf(place) })}
         </Text>
       </View>
       {children}

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ayahTitle, pair } from '../../i18n/format';
 import { indexOfAyah, inPassage, wordKey, type LineItem, type Passage } from '../../quran';
-import { useAppSelector } from '../../state/hooks';
+import { useAppSelector, useMushaf } from '../../state/hooks';
 import { useBookmarksQuery, useWeakSpotsQuery } from '../../state/queries';
 import { HOTTEST, type LookOf } from '../mushaf/looks';
 import type { Uncovered } from './selection';
@@ -18,6 +18,7 @@ interface Options {
 
 export function useReaderLooks({ chosen, uncovered, onPress, onLongPress }: Options): LookOf {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const showsWeakWords = useAppSelector(({ settings }) => settings.readerShowsWeakWords);
   // It reads the whole history, which must not hold up a recitation that was started from here.
   const { currentData: spots } = useWeakSpotsQuery(undefined, { skip: !useIsFocused() || !showsWeakWords });
@@ -33,20 +34,20 @@ export function useReaderLooks({ chosen, uncovered, onPress, onLongPress }: Opti
         return {
           ...look,
           bookmarked,
-          label: bookmarked ? pair(ayahTitle(item), t('reader.bookmarked')) : ayahTitle(item),
+          label: bookmarked ? pair(ayahTitle(item, mushaf), t('reader.bookmarked')) : ayahTitle(item, mushaf),
         };
       }
       if (uncovered && item.wordIndex > (uncovered.get(indexOfAyah(item)) ?? 0))
         return {
           hidden: true,
           onUncover: onPress,
-          label: pair(ayahTitle(item), t('reader.hiddenWord', { word: item.wordIndex })),
+          label: pair(ayahTitle(item, mushaf), t('reader.hiddenWord', { word: item.wordIndex })),
         };
       const slips = slipsOf.get(wordKey(item));
       if (!slips) return look;
       const label = t('marks.spoken', { mark: t('weakSpots.slips', { count: slips }), word: item.text });
       return { ...look, heat: Math.min(slips - 1, HOTTEST), label };
     },
-    [chosen, uncovered, marked, slipsOf, onPress, onLongPress, t],
+    [chosen, uncovered, marked, slipsOf, onPress, onLongPress, mushaf, t],
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SittingRunner } from '../../recording';
 import type { Phase } from '../../sitting';
+import { useMushaf } from '../../state/hooks';
 import { Button, TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Confirm } from '../../ui/Sheet';
@@ -22,6 +23,7 @@ const DOUBLE_TAP_MS = 500;
 
 export function PausedControls({ runner, phase: { reason, problem }, onOptions }: Props) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const { send } = runner;
   const step = useSitting(runner, ({ steps }) => steps[0]);
   const hasPart = useSitting(runner, ({ shortened }) => shortened !== null);
@@ -54,7 +56,7 @@ export function PausedControls({ runner, phase: { reason, problem }, onOptions }
         )}
         <TextButton icon="settings" label={t('following.options')} onPress={onOptions} />
       </View>
-      <Button icon="microphone" label={carryOnLabel(step)} onPress={() => send({ type: 'start' })} />
+      <Button icon="microphone" label={carryOnLabel(step, mushaf)} onPress={() => send({ type: 'start' })} />
       <Button kind="secondary" label={t('sitting.end')} onPress={() => send({ type: 'stop' })} />
       {!armed && <View style={StyleSheet.absoluteFill} />}
       {discarding && (

@@ -45,7 +45,7 @@ export function PlaceFinder({ listening, candidates, onChoose }: Props) {
         <SurahRow
           key={indexOfAyah(ayah)}
           surah={ayah.surah}
-          title={ayahName(ayah)}
+          title={ayahName(ayah, mushaf)}
           detail={pair(juzName(ayah, mushaf), t('mushaf.page', { page: mushaf.pageOf(ayah) }))}
           onPress={() => onChoose(ayah)}
         />

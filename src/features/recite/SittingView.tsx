@@ -63,7 +63,7 @@ export function SittingView({ runner }: { runner: SittingRunner }) {
     <>
       <Header
         title={step ? nameOfStep(step, mushaf) : span ? nameOfSpan(span, mushaf) : t('justRecite.title')}
-        subtitle={detailOfSteps(steps, span)}
+        subtitle={detailOfSteps(steps, span, mushaf)}
         onBack={() => navigation.goBack()}
         trailing={
           pageShows &&

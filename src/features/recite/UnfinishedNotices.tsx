@@ -33,7 +33,7 @@ export function UnfinishedNotices({ sittings, takes }: Unfinished) {
             icon="microphone"
             message={
               passage
-                ? t('home.unfinished', { passage: passageName(passage), length })
+                ? t('home.unfinished', { passage: passageName(passage, mushaf), length })
                 : t('unplaced.waiting', { length })
             }
             actions={[{ label: t('unplaced.open'), onPress: () => navigate('Unplaced', { id }) }]}

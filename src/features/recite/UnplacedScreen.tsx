@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayAndTime, pair, passageName, stopwatch } from '../../i18n/format';
 import { MAX_PASSAGE_AYAHS, passageAt, rangeOf, type Passage } from '../../quran';
-import { useAttempt, useServices } from '../../state/hooks';
+import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useUnfinishedQuery } from '../../state/queries';
 import { Button, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
@@ -22,6 +22,7 @@ function oneRecitationOf(passage: Passage): Passage {
 /** A recording that has not been graded, most often because its place was not found. */
 export function UnplacedScreen({ navigation, route: { params } }: ScreenProps<'Unplaced'>) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const { sittings, library } = useServices();
   const attempt = useAttempt();
   const take = useUnfinishedQuery().data?.takes.find(({ id }) => id === params.id);
@@ -63,7 +64,7 @@ export function UnplacedScreen({ navigation, route: { params } }: ScreenProps<'U
         {passage && (
           <>
             <Text variant="strong" centred>
-              {passageName(passage)}
+              {passageName(passage, mushaf)}
             </Text>
             <Button busy={busy} label={t('home.checkUnfinished')} onPress={() => attempt(check(passage))} />
           </>

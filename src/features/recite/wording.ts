@@ -7,7 +7,7 @@ const { t } = i18n;
 
 /** A long span is known by its juz or its surah, and a short one by its ayahs. */
 export const nameOfSpan = (span: Passage, mushaf: Mushaf): string =>
-  countAyahs(span) > MAX_PASSAGE_AYAHS ? spanName(span, mushaf) : passageName(span);
+  countAyahs(span) > MAX_PASSAGE_AYAHS ? spanName(span, mushaf) : passageName(span, mushaf);
 
 export function nameOfSpans([first, ...others]: readonly Passage[], mushaf: Mushaf): string {
   const name = first ? nameOfSpan(first, mushaf) : '';
@@ -20,16 +20,17 @@ export function nameOfStep(step: Step, mushaf: Mushaf): string {
   return step.kind === 'test' && step.question ? t('startAnywhere.title') : nameOfSpan(step.span, mushaf);
 }
 
-export const carryOnLabel = (step: Step | undefined): string =>
+export const carryOnLabel = (step: Step | undefined, mushaf: Mushaf): string =>
   step?.kind === 'test' && !step.question
-    ? t('sitting.carryOnFrom', { place: passageName(passageBetween(step.passage.start)) })
+    ? t('sitting.carryOnFrom', { place: passageName(passageBetween(step.passage.start), mushaf) })
     : t('sitting.carryOn');
 
 /** `found` is the place that an open step has found. */
-export function detailOfSteps(steps: readonly Step[], found: Passage | undefined): string | undefined {
+export function detailOfSteps(steps: readonly Step[], found: Passage | undefined, mushaf: Mushaf): string | undefined {
   const [step] = steps;
   if (!step) return undefined;
-  if (step.kind === 'open') return found && t('justRecite.from', { place: passageName(passageBetween(found.start)) });
+  if (step.kind === 'open')
+    return found && t('justRecite.from', { place: passageName(passageBetween(found.start), mushaf) });
   const later = spansAfter(steps);
   const toCome = later > 0 ? t('recite.toCome', { number: later }) : undefined;
   if (step.kind === 'test' && step.question) return toCome;

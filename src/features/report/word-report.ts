@@ -21,17 +21,17 @@ import type { Report, ReportEntry, ReportNote } from './report';
 const { t } = i18n;
 const MINUTE_MS = 60_000;
 
-function noteOf({ kind, surah, ayah, words, heard, source }: Remark): ReportNote {
+function noteOf({ kind, surah, ayah, words, heard, source }: Remark, mushaf: Mushaf): ReportNote {
   return {
     kind: t(kind === 'accepted' ? 'report.overruled' : `marks.${kind}`),
     isMistake: kind === 'wrong' || kind === 'missed' || kind === 'extra' || kind === 'outOfOrder',
-    place: `${number(surah)}:${ayahNumber({ surah, ayah })}`,
+    place: `${number(surah)}:${ayahNumber({ surah, ayah }, mushaf)}`,
     words: words.join(' '),
     heard:
       heard === null
         ? null
         : {
-            label: source ? t('result.addedFrom', { source: passageName(source) }) : t('report.heard'),
+            label: source ? t('result.addedFrom', { source: passageName(source, mushaf) }) : t('report.heard'),
             spelling: heard,
           },
   };
@@ -48,17 +48,17 @@ function entryOf(
   if (assistedAyahs.length > 0) details.push(t('report.assisted'));
   return {
     id,
-    passage: passageName(passage),
+    passage: passageName(passage, mushaf),
     score: percent(score),
     detail: details.reduce((first, second) => pair(first, second)),
-    notes: remarksOn(grade, prompts, mushaf).map(noteOf),
+    notes: remarksOn(grade, prompts, mushaf).map((remark) => noteOf(remark, mushaf)),
   };
 }
 
 /** Its score and marks may be the app's own mistakes, so a teacher is not shown them. */
-const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation): ReportEntry => ({
+const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation, mushaf: Mushaf): ReportEntry => ({
   id,
-  passage: passageName(passage),
+  passage: passageName(passage, mushaf),
   score: '–',
   detail: pair(shortDate(day), timeOfDay(createdAt)),
   notes: [],
@@ -97,7 +97,7 @@ export function wordReport(
     title: longDate(day),
     entries: counted.filter((each) => each.day === day).map((each) => entryOf(each, mushaf)),
   }));
-  const entries = recitations.filter(({ counts }) => !counts).map(uncountedEntryOf);
+  const entries = recitations.filter(({ counts }) => !counts).map((each) => uncountedEntryOf(each, mushaf));
   if (entries.length > 0) sections.push({ title: t('report.uncounted'), detail: t('report.uncountedDetail'), entries });
   return {
     language,

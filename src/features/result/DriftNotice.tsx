@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Graded } from '../../grading/types';
-import { ayahName } from '../../i18n/format';
+import { ayahName, ayahNumber } from '../../i18n/format';
 import { indexOfAyah, sameAyah, type AyahRef } from '../../quran';
+import { useMushaf } from '../../state/hooks';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -11,14 +12,17 @@ import { AyahPair } from '../look-alikes/AyahPair';
 /** One ayah can fit the wording of several others equally well. */
 export function DriftNotice({ from, drifts }: { from: AyahRef; drifts: Graded['drifts'] }) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const [comparing, setComparing] = useState(false);
   const others = drifts.filter((drift) => sameAyah(drift.from, from)).map(({ into }) => into);
-  const other = others.map<string>(ayahName).reduce((first, second) => t('lookAlikes.either', { first, second }));
+  const other = others
+    .map<string>((ayah) => ayahName(ayah, mushaf))
+    .reduce((first, second) => t('lookAlikes.either', { first, second }));
   return (
     <>
       <Notice
         icon="compare"
-        message={t('result.drift', { ayah: from.ayah, other })}
+        message={t('result.drift', { ayah: ayahNumber(from, mushaf), other })}
         actions={[{ label: t('lookAlikes.compare'), onPress: () => setComparing(true) }]}
       />
       {comparing && (

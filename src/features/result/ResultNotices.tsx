@@ -1,10 +1,10 @@
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { pair, passageName } from '../../i18n/format';
+import { ayahNumber, pair, passageName } from '../../i18n/format';
 import { ayahAt, formatPassage, indexOfAyah, inPassage, passagesOf, sameAyah } from '../../quran';
 import type { MilestoneCode } from '../../revision';
-import { useAttempt, useServices } from '../../state/hooks';
+import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import type { Recitation } from '../../storage';
 import { Notice } from '../../ui/Notice';
 import { column, space } from '../../ui/theme';
@@ -23,6 +23,7 @@ const sawText = ({ assistedAyahs, passage, prompts }: Recitation) =>
 /** What the marks alone do not say, with whatever the user can decide about it. */
 export const ResultNotices = memo(function ResultNotices({ parts, newMilestones = [] }: Props) {
   const { t } = useTranslation();
+  const mushaf = useMushaf();
   const { library } = useServices();
   const attempt = useAttempt();
   const { height } = useWindowDimensions();
@@ -31,7 +32,7 @@ export const ResultNotices = memo(function ResultNotices({ parts, newMilestones 
   /** That an earlier part was shortened is no news, since the next one carries on from it. */
   function noticesOf({ id, grade, choices, counts, confirmed, interrupted }: Recitation, isLast: boolean) {
     const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { stoppedOnPurpose }));
-    const named = (message: string) => (parts.length > 1 ? pair(passageName(grade.passage), message) : message);
+    const named = (message: string) => (parts.length > 1 ? pair(passageName(grade.passage, mushaf), message) : message);
     return [
       !counts && (
         <Notice
@@ -64,10 +65,10 @@ export const ResultNotices = memo(function ResultNotices({ parts, newMilestones 
               actions={[{ label: t('result.stoppedOnPurpose'), onPress: () => setStopped(true) }]}
             />
           ),
-      ...passagesOf(grade.outOfOrder).map((passage) => (
+      ...passagesOf(grade.outOfOrder, mushaf).map((passage) => (
         <Notice
           key={`order ${formatPassage(passage)}`}
-          message={t('result.outOfOrder', { passage: passageName(passage) })}
+          message={t('result.outOfOrder', { passage: passageName(passage, mushaf) })}
         />
       )),
       ...grade.added
@@ -76,7 +77,7 @@ export const ResultNotices = memo(function ResultNotices({ parts, newMilestones 
           <Notice
             key={markKeys[0]}
             icon="plus"
-            message={t('result.added', { ayah: after.ayah, source: passageName(source) })}
+            message={t('result.added', { ayah: ayahNumber(after, mushaf), source: passageName(source, mushaf) })}
           />
         )),
       ...[...new Set(grade.drifts.map(({ from }) => indexOfAyah(from)))].map((index) => (

@@ -46,7 +46,7 @@ function SummarySheet({ parts, mistakes, onSelect, onShowPart, onClose }: Props 
                 <Row
                   key={entry.order}
                   title={t(`marks.${verdictOf(entry)}`)}
-                  detail={passageName({ start: entry.mark, end: entry.mark })}
+                  detail={passageName({ start: entry.mark, end: entry.mark }, mushaf)}
                   trailing={
                     !entry.mark.added && (
                       <QuranText style={styles.word}>{mushaf.phrase(entry.mark, entry.mark.wordIndex)}</QuranText>
@@ -68,7 +68,7 @@ function SummarySheet({ parts, mistakes, onSelect, onShowPart, onClose }: Props 
         {parts.map(({ id, passage, durationMs, score, counts }, part) => (
           <Row
             key={id}
-            title={passageName(passage)}
+            title={passageName(passage, mushaf)}
             detail={counts ? stopwatch(durationMs) : pair(stopwatch(durationMs), t('history.notCounted'))}
             trailing={
               <Text variant="heading" colour={counts ? 'ink' : 'muted'}>

@@ -42,13 +42,13 @@ export function WordPanel({ recitation: { id }, entry, onPlayWord, onPlayAyah, o
 
   function detail() {
     if (playing) return t(`result.playing.${playing}`);
-    if (source) return t('result.addedFrom', { source: passageName(source) });
+    if (source) return t('result.addedFrom', { source: passageName(source, mushaf) });
     if (verdict === 'outOfOrder' || verdict === 'ending' || verdict === 'vowel' || verdict === 'unsure')
       return t(`result.${verdict}Detail`);
-    if (verdict === 'missed' && group.length > 1) return t('result.wholeAyah', { ayah: ayahNumber(mark) });
+    if (verdict === 'missed' && group.length > 1) return t('result.wholeAyah', { ayah: ayahNumber(mark, mushaf) });
     if (mark.heard && (added || (mark.type === 'wrong' && !mark.overruled)))
       return t('result.heard', { word: mark.heard });
-    return t('mushaf.ayah', { ayah: ayahNumber(mark) });
+    return t('mushaf.ayah', { ayah: ayahNumber(mark, mushaf) });
   }
 
   return (
