@@ -8,11 +8,13 @@ const outdir = join(process.argv[2] ?? join(root, 'public'), 'workers');
 const RUNTIME = 'ort-wasm-simd-threaded.wasm';
 
 buildSync({
-  entryPoints: ['files', 'microphone', 'model'].map((name) => join(root, `src/platform/workers/${name}.ts`)),
+  entryPoints: ['files', 'microphone', 'model', 'opus'].map((name) => join(root, `src/platform/workers/${name}.ts`)),
   outdir,
   bundle: true,
   minify: true,
   format: 'esm',
+  // 4 MB that the Opus decoder loads only to enhance speech, which it is not asked to.
+  external: ['@wasm-audio-decoders/opus-ml'],
   target: 'es2022',
 });
 copyFileSync(require.resolve(`onnxruntime-web/${RUNTIME}`), join(outdir, RUNTIME));

@@ -1,6 +1,7 @@
 import { open, readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hasAudioSignature } from '../node/audio/signature';
+import { readerOf } from '../node/audio/reader';
+import { hasAudioSignature } from '../recording/containers';
 
 const AUDIO_NAME =
   /\.(wav|wave|w64|mp3|m4[ab]|mp4|mov|aac|3g[p2a]|3gpp|og[ga]|opus|web[ma]|mka|flac|aif[fc]?|caf|amr|awb|wma)$/i;
@@ -13,7 +14,7 @@ export const isNamedAsAudio = (path: string): boolean => AUDIO_NAME.test(path);
 
 async function startsAsAudio(path: string): Promise<boolean> {
   const file = await open(path).catch(() => undefined);
-  return !!file && hasAudioSignature(file).finally(() => file.close());
+  return !!file && hasAudioSignature({ read: readerOf(file) }).finally(() => file.close());
 }
 
 /**

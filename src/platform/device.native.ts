@@ -3,7 +3,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState, Linking } from 'react-native';
 import type { Device } from './types';
 
-const KEEP_AWAKE_TAG = 'recording';
+let timesKeptAwake = 0;
 const isConnected = (state: NetworkState) => state.isConnected !== false;
 
 export const device: Device = {
@@ -28,8 +28,10 @@ export const device: Device = {
     ),
 
   keepAwake() {
+    // The screen stays on while any tag is held.
+    const tag = `hifz-${++timesKeptAwake}`;
     // Android rejects both calls when its activity has gone, and then there is no screen to keep on.
-    const activated = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
-    return () => void activated.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => undefined);
+    const activated = activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void activated.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
   },
 };

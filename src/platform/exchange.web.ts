@@ -1,5 +1,6 @@
-import type { Exchange } from './types';
+import type { Exchange, PickedFile } from './types';
 import { openFile } from './workers/private-files';
+import { handOverSharedFiles } from './workers/shared-files';
 
 function download(file: File): void {
   // The address is not revoked: a large download goes on reading from it, and it holds no copy of the file.
@@ -7,20 +8,35 @@ function download(file: File): void {
 }
 
 /** Browsers share only some types of file, and only just after a tap. The rest are saved to Downloads. */
-async function shareOrDownload(file: File): Promise<void> {
-  if (!navigator.canShare?.({ files: [file] })) return download(file);
-  await navigator.share({ files: [file] }).catch((error: DOMException) => {
-    if (error.name !== 'AbortError') download(file);
+export async function shareOrDownload(files: File[], text?: string): Promise<void> {
+  if (!navigator.canShare?.({ files })) return files.forEach(download);
+  await navigator.share({ files, text }).catch((error: DOMException) => {
+    if (error.name !== 'AbortError') files.forEach(download);
   });
 }
+
+const picked = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  release: () => undefined,
+});
+
+/** Of any type: an iPhone would not count WhatsApp's files as audio. */
+const chooseFiles = ({ multiple }: { multiple: boolean }) =>
+  new Promise<PickedFile[]>((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', multiple });
+    input.oncancel = input.onchange = () => resolve([...(input.files ?? [])].map(picked));
+    input.click();
+  });
 
 export const exchange: Exchange = {
   async share(name, type) {
     const file = await openFile(name);
-    await shareOrDownload(new File([file], file.name, { type }));
+    await shareOrDownload([new File([file], file.name, { type })]);
   },
 
-  sharePage: (html, baseName) => shareOrDownload(new File([html], `${baseName}.html`, { type: 'text/html' })),
+  sharePage: (html, baseName) => shareOrDownload([new File([html], `${baseName}.html`, { type: 'text/html' })]),
 
   async printPage(html) {
     document.getElementById('printed-page')?.remove();
@@ -34,21 +50,22 @@ export const exchange: Exchange = {
     frame.contentWindow?.print();
   },
 
-  pick: () =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file' });
-      input.oncancel = () => resolve(null);
-      input.onchange = () => {
-        const file = input.files?.[0];
-        if (!file) return resolve(null);
-        resolve({
-          size: file.size,
-          read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-          release: () => undefined,
-        });
-      };
-      input.click();
-    }),
+  pick: async () => (await chooseFiles({ multiple: false }))[0] ?? null,
+
+  pickSeveral: () => chooseFiles({ multiple: true }),
+
+  onReceived(keep, onFailure) {
+    const subscription = new AbortController();
+    function onDrag(event: DragEvent) {
+      if (!event.dataTransfer?.types.includes('Files')) return;
+      // Or the browser would leave the app and open the file.
+      event.preventDefault();
+      if (event.type === 'drop') keep([...event.dataTransfer.files].map(picked)).catch(onFailure);
+    }
+    for (const type of ['dragover', 'drop'] as const) addEventListener(type, onDrag, { signal: subscription.signal });
+    handOverSharedFiles((files) => keep(files.map(picked))).catch(onFailure);
+    return () => subscription.abort();
+  },
 
   async fontAsDataUrl(font) {
     const bytes = await (await fetch(String(font))).arrayBuffer();

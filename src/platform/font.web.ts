@@ -1,7 +1,9 @@
-const loaded = new Set<string>();
+/** By family. */
+export const loadedFaces = new Map<string, FontFace>();
 
 export async function loadFont(family: string, bytes: Uint8Array): Promise<void> {
-  if (loaded.has(family)) return;
-  document.fonts.add(await new FontFace(family, bytes as BufferSource).load());
-  loaded.add(family);
+  if (loadedFaces.has(family)) return;
+  const face = await new FontFace(family, bytes as BufferSource).load();
+  document.fonts.add(face);
+  loadedFaces.set(family, face);
 }

@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { enterPlaybackMode } from './audio-mode.native';
 import { deleteDatabase, openDatabase } from './database';
+import { decodeAudio } from './decoder.native';
 import { device } from './device.native';
 import { exchange } from './exchange.native';
 import { fetchRange } from './fetch-range.native';
@@ -11,6 +12,7 @@ import { nativeMediaUrl } from './media-url';
 import { microphone } from './microphone.native';
 import { openModel } from './model.native';
 import { createNotifier } from './notifier.native';
+import { pictures } from './pictures.native';
 import { createPlayer } from './player.native';
 import type { Platform } from './types';
 
@@ -25,6 +27,8 @@ export async function openPlatform(): Promise<Platform> {
     notifier: createNotifier(),
     device,
     exchange,
+    pictures,
+    decodeAudio,
     openDatabase,
     deleteDatabase,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource).then(toHex),

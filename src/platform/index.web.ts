@@ -1,4 +1,5 @@
 import { deleteDatabase, openDatabase } from './database';
+import { decodeAudio } from './decoder.web';
 import { device } from './device.web';
 import { exchange } from './exchange.web';
 import { rangeFetcher } from './fetch-range.web';
@@ -9,6 +10,7 @@ import { microphone } from './microphone.web';
 import { openModel } from './model.web';
 import { createNotifier } from './notifier.web';
 import { claimTab, keepAvailableOffline } from './page.web';
+import { pictures } from './pictures.web';
 import { createPlayer } from './player.web';
 import type { Platform } from './types';
 
@@ -25,6 +27,8 @@ export async function openPlatform(): Promise<Platform> {
     notifier: createNotifier(),
     device,
     exchange,
+    pictures,
+    decodeAudio,
     openDatabase,
     deleteDatabase,
     sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes as BufferSource).then(toHex),

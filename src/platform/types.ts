@@ -1,7 +1,7 @@
 import type { ModelSession } from '../recognition';
 import type { Unsubscribe } from './emitter';
 
-export const FOLDERS = ['models', 'packs', 'recordings', 'outbox', 'reference'] as const;
+export const FOLDERS = ['models', 'packs', 'recordings', 'outbox', 'reference', 'notes'] as const;
 export type Folder = (typeof FOLDERS)[number];
 /** Relative, because iOS moves an app's container when the app is updated. */
 export type FileName = `${Folder}/${string}`;
@@ -120,6 +120,7 @@ export interface ReadableFile {
 }
 
 export interface PickedFile extends ReadableFile {
+  name: string;
   /** Deletes the app's copy, if it was given one. */
   release(): void;
 }
@@ -132,9 +133,26 @@ export interface Exchange {
   printPage(html: string): Promise<void>;
   /** Null if the user chose none. */
   pick(): Promise<PickedFile | null>;
+  pickSeveral(): Promise<PickedFile[]>;
+  /** Files that are dropped on the app or shared to it. Shared ones are offered again until `keep` resolves. */
+  onReceived(keep: (files: PickedFile[]) => Promise<void>, onFailure: (error: unknown) => void): Unsubscribe;
   /** A page that leaves the app has to carry its fonts. Takes what importing the font gives. */
   fontAsDataUrl(font: number | string): Promise<string>;
 }
+
+/** Pictures of what is on the screen. Each is known by its address. */
+export interface Pictures {
+  /** Takes what a `View`'s ref holds. */
+  capture(view: object): Promise<string>;
+  share(pictures: readonly string[], text: string): Promise<void>;
+  removeAll(): void;
+}
+
+/**
+ * Each channel of a whole audio file, at the model's rate. Null if it is longer than `maxSeconds`, which is found
+ * without holding more than that. Rejects if it cannot be decoded.
+ */
+export type DecodeAudio = (bytes: Uint8Array, maxSeconds: number) => Promise<Float32Array[] | null>;
 
 export interface Platform {
   mediaUrl: string;
@@ -145,6 +163,8 @@ export interface Platform {
   notifier: Notifier;
   device: Device;
   exchange: Exchange;
+  pictures: Pictures;
+  decodeAudio: DecodeAudio;
   /** Creates it if it must. */
   openDatabase(name: string): Promise<SqlConnection>;
   /** It must be closed. Does nothing if there is no such database. */

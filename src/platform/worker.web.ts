@@ -6,7 +6,7 @@ export type WorkerCaller<Api> = <T>(call: (api: Remote<Api>) => Promise<T>) => P
  * Calls into one of the workers that scripts/build-web-workers.ts builds. It starts on first use. If it cannot load,
  * the calls reject rather than wait for ever, and the next call tries again.
  */
-export function workerCaller<Api>(name: 'files' | 'model'): WorkerCaller<Api> {
+export function workerCaller<Api>(name: 'files' | 'model' | 'opus'): WorkerCaller<Api> {
   let running: { api: Remote<Api>; waiting: Set<(error: Error) => void> } | null = null;
 
   function start() {

@@ -1,13 +1,13 @@
 import { open, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { SAMPLE_RATE } from '../../recognition';
+import { containerIsCut, hasAudioSignature, mp3EndsWithinFrame } from '../../recording/containers';
+import { MixDown } from '../../recording/mix-down';
 import { Resampler } from '../../recording/resampler';
 import { InputError, unreadable } from '../errors';
-import { containerIsCut, mp3EndsWithinFrame } from './cut-off';
 import { decode } from './decoder';
-import { MixDown } from './mix-down';
+import { readerOf } from './reader';
 import { CUT_OFF, faultAtEnd, limitPassed, MAX_SECONDS } from './refusals';
-import { hasAudioSignature } from './signature';
 
 export interface MonoBlock {
   samples: Float32Array;
@@ -28,15 +28,16 @@ async function inspect(path: string) {
   const stats = await stat(path).catch(unreadable(path));
   if (!stats.isFile()) throw new InputError(`${path} is ${stats.isDirectory() ? 'a folder, not' : 'not'} a file.`);
   if (stats.size === 0) throw new InputError(`${path} is empty.`);
-  const file = await open(path).catch(unreadable(path));
+  const handle = await open(path).catch(unreadable(path));
+  const file = { size: stats.size, read: readerOf(handle) };
   try {
     return {
       hasSignature: await hasAudioSignature(file),
-      isCut: await containerIsCut(file, stats.size),
-      endsWithinMp3Frame: await mp3EndsWithinFrame(file, stats.size),
+      isCut: await containerIsCut(file),
+      endsWithinMp3Frame: await mp3EndsWithinFrame(file),
     };
   } finally {
-    await file.close();
+    await handle.close();
   }
 }
 
@@ -65,7 +66,8 @@ export async function* readMono(path: string, options: ReadOptions = {}): AsyncG
     refuseIf(limitPassed(facts, seconds));
     refuseIf(facts.container === 'mp3' && endsWithinMp3Frame && !allowRaggedEnd && CUT_OFF);
     if ('succeeded' in message) return refuseIf(faultAtEnd({ ...message, seconds, hasSignature }));
-    const samples = mixDown.push(message.sound);
+    const { sound } = message;
+    const samples = sound.channels === 1 ? sound.samples : mixDown.push(sound.samples, sound.samples.subarray(1), 2);
     refuseIf(!areNumbers(samples) && 'is damaged: it holds samples that are not numbers.');
     seconds += samples.length / sampleRate;
     yield { samples, sampleRate, progress: facts.seconds ? Math.min(1, seconds / facts.seconds) : 0 };

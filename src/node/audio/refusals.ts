@@ -1,4 +1,3 @@
-import { soundIsCut } from './cut-off';
 import type { FileFacts } from './ffmpeg-log';
 
 // Why a file is not graded. Each reason follows the file's name in a sentence.
@@ -12,6 +11,8 @@ const SAMPLE_RATES = { least: 4000, most: 384_000 };
 const MAX_BAD_PACKETS = 3;
 /** FFmpeg counts the tags between joined MP3s, and AMR's frames of silence, as bad packets. */
 const CODECS_WITH_BAD_PACKETS = ['mp3', 'amr_nb', 'amr_wb'];
+/** Headers count an MP3 encoder's padding in different ways. FFmpeg gives any length to a hundredth of a second. */
+const SLACK_SECONDS: Partial<Record<string, number>> = { mp3: 0.2, flac: 0.011 };
 
 const USE_ANOTHER = 'Use WAV, MP3, M4A, Ogg, WebM, FLAC, AIFF, CAF, AMR or 3GP.';
 export const CUT_OFF = 'is cut off: it ends before its audio does. Copy or save it again.';
@@ -23,6 +24,12 @@ export function limitPassed(facts: FileFacts, seconds: number): string | undefin
     return `has a sample rate of ${sampleRate} Hz, and the limits are ${SAMPLE_RATES.least} to ${SAMPLE_RATES.most} Hz.`;
   }
   if (Math.max(seconds, facts.seconds ?? 0) > MAX_SECONDS) return `is longer than the limit of ${MAX_HOURS} hours.`;
+}
+
+/** Whether sound that ends at `seconds` is shorter than its header says, in a container with no size of its own. */
+function soundIsCut(facts: FileFacts, seconds: number): boolean {
+  const slack = SLACK_SECONDS[facts.container ?? ''];
+  return slack !== undefined && !facts.isEstimated && seconds < (facts.seconds ?? 0) - slack;
 }
 
 interface DecodingEnd {

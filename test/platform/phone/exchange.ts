@@ -1,33 +1,62 @@
+import { randomUUID } from 'node:crypto';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { fakeFileSystem } from './file-system';
 
-/** expo-sharing, expo-print and the picker of expo-file-system 57, with a user who does as the test says. */
+/** The libraries that share, print, capture and pick files, with a user who does as the test says. */
 export function fakeExchange(os: 'android' | 'ios', { File, Paths }: ReturnType<typeof fakeFileSystem>) {
   const user = {
     /** The path of the file to pick. Null cancels. */
     picks: null as string | null,
+    /** What another app has shared to this one: paths, or a link. */
+    shares: [] as string[],
+    captions: [] as string[],
     cancelsPrinting: false,
     received: [] as { name: string; mimeType: string; bytes: Buffer }[],
     printed: [] as string[],
   };
 
-  async function pickFileAsync() {
+  function copyOf(path: string) {
+    const copy = new File(Paths.cache!, basename(path));
+    copyFileSync(path, copy.path);
+    return copy;
+  }
+
+  async function shareAsync(uri: string, { mimeType }: { mimeType: string }) {
+    const path = fileURLToPath(uri);
+    user.received.push({ name: basename(path), mimeType, bytes: readFileSync(path) });
+  }
+
+  async function pickFileAsync({ multipleFiles = false }) {
     if (!user.picks) return { result: null, canceled: true };
-    if (os === 'android') return { result: new File(pathToFileURL(user.picks).href), canceled: false };
-    const copy = new File(Paths.cache!, basename(user.picks));
-    copyFileSync(user.picks, copy.path);
-    return { result: copy, canceled: false };
+    const file = os === 'android' ? new File(pathToFileURL(user.picks).href) : copyOf(user.picks);
+    return { result: multipleFiles ? [file] : file, canceled: false };
   }
   Object.assign(File, { pickFileAsync });
 
   return {
     user,
     sharing: {
-      async shareAsync(uri: string, { mimeType }: { mimeType: string }) {
-        const path = fileURLToPath(uri);
-        user.received.push({ name: basename(path), mimeType, bytes: readFileSync(path) });
+      shareAsync,
+      getSharedPayloads: () =>
+        user.shares.map((value) => ({ value, shareType: /^http/.test(value) ? 'url' : 'audio' })),
+      getResolvedSharedPayloadsAsync: async () => user.shares.map((path) => ({ contentUri: copyOf(path).uri })),
+      clearSharedPayloads: () => void (user.shares = []),
+    },
+    share: {
+      async open({ urls, type, message }: { urls: string[]; type: string; message: string }) {
+        // On Android the library's file provider reaches no other folder of the app's.
+        if (!urls.every((uri) => uri.startsWith(Paths.cache!.uri))) throw new Error('Failed to find configured root');
+        for (const uri of urls) await shareAsync(uri, { mimeType: type });
+        user.captions.push(message);
+      },
+    },
+    viewShot: {
+      async captureRef() {
+        const file = new File(Paths.cache!, `${randomUUID()}.png`);
+        file.write(Buffer.from('picture'));
+        return os === 'ios' ? file.path : file.uri;
       },
     },
     print: {

@@ -54,6 +54,7 @@ export function fakeFileSystem() {
 
   class Directory extends Entry {
     create = ({ idempotent = false } = {}) => void fs.mkdirSync(this.path, { recursive: idempotent });
+    delete = () => fs.rmSync(this.path, { recursive: true });
     list = () => fs.readdirSync(this.path).map((name) => new File(this, name));
   }
 

@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import type { Platform } from '../../../src/platform/types';
 import { openSqlite, type TestConnection } from '../support/disk';
 import { fakeAudio } from './audio';
+import { fakeAudioApi } from './audio-api';
 import { fakeBlobUtil } from './blob-util';
 import { fakeExchange } from './exchange';
 import { fakeFileSystem } from './file-system';
@@ -46,8 +47,11 @@ export function phoneLibraries(os: 'android' | 'ios') {
       deleteDatabaseAsync: (name: string) => unlink(pathOf(`SQLite/${name}`)),
     },
     'onnxruntime-react-native': fakeOnnxRuntime(),
+    'react-native-audio-api': fakeAudioApi,
     'react-native-background-actions': audio.backgroundActions,
     'react-native-blob-util': blobUtil,
+    'react-native-share': exchange.share,
+    'react-native-view-shot': exchange.viewShot,
   };
   return { libraries, pathOf, audio, blobUtil, database, notifications, exchange };
 }
