@@ -4,6 +4,7 @@ import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from
 import { join, sep } from 'node:path';
 import { buildSync } from 'esbuild';
 import app from '../app.config';
+import { isHashedFile } from '../src/server/hashed-file';
 
 const root = join(__dirname, '..');
 const SERVICE_WORKER = 'service-worker.js';
@@ -30,16 +31,20 @@ function addServiceWorker(folder: string): void {
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => statSync(join(folder, file)).isFile() && ![SERVICE_WORKER, 'metadata.json'].includes(file))
     .sort();
-  const hash = createHash('sha256');
-  for (const file of files) hash.update(file).update(readFileSync(join(folder, file)));
-  // Some hosts redirect /index.html to /, and a browser will not open a page from a cached redirect.
-  const paths = files.map((file) => (file === 'index.html' ? '/' : encodeURI(`/${file.replaceAll(sep, '/')}`)));
+  const hashOf = (file: string) =>
+    createHash('md5')
+      .update(readFileSync(join(folder, file)))
+      .digest('hex');
+  const appFiles = files.map((file) => ({
+    url: encodeURI(`/${file.replaceAll(sep, '/')}`),
+    revision: isHashedFile(file) ? null : hashOf(file),
+  }));
   buildSync({
     entryPoints: [join(root, 'src/platform/workers/service-worker.ts')],
     outfile: join(folder, SERVICE_WORKER),
     bundle: true,
     minify: true,
-    define: { APP: JSON.stringify({ version: hash.digest('hex').slice(0, 16), paths }) },
+    define: { APP_FILES: JSON.stringify(appFiles) },
   });
 }
 

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import express, { type ErrorRequestHandler, type Express, type Response, type Router } from 'express';
 import { audioFolder } from '../media/media-source';
 import { ayahWords, isAyah } from '../quran';
+import { isHashedFile } from './hashed-file';
 import type { ReferenceAudio } from './reference-audio';
 import { UpstreamError } from './upstream';
 
@@ -27,8 +28,6 @@ export interface RunningServer {
 }
 
 const AUDIO_CACHING = { maxAge: '30d', dotfiles: 'allow' } as const;
-/** Expo puts a hash of the content in these files' names. */
-const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 function sendStatus(response: Response, status: number, message: string) {
   response.status(status).set('Cache-Control', 'no-store').type('text/plain').send(`${message}\n`);
@@ -73,7 +72,7 @@ function createApp({ modelsFolder, audio, packs, appFolder, onFault }: ServerOpt
 
   if (appFolder) {
     const setHeaders = (response: Response, path: string) => {
-      if (HASHED_FILE.test(path)) response.set('Cache-Control', 'public, max-age=31536000, immutable');
+      if (isHashedFile(path)) response.set('Cache-Control', 'public, max-age=31536000, immutable');
     };
     app.use(express.static(appFolder, { setHeaders }));
   }

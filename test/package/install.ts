@@ -65,10 +65,10 @@ describe(`installed from ${source}`, needs('fixtures'), () => {
     const [, url] = /^Open (\S+) in a browser/.exec(`${await once(server.stdout, 'data')}`);
 
     const worker = await (await fetch(`${url}/service-worker.js`)).text();
-    const appFiles = JSON.parse(/paths:(\[.*?\])/.exec(worker)[1]);
+    const appFiles = [...worker.matchAll(/\{url:"(\/.*?)",revision:/g)].map(([, path]) => path);
     const manifest = await (await fetch(`${url}/models/manifest.json`)).json();
     const models = Object.values<{ url: string }>(manifest).map((model) => `/models/${model.url}`);
-    assert.ok(appFiles.includes('/') && appFiles.some((path) => path.endsWith('.wasm')));
+    assert.ok(appFiles.includes('/index.html') && appFiles.some((path) => path.endsWith('.wasm')));
     for (const path of [...appFiles, ...models, '/audio/words/112_1_3.mp3'])
       assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
   });
