@@ -32,12 +32,18 @@ export interface DuePassage extends Passage {
 
 type Run = IndexRange & Pick<DuePassage, 'part'>;
 
+/** The test of whether an ayah is a recent lesson on that day. */
+export function recentOn(day: Day): (card: ScheduledAyah) => boolean {
+  const since = addDays(day, -RECENT_DAYS);
+  return ({ learntOn }) => learntOn !== null && learntOn >= since;
+}
+
 /**
  * Runs of due ayahs within a surah, cut to fit one recording. Recent lessons fade fastest, so they lead, and within each
  * part the weakest and most overdue come first. Give the cards in the order of the mushaf.
  */
 export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = MADINAH): DuePassage[] {
-  const recentSince = addDays(day, -RECENT_DAYS);
+  const isRecent = recentOn(day);
   const due = new Map<AyahIndex, ScheduledAyah>();
   const runs: Run[] = [];
   let open: Run | undefined;
@@ -45,7 +51,7 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = 
   for (const card of cards) {
     if (card.surah !== previous?.surah || card.ayah !== previous.ayah + 1) open = undefined;
     previous = card;
-    const part = card.learntOn !== null && card.learntOn >= recentSince ? 'recent' : 'older';
+    const part = isRecent(card) ? 'recent' : 'older';
     if (part !== open?.part) open = undefined;
     if (card.dueDate > day) {
       if (part === 'recent' || card.lastReviewed === day) open = undefined;

@@ -15,5 +15,6 @@ export {
 export { outcomesOf } from './outcomes';
 export { paceOf } from './pace';
 export { planDay, type DailyPlan, type PlanRequest } from './plan';
+export * from './plans';
 export { currentStreak } from './streak';
 export { SlipTally, type WeakSpot } from './weak-spots';

@@ -23,6 +23,7 @@ import {
 } from './goal';
 import { lessonProgress, nextLesson, secondsForLesson, type Lesson } from './lesson';
 import { SECONDS_A_TAKE, secondsToRecite } from './pace';
+import { holds } from './plans/ranges';
 
 /** With more days' work than this waiting, a teacher stops new lessons until the old ones are safe. */
 const BACKLOG_DAYS = 3;
@@ -38,6 +39,8 @@ export interface PlanRequest {
   pace: number;
   goal: Goal | null;
   recitedToday: readonly IndexRange[];
+  /** What the user has taken into their own hands today is not asked for as revision. */
+  setByHand?: readonly IndexRange[];
   /** Long passages are cut at the ends of its pages. */
   mushaf?: Mushaf;
 }
@@ -76,10 +79,8 @@ function fit(due: readonly DuePassage[], seconds: number, pace: number): DailyPl
 const PAUSED = { lesson: { state: 'paused', passages: [], seconds: 0 } satisfies Lesson, secondsDone: 0 };
 
 /** The plan, and all that is due, whether it fits today or not. */
-export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf = MADINAH }: PlanRequest): {
-  plan: DailyPlan;
-  due: DuePassage[];
-} {
+export function planDay(request: PlanRequest): { plan: DailyPlan; due: DuePassage[] } {
+  const { day, cards, minutes, pace, goal, recitedToday, setByHand = [], mushaf = MADINAH } = request;
   const budget = minutes * 60;
   const inGoal = new Map(
     goal ? cards.filter((card) => inPassage(goal.passage, card)).map((card) => [indexOfAyah(card), card]) : [],
@@ -96,8 +97,9 @@ export function planDay({ day, cards, minutes, pace, goal, recitedToday, mushaf 
     nextLesson(unlearnt, seconds / SECONDS_TO_LEARN_A_WORD, days === null ? null : wordsOf(unlearnt) / days);
   // An ayah of an unfinished lesson has a card, but it is asked for as the lesson and not as revision.
   const longestLesson = new Set(lessonIn(lessonSeconds(0)));
+  const free = setByHand.length > 0 ? cards.filter((card) => !holds(setByHand, indexOfAyah(card))) : cards;
   const due = duePassages(
-    cards.filter((card) => isLearnt(card) || !longestLesson.has(indexOfAyah(card))),
+    free.filter((card) => isLearnt(card) || !longestLesson.has(indexOfAyah(card))),
     day,
     mushaf,
   );

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { localMoment } from '../platform/local-time';
 import type { DatedNotification, Device, Notifier } from '../platform/types';
 import type { Mushaf, Passage } from '../quran';
+import type { DayWork } from '../revision';
 import type { Library } from '../storage';
 import type { ChosenTexts } from './chosen-texts';
 
@@ -10,7 +11,11 @@ const DAYS_AHEAD = 60;
 const TRIAL_DELAY_MS = 3000;
 
 /** The passage is null on a day when nothing is due. */
-export type ReminderWording = (passage: Passage | null, mushaf: Mushaf) => { title: string; body: string };
+export type ReminderWording = (
+  passage: Passage | null,
+  mushaf: Mushaf,
+  work: DayWork,
+) => { title: string; body: string };
 
 /** One dated notification a day, because a repeating one could not name what is due on each. */
 export class Reminders {
@@ -78,7 +83,7 @@ export class Reminders {
     const now = this.now();
     const { mushaf } = this.texts.current;
     const notifications = (reminderOn ? await library.forecast(DAYS_AHEAD, mushaf) : [])
-      .map(({ day, passage }) => ({ at: localMoment(day, reminderTime), ...wording(passage, mushaf) }))
+      .map(({ day, passage, work }) => ({ at: localMoment(day, reminderTime), ...wording(passage, mushaf, work) }))
       .concat(this.trial)
       .filter(({ at }) => at > now)
       .sort((a, b) => a.at - b.at);

@@ -4,7 +4,7 @@ import type { Choices, ClarityLevel, Graded, Mode } from '../grading/types';
 import { passageAt, rangeOf, wholeSurah, type AyahRef, type Passage, type SurahNumber, type WordRef } from '../quran';
 import { addDays, type Day } from '../revision';
 import { gradeRecord, loadRecords, movesCards, recordOutcomes, type Grader } from './results';
-import type { Db } from './schema';
+import type { Db, HeardBy } from './schema';
 import { readSettings } from './settings';
 
 const PAGE_SIZE = 50;
@@ -25,6 +25,7 @@ export interface RecitationSummary {
   /** It moves revision cards. */
   counts: boolean;
   hasAudio: boolean;
+  heardBy: HeardBy;
 }
 
 export interface Recitation extends RecitationSummary {
@@ -70,7 +71,7 @@ const newestFirst = (db: Db) =>
 
 export const summaries = (db: Db) =>
   newestFirst(db)
-    .select(['id', 'seq', 'startIndex', 'createdAt', 'day', 'durationMs', 'audioBytes'])
+    .select(['id', 'seq', 'startIndex', 'createdAt', 'day', 'durationMs', 'audioBytes', 'heardBy'])
     .select(['mode', 'score', 'mistakes', 'clarityLevel', 'outcomes', 'counts']);
 
 type SummaryRow = Awaited<ReturnType<ReturnType<typeof summaries>['executeTakeFirstOrThrow']>>;
@@ -97,6 +98,7 @@ export async function scores(db: Db, surah: SurahNumber): Promise<ScorePoint[]> 
     .select(['id', 'createdAt', 'score'])
     .where(touching(surah))
     .where('counts', '=', 1)
+    .where('heardBy', '!=', 'self')
     .limit(CHART_POINTS);
   return (await latest.execute()).reverse();
 }

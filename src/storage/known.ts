@@ -3,9 +3,9 @@ import { ayahAt, indexOfAyah, MADINAH, runsOf, splitRange, type AyahIndex } from
 import { replay, spreadKnown, type Day, type KnownAyah } from '../revision';
 import { insertCards, replayPassage, schedule } from './cards';
 import { anyOf, putRows } from './many-rows';
+import { usualPace } from './plans/work';
 import type { Db } from './schema';
 import { readSettings } from './settings';
-import { usualPace } from './today';
 
 /** In the order of the mushaf. */
 export const knownAyahs = (db: Db): Promise<KnownAyah[]> =>
@@ -50,7 +50,12 @@ export async function setKnown(trx: Db, indexes: readonly AyahIndex[], now: numb
   await putRows(
     trx,
     'known',
-    added.map((ayahIndex) => ({ ayahIndex, dueDate: today, tickedAt: recited.has(ayahIndex) ? now : 0 })),
+    added.map((ayahIndex) => ({
+      ayahIndex,
+      dueDate: today,
+      addedOn: today,
+      tickedAt: recited.has(ayahIndex) ? now : 0,
+    })),
   );
   const changed = [...removed, ...added.filter((index) => recited.has(index))].sort((a, b) => a - b);
   for (const range of runsOf(changed.map(ayahAt)).flatMap((run) => splitRange(run, MADINAH)))

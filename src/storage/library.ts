@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { Emitter } from '../platform/emitter';
 import { failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
-import type { AyahIndex, AyahRef, Mushaf, SurahNumber } from '../quran';
-import { levelsOf, type Card, type Day, type Levels } from '../revision';
+import { MADINAH, type AyahIndex, type AyahRef, type Mushaf, type SurahNumber } from '../quran';
+import { levelsOf, type Card, type Day, type DayWork, type Levels, type Plan, type PlanOfEachKind } from '../revision';
 import {
   audioFileOf,
   discardFiles,
@@ -27,8 +27,12 @@ import {
   type ScorePoint,
 } from './history';
 import { knownAyahs, setKnown, spreadFirstTests } from './known';
+import { Logbook } from './logbook';
 import { ownLookAlikes, type LookAlikePair } from './look-alikes';
 import { milestones, type Milestone } from './milestones';
+import { Assignments } from './plans/assignments';
+import { choosePlan, lastOfEachKind, planOn } from './plans/chosen';
+import { workFrom } from './plans/work';
 import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
 import { gradeRecord, loadRecords } from './results';
 import type { Db } from './schema';
@@ -36,13 +40,18 @@ import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './
 import { StoredSittings } from './sittings';
 import type { Store, StoreTools } from './store';
 import { Takes } from './takes';
-import { dueForecast, today, type Today } from './today';
+import { remindersFrom, today, type DayReminder, type Today } from './today';
 import { weakSpots } from './weak-spots';
 
 /** What it leaves out stays as it is. Null takes an overrule back. */
 export interface ChoicesChange {
   stoppedOnPurpose?: boolean;
   overrules?: Readonly<Record<string, boolean | null>>;
+}
+
+/** One profile's plan, as another can be given it. Spaced revision takes its minutes and its goal with it. */
+export interface PlanChoice extends Partial<Pick<Settings, 'planMinutes' | 'goal'>> {
+  plan: Plan;
 }
 
 /** Everything that the app keeps about the current profile. */
@@ -56,6 +65,8 @@ export class Library {
 
   readonly takes: Takes;
   readonly sittings: StoredSittings;
+  readonly assignments: Assignments;
+  readonly logbook: Logbook;
   readonly subscribe = this.changes.subscribe;
   readonly subscribeToRegrading = this.regradeChanges.subscribe;
 
@@ -66,6 +77,8 @@ export class Library {
     const store: Store = { ...tools, db, change: (work) => this.change(work) };
     this.takes = new Takes(store);
     this.sittings = new StoredSittings(store);
+    this.assignments = new Assignments(store);
+    this.logbook = new Logbook(store);
   }
 
   static async open(db: Db, tools: StoreTools): Promise<Library> {
@@ -95,14 +108,29 @@ export class Library {
   }
 
   updateSettings(change: Partial<Settings>): Promise<void> {
+    return this.change((trx) => this.applySettings(trx, change));
+  }
+
+  async plan(): Promise<PlanChoice> {
+    const plan = await planOn(this.db, this.day);
+    const { planMinutes, goal } = this.settings;
+    return plan.kind === 'spaced' ? { plan, planMinutes, goal } : { plan };
+  }
+
+  /** From today on. The profile keeps its own place in the Quran. */
+  setPlan({ plan, ...settings }: PlanChoice): Promise<void> {
     return this.change(async (trx) => {
-      const { mode, planMinutes } = await readSettings(trx);
-      await writeSettings(trx, change);
-      if (change.mode && change.mode !== mode) await oweRegrade(trx);
-      if (change.planMinutes && change.planMinutes !== planMinutes) {
-        await spreadFirstTests(trx, localDay(this.tools.now()), { onlySooner: change.planMinutes > planMinutes });
-      }
+      await choosePlan(trx, plan, this.day);
+      await this.applySettings(trx, settings);
     });
+  }
+
+  lastPlans(): Promise<PlanOfEachKind> {
+    return lastOfEachKind(this.db);
+  }
+
+  work(from: Day, days: number, mushaf: Mushaf): Promise<DayWork[]> {
+    return workFrom(this.db, from, days, mushaf);
   }
 
   history(query: HistoryQuery = {}): Promise<RecitationSummary[]> {
@@ -151,13 +179,13 @@ export class Library {
     });
   }
 
-  today(mushaf?: Mushaf): Promise<Today> {
-    return today(this.db, localDay(this.tools.now()), mushaf);
+  today(mushaf = MADINAH): Promise<Today> {
+    return today(this.db, this.day, mushaf);
   }
 
-  /** The passage that will have waited longest on each day from today on. */
-  forecast(days: number, mushaf?: Mushaf): ReturnType<typeof dueForecast> {
-    return dueForecast(this.db, localDay(this.tools.now()), days, mushaf);
+  /** What to remind the user of on each day from today on. */
+  forecast(days: number, mushaf = MADINAH): Promise<DayReminder[]> {
+    return remindersFrom(this.db, this.day, days, mushaf);
   }
 
   mastery(): Promise<SurahMastery[]> {
@@ -232,6 +260,19 @@ export class Library {
   async close(): Promise<void> {
     await this.idle();
     await this.db.destroy();
+  }
+
+  private get day(): Day {
+    return localDay(this.tools.now());
+  }
+
+  private async applySettings(trx: Db, change: Partial<Settings>): Promise<void> {
+    const { mode, planMinutes } = await readSettings(trx);
+    await writeSettings(trx, change);
+    if (change.mode && change.mode !== mode) await oweRegrade(trx);
+    if (change.planMinutes && change.planMinutes !== planMinutes) {
+      await spreadFirstTests(trx, this.day, { onlySooner: change.planMinutes > planMinutes });
+    }
   }
 
   private amend(id: string, update: (trx: Db) => Promise<unknown>): Promise<Recitation> {

@@ -9,6 +9,11 @@ const DERIVE_AGAIN = [
   `replace into appState select 'regrade-owed', 'true' where exists (select 1 from recitation)`,
 ];
 
+/** A change to one day's record leaves what is cached of the plan on later mornings untrue. */
+const forgetPlanAfter = (event: string, table: string, day: string) =>
+  `create trigger planState_${table}_${event.split(' ')[0]} after ${event} on ${table}
+    begin delete from planState where day > ${day}; end`;
+
 /** Only ever add to this list. The database's user_version says how many of them it has had. */
 export const MIGRATIONS: readonly Migration[] = [
   [
@@ -64,6 +69,26 @@ export const MIGRATIONS: readonly Migration[] = [
     `update recitation set assistedAyahs = '[]'
       where choices ->> 'givenWords' > 0 and prompts = '[]' and json_array_length(assistedAyahs) = 1
       and (select json ->> 'wordsBeforeStart' from evidence where recitationId = id) is null`,
+    ...DERIVE_AGAIN,
+  ],
+  [
+    `alter table recitation add column heardBy text not null default 'app'`,
+    `alter table result add column mistakeAyahs text not null default '[]'`,
+    'alter table known add column addedOn text',
+    'create table plan (day text primary key, rules text not null) strict',
+    `create table assignment (
+      day text not null, id text not null, planKind text, part text not null,
+      ranges text not null, planned text not null, status text not null, primary key (day, id)
+    ) strict`,
+    'create table planState (day text primary key, mushaf text not null, json text not null) strict',
+    forgetPlanAfter('insert', 'result', '(select day from recitation where id = new.recitationId)'),
+    forgetPlanAfter('update of day, createdAt', 'recitation', 'min(old.day, new.day)'),
+    forgetPlanAfter('delete', 'recitation', 'old.day'),
+    forgetPlanAfter('insert', 'known', `coalesce(new.addedOn, '')`),
+    forgetPlanAfter('delete', 'known', `coalesce(old.addedOn, '')`),
+    forgetPlanAfter('insert', 'plan', 'new.day'),
+    forgetPlanAfter('insert', 'assignment', 'new.day'),
+    forgetPlanAfter('delete', 'assignment', 'old.day'),
     ...DERIVE_AGAIN,
   ],
 ];

@@ -2,10 +2,14 @@ import type { Generated, Kysely } from 'kysely';
 import type { ClarityLevel, Mode } from '../grading/types';
 import type { FileName } from '../platform/types';
 import type { AyahIndex, IndexRange } from '../quran';
-import type { Card, Day, KnownAyah, MilestoneCode } from '../revision';
+import type { Assignment, Card, Day, KnownAyah, MilestoneCode } from '../revision';
 
 type Flag = 0 | 1;
 type Json = string;
+
+/** `self`: the user marked it as done. */
+export const HEARD_BY = ['app', 'teacher', 'self'] as const;
+export type HeardBy = (typeof HEARD_BY)[number];
 
 interface RecordingColumns {
   id: string;
@@ -34,6 +38,7 @@ interface RecitationTable extends RecordingColumns, IndexRange {
   inStreak: Flag;
   /** A call or a crash ended it, and not the reciter. */
   interrupted: Flag;
+  heardBy: Generated<HeardBy>;
 }
 
 interface ResultTable {
@@ -42,6 +47,8 @@ interface ResultTable {
   score: number;
   /** An ayah that was skipped or added whole is one. */
   mistakes: number;
+  /** The index of each mistake's ayah. */
+  mistakeAyahs: Json;
   clarityLevel: ClarityLevel;
   /** As long as the passage that was graded, which may end before the one that was picked. */
   outcomes: string;
@@ -59,7 +66,11 @@ export interface Schema {
   take: TakeTable;
   recitation: RecitationTable;
   evidence: { recitationId: string; json: Json };
-  known: KnownAyah;
+  /** `addedOn` is null for a tick from before schema 3. */
+  known: KnownAyah & { addedOn: Day | null };
+  /** The plan that is followed from that day on. */
+  plan: { day: Day; rules: Json };
+  assignment: Omit<Assignment, 'ranges' | 'planned'> & { day: Day; ranges: Json; planned: Json };
   bookmark: { ayahIndex: AyahIndex };
   setting: { name: string; json: Json };
   // These outlive the recitations that earned them.
@@ -68,6 +79,8 @@ export interface Schema {
   // Derived from the record.
   result: ResultTable;
   card: Card;
+  /** Where the plan stood on that morning, in that mushaf's units. Triggers drop it when an earlier day changes. */
+  planState: { day: Day; mushaf: string; json: Json };
   // Housekeeping.
   appState: { name: string; json: Json };
   discardedFile: { name: FileName };

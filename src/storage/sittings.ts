@@ -28,7 +28,7 @@ export interface SittingTotals extends Pick<RecitationSummary, 'durationMs' | 's
 }
 
 /** A line of History. For a sitting of several parts, the id is the sitting's and the time is its last part's. */
-export type HistoryEntry = SittingTotals & Pick<RecitationSummary, 'id' | 'seq' | 'createdAt'>;
+export type HistoryEntry = SittingTotals & Pick<RecitationSummary, 'id' | 'seq' | 'createdAt' | 'day' | 'heardBy'>;
 
 const PREFIX = 'sitting ';
 
@@ -121,7 +121,8 @@ export class StoredSittings {
     return rows.map((row) => {
       const own = parts.filter(({ sittingId }) => sittingId === row.sittingId);
       const [id, all] = row.sittingId && own.length > 1 ? [row.sittingId, own] : [row.id, [row]];
-      return { id, seq: row.seq, createdAt: row.createdAt, ...totalsOf(all.map(toSummary)) };
+      const { seq, createdAt, day, heardBy } = row;
+      return { id, seq, createdAt, day, heardBy, ...totalsOf(all.map(toSummary)) };
     });
   }
 

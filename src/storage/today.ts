@@ -1,25 +1,22 @@
 import { sql } from 'kysely';
-import type { Mushaf } from '../quran';
+import { MADINAH, type Mushaf, type Passage } from '../quran';
 import {
   currentStreak,
   duePassages,
   forecast,
-  OUTCOME,
-  paceOf,
-  planDay,
+  plannedWork,
+  spacedWork,
   type DailyPlan,
   type Day,
+  type DayWork,
   type DuePassage,
+  type Plan,
   type ScheduledAyah,
 } from '../revision';
-import { cardsOf, schedule } from './cards';
-import { madeBetween } from './history';
+import { cardsOf } from './cards';
+import { setDays } from './plans/replay';
+import { spacedRequest, usualPace, weakPassages } from './plans/work';
 import type { Db } from './schema';
-import { readSettings } from './settings';
-
-const TAKES_FOR_PACE = 50;
-/** Below this, words may have been left out, which would make the reciter seem quick. */
-const FLUENT_SCORE = 80;
 
 export interface Today {
   day: Day;
@@ -29,6 +26,11 @@ export interface Today {
   revisedToday: boolean;
   /** The last seven dates with a recitation, oldest first. */
   recentDays: Day[];
+  chosen: Plan;
+  work: DayWork;
+  /** Under sabaq or a khatm, weak ayahs that today's work leaves out. */
+  weak: Passage[];
+  /** What spaced revision asks for, or would ask for under another plan. */
   plan: DailyPlan;
   /** Whether it fits today's plan or not. */
   due: DuePassage[];
@@ -43,28 +45,7 @@ async function activeDays(db: Db): Promise<Day[]> {
   return JSON.parse((await days.executeTakeFirstOrThrow()).json) as Day[];
 }
 
-/** Each as far as it reached. */
-const latestCounted = (db: Db) =>
-  db
-    .selectFrom('recitation')
-    .innerJoin('result', 'result.recitationId', 'recitation.id')
-    .select([
-      'durationMs',
-      sql<number>`startIndex + length(outcomes) - length(ltrim(outcomes, ${OUTCOME.unreached}))`.as('startIndex'),
-      sql<number>`startIndex + length(rtrim(outcomes, ${OUTCOME.unreached})) - 1`.as('endIndex'),
-    ])
-    .where(sql`trim(outcomes, ${OUTCOME.unreached})`, '!=', '')
-    .where('counts', '=', 1)
-    .orderBy('createdAt', 'desc');
-
-/** From earlier days only, so that the plan holds still while it is being followed. */
-export async function usualPace(db: Db, day: Day): Promise<number> {
-  return paceOf(
-    await latestCounted(db).where('day', '<', day).where('score', '>=', FLUENT_SCORE).limit(TAKES_FOR_PACE).execute(),
-  );
-}
-
-function soonest(cards: readonly ScheduledAyah[], mushaf?: Mushaf): DuePassage | null {
+function soonest(cards: readonly ScheduledAyah[], mushaf: Mushaf): DuePassage | null {
   if (cards.length === 0) return null;
   const first = cards.reduce((one, other) => (other.dueDate < one.dueDate ? other : one));
   return (
@@ -76,32 +57,37 @@ function soonest(cards: readonly ScheduledAyah[], mushaf?: Mushaf): DuePassage |
   );
 }
 
-export async function today(db: Db, day: Day, mushaf?: Mushaf): Promise<Today> {
+export async function today(db: Db, day: Day, mushaf = MADINAH): Promise<Today> {
   const days = await activeDays(db);
-  const cards = await schedule(db);
-  const { planMinutes: minutes, goal } = await readSettings(db);
-  const recitedToday = await latestCounted(db).where(madeBetween(day, day)).execute();
+  const request = await spacedRequest(db, day, mushaf);
+  const { cards, pace } = request;
+  const set = (await setDays(db, day, 1, mushaf))[0]!;
   const revised = await db.selectFrom('card').select('surah').where('revisedOn', '=', day).limit(1).executeTakeFirst();
-  const { plan, due } = planDay({ day, cards, minutes, goal, recitedToday, mushaf, pace: await usualPace(db, day) });
+  const chosen = set.state.plan;
+  const spaced = spacedWork(set, request);
+  const work = chosen.kind === 'spaced' ? spaced.work : plannedWork(set, pace);
   return {
+    ...spaced,
     day,
     streak: currentStreak(days, day),
     recitedToday: days.includes(day),
     revisedToday: revised !== undefined,
     recentDays: days.slice(-7),
-    plan,
-    due,
-    next: due.length === 0 ? soonest(cards, mushaf) : null,
+    chosen,
+    work,
+    weak: chosen.kind === 'spaced' ? [] : await weakPassages(db, day, work, mushaf),
+    next:
+      spaced.due.length === 0
+        ? soonest(
+            cards.filter(({ dueDate }) => dueDate > day),
+            mushaf,
+          )
+        : null,
     hasCards: cards.length > 0,
   };
 }
 
-export async function dueForecast(
-  db: Db,
-  from: Day,
-  days: number,
-  mushaf?: Mushaf,
-): Promise<ReturnType<typeof forecast>> {
+async function dueForecast(db: Db, from: Day, days: number, mushaf: Mushaf): Promise<ReturnType<typeof forecast>> {
   // The longest-waiting card is named on every day, so no other surah matters.
   const first = await db
     .selectFrom('card')
@@ -111,4 +97,29 @@ export async function dueForecast(
     .limit(1)
     .executeTakeFirst();
   return forecast(first ? await cardsOf(db, first.surah) : [], from, days, mushaf);
+}
+
+export interface DayReminder {
+  day: Day;
+  /** The first that waits to be recited, if any does. */
+  passage: Passage | null;
+  work: DayWork;
+}
+
+/** If nothing is recited meanwhile. A day off has none, unless something was set by hand for it. */
+export async function remindersFrom(db: Db, from: Day, days: number, mushaf: Mushaf): Promise<DayReminder[]> {
+  const pace = await usualPace(db, from);
+  const due = await dueForecast(db, from, days, mushaf);
+  const reminders: DayReminder[] = [];
+  for (const [offset, set] of (await setDays(db, from, days, mushaf)).entries()) {
+    const { day, assignments } = set.record;
+    // Planning spaced revision for every day would be slow, and only a day that was changed by hand needs it.
+    const [isSpaced, isChanged] = [set.state.plan.kind === 'spaced', assignments.length > 0];
+    const work =
+      isSpaced && isChanged ? spacedWork(set, await spacedRequest(db, day, mushaf)).work : plannedWork(set, pace);
+    const longestDue = isSpaced && !isChanged ? due[offset]!.passage : null;
+    const [passage = longestDue] = work.portions.flatMap(({ left }) => left);
+    if (passage || !work.dayOff) reminders.push({ day, passage, work });
+  }
+  return reminders;
 }

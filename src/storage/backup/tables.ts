@@ -5,6 +5,7 @@ import type { Db, Schema } from '../schema';
 const DERIVED_OR_HOUSEKEEPING: readonly string[] = [
   'result',
   'card',
+  'planState',
   'appState',
   'discardedFile',
 ] satisfies (keyof Schema)[];

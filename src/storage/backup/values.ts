@@ -2,7 +2,17 @@
 import * as z from 'zod/mini';
 import { MODES } from '../../grading/types';
 import { compareAyahs, isAyah, passageProblem, TOTAL_AYAHS, wordKey, type AyahIndex } from '../../quran';
+import {
+  ASSIGNMENT_STATUSES,
+  LARGEST_AMOUNTS,
+  LARGEST_PASS_MARK,
+  LONGEST_KHATM_DAYS,
+  PARTS,
+  PLAN_KINDS,
+  type SabaqPart,
+} from '../../revision';
 import { MOST_ROUNDS } from '../../sitting';
+import { HEARD_BY } from '../schema';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
 import type { Column, Row, Table } from './tables';
@@ -23,6 +33,34 @@ export const Passage = z
 const areInOrder = (passages: z.infer<typeof Passage>[]) =>
   passages.every(({ start }, index) => index === 0 || compareAyahs(passages[index - 1]!.end, start) < 0);
 
+const Ranges = z.array(
+  z
+    .object({ startIndex: AyahIndex, endIndex: AyahIndex })
+    .check(z.refine(({ startIndex, endIndex }) => startIndex <= endIndex)),
+);
+
+const Allowed = wholeBetween(0, LARGEST_PASS_MARK);
+const rulesOf = (part: SabaqPart) =>
+  z.union(
+    Object.entries(LARGEST_AMOUNTS[part]).map(([unit, most]) =>
+      z.object({ unit: z.literal(unit), count: wholeBetween(0, most), mistakes: Allowed, prompts: Allowed }),
+    ),
+  );
+const daysOff = z.array(wholeBetween(0, 6));
+const Plan = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('spaced') }),
+  z.object({
+    kind: z.literal('sabaq'),
+    sabaq: rulesOf('sabaq'),
+    sabqi: rulesOf('sabqi'),
+    manzil: rulesOf('manzil'),
+    fromEnd: z.boolean(),
+    daysOff,
+  }),
+  z.object({ kind: z.literal('khatm'), days: wholeBetween(1, LONGEST_KHATM_DAYS), span: z.nullable(Passage), daysOff }),
+]);
+
+/** By a column's name, or by its table's and its own. */
 const COLUMNS: Record<string, z.ZodMiniType> = {
   id: Id,
   createdAt: Time,
@@ -35,6 +73,14 @@ const COLUMNS: Record<string, z.ZodMiniType> = {
   assistedAyahs: jsonOf(z.array(Ayah)),
   prompts: jsonOf(z.array(z.safeExtend(Ayah, { wordIndex: wholeBetween(1, 200) }))),
   choices: jsonOf(z.object({})),
+  heardBy: z.enum(HEARD_BY),
+  addedOn: Day,
+  'plan.rules': jsonOf(Plan),
+  'assignment.planKind': z.enum(PLAN_KINDS),
+  'assignment.part': z.enum(PARTS),
+  'assignment.ranges': jsonOf(Ranges),
+  'assignment.planned': jsonOf(Ranges),
+  'assignment.status': z.enum(ASSIGNMENT_STATUSES),
 };
 const OTHER_COLUMNS: Record<string, z.ZodMiniType> = { text: z.string(), integer: z.int(), real: z.number() };
 
@@ -64,13 +110,13 @@ function isUsableSetting({ name, json }: Row): boolean {
   return parses(json, SETTINGS.get(name) ?? z.custom((value) => usual === undefined || typeof value === typeof usual));
 }
 
-function columnSchema({ name, type, required }: Column): z.ZodMiniType {
-  const schema = COLUMNS[name] ?? OTHER_COLUMNS[type]!;
+function columnSchema(table: string, { name, type, required }: Column): z.ZodMiniType {
+  const schema = COLUMNS[`${table}.${name}`] ?? COLUMNS[name] ?? OTHER_COLUMNS[type]!;
   return required ? schema : z.nullable(schema);
 }
 
 export function rowsSchema({ name, columns }: Table): z.ZodMiniType<Row[]> {
-  const shape = Object.fromEntries(columns.map((column) => [column.name, columnSchema(column)]));
+  const shape = Object.fromEntries(columns.map((column) => [column.name, columnSchema(name, column)]));
   const row = z.strictObject(shape) as unknown as z.ZodMiniType<Row>;
   return z.array(name === 'setting' ? row.check(z.refine(isUsableSetting)) : row);
 }

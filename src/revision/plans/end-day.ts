@@ -1,0 +1,66 @@
+// From one day's portions and recitations to where the plan stands the next morning.
+import { ayahAt, type IndexRange } from '../../quran';
+import { hasPassed, type Recited } from './judge';
+import { LARGEST_AMOUNTS, type Part } from './plans';
+import { holds, merged, roundFrom, startWithin, without, wordsInAll, type Ranges } from './ranges';
+import type { JudgedPortion, PlanState, SetDay, SetPortion } from './set-day';
+
+/** About a page. Less than this after a portion is a drill that happens to lie there, not reading ahead. */
+const FEWEST_WORDS_AHEAD = 100;
+
+/** Outside the sabaq, a new passage becomes known once most of its ayahs have been recited right with no help. */
+function shownKnown(recited: Recited, except: Ranges): IndexRange[] {
+  const faulty = [...new Set([...recited.mistakes, ...recited.prompts])];
+  return without([recited], except).filter(
+    (range) => 2 * faulty.filter((index) => holds([range], index)).length <= range.endIndex - range.startIndex,
+  );
+}
+
+/** Where a rotation goes on from. It follows someone who recites more than was set. */
+function nextInRotation({ rotation, record }: SetDay, portion: JudgedPortion | undefined) {
+  const last = portion?.cleared.at(-1);
+  if (!portion || !last) return undefined;
+  const following = without(roundFrom(rotation, last.endIndex + 1), portion.ranges);
+  const ahead = hasPassed(portion) ? startWithin(following, record.recitations) : [];
+  return (wordsInAll(ahead) >= FEWEST_WORDS_AHEAD ? ahead.at(-1)! : last).endIndex + 1;
+}
+
+/** Any other portion that is left undone is simply set afresh, from where the plan has reached. */
+function carriedOver({ portions, state }: SetDay): SetPortion[] {
+  return portions
+    .filter((portion) => !hasPassed(portion) && (portion.overMark || portion.again || portion.byHand))
+    .map(({ id, part, ranges, cleared, overMark, again, byHand }) => ({
+      // Spaced revision sets its own parts anew each day.
+      ...(state.plan.kind === 'spaced' && part !== 'added'
+        ? { id: `added-${ranges[0]!.startIndex}`, part: 'added' }
+        : { id, part }),
+      ranges: without(ranges, cleared),
+      again: again || overMark,
+      byHand,
+    }));
+}
+
+export function endDay(set: SetDay): PlanState {
+  const { state, portions, record } = set;
+  const own = (part: Part) => (state.plan.kind === 'spaced' ? undefined : portions.find((each) => each.part === part));
+  const [sabaq, sabqi] = [own('sabaq'), own('sabqi')];
+  const accounted = [...state.known, ...(sabaq?.ranges ?? [])];
+  const shown = merged(record.recitations.flatMap((recited) => shownKnown(recited, accounted)));
+
+  const lesson = [...(sabaq?.cleared ?? [])];
+  const end = lesson.at(-1)?.endIndex;
+  // Someone who learns further into the surah than was set has had a longer lesson.
+  lesson.push(...shown.filter(({ startIndex }) => startIndex - 1 === end && ayahAt(startIndex).ayah > 1));
+  // With no sabaq to push them out, the last lessons would otherwise be the sabqi for ever.
+  const isLessonDay = sabaq ? lesson.length > 0 : sabqi !== undefined && hasPassed(sabqi);
+
+  return {
+    plan: state.plan,
+    known: merged([...state.known, ...lesson, ...shown]),
+    lastLearnt: lesson.at(-1)?.endIndex ?? state.lastLearnt,
+    lessons: isLessonDay ? [...state.lessons, lesson].slice(-LARGEST_AMOUNTS.sabqi.day) : state.lessons,
+    manzilFrom: nextInRotation(set, own('manzil')) ?? state.manzilFrom,
+    khatmFrom: nextInRotation(set, own('khatm')) ?? state.khatmFrom,
+    carried: carriedOver(set),
+  };
+}

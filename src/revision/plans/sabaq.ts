@@ -1,0 +1,48 @@
+// The three portions of sabaq, sabqi and manzil.
+import { rangeOf, SURAHS, wholeSurah, type AyahIndex, type IndexRange, type Mushaf } from '../../quran';
+import { firstAmount, lastAmount } from './amounts';
+import type { SabaqPlan } from './plans';
+import { cutAt, merged, startWithin, within, without, type Ranges } from './ranges';
+
+/** With the whole Quran learnt there are no last pages to move on from, so the last lessons stay for this long. */
+const LAST_SABQI_DAYS = 7;
+
+const FROM_START = SURAHS.map(({ number }) => rangeOf(wholeSurah(number)));
+const FROM_END = [...FROM_START].reverse();
+
+export interface Learning {
+  /** In the order of the mushaf. */
+  known: Ranges;
+  /** The last ayah of the last sabaq. Null before the first. */
+  lastLearnt: AyahIndex | null;
+  /** The latest days' lessons, oldest first. */
+  lessons: readonly Ranges[];
+}
+
+/** The next sabaq, and the sabqi that goes with it. */
+export function sabaqAndSabqi(
+  { sabaq, sabqi, fromEnd }: SabaqPlan,
+  { known, lastLearnt, lessons }: Learning,
+  mushaf: Mushaf,
+): Record<'sabaq' | 'sabqi', IndexRange[]> {
+  const order = fromEnd ? FROM_END : FROM_START;
+  const [behind, ahead] = lastLearnt === null ? [[], order] : cutAt(order, lastLearnt);
+  const unlearnt = without([...ahead, ...behind], known);
+  // What was learnt before the plan was chosen has no dates, and is taken to have been learnt in the plan's order.
+  const learnt =
+    lastLearnt === null
+      ? startWithin(order, known)
+      : within([...behind, { startIndex: lastLearnt, endIndex: lastLearnt }], known);
+  const lastLessons = (days: number) => within(lessons.slice(Math.max(0, lessons.length - days)).flat(), known);
+
+  function recent(): IndexRange[] {
+    if (sabqi.count === 0) return [];
+    if (unlearnt.length === 0) return lastLessons(sabqi.unit === 'day' ? sabqi.count : LAST_SABQI_DAYS);
+    if (sabqi.unit === 'page') return lastAmount(learnt, { count: sabqi.count, unit: 'page' }, mushaf);
+    const dated = lastLessons(sabqi.count);
+    const undated = { ...sabaq, count: sabaq.count * Math.max(0, sabqi.count - lessons.length) };
+    return [...dated, ...lastAmount(without(learnt, dated), undated, mushaf)];
+  }
+
+  return { sabaq: firstAmount(unlearnt, sabaq, mushaf), sabqi: merged(recent()) };
+}

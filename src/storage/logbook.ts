@@ -1,0 +1,113 @@
+import { loggedEvidence, markKeyOf } from '../grading/verdict/logged';
+import { localDay, localMoment } from '../platform/local-time';
+import {
+  ayahAt,
+  indexOfAyah,
+  inPassage,
+  rangeOf,
+  splitPassage,
+  type Mushaf,
+  type Passage,
+  type WordRef,
+} from '../quran';
+import type { Day } from '../revision';
+import { readState, writeState } from './app-state';
+import { derive } from './derive';
+import { gradeRecord } from './results';
+import type { Db, HeardBy } from './schema';
+import { readSettings } from './settings';
+import type { Store } from './store';
+
+const DRAFT = 'log-draft';
+/** A recitation of an earlier day has no time, and is taken to have come after that day's others. */
+const END_OF_DAY = '23:59';
+
+/** The words that were tapped on the page. */
+export interface TappedWords {
+  mistakes: WordRef[];
+  prompts: WordRef[];
+}
+
+export const NOTHING_TAPPED: TappedWords = { mistakes: [], prompts: [] };
+
+export interface LogEntry extends TappedWords {
+  /** Of any length. */
+  passages: Passage[];
+  day: Day;
+}
+
+/** Recitations that the app did not hear. They have no audio, and their only marks are the user's own. */
+export class Logbook {
+  constructor(private readonly store: Store) {}
+
+  /** What has been tapped so far, which outlives the app's being closed during a long recitation. */
+  draft(): Promise<LogEntry | null> {
+    return readState<LogEntry>(this.store.db, DRAFT);
+  }
+
+  /** Tells no subscriber, since it comes with every tap. */
+  keepDraft(entry: LogEntry): Promise<void> {
+    return writeState(this.store.db, DRAFT, entry.mistakes.length + entry.prompts.length > 0 ? entry : null);
+  }
+
+  discardDraft(): Promise<void> {
+    return this.store.change((trx) => writeState(trx, DRAFT, null));
+  }
+
+  /** "Recited to my teacher." */
+  add(entry: LogEntry, mushaf: Mushaf): Promise<void> {
+    return this.store.change(async (trx) => {
+      await writeState(trx, DRAFT, null);
+      await this.insert(trx, entry, 'teacher', mushaf);
+    });
+  }
+
+  markDone(passages: Passage[], mushaf: Mushaf): Promise<void> {
+    const entry = { ...NOTHING_TAPPED, passages, day: localDay(this.store.now()) };
+    return this.store.change((trx) => this.insert(trx, entry, 'self', mushaf));
+  }
+
+  /** Like a sitting, a long entry is saved in parts. */
+  private async insert(trx: Db, entry: LogEntry, heardBy: HeardBy, mushaf: Mushaf): Promise<void> {
+    const { now, newId, grade } = this.store;
+    const { day } = entry;
+    const { mode } = await readSettings(trx);
+    const createdAt = day === localDay(now()) ? now() : localMoment(day, END_OF_DAY);
+    const sittingId = newId();
+    for (const passage of entry.passages.flatMap((span) => splitPassage(span, mushaf))) {
+      const own = (words: WordRef[]) => words.filter((word) => inPassage(passage, word));
+      const prompts = own(entry.prompts);
+      const record = {
+        id: newId(),
+        evidence: loggedEvidence(passage),
+        choices: { overrules: Object.fromEntries(own(entry.mistakes).map((word) => [markKeyOf(word), false])) },
+        assistedAyahs: [...new Set(prompts.map(indexOfAyah))].map(ayahAt),
+        confirmed: false,
+        interrupted: false,
+      };
+      await trx
+        .insertInto('recitation')
+        .values({
+          id: record.id,
+          ...rangeOf(passage),
+          createdAt,
+          day,
+          sittingId,
+          heardBy,
+          choices: JSON.stringify(record.choices),
+          prompts: JSON.stringify(prompts),
+          assistedAyahs: JSON.stringify(record.assistedAyahs),
+          durationMs: 0,
+          confirmed: 0,
+          inStreak: 0,
+          interrupted: 0,
+        })
+        .execute();
+      await trx
+        .insertInto('evidence')
+        .values({ recitationId: record.id, json: JSON.stringify(record.evidence) })
+        .execute();
+      await derive(trx, record, gradeRecord(grade, record, mode), mode);
+    }
+  }
+}
