@@ -14,4 +14,12 @@ export type { Identities, UncertainProfile } from './backup/identify';
 export type { Backup } from './backup/read';
 export type { RestoreMode } from './backup/restore';
 export { Household } from './household/household';
-export { MAX_NAME_LENGTH, MAX_PROFILES, nameProblem, type NameProblem, type Profile } from './household/profile';
+export { parseNameList, type NameList, type SkipReason } from './household/name-list';
+export {
+  MAX_NAME_LENGTH,
+  MAX_PROFILES,
+  nameProblem,
+  searchProfiles,
+  type NameProblem,
+  type Profile,
+} from './household/profile';

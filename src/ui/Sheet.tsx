@@ -35,7 +35,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon="close" label={t('common.close')} colour="muted" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
+          >
             <InFixedBar value={false}>{children}</InFixedBar>
           </ScrollView>
         </InLanguageDirection>

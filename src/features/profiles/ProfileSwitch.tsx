@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAttempt, useServices } from '../../state/hooks';
 import { TextButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { Initial } from './Initial';
+import { ProfileChooser } from './ProfileChooser';
 import { useProfiles } from './use-profiles';
 
 function WhoIsReciting({ onClose }: { onClose: () => void }) {
@@ -18,7 +16,7 @@ function WhoIsReciting({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
   const { household } = useServices();
   const attempt = useAttempt();
-  const { profiles, current, nameOf } = useProfiles();
+  const { current } = useProfiles();
 
   function manage() {
     onClose();
@@ -26,23 +24,15 @@ function WhoIsReciting({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet title={t('profiles.who')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('profiles.who')}>
-        {profiles.map((profile) => (
-          <Row
-            key={profile.id}
-            role="radio"
-            aria-checked={profile.id === current.id}
-            title={nameOf(profile)}
-            leading={<Initial name={nameOf(profile)} current={profile.id === current.id} />}
-            trailing={profile.id === current.id && <Icon name="check" colour="accent" />}
-            // The sheet stays until the switch is made, so that no take can begin under the wrong name.
-            onPress={() => attempt(household.switchTo(profile.id).finally(onClose))}
-          />
-        ))}
-      </View>
+    <ProfileChooser
+      title={t('profiles.who')}
+      chosenId={current.id}
+      // The sheet stays until the switch is made, so that no take can begin under the wrong name.
+      onChoose={({ id }) => attempt(household.switchTo(id).finally(onClose))}
+      onClose={onClose}
+    >
       <TextButton label={t('profiles.manage')} onPress={manage} />
-    </Sheet>
+    </ProfileChooser>
   );
 }
 

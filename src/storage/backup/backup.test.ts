@@ -195,11 +195,11 @@ describe('restoring onto a phone that is in use', () => {
 
   test('other people become profiles of their own, as long as there is room', async () => {
     const file = await (await family()).backUp();
+    const full = await TestLibrary.open(grade);
+    await full.household.addMany(Array.from({ length: MAX_PROFILES - 1 }, (_, i) => `Child ${i}`));
+    await assert.rejects(full.restore(file), { code: 'too-many-profiles' });
     const phone = await TestLibrary.open(grade);
     await reciteAloud(phone, '108:1-3');
-    for (let i = 1; i < MAX_PROFILES - 1; i++) await phone.household.add(`Child ${i}`);
-    await assert.rejects(phone.restore(file), { code: 'too-many-profiles' });
-    for (const { id } of phone.household.profiles.slice(1)) await phone.household.remove(id);
     await phone.restore(file);
     assert.deepEqual(await counts(phone), [
       ['', 1],

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Failure } from '../../platform/failure';
 import type { Databases } from '../household/databases';
 import { MAX_PROFILES, tidyName } from '../household/profile';
-import type { Lineup, StoredProfile } from '../household/register';
+import type { Roster, StoredProfile } from '../household/register';
 import { putRows } from '../many-rows';
 import type { Db } from '../schema';
 import { provenMatches, type Identities } from './identify';
@@ -10,7 +10,7 @@ import type { Backup } from './read';
 import { forEachPage, recordTables } from './tables';
 
 /** As on a new install. Settings alone are no reason to keep a profile that was never named or used. */
-export async function isBlank({ profiles: [only, second] }: Lineup, databases: Databases): Promise<boolean> {
+export async function isBlank({ profiles: [only, second] }: Roster, databases: Databases): Promise<boolean> {
   if (!only || only.name || second) return false;
   return databases.use(only.database, async (db) => {
     for (const { name } of await recordTables(db)) {
@@ -30,11 +30,11 @@ async function copyRecord(from: Db, to: Db): Promise<void> {
 
 /** Adds the phone's profiles to the restored ones. Only the restored databases are written to. */
 export async function combine(
-  restored: Lineup,
-  phone: Lineup,
+  restored: Roster,
+  phone: Roster,
   databases: Databases,
   { backup, identities }: { backup: Backup; identities: Identities },
-): Promise<Lineup> {
+): Promise<Roster> {
   if (await isBlank(phone, databases)) return restored;
   const matches = await provenMatches(backup, phone.profiles, databases);
   const names = new Map<string, string>();

@@ -3,7 +3,7 @@ import { localDay } from '../../platform/local-time';
 import type { FileName, FileStore } from '../../platform/types';
 import { audioFileOf, ownedRecordings } from '../audio-files';
 import type { Databases } from '../household/databases';
-import type { Lineup } from '../household/register';
+import type { Roster } from '../household/register';
 import { anyOf } from '../many-rows';
 import { oweRegrade, regrade } from '../regrade';
 import type { Grader } from '../results';
@@ -37,7 +37,7 @@ const ROOM_PER_ROW_BYTE = 2;
 const bytesIn = (entries: readonly Entry[]) => entries.reduce((sum, { size }) => sum + size, 0);
 
 /** A file that nobody owns may be what is left of a restore that failed. */
-async function wholeRecordings({ profiles }: Lineup, databases: Databases, files: FileStore): Promise<Set<string>> {
+async function wholeRecordings({ profiles }: Roster, databases: Databases, files: FileStore): Promise<Set<string>> {
   const listed = new Set(await files.list('recordings'));
   const owned: FileName[][] = [];
   for (const { database } of profiles) owned.push(await databases.use(database, ownedRecordings));
@@ -86,15 +86,15 @@ function blameBackup(error: unknown): never {
 
 /**
  * Builds new databases beside those in use, and grades and replays them. Nothing on the phone has changed until the
- * lineup that this gives is adopted, and until then the recordings that it adds belong to nobody and would be swept.
+ * roster that this gives is adopted, and until then the recordings that it adds belong to nobody and would be swept.
  */
 export async function prepareRestore(
   backup: Backup,
   mode: RestoreMode,
-  phone: Lineup,
+  phone: Roster,
   tools: RestoreTools,
   { identities = new Map(), onProgress = () => undefined }: RestoreOptions,
-): Promise<Lineup> {
+): Promise<Roster> {
   const { databases, files } = tools;
   const onPhone = await wholeRecordings(phone, databases, files);
   const recordings = backup.recordings.filter(({ name }) => !onPhone.has(name));
@@ -106,14 +106,14 @@ export async function prepareRestore(
   let done = 0;
   const advance = (bytes: number) => onProgress((done += bytes) / Math.max(1, 2 * rowBytes + audioBytes));
 
-  const restored: Lineup = { profiles: [], currentId: backup.currentId };
+  const restored: Roster = { profiles: [], currentId: backup.currentId };
   for (const [index, { id, name }] of backup.profiles.entries()) {
     const database = await tools.newDatabase();
     const fill = (db: Db) => unpack(db, backup, index, ({ size }) => advance(size)).catch(blameBackup);
     await databases.use(database, fill, backup.schemaVersion);
     restored.profiles.push({ id, name, database });
   }
-  const lineup = mode === 'add' ? await combine(restored, phone, databases, { backup, identities }) : restored;
+  const roster = mode === 'add' ? await combine(restored, phone, databases, { backup, identities }) : restored;
 
   for (const entry of recordings) {
     const name = entry.name as FileName;
@@ -130,5 +130,5 @@ export async function prepareRestore(
     });
   }
   onProgress(1);
-  return lineup;
+  return roster;
 }

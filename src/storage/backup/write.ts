@@ -2,7 +2,7 @@ import { Failure } from '../../platform/failure';
 import type { FileName } from '../../platform/types';
 import { ownedRecordings, spaceUsed } from '../audio-files';
 import type { Databases } from '../household/databases';
-import type { Lineup } from '../household/register';
+import type { Roster } from '../household/register';
 import { MIGRATIONS } from '../migrations';
 import type { Db } from '../schema';
 import type { StoreTools } from '../store';
@@ -40,7 +40,7 @@ async function writeRows(db: Db, add: (table: string, part: number, json: string
 
 export async function writeBackup(
   file: FileName,
-  { profiles, currentId }: Lineup,
+  { profiles, currentId }: Roster,
   { files, now, sha256, databases }: StoreTools & { sha256: Sha256; databases: Databases },
   { withRecordings, onProgress }: { withRecordings: boolean; onProgress?: OnProgress },
 ): Promise<void> {

@@ -87,8 +87,37 @@ describe('profiles', () => {
 
   test('there is a limit to their number', async () => {
     const { household } = await TestLibrary.open();
-    for (let i = 1; i < MAX_PROFILES; i++) await household.add(`Child ${i}`);
+    const names = Array.from({ length: MAX_PROFILES }, (_, i) => `Child ${i}`);
+    await assert.rejects(household.addMany([...names, 'One more']), { code: 'too-many-profiles' });
+    await household.addMany(names);
+    assert.deepEqual([household.profiles.map(({ name }) => name), await household.roomLeft()], [names, 0]);
     await assert.rejects(household.add('One more'), { code: 'too-many-profiles' });
+  });
+
+  test('a list is added whole or not at all, and never takes over a profile that has been used', async () => {
+    const app = await TestLibrary.open();
+    await app.recite('112:1-4');
+    await assert.rejects(app.household.addMany(['Ali', 'Huda', 'ali']));
+    await app.household.addMany(['Ali', 'Huda']);
+    const { current, profiles } = await snapshot(await app.restart());
+    assert.deepEqual(
+      [current, ...profiles.map(({ name, history }) => `${name} ${history.length}`)],
+      ['', ' 1', 'Ali 0', 'Huda 0'],
+    );
+  });
+
+  test("another's library can be changed without a switch, and the totals follow without opening the rest", async () => {
+    const app = await family();
+    const { household } = app;
+    await household.addMany(['Ali', 'Huda']);
+    assert.equal((await household.totals()).recitations, 3);
+    const opened: string[] = [];
+    app.beforeStep = (step) => void (step.startsWith('open') && opened.push(step));
+    await household.withLibrary(household.profiles[0].id, async (library) =>
+      library.deleteRecitation((await library.history())[0].id),
+    );
+    assert.deepEqual([(await household.totals()).recitations, new Set(opened).size], [2, 1]);
+    assert.deepEqual([household.current.name, (await app.library.history()).length], ['يوسف 🌙', 1]);
   });
 
   test('names are kept as typed, but for stray spaces and control characters', () => {

@@ -22,8 +22,9 @@ import type { Db } from '../schema';
 import { copySettings, PHONE_SETTINGS, readSettings } from '../settings';
 import type { StoreTools } from '../store';
 import { Databases } from './databases';
-import { MAX_PROFILES, nameProblem, tidyName, type Profile } from './profile';
-import { Register, type Lineup, type StoredProfile } from './register';
+import { MAX_PROFILES, nameKey, nameProblem, tidyName, type Profile } from './profile';
+import { Register, type Roster, type StoredProfile } from './register';
+import { Summaries } from './summaries';
 
 export type HouseholdTools = StoreTools & Pick<Platform, 'openDatabase' | 'deleteDatabase' | 'sha256'>;
 
@@ -35,14 +36,16 @@ async function noteNewDatabase(register: Register, { newId }: StoreTools): Promi
   return name;
 }
 
-async function freshLineup(register: Register, tools: StoreTools): Promise<Lineup> {
+async function freshRoster(register: Register, tools: StoreTools): Promise<Roster> {
   const id = tools.newId();
   return { profiles: [{ id, name: '', database: await noteNewDatabase(register, tools) }], currentId: id };
 }
 
 const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 
-const currentOf = ({ profiles, currentId }: Lineup) => profiles.find(({ id }) => id === currentId)!;
+const noRoom = () => new Failure('too-many-profiles', `There is room for ${MAX_PROFILES} profiles.`);
+
+const currentOf = ({ profiles, currentId }: Roster) => profiles.find(({ id }) => id === currentId)!;
 
 /**
  * Everyone who uses this phone. Each profile is a database of its own, and `library` shows the current one. Removing,
@@ -53,79 +56,130 @@ export class Household {
   private readonly oneAtATime = pLimit(1);
 
   readonly subscribe = this.changes.subscribe;
+  readonly summaries: Summaries;
 
   private constructor(
     readonly library: Library,
-    private lineup: Lineup,
+    private roster: Roster,
     private readonly register: Register,
     private readonly databases: Databases,
     private readonly tools: HouseholdTools,
-  ) {}
+  ) {
+    this.summaries = new Summaries(register, databases, () => this.roster, this.oneAtATime);
+  }
 
   static async open(tools: HouseholdTools): Promise<Household> {
     const register = await Register.open(await tools.openDatabase(REGISTER_DATABASE));
     const databases = new Databases(tools.openDatabase);
-    const stored = await register.lineup();
-    const lineup = stored ?? (await freshLineup(register, tools));
-    await databases.moveTo(currentOf(lineup).database, () => (stored ? Promise.resolve() : register.setLineup(lineup)));
-    const household = new Household(await Library.open(databases.current, tools), lineup, register, databases, tools);
+    const stored = await register.roster();
+    const roster = stored ?? (await freshRoster(register, tools));
+    await databases.moveTo(currentOf(roster).database, () => (stored ? Promise.resolve() : register.setRoster(roster)));
+    const household = new Household(await Library.open(databases.current, tools), roster, register, databases, tools);
     await household.sweep();
     return household;
   }
 
   get profiles(): Profile[] {
-    return this.lineup.profiles.map(({ id, name }) => ({ id, name }));
+    return this.roster.profiles.map(({ id, name }) => ({ id, name }));
   }
 
   get current(): Profile {
-    const { id, name } = currentOf(this.lineup);
+    const { id, name } = currentOf(this.roster);
     return { id, name };
   }
 
   switchTo(id: string): Promise<void> {
-    return this.inTurn(() => this.adopt({ ...this.lineup, currentId: this.find(id).id }));
+    return this.inTurn(() => this.adopt({ ...this.roster, currentId: this.find(id).id }));
   }
 
   /** The new profile becomes the current one. */
   add(name: string): Promise<void> {
     return this.inTurn(async () => {
-      const { profiles } = this.lineup;
-      if (profiles.length >= MAX_PROFILES) throw new Failure('too-many-profiles', 'There is no room for a profile.');
+      const { profiles } = this.roster;
+      if (profiles.length >= MAX_PROFILES) throw noRoom();
       const id = this.tools.newId();
       const added = { id, name: this.checkedName(name, id), database: await this.newDatabase() };
       await this.adopt({ profiles: [...profiles, added], currentId: id });
     });
   }
 
+  /** How many names `addMany` can take. */
+  roomLeft(): Promise<number> {
+    return this.inTurn(async () => MAX_PROFILES - (await this.profilesInUse()).length);
+  }
+
+  /**
+   * All or none. On a new install the first name goes to the profile that is already there. A database is made only when
+   * its profile is first used.
+   */
+  addMany(names: readonly string[]): Promise<void> {
+    return this.inTurn(async () => {
+      if (names.length === 0) return;
+      const profiles = [...(await this.profilesInUse())];
+      if (profiles.length + names.length > MAX_PROFILES) throw noRoom();
+      const taken = new Set(profiles.map(({ name }) => nameKey(name)));
+      const { newId } = this.tools;
+      for (const name of names) {
+        const problem = taken.has(nameKey(name)) ? 'taken' : nameProblem(name, []);
+        if (problem) throw new Error(`The name "${name}" is ${problem}.`);
+        taken.add(nameKey(name));
+        const profile = profiles.length === 0 ? currentOf(this.roster) : { id: newId(), database: `${newId()}.db` };
+        profiles.push({ ...profile, name: tidyName(name) });
+      }
+      await this.adopt({ ...this.roster, profiles });
+    });
+  }
+
+  /**
+   * Lends a profile's library, current or not. Nothing else in the household runs meanwhile, so the work must be short,
+   * and must not call the household.
+   */
+  withLibrary<T>(id: string, work: (library: Library) => Promise<T>, { readOnly = false } = {}): Promise<T> {
+    const done = this.lend(id, work, readOnly);
+    return readOnly ? done : done.finally(() => this.announceChange());
+  }
+
+  /** One change to each of many profiles. Those that it has reached keep the change if it fails or is stopped. */
+  async changeEach(ids: readonly string[], change: (library: Library) => Promise<void>, onProgress?: OnProgress) {
+    try {
+      for (const [index, id] of ids.entries()) {
+        onProgress?.(index / ids.length);
+        await this.lend(id, change, false);
+      }
+    } finally {
+      await this.announceChange();
+    }
+  }
+
   rename(id: string, typed: string): Promise<void> {
     return this.inTurn(() => {
       const name = this.checkedName(typed, id);
-      const profiles = this.lineup.profiles.map((profile) => (profile.id === id ? { ...profile, name } : profile));
-      return this.adopt({ ...this.lineup, profiles });
+      const profiles = this.roster.profiles.map((profile) => (profile.id === id ? { ...profile, name } : profile));
+      return this.adopt({ ...this.roster, profiles });
     });
   }
 
   /** With its history and recordings. */
   remove(id: string): Promise<void> {
     return this.inTurn(() => {
-      const profiles = this.lineup.profiles.filter((profile) => profile.id !== id);
+      const profiles = this.roster.profiles.filter((profile) => profile.id !== id);
       if (!profiles[0]) throw new Error('The last profile can only be erased.');
-      return this.adopt({ profiles, currentId: this.lineup.currentId === id ? profiles[0].id : this.lineup.currentId });
+      return this.adopt({ profiles, currentId: this.roster.currentId === id ? profiles[0].id : this.roster.currentId });
     });
   }
 
   /** The models and the language stay, so that the app can still be used. */
   eraseAll(): Promise<void> {
-    return this.inTurn(async () => this.adopt(await freshLineup(this.register, this.tools), ['language']));
+    return this.inTurn(async () => this.adopt(await freshRoster(this.register, this.tools), ['language']));
   }
 
   /** Over every profile. */
-  totals(): Promise<SpaceUsed> {
-    return this.inTurn(async () => totalSpace(await this.inEach(spaceUsed)));
+  async totals(): Promise<SpaceUsed> {
+    return totalSpace(await this.summaries.all({ name: 'space', inputs: '', read: spaceUsed }));
   }
 
   /** Over every profile: how many recitations were made after that time, and on how many days. */
-  recitedSince(time: number): Promise<{ recitations: number; days: number }> {
+  async recitedSince(time: number): Promise<{ recitations: number; days: number }> {
     const byDay = (db: Db) =>
       db
         .selectFrom('recitation')
@@ -133,29 +187,24 @@ export class Household {
         .where('createdAt', '>', time)
         .groupBy('day')
         .execute();
-    return this.inTurn(async () => {
-      const rows = (await this.inEach(byDay)).flat();
-      return { recitations: sum(rows.map(({ count }) => count)), days: new Set(rows.map(({ day }) => day)).size };
-    });
+    const rows = (await this.summaries.all({ name: 'recited since', inputs: `${time}`, read: byDay })).flat();
+    return { recitations: sum(rows.map(({ count }) => count)), days: new Set(rows.map(({ day }) => day)).size };
   }
 
   /** From every profile. Keeps the results, and resolves with the number of bytes freed. */
   removeAudio({ olderThanDays }: { olderThanDays: number }): Promise<number> {
     const { files, now } = this.tools;
-    async function removeFrom(db: Db) {
+    const removeFrom = async (db: Db, database: string) => {
+      await this.register.deleteSummaries(database);
       const freed = await db.transaction().execute((trx) => discardOldAudio(trx, now(), olderThanDays));
       await removeDiscardedFiles(db, files);
       return freed;
-    }
-    return this.inTurn(() =>
-      this.inEach(removeFrom)
-        .then(sum)
-        .finally(() => this.library.refresh(this.library.settings)),
-    );
+    };
+    return this.inTurn(async () => sum(await this.inEach(removeFrom))).finally(() => this.announceChange());
   }
 
   backUp(file: FileName, options: { withRecordings: boolean; onProgress?: OnProgress }): Promise<void> {
-    return this.inTurn(() => writeBackup(file, this.lineup, { ...this.tools, databases: this.databases }, options));
+    return this.inTurn(() => writeBackup(file, this.roster, { ...this.tools, databases: this.databases }, options));
   }
 
   /** Checks every byte, and changes nothing. */
@@ -167,7 +216,7 @@ export class Household {
   uncertainProfiles(backup: Backup): Promise<UncertainProfile[]> {
     const { databases } = this;
     return this.inTurn(async () =>
-      (await isBlank(this.lineup, databases)) ? [] : uncertainProfiles(backup, this.lineup.profiles, databases),
+      (await isBlank(this.roster, databases)) ? [] : uncertainProfiles(backup, this.roster.profiles, databases),
     );
   }
 
@@ -175,10 +224,12 @@ export class Household {
     return this.inTurn(async () => {
       const tools = { ...this.tools, databases: this.databases, newDatabase: () => this.newDatabase() };
       // A phone that is in use keeps its defaults too. Any other takes from the backup what its user has not set.
-      const inUse = mode === 'add' && !(await isBlank(this.lineup, this.databases));
+      const inUse = mode === 'add' && !(await isBlank(this.roster, this.databases));
       const chosen = await this.databases.current.selectFrom('setting').select('name').execute();
       const kept = PHONE_SETTINGS.filter((setting) => inUse || chosen.some(({ name }) => name === setting));
-      await this.adopt(await prepareRestore(backup, mode, this.lineup, tools, options), kept);
+      // A restore that fails may have written recordings.
+      await this.register.oweSweep();
+      await this.adopt(await prepareRestore(backup, mode, this.roster, tools, options), kept);
     });
   }
 
@@ -197,13 +248,13 @@ export class Household {
   }
 
   private find(id: string): StoredProfile {
-    const profile = this.lineup.profiles.find((each) => each.id === id);
+    const profile = this.roster.profiles.find((each) => each.id === id);
     if (!profile) throw new Error(`There is no profile ${id}.`);
     return profile;
   }
 
   private checkedName(typed: string, id: string): string {
-    const others = this.lineup.profiles.filter((profile) => profile.id !== id).map(({ name }) => name);
+    const others = this.roster.profiles.filter((profile) => profile.id !== id).map(({ name }) => name);
     const problem = nameProblem(typed, others);
     if (problem) throw new Error(`That name is ${problem}.`);
     return tidyName(typed);
@@ -213,10 +264,33 @@ export class Household {
     return noteNewDatabase(this.register, this.tools);
   }
 
-  private async inEach<T>(read: (db: Db) => Promise<T>): Promise<T[]> {
+  private async inEach<T>(work: (db: Db, database: string) => Promise<T>): Promise<T[]> {
     const found: T[] = [];
-    for (const { database } of this.lineup.profiles) found.push(await this.databases.use(database, read));
+    for (const { database } of this.roster.profiles) {
+      found.push(await this.databases.use(database, (db) => work(db, database)));
+    }
     return found;
+  }
+
+  private async profilesInUse(): Promise<StoredProfile[]> {
+    return (await isBlank(this.roster, this.databases)) ? [] : this.roster.profiles;
+  }
+
+  private lend<T>(id: string, work: (library: Library) => Promise<T>, readOnly: boolean): Promise<T> {
+    return this.inTurn(async () => {
+      const { database } = this.find(id);
+      if (id === this.roster.currentId) return work(this.library);
+      if (!readOnly) await this.register.deleteSummaries(database);
+      return this.databases.use(database, async (db) => {
+        const library = await Library.open(db, this.tools);
+        return work(library).finally(() => library.idle());
+      });
+    });
+  }
+
+  /** Screens follow the current library, also for what they show of other profiles. */
+  private announceChange(): Promise<void> {
+    return this.library.refresh(this.library.settings);
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -230,18 +304,18 @@ export class Household {
     return done.catch((error: unknown) => Promise.reject(storageFailure(error)));
   }
 
-  private async adopt(lineup: Lineup, keptSettings: readonly string[] = PHONE_SETTINGS): Promise<void> {
+  private async adopt(roster: Roster, keptSettings: readonly string[] = PHONE_SETTINGS): Promise<void> {
     let { settings } = this.library;
-    await this.databases.moveTo(currentOf(lineup).database, async (db) => {
+    await this.databases.moveTo(currentOf(roster).database, async (db) => {
       if (db !== this.databases.current) {
         // A default has no row to copy.
         await db.deleteFrom('setting').where('name', 'in', keptSettings).execute();
         await copySettings(this.databases.current, db, keptSettings);
       }
       settings = await readSettings(db);
-      await this.register.setLineup(lineup);
+      await this.register.setRoster(roster);
     });
-    this.lineup = lineup;
+    this.roster = roster;
     this.changes.emit();
     await this.library.refresh(settings);
   }
@@ -249,13 +323,13 @@ export class Household {
   /** What it cannot finish stays owed, and is tried again after the next change and at the next start. */
   private async sweep(): Promise<void> {
     try {
-      if (!(await this.register.isSweepOwed())) return;
       const { files, deleteDatabase } = this.tools;
       const unused = await this.register.unusedDatabases();
+      if (unused.length === 0 && !(await this.register.isSweepOwed())) return;
       for (const name of unused) await deleteDatabase(name);
       // Listed first: a take's row is written before its file, so one that begins now is not mistaken for a stray.
       const recordings = await files.list('recordings');
-      const owned = new Set((await this.inEach(ownedRecordings)).flat());
+      const owned = new Set(recordings.length > 0 ? (await this.inEach(ownedRecordings)).flat() : []);
       for (const name of recordings) if (!owned.has(name)) await files.remove(name);
       await this.register.swept(unused);
     } catch {

@@ -1,10 +1,12 @@
+import { foldLetters } from '../../quran/spelling';
+
 export interface Profile {
   id: string;
   /** Empty until the first profile is given one. */
   name: string;
 }
 
-export const MAX_PROFILES = 12;
+export const MAX_PROFILES = 200;
 /** In code points. */
 export const MAX_NAME_LENGTH = 40;
 
@@ -19,11 +21,20 @@ export function tidyName(typed: string): string {
     .trim();
 }
 
-export const isSameName = (a: string, b: string) => tidyName(a).toLowerCase() === tidyName(b).toLowerCase();
+/** No two profiles may share it. */
+export const nameKey = (name: string) => tidyName(name).toLowerCase();
+
+export const isSameName = (a: string, b: string) => nameKey(a) === nameKey(b);
 
 export function nameProblem(typed: string, otherNames: readonly string[]): NameProblem | null {
   const name = tidyName(typed);
   if (name === '') return 'empty';
   if ([...name].length > MAX_NAME_LENGTH) return 'long';
   return otherNames.some((other) => isSameName(other, name)) ? 'taken' : null;
+}
+
+/** Those whose name holds every typed word. Case, accents, vowel marks and spaces in the name do not matter. */
+export function searchProfiles<Named extends { name: string }>(profiles: readonly Named[], typed: string): Named[] {
+  const words = foldLetters(typed).split(/\s+/).filter(Boolean);
+  return profiles.filter(({ name }) => words.every((word) => foldLetters(name).replace(/ /g, '').includes(word)));
 }

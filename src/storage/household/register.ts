@@ -1,7 +1,8 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { SqlConnection } from '../../platform/types';
 import { readState, writeState } from '../app-state';
 import { connect } from '../connect';
+import { anyOf, putRows } from '../many-rows';
 import { migrate, type Migration } from '../migrations';
 import type { Profile } from './profile';
 
@@ -11,9 +12,14 @@ export interface StoredProfile extends Profile {
 }
 
 /** Who uses this phone, and which of them is using it now. */
-export interface Lineup {
+export interface Roster {
   profiles: StoredProfile[];
   currentId: string;
+}
+
+interface SummaryKey {
+  name: string;
+  inputs: string;
 }
 
 interface RegisterSchema {
@@ -21,6 +27,7 @@ interface RegisterSchema {
   /** Every profile database that may exist, in use or not. */
   database: { name: string };
   appState: { name: string; json: string };
+  summary: SummaryKey & { database: string; json: string };
 }
 
 /** Only ever add to this list. */
@@ -33,9 +40,16 @@ const REGISTER_MIGRATIONS: readonly Migration[] = [
     ) strict`,
     'create table appState (name text primary key, json text not null) strict',
   ],
+  [
+    `create table summary (
+      name text not null, database text not null, inputs text not null, json text not null, primary key (name, database)
+    ) strict`,
+    'create index summary_by_database on summary (database)',
+  ],
 ];
 
 const CURRENT = 'current-profile';
+/** Some recordings may belong to no profile. */
 const SWEEP_OWED = 'sweep-owed';
 
 /** The phone's own small database. A profile's database counts from the moment that it is listed here. */
@@ -49,7 +63,7 @@ export class Register {
   }
 
   /** Null on the first run. */
-  async lineup(): Promise<Lineup | null> {
+  async roster(): Promise<Roster | null> {
     const currentId = await readState<string>(this.db, CURRENT);
     const profiles = await this.db
       .selectFrom('profile')
@@ -59,25 +73,30 @@ export class Register {
     return currentId === null ? null : { profiles, currentId };
   }
 
-  setLineup({ profiles, currentId }: Lineup): Promise<void> {
+  setRoster({ profiles, currentId }: Roster): Promise<void> {
     return this.db.transaction().execute(async (trx) => {
       const before = await trx.deleteFrom('profile').returning('database').execute();
-      await trx
-        .insertInto('profile')
-        .values(profiles.map((profile, position) => ({ ...profile, position })))
-        .execute();
-      await writeState(trx, CURRENT, currentId);
       const inUse = profiles.map(({ database }) => database);
+      await sql`insert or ignore into database select * from ${anyOf(inUse)}`.execute(trx);
+      await putRows(
+        trx,
+        'profile',
+        profiles.map((profile, position) => ({ ...profile, position })),
+      );
+      await writeState(trx, CURRENT, currentId);
+      const others = profiles.filter(({ id }) => id !== currentId).map(({ database }) => database);
+      await trx.deleteFrom('summary').where('database', 'not in', anyOf(others)).execute();
       if (before.some(({ database }) => !inUse.includes(database))) await writeState(trx, SWEEP_OWED, true);
     });
   }
 
   /** Before the file is made, so that whatever a killed app leaves behind is found again. */
-  noteDatabase(name: string): Promise<void> {
-    return this.db.transaction().execute(async (trx) => {
-      await trx.insertInto('database').values({ name }).execute();
-      await writeState(trx, SWEEP_OWED, true);
-    });
+  async noteDatabase(name: string): Promise<void> {
+    await this.db.insertInto('database').values({ name }).execute();
+  }
+
+  oweSweep(): Promise<void> {
+    return writeState(this.db, SWEEP_OWED, true);
   }
 
   async unusedDatabases(): Promise<string[]> {
@@ -92,8 +111,48 @@ export class Register {
 
   swept(databases: string[]): Promise<void> {
     return this.db.transaction().execute(async (trx) => {
-      await trx.deleteFrom('database').where('name', 'in', databases).execute();
+      await trx.deleteFrom('database').where('name', 'in', anyOf(databases)).execute();
       await writeState(trx, SWEEP_OWED, false);
     });
+  }
+
+  /** By the database's name. As one value, since handing over hundreds of rows costs more than finding them. */
+  async summaries<T>(key: SummaryKey): Promise<Record<string, T>> {
+    const { all } = await this.db
+      .selectFrom('summary')
+      .select(sql<string>`json_group_object(database, json(json))`.as('all'))
+      .where((eb) => eb.and(key))
+      .executeTakeFirstOrThrow();
+    return JSON.parse(all) as Record<string, T>;
+  }
+
+  /** One for each key, or null where there is none. */
+  async summariesOf<T>(database: string, keys: readonly SummaryKey[]): Promise<(T | null)[]> {
+    const rows = await this.db.selectFrom('summary').selectAll().where('database', '=', database).execute();
+    return keys.map(({ name, inputs }) => {
+      const row = rows.find((each) => each.name === name && each.inputs === inputs);
+      return row ? (JSON.parse(row.json) as T) : null;
+    });
+  }
+
+  /** Those that have a summary for every key. */
+  async databasesWith(keys: readonly SummaryKey[]): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom('summary')
+      .select('database')
+      .where((eb) => eb.or(keys.map((key) => eb.and(key))))
+      .groupBy('database')
+      .having(({ fn }) => fn.countAll(), '=', keys.length)
+      .execute();
+    return rows.map(({ database }) => database);
+  }
+
+  putSummaries(database: string, summaries: readonly (SummaryKey & { value: unknown })[]): Promise<void> {
+    const rows = summaries.map(({ value, ...key }) => ({ ...key, database, json: JSON.stringify(value) }));
+    return putRows(this.db, 'summary', rows);
+  }
+
+  async deleteSummaries(database: string): Promise<void> {
+    await this.db.deleteFrom('summary').where('database', '=', database).execute();
   }
 }

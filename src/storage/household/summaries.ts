@@ -1,0 +1,89 @@
+import pLimit, { type Limit } from 'p-limit';
+import { MIGRATIONS } from '../migrations';
+import type { Db } from '../schema';
+import type { Databases } from './databases';
+import type { Profile } from './profile';
+import type { Register, Roster } from './register';
+
+/** A small value that is wanted from every profile at once. */
+export interface Summary<T> {
+  /** A profile has one cached value under each name. */
+  name: string;
+  /** All that the value depends on besides the profile's database. A value cached for other inputs is not used. */
+  inputs: string;
+  read(db: Db): Promise<T>;
+}
+
+const keyOf = ({ name, inputs }: Summary<unknown>) => ({ name, inputs: `${MIGRATIONS.length} ${inputs}` });
+
+/**
+ * Opening 200 databases takes seconds, so the register caches their summaries. None can be stale: the current profile's
+ * are never cached, and another's are deleted before it is written to.
+ */
+export class Summaries {
+  /** Keeps all but one profile's opening out of the household's queue, so that the user waits for one at most. */
+  private readonly oneOpening = pLimit(1);
+
+  constructor(
+    private readonly register: Register,
+    private readonly databases: Databases,
+    private readonly roster: () => Roster,
+    private readonly inTurn: Limit,
+  ) {}
+
+  /** Opens no database. The value is null where it is not cached. */
+  available<T>(summary: Summary<T>): Promise<{ profile: Profile; value: T | null }[]> {
+    return this.inTurn(async () => {
+      const { profiles, currentId } = this.roster();
+      const [cached, own] = await Promise.all([
+        this.register.summaries<T>(keyOf(summary)),
+        summary.read(this.databases.current),
+      ]);
+      return profiles.map(({ id, name, database }) => ({
+        profile: { id, name },
+        value: id === currentId ? own : (cached[database] ?? null),
+      }));
+    });
+  }
+
+  /** For every profile, reading those that are not cached. */
+  async all<T>(summary: Summary<T>): Promise<T[]> {
+    const values: T[] = [];
+    for (const { profile, value } of await this.available(summary)) {
+      values.push(...(value === null ? await this.load(profile.id, [summary]) : [value]));
+    }
+    return values;
+  }
+
+  /** The ids of the profiles, other than the current one, that lack any of these. */
+  uncached(summaries: readonly Summary<unknown>[]): Promise<string[]> {
+    return this.inTurn(async () => {
+      const { profiles, currentId } = this.roster();
+      const complete = new Set(await this.register.databasesWith(summaries.map(keyOf)));
+      return profiles.filter(({ id, database }) => id !== currentId && !complete.has(database)).map(({ id }) => id);
+    });
+  }
+
+  /** Reads and caches one profile's, in order. It stops early, after one new value at least, if other work is waiting. */
+  load<T>(profileId: string, summaries: readonly Summary<T>[]): Promise<T[]> {
+    const work = async () => {
+      const { profiles, currentId } = this.roster();
+      const database = profiles.find(({ id }) => id === profileId)?.database;
+      if (!database) return [];
+      const cached = await this.register.summariesOf<T>(database, summaries.map(keyOf));
+      if (cached.every((value) => value !== null)) return cached;
+
+      const values: T[] = [];
+      await this.databases.use(database, async (db) => {
+        for (const [index, summary] of summaries.entries()) {
+          values.push(cached[index] ?? (await summary.read(db)));
+          if (cached[index] === null && this.inTurn.pendingCount > 0) break;
+        }
+      });
+      const rows = values.map((value, index) => ({ ...keyOf(summaries[index]!), value }));
+      if (profileId !== currentId) await this.register.putSummaries(database, rows);
+      return values;
+    };
+    return this.oneOpening(() => this.inTurn(work));
+  }
+}
