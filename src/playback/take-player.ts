@@ -10,7 +10,7 @@ const CLIP_MS = { least: 4000, most: 16_000 };
 const STALL_MS = 8000;
 const FOLLOW_MS = 100;
 
-type Part = Pick<Recitation, 'id' | 'durationMs' | 'hasAudio'> & { grade: { marks: readonly JudgedMark[] } };
+export type Part = Pick<Recitation, 'id' | 'durationMs' | 'hasAudio'> & { grade: { marks: readonly JudgedMark[] } };
 
 interface Clip {
   part: number;
@@ -69,10 +69,13 @@ export class TakePlayer {
   ) {}
 
   /** Resolves at the end, or when it is stopped. Rejects if the audio has gone. */
-  async play(parts: readonly Part[], lockScreen: Sound['lockScreen'], from?: { part: number; ms: number }) {
+  play(parts: readonly Part[], lockScreen: Sound['lockScreen'], from?: { part: number; ms: number }): Promise<void> {
+    return this.playClips(parts, clipsOf(parts, from), lockScreen);
+  }
+
+  async playClips(parts: readonly Part[], clips: readonly Clip[], lockScreen?: Sound['lockScreen']): Promise<void> {
     this.stop();
     const { turn } = this;
-    const clips = clipsOf(parts, from);
     const decode = (clip: Clip | undefined) => {
       const decoding = clip && ownClip(this.files, parts[clip.part]!.id, clip.startMs, clip.endMs);
       decoding?.catch(() => undefined);

@@ -21,6 +21,10 @@ export class Sittings {
 
   constructor(private readonly tools: RunnerTools & { newId(): string; mushaf(): Mushaf }) {}
 
+  get isOpen(): boolean {
+    return this.current !== null;
+  }
+
   /** Loads the model ahead of time, so that recording can start the moment the countdown ends. */
   async prepare(): Promise<void> {
     await this.tools.engine.prepare();

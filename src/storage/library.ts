@@ -41,6 +41,7 @@ import { StoredSittings } from './sittings';
 import type { Store, StoreTools } from './store';
 import { Takes } from './takes';
 import { remindersFrom, today, type DayReminder, type Today } from './today';
+import { Transfers } from './transfers';
 import { weakSpots } from './weak-spots';
 
 /** What it leaves out stays as it is. Null takes an overrule back. */
@@ -67,6 +68,7 @@ export class Library {
   readonly sittings: StoredSittings;
   readonly assignments: Assignments;
   readonly logbook: Logbook;
+  readonly transfers: Transfers;
   readonly subscribe = this.changes.subscribe;
   readonly subscribeToRegrading = this.regradeChanges.subscribe;
 
@@ -76,6 +78,7 @@ export class Library {
   ) {
     const store: Store = { ...tools, db, change: (work) => this.change(work) };
     this.takes = new Takes(store);
+    this.transfers = new Transfers(store);
     this.sittings = new StoredSittings(store);
     this.assignments = new Assignments(store);
     this.logbook = new Logbook(store);

@@ -6,13 +6,14 @@ export interface DateFieldProps {
   label: string;
   value: string;
   earliest: string;
+  latest?: string;
   onChange: (value: string) => void;
 }
 
 const dayOf = (date: Date) =>
   new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10);
 
-export function DateField({ label, value, earliest, onChange }: DateFieldProps) {
+export function DateField({ label, value, earliest, latest, onChange }: DateFieldProps) {
   return (
     <SystemPicker
       label={label}
@@ -20,6 +21,7 @@ export function DateField({ label, value, earliest, onChange }: DateFieldProps) 
       mode="date"
       value={new Date(`${value}T12:00:00`)}
       minimumDate={new Date(`${earliest}T00:00:00`)}
+      maximumDate={latest ? new Date(`${latest}T23:59:59`) : undefined}
       onChange={(date) => onChange(dayOf(date))}
     />
   );

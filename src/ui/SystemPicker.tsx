@@ -10,6 +10,7 @@ interface SystemPickerProps {
   mode: 'date' | 'time';
   value: Date;
   minimumDate?: Date;
+  maximumDate?: Date;
   onChange: (date: Date) => void;
 }
 

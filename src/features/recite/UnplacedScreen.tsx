@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayAndTime, pair, passageName, stopwatch } from '../../i18n/format';
-import { MAX_PASSAGE_AYAHS, passageAt, rangeOf, type Passage } from '../../quran';
+import type { Passage } from '../../quran';
 import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useUnfinishedQuery } from '../../state/queries';
 import { Button, TextButton } from '../../ui/Button';
@@ -11,13 +11,8 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Body, Dock, Header, Screen } from '../../ui/Screen';
 import { Confirm } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { oneRecitationOf } from '../picker/one-recitation';
 import type { ScreenProps } from '../routes';
-
-/** Only its start matters, since the result ends where the recording does. */
-function oneRecitationOf(passage: Passage): Passage {
-  const { startIndex, endIndex } = rangeOf(passage);
-  return passageAt({ startIndex, endIndex: Math.min(endIndex, startIndex + MAX_PASSAGE_AYAHS - 1) });
-}
 
 /** A recording that has not been graded, most often because its place was not found. */
 export function UnplacedScreen({ navigation, route: { params } }: ScreenProps<'Unplaced'>) {

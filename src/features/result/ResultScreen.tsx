@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { passageAyahs } from '../../quran';
 import { useMushaf } from '../../state/hooks';
 import { useResultQuery } from '../../state/queries';
-import { totalsOf, type Recitation } from '../../storage';
+import { totalsOf } from '../../storage';
 import { Message } from '../../ui/Message';
 import { Dock, Header, Screen } from '../../ui/Screen';
 import { Unloaded } from '../common/Unloaded';
@@ -17,17 +17,13 @@ import { ResultActions } from './ResultActions';
 import { ResultNotices } from './ResultNotices';
 import type { Entry } from './review';
 import { ScoreCover } from './ScoreCover';
-import { sittingReview } from './sitting-review';
+import { hasParts, sittingReview, type Parts } from './sitting-review';
 import { SittingSummary } from './SittingSummary';
 import { UnsureButton } from './UnsureButton';
 import { useMarkedLooks } from './use-marked-looks';
-import { useTakePlayback, type Place } from './use-take-playback';
+import { START, useTakePlayback } from './use-take-playback';
 import { useWordPlayback } from './use-word-playback';
 import { WordPanel } from './WordPanel';
-
-type Parts = [Recitation, ...Recitation[]];
-
-const hasParts = (parts: Recitation[]): parts is Parts => parts.length > 0;
 
 /** One recitation, or all the parts of a sitting. */
 export function ResultScreen(props: ScreenProps<'Result'>) {
@@ -56,7 +52,7 @@ function Result({
   const { playWord, playAyah } = useWordPlayback(parts);
 
   // The page stays where it is when the panel closes, so the last word that was chosen or played is kept.
-  const [place, setPlace] = useState<Place>({ part: 0, markKey: '' });
+  const [place, setPlace] = useState(START);
   const [panelOpen, setPanelOpen] = useState(false);
   const part = parts[place.part] ?? parts[0];
   const chosen = marks.find(place.part, place.markKey);

@@ -2,6 +2,10 @@ import { indexOfAyah, passageAyahs, type AyahRef, type WordIndex } from '../../q
 import type { Recitation } from '../../storage';
 import { review, steppingThrough } from './review';
 
+export type Parts = [Recitation, ...Recitation[]];
+
+export const hasParts = (parts: Recitation[]): parts is Parts => parts.length > 0;
+
 type Part = Pick<Recitation, 'grade' | 'prompts'>;
 
 /** The marks of every part, in the order in which the parts were recited. */

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Part } from '../../playback/take-player';
 import { wordKey } from '../../quran';
 import { useAttempt, useServices } from '../../state/hooks';
-import type { Recitation } from '../../storage';
 import type { Action } from '../../ui/Button';
 import type { LiveLooks, Look } from '../mushaf/looks';
 
@@ -15,8 +15,16 @@ export interface Place {
   markKey: string;
 }
 
+export const START: Place = { part: 0, markKey: '' };
+
 /** Plays the whole recording on from where the page is, and moves the page with it. */
-export function useTakePlayback(parts: readonly Recitation[], title: string, from: Place, onMove: (to: Place) => void) {
+export function useTakePlayback(
+  parts: readonly Part[],
+  title: string,
+  from: Place,
+  onMove: (to: Place) => void,
+  playLabel?: string,
+) {
   const { t } = useTranslation();
   const { takePlayer } = useServices();
   const attempt = useAttempt();
@@ -52,6 +60,6 @@ export function useTakePlayback(parts: readonly Recitation[], title: string, fro
 
   const action: Action = playing
     ? { icon: 'stop', label: t('summary.stopPlaying'), onPress: stop }
-    : { icon: 'play', label: t('summary.play'), onPress: play };
+    : { icon: 'play', label: playLabel ?? t('summary.play'), onPress: play };
   return { stop, live, action: parts.some(({ hasAudio }) => hasAudio) ? action : undefined };
 }
