@@ -1,8 +1,8 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import { dirname, join, relative, resolve, sep } from 'node:path';
 import tseslint from 'typescript-eslint';
 
 const PURE = ['quran', 'recognition', 'grading', 'revision', 'sitting'];
@@ -10,7 +10,7 @@ const SERVICES = [...PURE, 'formats', 'platform', 'storage', 'media', 'recording
 const SCREENS = ['ui', 'i18n', 'state', 'features', 'app'];
 const NODE_ONLY = ['node', 'server', 'packs', 'cli'];
 
-/** What each folder of src/ may import. */
+/** What each folder of src/ may import. A folder names only those above it, so no circle of folders can form. */
 const LAYERS = {
   quran: [],
   recognition: [],
@@ -28,34 +28,21 @@ const LAYERS = {
   ui: ['quran', 'i18n'],
   state: [...SERVICES, 'services', 'i18n'],
   features: [...SERVICES, 'services', 'i18n', 'ui', 'state'],
-  app: [...SERVICES, 'services', ...SCREENS],
+  app: [...SERVICES, 'services', 'i18n', 'ui', 'state', 'features'],
   node: SERVICES,
   server: [...SERVICES, 'node'],
   packs: [...SERVICES, 'node', 'server'],
   cli: [...SERVICES, 'ui', 'node', 'server', 'packs'],
 };
 
-const layerOf = (path) => relative(join(import.meta.dirname, 'src'), path).split(sep)[0];
+const LAYER_ZONES = Object.entries(LAYERS).map(([layer, allowed]) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: [layer, ...allowed],
+  message: `See what src/${layer} may import in eslint.config.mjs.`,
+}));
 
-function importProblem(file, source) {
-  const from = layerOf(file);
-  if (!(from in LAYERS)) return `Add src/${from} to the layers in eslint.config.mjs.`;
-  if (!source.startsWith('.')) {
-    if (PURE.includes(from)) return `src/${from} is pure: it imports no library.`;
-    return source.startsWith('node:') && !NODE_ONLY.includes(from) && `src/${from} runs on phones, which lack Node.`;
-  }
-  const to = layerOf(resolve(dirname(file), source));
-  return to !== from && to in LAYERS && !LAYERS[from].includes(to) && `src/${from} may not import src/${to}.`;
-}
-
-const importDirection = {
-  create: (context) => ({
-    'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration'({ source }) {
-      const message = typeof source?.value === 'string' && importProblem(context.filename, source.value);
-      if (message) context.report({ node: source, message });
-    },
-  }),
-};
+const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 
 const message = "The phones' JavaScript engine, Hermes, lacks this, and browser tests would not notice.";
 const HERMES_LACKS = {
@@ -82,7 +69,18 @@ const TESTS = ['**/*.test.ts', 'test/**'];
 const inLayers = (layers) => layers.map((layer) => `src/${layer}/**`);
 
 export default defineConfig(
-  globalIgnores(['build', 'dist', 'public', 'android', 'ios', '.expo', '**/.venv', '.carry', 'training']),
+  globalIgnores([
+    'build',
+    'dist',
+    'public',
+    'android',
+    'ios',
+    '.expo',
+    '**/.venv',
+    '.carry',
+    'training',
+    'test/fixtures',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
@@ -98,10 +96,20 @@ export default defineConfig(
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TESTS,
-    plugins: { house: { rules: { 'import-direction': importDirection } } },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': SOURCE_EXTENSIONS,
+      'import-x/resolver-next': [createNodeResolver({ extensions: [...SOURCE_EXTENSIONS, '.web.ts', '.json'] })],
+    },
     languageOptions: { parserOptions: { projectService: true } },
-    rules: { 'house/import-direction': 'error', '@typescript-eslint/no-floating-promises': 'error' },
+    rules: {
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: LAYER_ZONES }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-nodejs-modules': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
   },
+  { files: inLayers(NODE_ONLY), rules: { 'import-x/no-nodejs-modules': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TESTS, ...inLayers(NODE_ONLY), '**/*.web.{ts,tsx}', '**/*.worker.ts', 'src/platform/web/**'],
@@ -114,6 +122,10 @@ export default defineConfig(
     files: inLayers(PURE),
     ignores: TESTS,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[^.]', message: 'A pure layer imports no library.' }] },
+      ],
       'no-restricted-syntax': [
         'error',
         {
