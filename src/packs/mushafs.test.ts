@@ -15,7 +15,9 @@ import {
   itemsOn,
   lastWordOf,
   MADINAH,
+  passageAyahs,
   passageIn,
+  RUKUS,
   SURAHS,
   TOTAL_AYAHS,
   wordAfter,
@@ -24,6 +26,7 @@ import {
   type PageLine,
   type WordRef,
 } from '../quran';
+import { lessonProgress } from '../revision/lesson';
 import { measurer } from './measure';
 import { SOURCES } from './sources';
 
@@ -212,6 +215,22 @@ describe('mushafs', needs('fixtures'), () => {
       assert.deepEqual([asPrinted.countsBasmala, basmalaCounted.countsBasmala], [false, true]);
     }
     assert.ok(packs['madinah-1405'].asPrinted.countsBasmala);
+  });
+
+  test('each ruku ends at its sign in the IndoPak texts', () => {
+    const ends = Array.from({ length: RUKUS.count }, (_, index) => indexOfAyah(RUKUS.passage(index + 1).end));
+    for (const id of ['indopak-15', 'indopak-16']) {
+      const signed = allAyahs.filter((ayah) => packs[id].asPrinted.items(ayah).at(-1).text.includes('\u08d6'));
+      assert.deepEqual(signed.map(indexOfAyah), ends, id);
+    }
+  });
+
+  test('a long lesson is cut at the ends of its own mushaf’s pages', () => {
+    const mushaf = packs['indopak-13'].asPrinted;
+    const ayahs = passageAyahs(passageIn(2, 1, 100)).map(indexOfAyah);
+    const [, ...later] = lessonProgress(ayahs, 3600, () => false, mushaf).lesson.passages;
+    assert.ok(later.length > 2);
+    for (const { start } of later) assert.deepEqual(start, mushaf.pagePassage(mushaf.pageOf(start)).start);
   });
 
   test('an ayah that crosses pages is on all of them', () => {

@@ -93,7 +93,8 @@ export const RUKU_ENDS: Record<number, number[]> = {
   53: [25, 32],
   54: [22, 40],
   55: [25, 45],
-  56: [40, 74],
+  // The source's table has 40, but both IndoPak texts have the sign at 38.
+  56: [38, 74],
   57: [10, 19, 25],
   58: [6, 13],
   59: [10, 17],
