@@ -11,7 +11,7 @@ export const nameOfSpan = (span: Passage, mushaf: Mushaf): string =>
 
 export function nameOfSpans([first, ...others]: readonly Passage[], mushaf: Mushaf): string {
   const name = first ? nameOfSpan(first, mushaf) : '';
-  return others.length > 0 ? t('summary.andMore', { name, number: others.length }) : name;
+  return others.length > 0 ? t('summary.andMore', { name, count: others.length }) : name;
 }
 
 /** An examiner's question is never named. */
