@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { stopwatch } from '../../i18n/format';
-import { wordKey, wordOfKey, type Mushaf } from '../../quran';
+import { sameAyah, wordKey, wordOfKey, type Mushaf } from '../../quran';
 import type { SittingRunner } from '../../recording';
 import type { Sitting } from '../../sitting';
 import { useMushaf } from '../../state/hooks';
@@ -19,7 +19,11 @@ const HOLD_MS = 1000;
 /** The prompted words that have not been said yet. With no audio to say them, they can only be shown. */
 function promptOf({ page }: Sitting, mushaf: Mushaf): string {
   const words = page ? [...page.prompted].filter((key) => key >= wordKey(page.focus)).map(wordOfKey) : [];
-  return words.map((word) => mushaf.phrase(word, word.wordIndex)).join(' ');
+  // An ayah at a time, since a mushaf may write two of the record's words as one.
+  return words
+    .filter((word) => word === words.findLast((other) => sameAyah(other, word)))
+    .map((last) => mushaf.phrase(last, words.find((word) => sameAyah(word, last))!.wordIndex, last.wordIndex))
+    .join(' ');
 }
 
 /** For a pocket, since a browser stops listening when its screen is off. Only a long press on the star leaves it. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FailureCode } from '../../platform/failure';
+import { rangeOf, wordsIn } from '../../quran';
 import type { SittingRunner } from '../../recording';
 import { canSkip, isLessonStep, type Sitting } from '../../sitting';
 import { Button, TextButton, type Action } from '../../ui/Button';
@@ -31,6 +32,12 @@ function SideButton({ icon, label, onPress }: Required<Action>) {
   );
 }
 
+/** About a page. */
+const MOST_SHORT_WORDS = 150;
+
+const takesLong = ({ handsFree, steps: [step] }: Sitting) =>
+  handsFree || (step !== undefined && (step.kind === 'open' || wordsIn(rangeOf(step.span)) > MOST_SHORT_WORDS));
+
 function hintFor({ phase, steps, take, sound, handsFree, peeking }: Sitting) {
   if (phase.name === 'stopping' || phase.name === 'ended') return 'recite.checking';
   if (phase.name === 'countdown') return isLessonStep(steps[0]) ? 'lesson.ready' : 'recite.starting';
@@ -49,7 +56,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
   const phase = useSitting(runner, (sitting) => sitting.phase);
   const hint = useSitting(runner, hintFor);
   const inLesson = useSitting(runner, ({ steps }) => isLessonStep(steps[0]));
-  const isLong = useSitting(runner, ({ handsFree, steps }) => handsFree || steps[0]?.kind === 'open');
+  const isLong = useSitting(runner, takesLong);
   const mayPrompt = useSitting(runner, ({ take, handsFree }) => handsFree || Boolean(take?.next));
   const maySkip = useSitting(runner, canSkip);
   const checked = useSitting(runner, (sitting) => sitting.checkedFraction);
