@@ -1,4 +1,13 @@
-import { ayahAt, ayahEntries, concordance, rangeOf, TOTAL_AYAHS, type Passage, type WordRef } from '../quran';
+import {
+  ayahAt,
+  ayahEntries,
+  concordance,
+  inPassage,
+  rangeOf,
+  TOTAL_AYAHS,
+  type Passage,
+  type WordRef,
+} from '../quran';
 
 /** How much text on each side of the passage may be recited without being graded. */
 const SURROUNDING_WORDS = 400;
@@ -16,6 +25,8 @@ export interface Script {
   words: ScriptWord[];
   start: number;
   end: number;
+  /** The longer text of a sitting, of which the passage is one part. */
+  span?: Passage;
 }
 
 function wordsOfAyah(index: number): ScriptWord[] {
@@ -31,6 +42,9 @@ function wordsOfAyah(index: number): ScriptWord[] {
 }
 
 export const isGraded = ({ start, end }: Script, position: number): boolean => position >= start && position < end;
+
+export const isInSpan = ({ words, span }: Script, position: number): boolean =>
+  span !== undefined && inPassage(span, words[position]!);
 
 export const startsAyah = ({ words }: Script, position: number): boolean => (words[position]?.wordIndex ?? 1) === 1;
 

@@ -12,15 +12,22 @@ export interface Live {
   onProgress(progress: Progress): void;
 }
 
+interface TakeOptions {
+  /** The word of the first ayah, from 1, at which the reciter is to begin. Those before it get no mark. */
+  firstWord?: number;
+  /** The longer text of which the passage is one part. Going back or ahead within that adds nothing. */
+  span?: Passage;
+}
+
 /** One recitation, heard as it is recorded. A file is graded by feeding it through the same way. */
 export class Take {
   private readonly listener: Listener;
   private readonly audio: AudioQueue;
 
-  /** `firstWord` is the word of the first ayah, from 1, at which the reciter is to begin. Those before it get no mark. */
-  constructor(recogniser: Recogniser, passage: Passage, live?: Live, { firstWord = 1 } = {}) {
+  constructor(recogniser: Recogniser, passage: Passage, live?: Live, { firstWord = 1, span }: TakeOptions = {}) {
     const script = scriptFor(passage);
-    this.listener = new Listener(passage, recogniser, { script: { ...script, start: script.start + firstWord - 1 } });
+    const start = script.start + firstWord - 1;
+    this.listener = new Listener(passage, recogniser, { script: { ...script, start, span } });
     this.audio = new AudioQueue(
       new FrameStream(
         recogniser,

@@ -23,5 +23,8 @@ test('paras, their quarters and rukus agree with their source, but for its one f
     ours(PARA_QUARTERS, 'end').filter((_, index) => index % 4 < 3),
     listed(/quarter|half/),
   );
-  assert.deepEqual(ours(RUKUS, 'end'), listed(/^ruku/).map((end) => (end === '56:40' ? '56:38' : end)));
+  assert.deepEqual(
+    ours(RUKUS, 'end'),
+    listed(/^ruku/).map((end) => (end === '56:40' ? '56:38' : end)),
+  );
 });

@@ -22,6 +22,8 @@ export interface Hearing {
 export interface Following {
   /** The word of the passage's first ayah at which the reciter is to begin. */
   firstWord?: WordIndex;
+  /** The longer text of which the passage is one part. */
+  span?: Passage;
   onProgress?(progress: Progress): void;
   onCandidates?(ayahs: AyahRef[]): void;
   onPlace?(passage: Passage): void;

@@ -4,7 +4,7 @@ import { wordsOfStep, type Step, type TakeEnd, type TakeReport } from '../sittin
 import { audioFileOf, type Help } from '../storage';
 import type { AudioBacklog } from './audio-backlog';
 import { AudioFileWriter, samplesToMs } from './audio-file';
-import { hearFile, MAX_TAKE_SAMPLES, type Engine, type Heard, type Hearing } from './hearing';
+import { hearFile, MAX_TAKE_SAMPLES, type Engine, type Following, type Heard, type Hearing } from './hearing';
 import { MOST_CARRIED_SAMPLES, saveHeard, type Checked, type SavingTools } from './saving';
 import { VoiceDetector } from './voice-detector';
 
@@ -31,6 +31,13 @@ export function passageOf(step: Step): Passage | null {
   return passageBetween(first, last);
 }
 
+export const followStep = (engine: Engine, step: Step, reports?: Following): Promise<Hearing> =>
+  engine.follow(passageOf(step), {
+    firstWord: step.kind === 'open' ? 1 : wordsOfStep(step).first.wordIndex,
+    span: step.kind === 'test' ? step.span : undefined,
+    ...reports,
+  });
+
 /** One step's audio. It goes to the disk as it comes, and to the engine as fast as that can take it. */
 export class LiveTake {
   private readonly detector = new VoiceDetector();
@@ -51,11 +58,13 @@ export class LiveTake {
     private readonly tools: TakeTools,
     readonly request: TakeRequest,
   ) {
-    const { step, report } = request;
+    const { step, backlog, start, report } = request;
     const fail = (error: unknown) => void (this.end || report({ type: 'failed', problem: failureCode(error) }));
-    this.hearing = tools.engine.follow(passageOf(step), {
-      firstWord: step.kind === 'open' ? 1 : wordsOfStep(step).first.wordIndex,
-      onProgress: (progress) => report({ type: 'progress', atMs: samplesToMs(this.listened), progress }),
+    this.hearing = followStep(tools.engine, step, {
+      onProgress: (progress) => {
+        const behindMs = samplesToMs(backlog.end - start - this.listened);
+        report({ type: 'progress', atMs: samplesToMs(this.listened), behindMs, progress });
+      },
       onCandidates: (ayahs) => report({ type: 'candidates', ayahs }),
       onPlace: (passage) => {
         this.answer &&= undefined;
@@ -135,7 +144,7 @@ export class LiveTake {
     if (this.engineFailed) {
       if (id === null) return { evidence: [], samples: this.listened, hasSpeech: false };
       await closeFile?.();
-      return hearFile(await engine.follow(passageOf(this.request.step)), files, audioFileOf(id));
+      return hearFile(await followStep(engine, this.request.step), files, audioFileOf(id));
     }
     const heard = { samples: this.listened, hasSpeech: this.detector.heardSpeech };
     try {

@@ -4,7 +4,7 @@ import type { Passage } from '../quran';
 import { assess, type Outcome, type Step } from '../sitting';
 import { audioFileOf, type Library } from '../storage';
 import { hearFile } from './hearing';
-import { passageOf, type TakeTools } from './live-take';
+import { followStep, type TakeTools } from './live-take';
 import { NO_OUTCOME, saveHeard } from './saving';
 
 type Tools = TakeTools & { library: Pick<Library, 'recitation'> };
@@ -13,7 +13,7 @@ type OnProgress = (fraction: number) => void;
 const findTake = async ({ library }: Tools, id: string) => (await library.takes.list()).find((take) => take.id === id);
 
 const hear = async ({ engine, files }: Tools, id: string, step: Step, onProgress?: OnProgress) =>
-  hearFile(await engine.follow(passageOf(step)), files, audioFileOf(id), onProgress);
+  hearFile(await followStep(engine, step), files, audioFileOf(id), onProgress);
 
 /** The take that a sitting had under way when the app died. It may have been saved, or discarded, just before that. */
 export async function recoverTake(tools: Tools, id: string, step: Step, onProgress: OnProgress): Promise<Outcome> {

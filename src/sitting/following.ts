@@ -1,12 +1,12 @@
 // Keeps the place as the engine reports it, and decides when a take is over.
 import type { Progress } from '../grading/types';
-import { ayahCount, MAX_RECORDING_SECONDS, wordKey } from '../quran';
+import { ayahCount, MAX_RECORDING_SECONDS, wordAfter, wordKey, type WordRef } from '../quran';
 import { endTake, halt } from './actions';
 import { BREATH_MS, helpIfDue, signalMistakes } from './help';
 import type { LessonStep } from './lesson';
 import { isInCue } from './page';
-import type { Draft, Sitting, TakeEnd, TakeState } from './state';
-import { isLessonStep, runsInto, type Step } from './steps';
+import type { Draft, LiveMistake, Sitting, TakeEnd, TakeReport, TakeState } from './state';
+import { isLessonStep, runsInto, wordsOfStep, type Step } from './steps';
 import { inSpan } from './word-spans';
 
 /** Time to go back and put the last words right. */
@@ -15,22 +15,44 @@ const FINISHED_MS = 2500;
 const WAITING_MS = 1200;
 /** With this much said after a part's last word, the reciter has gone on and not gone back. */
 const GONE_ON_MS = 3000;
+/** The same, if the part's end was left out: it takes about an ayah to notice that and go back. */
+const UNNOTICED_MS = 15_000;
 /** Half a basmala would be taken for added words, so between surahs a breath is waited for, up to this long. */
 const BASMALA_MS = 12_000;
 /** A lesson's try is over after this much silence: once it has begun, and before it has. */
 const STALLED_MS = 5000;
 const NOT_BEGUN_MS = 8000;
 const ABSENT_MS = 120_000;
+/** With the engine further behind, a pause may be over, and the app would talk over the reciter and lose their words. */
+const CAUGHT_UP_MS = 1000;
 
 const MAX_TAKE_MS = MAX_RECORDING_SECONDS * 1000;
 /** A take that nears the limit ends at a long silence, failing that at an ayah's end, and failing that anywhere. */
 const FULL_MS = { atSilence: 0.65 * MAX_TAKE_MS, atAyahEnd: 0.9 * MAX_TAKE_MS, anywhere: 0.99 * MAX_TAKE_MS };
 
+/** The first word that was left out, if the reciter has gone into the next part from two or more words before it. */
+function skippedEnd({ steps: [step, after], page, take }: Sitting, justHeard: readonly WordRef[] = []): WordRef | null {
+  if (step?.kind !== 'test' || !runsInto(step, after) || !take || take.next || !page?.heard.size) return null;
+  const heard = new Set([...page.heard, ...justHeard.map(wordKey)]);
+  const first = heard.has(wordKey(page.focus)) ? wordAfter(page.focus) : page.focus;
+  const last = wordKey(wordsOfStep(step).last);
+  return first && wordKey(first) < last && !heard.has(last) ? first : null;
+}
+
+/** The engine settles a missed word once it hears a later word of the part, which a part's end has none of. */
+function missedEnd(sitting: Sitting, justHeard: readonly WordRef[]): LiveMistake[] {
+  const { page, take } = sitting;
+  const word = skippedEnd(sitting, justHeard);
+  if (!word || !page || !take) return [];
+  const isSettled = take.overrunMs >= GONE_ON_MS || page.mistakes.some((mark) => wordKey(mark) === wordKey(word));
+  return isSettled ? [{ ...word, type: 'missed', heard: null }] : [];
+}
+
 function turnPage(draft: Draft, step: Step, { heard, mistakes }: Progress): void {
   const { page, take } = draft;
   if (!page || !take) return;
   const own = isLessonStep(step) ? heard.filter((word) => inSpan(step.words, word)) : heard;
-  const standing = mistakes.filter(
+  const standing = [...mistakes, ...missedEnd(draft, heard)].filter(
     (mark) => (!isLessonStep(step) || inSpan(step.words, mark)) && !(mark.type === 'missed' && isInCue(step, mark)),
   );
   const focus = take.next ?? own.at(-1) ?? page.focus;
@@ -52,12 +74,15 @@ function tryIsOver({ next, quietMs, overrunMs, atMs, helpedAtMs }: TakeState, st
   return Math.min(quietMs, atMs - helpedAtMs) >= (hasBegun ? STALLED_MS : NOT_BEGUN_MS) || atMs >= FULL_MS.anywhere;
 }
 
-function endOfPart({ steps: [step, after], page, handsFree, options }: Sitting, take: TakeState): TakeEnd | null {
+function endOfPart(sitting: Sitting, take: TakeState): TakeEnd | null {
+  const { page, handsFree, options } = sitting;
+  const [step, after] = sitting.steps;
   const { next, atMs, overrunMs } = take;
   const quietMs = Math.min(take.quietMs, atMs - take.helpedAtMs);
   const breathes = quietMs >= BREATH_MS;
   if (atMs >= FULL_MS.anywhere || (atMs >= FULL_MS.atAyahEnd && next?.wordIndex === 1 && breathes)) return 'full';
   if (next || take.signalled || !page) return null;
+  if (skippedEnd(sitting)) return quietMs >= STALLED_MS || overrunMs >= UNNOTICED_MS ? 'join' : null;
   if (step?.kind === 'open' || runsInto(step, after)) {
     const { surah, ayah } = step?.kind === 'test' ? step.passage.end : page.span.end;
     const mayBeInBasmala = ayah === ayahCount(surah) && !breathes && overrunMs < BASMALA_MS;
@@ -69,7 +94,7 @@ function endOfPart({ steps: [step, after], page, handsFree, options }: Sitting, 
   return (handsFree && hasGoneOn) || ((handsFree || options.stopAtEnd) && quietMs >= waitMs) ? 'finished' : null;
 }
 
-export function follow(draft: Draft, atMs: number, progress: Progress): void {
+export function follow(draft: Draft, { atMs, behindMs, progress }: Extract<TakeReport, { type: 'progress' }>): void {
   const { take: before } = draft;
   const [step] = draft.steps;
   if (!before || !step) return;
@@ -90,7 +115,9 @@ export function follow(draft: Draft, atMs: number, progress: Progress): void {
     if (tryIsOver(draft.take, step)) endTake(draft, 'finished');
     return;
   }
-  helpIfDue(draft);
+  if (behindMs <= CAUGHT_UP_MS) helpIfDue(draft);
+  // Its phrase would come too late to help, and the part cannot end while that is owed.
+  else if (!next) draft.take = { ...draft.take, signalled: null };
   const end = endOfPart(draft, draft.take);
   if (end) endTake(draft, end);
   else if (step.kind === 'test' && quietMs >= ABSENT_MS) halt(draft, 'silence');

@@ -1,5 +1,4 @@
 // When the app speaks up: prompts, and the tone and the phrase for a mistake.
-import type { Mark } from '../grading/types';
 import {
   ayahAt,
   everydayWords,
@@ -13,7 +12,7 @@ import {
 } from '../quran';
 import { noteHelp, play } from './actions';
 import { isInCue } from './page';
-import type { Draft, Sitting } from './state';
+import type { Draft, LiveMistake, Sitting } from './state';
 import { isLessonStep, wordsOfStep } from './steps';
 import { inSpan, phraseAround, wordsOfAyah, wordsOfPassage } from './word-spans';
 
@@ -55,10 +54,10 @@ export function prompt(draft: Draft, { tapped = false } = {}): void {
   else draft.effects.push({ type: 'announce', word: first });
 }
 
-const nameOf = (mark: Mark) => `${wordKey(mark)} ${mark.type === 'extra'}`;
+const nameOf = (mark: LiveMistake) => `${wordKey(mark)} ${mark.type === 'extra'}`;
 
 /** Signals each mistake once, when it is settled. A lesson waits for the end of the try instead. */
-export function signalMistakes(draft: Draft, before: readonly Mark[], now: readonly Mark[]): void {
+export function signalMistakes(draft: Draft, before: readonly LiveMistake[], now: readonly LiveMistake[]): void {
   const { take, options } = draft;
   if (!take || draft.phase.name !== 'running') return;
   const known = new Set(before.map(nameOf));

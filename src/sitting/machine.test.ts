@@ -52,6 +52,32 @@ describe('a sitting of several parts', () => {
     assert.deepEqual(run.hear(null).checked().done(), ['check join', 'begin 2:6-10 joined']);
   });
 
+  test('signals an ayah that is left out at a part’s end, and leaves time to go back to it', () => {
+    const skip = (options = {}) =>
+      driven(['2:1-5', '2:6-10'], options)
+        .start()
+        .hear('2:5:1', { heard: [word('2:4:12')] })
+        .hear(null, {}, 20);
+    const quiet = skip();
+    assert.deepEqual(quiet.done(), []);
+    assert.deepEqual(quiet.hear(null, {}, 11).done(), ['check join']);
+
+    const ignored = skip({ soundOnMistake: true }).wait(500).played().hear(null, {}, 30);
+    assert.deepEqual(ignored.done(), ['signal', 'noteHelp', 'play 2:5:1-5', 'check join']);
+    const mended = skip({ soundOnMistake: true })
+      .hear('2:5:2')
+      .hear(null, { heard: [word('2:5:8')] })
+      .wait(2500);
+    assert.deepEqual([mended.done(), mended.sitting.page.mistakes], [['signal', 'check join'], []]);
+  });
+
+  test('on a device that is behind, plays no phrase, and still moves on', () => {
+    const mistakes = [mistake('wrong', '2:5:2')];
+    const run = Object.assign(driven(['2:1-5', '2:6-10'], { soundOnMistake: true }).start(), { behindMs: 4000 });
+    run.hear('2:5:4', { mistakes }).wait(6000).hear(null, { mistakes }, 7);
+    assert.deepEqual(run.done(), ['signal', 'check join']);
+  });
+
   test('waits for a breath between surahs, where the basmala is said', () => {
     const run = driven(['113', '114']).start().hear(null, {}, 12);
     assert.deepEqual(run.done(), []);

@@ -142,7 +142,7 @@ function onTakeEvent(draft: Draft, event: TakeEvent): void {
   if (event.take !== draft.take?.id || draft.phase.name === 'unsaved') return;
   switch (event.type) {
     case 'progress':
-      return follow(draft, event.atMs, event.progress);
+      return follow(draft, event);
     case 'listened':
       return listen(draft, event.atMs, event.quietMs);
     case 'placed':

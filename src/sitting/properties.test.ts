@@ -144,7 +144,13 @@ const MOVES: Record<string, (world: World, n: number) => void> = {
       mistakes,
       quietMs: [0, 300, 6000, 6000, 2e5][n % 5],
     };
-    world.send({ type: 'progress', take: take.id - Number(n > 50), atMs: take.atMs + (n > 45 ? 9e5 : 6000), progress });
+    world.send({
+      type: 'progress',
+      take: take.id - Number(n > 50),
+      atMs: take.atMs + (n > 45 ? 9e5 : 6000),
+      behindMs: n % 7 ? 0 : 5000,
+      progress,
+    });
   },
   drained: (world) => world.send({ type: 'drained', take: world.sitting.take?.id }),
   check: (world, n) => world.check(n % 6),

@@ -53,6 +53,8 @@ export interface TakeState {
   signalled: { word: WordRef; atMs: number } | null;
 }
 
+export type LiveMistake = WordRef & Pick<Mark, 'type' | 'heard'>;
+
 /** What the mushaf shows. */
 export interface PageState {
   span: Passage;
@@ -62,9 +64,9 @@ export interface PageState {
   passedBefore: WordKey;
   heard: ReadonlySet<WordKey>;
   prompted: ReadonlySet<WordKey>;
-  mistakes: readonly Mark[];
+  mistakes: readonly LiveMistake[];
   /** From the span's earlier parts. */
-  earlierMistakes: readonly Mark[];
+  earlierMistakes: readonly LiveMistake[];
 }
 
 export type Tone = 'turn' | 'right' | 'slip' | 'prompt' | 'next' | 'whole' | 'paused' | 'done';
@@ -143,7 +145,8 @@ export type SittingEvent =
 export type TakeEvent = TakeReport & { take: number };
 
 export type TakeReport =
-  | { type: 'progress'; atMs: number; progress: Progress }
+  /** `behindMs` is how much audio has been recorded that the engine has yet to hear. */
+  | { type: 'progress'; atMs: number; behindMs: number; progress: Progress }
   /** From an open step, which reports no progress while it has no place. */
   | { type: 'listened'; atMs: number; quietMs: number }
   | { type: 'placed'; passage: Passage }

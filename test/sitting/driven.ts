@@ -56,13 +56,19 @@ export function driven(turns: (Turn | string)[], options: Partial<SittingOptions
   let last = { heard: [], next: null, mistakes: [], quietMs: 0 };
   const report = (event: TakeReport) => run.send({ ...event, take: run.sitting.take.id });
   const progress = (change: object) =>
-    report({ type: 'progress', atMs: run.sitting.take.atMs + CHUNK_MS, progress: (last = { ...last, ...change }) });
+    report({
+      type: 'progress',
+      atMs: run.sitting.take.atMs + CHUNK_MS,
+      behindMs: run.behindMs,
+      progress: (last = { ...last, ...change }),
+    });
 
   const run = {
     sitting: newSitting(
       stepsOf(turnsOf(turns), MADINAH, () => true),
       { ...OPTIONS, ...options },
     ),
+    behindMs: 0,
     send(...events: SittingEvent[]) {
       for (const event of events) {
         const next = transition(run.sitting, event);

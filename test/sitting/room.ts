@@ -100,6 +100,8 @@ export async function openRoom() {
     /** A new user, with the model still there. */
     async reset(settings = {}) {
       await room.services.sittings.close();
+      // The last sitting's closing tone sounds once its microphone has closed.
+      await room.runner?.['closing'];
       await room.services.household.eraseAll();
       await room.services.library.updateSettings(settings);
       device.setOnline(true);

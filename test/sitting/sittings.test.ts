@@ -48,6 +48,32 @@ describe('sittings, with the real model, database and server', needs('fixtures',
     });
   }
 
+  test('an ayah left out before a join can still be gone back to', async () => {
+    await room.begin('114:2-3', '114:4-5');
+    await room.say(joinAudio(...[2, 4, 3, 4, 5].map((ayah) => ayahAudio(114, ayah))));
+    await toTheEnd();
+    assert.deepEqual(await room.results(), ['114:2-3', '114:4-5']);
+  });
+
+  test('an ayah from before a join can be said again, and the recitation resumed where it had reached', async () => {
+    await room.begin('114:2-3', '114:4-5');
+    await room.say(joinAudio(...[2, 3, 4, 3, 5].map((ayah) => ayahAudio(114, ayah))));
+    await toTheEnd();
+    assert.deepEqual(await room.results(), ['114:2-3', '114:4-5']);
+  });
+
+  test('an engine that is behind gives no prompt for a silence that is over', async () => {
+    await room.begin('114:2-3', '114:4-5');
+    room.microphone.say(joinAudio(ayahAudio(114, 2), quiet(7)));
+    room.microphone.say(ayahAudio(114, 3));
+    await room.say(recitation('114:4-5'));
+    await toTheEnd();
+    assert.deepEqual(
+      [await room.results(), room.loudspeaker.played.includes('words')],
+      [['114:2-3', '114:4-5'], false],
+    );
+  });
+
   test('a jump is cued aloud, and the cue is not credited to the reciter', async () => {
     await room.begin('108:1', '112:2-3');
     await room.say(ayahAudio(108, 1));

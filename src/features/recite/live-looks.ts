@@ -1,9 +1,8 @@
-import type { Mark } from '../../grading/types';
 import { i18n } from '../../i18n';
 import { shallowEqual } from 'react-redux';
 import { wordKey, wordOfKey, wordText, type WordKey } from '../../quran';
 import type { SittingRunner } from '../../recording';
-import type { PageState } from '../../sitting';
+import type { LiveMistake, PageState } from '../../sitting';
 import type { LiveLooks, Look } from '../mushaf/looks';
 
 type Faults = Pick<Look, 'mark' | 'label' | 'extraBefore' | 'extraAfter'>;
@@ -11,9 +10,9 @@ type Faults = Pick<Look, 'mark' | 'label' | 'extraBefore' | 'extraAfter'>;
 const spoken = (mark: 'wrong' | 'missed' | 'extra' | 'prompted', word: string): string =>
   i18n.t('marks.spoken', { mark: i18n.t(`marks.${mark}`), word });
 
-const faultsOfList = new WeakMap<readonly Mark[], Map<WordKey, Faults>>();
+const faultsOfList = new WeakMap<readonly LiveMistake[], Map<WordKey, Faults>>();
 
-function faultsByWord(mistakes: readonly Mark[]): Map<WordKey, Faults> {
+function faultsByWord(mistakes: readonly LiveMistake[]): Map<WordKey, Faults> {
   const known = faultsOfList.get(mistakes);
   if (known) return known;
   const faults = new Map<WordKey, Faults>();

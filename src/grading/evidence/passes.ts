@@ -1,7 +1,7 @@
 import { formsOf } from '../../quran';
 import { isWord } from '../align/slots';
 import type { ScoredSlot } from '../rescore/rescorer';
-import { isAyahAt, isGraded, type Script } from '../script';
+import { isAyahAt, isGraded, isInSpan, type Script } from '../script';
 import { editDistance } from '../verdict/modes';
 import { wasSaid, type RivalEvidence } from './evidence';
 
@@ -53,7 +53,7 @@ function detours(script: Script, slots: CalibratedSlot[]): Set<CalibratedSlot> {
     const [from, to] = [run[0]!.position, run.at(-1)!.position + 1];
     const [left, resumed] = [runs[i - 1]!.at(-1)!.position + 1, runs[i + 1]![0]!.position];
     if (left === from || to === resumed) return false;
-    if (inPassage[i]) return left === resumed && isRefrain(script, from, to);
+    if (inPassage[i] || isInSpan(script, from)) return left === resumed && isRefrain(script, from, to);
     return inPassage[i - 1]! && inPassage[i + 1]!;
   };
   return new Set(runs.filter(isDetour).flat());
