@@ -9,13 +9,13 @@ import { provenMatches, type Identities } from './identify';
 import type { Backup } from './read';
 import { forEachPage, recordTables } from './tables';
 
-/** As on a new install. Settings alone are no reason to keep a profile that was never named or used. */
+/** As on a new install. Settings and a plan alone are no reason to keep a profile that was never named or used. */
 export async function isBlank({ profiles: [only, second] }: Roster, databases: Databases): Promise<boolean> {
   if (!only || only.name || second) return false;
   return databases.use(only.database, async (db) => {
     for (const { name } of await recordTables(db)) {
-      if (name !== 'setting' && (await sql`select 1 from ${sql.id(name)} limit 1`.execute(db)).rows.length)
-        return false;
+      if (name === 'setting' || name === 'plan') continue;
+      if ((await sql`select 1 from ${sql.id(name)} limit 1`.execute(db)).rows.length) return false;
     }
     return true;
   });
