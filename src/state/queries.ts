@@ -1,9 +1,11 @@
+import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { failureCode, type FailureCode } from '../platform/failure';
 import type { AyahRef, SurahNumber } from '../quran';
 import type { Day } from '../revision';
 import type { Services } from '../services';
 import type { HistoryEntry } from '../storage';
+import { periodRecord } from '../storage/period';
 
 const HISTORY_PAGE = 50;
 
@@ -29,7 +31,6 @@ export const queries = createApi({
 
     return {
       today: query(({ library, texts }) => library.today(texts.current.mushaf)),
-      evictionRisk: query(({ evictionGuard }) => evictionGuard.risk()),
       unfinished: query(({ sittings }) => sittings.unfinished()),
       result: queryBy(async ({ library: { sittings } }, id: string) => ({
         parts: await sittings.parts(id),
@@ -50,8 +51,10 @@ export const queries = createApi({
       bookmarks: query(({ library }) => library.bookmarks()),
       lookAlikes: query(({ library }) => library.lookAlikes()),
       space: query(({ library }) => library.space()),
-      recitationsBetween: queryBy(({ library }, { from, to }: { from: Day; to: Day }) => library.between(from, to)),
-      totals: query(({ household }) => household.totals()),
+      report: queryBy(async ({ library }, { from, to }: { from: Day; to: Day }) =>
+        // Frozen, which spares the store from freezing each mark of a whole term.
+        Object.freeze(await periodRecord(library, from, to)),
+      ),
       history: build.infiniteQuery<HistoryEntry[], { surah?: SurahNumber }, HistoryEntry | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -79,24 +82,41 @@ export const queries = createApi({
   },
 });
 
-export const refreshQueries = () => queries.util.invalidateTags(['library']);
+/** These can take seconds with 200 profiles, and no query is run again while another of its own API is under way. */
+export const everyProfileQueries = createApi({
+  reducerPath: 'everyProfileQueries',
+  baseQuery: readServices,
+  tagTypes: ['library'],
+  endpoints(build) {
+    const query = <Result>(read: Read<Result>) =>
+      build.query<Result, void>({ query: () => read, providesTags: ['library'] });
+    return {
+      evictionRisk: query(({ evictionGuard }) => evictionGuard.risk()),
+      totals: query(({ household }) => household.totals()),
+    };
+  },
+});
+
+export const refreshQueries = () => (dispatch: Dispatch) => {
+  for (const { util } of [queries, everyProfileQueries]) dispatch(util.invalidateTags(['library']));
+};
+
+export const { useEvictionRiskQuery, useTotalsQuery } = everyProfileQueries;
 
 export const {
   useAyahHistoryQuery,
   useBookmarksQuery,
-  useEvictionRiskQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
   useLookAlikesQuery,
   useManifestReadQuery,
   usePacksListedQuery,
   useProgressQuery,
-  useRecitationsBetweenQuery,
+  useReportQuery,
   useResultQuery,
   useScoresQuery,
   useSpaceQuery,
   useTodayQuery,
-  useTotalsQuery,
   useUnfinishedQuery,
   useWeakSpotsQuery,
 } = queries;

@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { i18n } from '../i18n';
 import { passageAyahs } from '../quran';
 import type { Services } from '../services';
-import { queries, refreshQueries } from './queries';
+import { everyProfileQueries, queries, refreshQueries } from './queries';
 import { downloads, household, player, settings, toast } from './slices';
 
 /** The services own the state. The store mirrors it for React, for as long as the app runs. */
@@ -16,8 +16,10 @@ export function createStore(services: Services) {
       player: player.reducer,
       toast: toast.reducer,
       queries: queries.reducer,
+      everyProfileQueries: everyProfileQueries.reducer,
     },
-    middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(queries.middleware),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services } }).concat(queries.middleware, everyProfileQueries.middleware),
   });
   const { dispatch } = store;
 

@@ -3,48 +3,27 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import quranFont from '../../../assets/fonts/uthmanic-hafs-v22.ttf';
-import { dateRange } from '../../i18n/format';
-import { addDays } from '../../revision';
 import { useAttempt, useServices, useTexts } from '../../state/hooks';
-import { useRecitationsBetweenQuery } from '../../state/queries';
-import { Button, IconButton, TextButton } from '../../ui/Button';
+import { useReportQuery } from '../../state/queries';
+import { Button, TextButton } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { Row, SectionTitle } from '../../ui/Row';
 import { Dock, Header, listContent, Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { column, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { Unloaded } from '../common/Unloaded';
-import { useDay } from '../common/use-day';
 import { useEdition } from '../packs/use-packs';
 import { NameForm } from '../profiles/NameForm';
 import { useProfiles } from '../profiles/use-profiles';
 import type { ScreenProps } from '../routes';
+import { Figures } from './Figures';
 import { writeHistoryCsv } from './history-csv';
-import type { Report } from './report';
 import { reportPage } from './report-page';
+import { usePeriod } from './use-period';
 import { wordReport } from './word-report';
 
-const WEEK = 7;
-
 type Way = 'share' | 'print' | 'csv';
-
-function Figures({ figures }: Pick<Report, 'figures'>) {
-  return (
-    <View style={styles.figures}>
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible style={styles.figure}>
-          <Text variant="heading" colour="accent">
-            {value}
-          </Text>
-          <Text variant="caption" colour="muted" centred>
-            {label}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
@@ -53,17 +32,14 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { profiles, current, shownName } = useProfiles();
   const { mushaf, font } = useTexts();
   const edition = useEdition();
-  const today = useDay();
-  const [weeksAgo, setWeeksAgo] = useState(0);
+  const { kind, from, to, isValid, controls } = usePeriod();
   const [busy, setBusy] = useState<Way>();
   const [awaitingName, setAwaitingName] = useState<Way>();
-  const to = addDays(today, -WEEK * weeksAgo);
-  const from = addDays(to, 1 - WEEK);
-  const query = useRecitationsBetweenQuery({ from, to });
-  const recitations = query.currentData;
+  const query = useReportQuery({ from, to }, { skip: !isValid });
+  const record = query.currentData;
   const report = useMemo(
-    () => recitations && wordReport(current.name, from, to, recitations, mushaf, edition),
-    [current.name, from, to, recitations, mushaf, edition],
+    () => record && wordReport(current.name, { kind, from, to }, record, mushaf, edition),
+    [current.name, kind, from, to, record, mushaf, edition],
   );
 
   async function deliver(way: Way, newName?: string) {
@@ -96,25 +72,18 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   return (
     <Screen>
       <Header title={t('report.title')} subtitle={shownName} onBack={navigation.goBack} />
-      <View style={[column, styles.week]}>
-        <IconButton icon="previous" label={t('report.earlier')} onPress={() => setWeeksAgo(weeksAgo + 1)} />
-        <Text variant="strong" centred aria-live="polite" style={styles.fill}>
-          {dateRange(from, to)}
-        </Text>
-        <IconButton
-          icon="next"
-          label={t('report.later')}
-          disabled={weeksAgo === 0}
-          onPress={() => setWeeksAgo(weeksAgo - 1)}
-        />
-      </View>
+      {controls}
       {report ? (
         <SectionList
           sections={report.sections.map(({ title, detail, entries }) => ({ title, detail, data: entries }))}
           contentContainerStyle={listContent}
           stickySectionHeadersEnabled={false}
-          ListHeaderComponent={report.sections.length > 0 ? <Figures figures={report.figures} /> : null}
-          ListEmptyComponent={<Message icon="teacher" title={t('report.empty')} detail={t('report.emptyDetail')} />}
+          ListHeaderComponent={
+            report.sections.length > 0 ? <Figures figures={report.figures} byWeek={report.byWeek} /> : null
+          }
+          ListEmptyComponent={
+            <Message icon="teacher" title={t(`report.${kind}.empty`)} detail={t('report.emptyDetail')} />
+          }
           renderSectionHeader={({ section }) => <SectionTitle title={section.title} detail={section.detail} />}
           renderItem={({ item }) => (
             <Row
@@ -126,7 +95,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
           )}
         />
       ) : (
-        <Unloaded query={query} />
+        <View style={styles.fill}>{isValid && <Unloaded query={query} />}</View>
       )}
       <Dock>
         <Text variant="caption" colour="muted" centred>
@@ -161,8 +130,5 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  week: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figure: { flexGrow: 1, alignItems: 'center' },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: space.lg },
 });

@@ -28,6 +28,8 @@ tr { break-inside: avoid; }
 th, td { padding: 0; padding-inline-end: 0.9em; text-align: start; vertical-align: baseline; }
 th { font-size: 0.87em; color: ${giltInk}; }
 th.mistake { color: ${wrong}; }
+.weeks { width: 100%; }
+.weeks tr { border-bottom: 1px solid ${rule}; }
 .quran { font: 1.45em/1.9 Hafs; }
 footer { margin-top: 1.5em; }`;
 
@@ -46,9 +48,14 @@ ${notes.length > 0 ? markup`<table>${notes.map(note)}</table>` : null}
 const section = ({ title, detail, entries }: Report['sections'][number]) => markup`<section><h2>${title}</h2>
 ${detail ? markup`<p class="quiet">${detail}</p>` : null}${entries.map(entry)}</section>`;
 
+const weekTable = ({ title, weeks }: NonNullable<Report['byWeek']>) => markup`<section><h2>${title}</h2>
+<table class="weeks"><tr><td></td>${(weeks[0]?.figures ?? []).map(({ label }) => markup`<th scope="col">${label}</th>`)}</tr>
+${weeks.map(({ dates, figures }) => markup`<tr><th scope="row">${dates}</th>${figures.map(({ value }) => markup`<td>${value}</td>`)}</tr>`)}
+</table></section>`;
+
 /** One file that needs nothing else, runs no script and asks no server for anything. */
 export function reportPage(report: Report, quranFont: string): string {
-  const { language, direction, title, name, dates, figures, sections, footer } = report;
+  const { language, direction, title, name, dates, figures, byWeek, sections, footer } = report;
   return markup`<!doctype html>
 <html lang="${language}" dir="${direction}">
 <head>
@@ -65,7 +72,7 @@ ${name ? markup`<p class="quiet">${title}</p>` : null}
 <p>${dates}</p>
 <dl>${figures.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
 </header>
-<main>${sections.map(section)}</main>
+<main>${byWeek ? weekTable(byWeek) : null}${sections.map(section)}</main>
 <footer>${footer.map((line) => markup`<p>${line}</p>`)}</footer>
 </body>
 </html>

@@ -29,8 +29,15 @@ test('no text adds a tag or an attribute to the page', () => {
     const note = { kind: text, isMistake: true, place: text, words: text, heard: { label: text, spelling: text } };
     const entry = { id: text, passage: text, score: text, detail: text, notes: [note] };
     const texts = { title: text, name: text, dates: text, footer: [text], figures: [{ label: text, value: text }] };
+    const byWeek = { title: text, weeks: [texts] };
     const page = reportPage(
-      { ...texts, language: 'ur', direction: 'rtl', sections: [{ title: text, detail: text, entries: [entry] }] },
+      {
+        ...texts,
+        byWeek,
+        language: 'ur',
+        direction: 'rtl',
+        sections: [{ title: text, detail: text, entries: [entry] }],
+      },
       '',
     );
     assert.match(page, /<html lang="ur" dir="rtl">/);

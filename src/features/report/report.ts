@@ -1,6 +1,11 @@
 import type { Direction, Language } from '../../i18n/languages';
 
-/** A week's report, with every text already in the reader's language. */
+interface Figure {
+  value: string;
+  label: string;
+}
+
+/** With every text already in the reader's language. */
 export interface Report {
   language: Language;
   direction: Direction;
@@ -8,7 +13,9 @@ export interface Report {
   /** Empty if the profile has none. */
   name: string;
   dates: string;
-  figures: { value: string; label: string }[];
+  figures: Figure[];
+  /** For a month or a term. */
+  byWeek?: { title: string; weeks: { dates: string; figures: Figure[] }[] };
   /** One for each day, and then one for the takes that do not count. */
   sections: { title: string; detail?: string; entries: ReportEntry[] }[];
   footer: string[];

@@ -13,8 +13,10 @@ import {
 } from '../../i18n/format';
 import { WRITING } from '../../i18n/languages';
 import { indexOfAyah, passageAyahs, type Mushaf } from '../../quran';
-import { OUTCOME, type Day } from '../../revision';
+import { OUTCOME } from '../../revision';
 import type { Recitation } from '../../storage';
+import type { PeriodRecord } from '../../storage/period';
+import { weeksOf, type Period } from './periods';
 import { remarksOn, type Remark } from './remarks';
 import type { Report, ReportEntry, ReportNote } from './report';
 
@@ -67,7 +69,8 @@ const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation, mushaf: M
 const ayahsReached = ({ passage, outcomes }: Recitation) =>
   passageAyahs(passage).filter((_, i) => outcomes[i] !== OUTCOME.unreached);
 
-function figuresOf(counted: Recitation[], days: number): Report['figures'] {
+function figuresOf(counted: Recitation[]): Report['figures'] {
+  const days = new Set(counted.map(({ day }) => day)).size;
   const ayahs = new Set(counted.flatMap(ayahsReached).map(indexOfAyah));
   const minutes = Math.ceil(counted.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
   // By words, so that a perfect short surah does not hide a poor page.
@@ -81,12 +84,23 @@ function figuresOf(counted: Recitation[], days: number): Report['figures'] {
   ];
 }
 
-/** Puts a week's recitations, oldest first, into words. */
+function figuresByWeek(period: Period, counted: Recitation[]): Report['byWeek'] {
+  const weeks = weeksOf(period).map(({ from, to }) => {
+    const own = counted.filter(({ day }) => day >= from && day <= to);
+    const mistakes = number(own.reduce((sum, each) => sum + each.mistakes, 0));
+    return {
+      dates: dateRange(from, to),
+      figures: [...figuresOf(own), { label: t('report.columns.mistakes'), value: mistakes }],
+    };
+  });
+  return { title: t('report.byWeek'), weeks };
+}
+
+/** Puts a period's recitations, oldest first, into words. */
 export function wordReport(
   name: string,
-  from: Day,
-  to: Day,
-  recitations: Recitation[],
+  period: Period,
+  { recitations, ayahsLearnt }: PeriodRecord,
   mushaf: Mushaf,
   edition: string,
 ): Report {
@@ -99,13 +113,15 @@ export function wordReport(
   }));
   const entries = recitations.filter(({ counts }) => !counts).map((each) => uncountedEntryOf(each, mushaf));
   if (entries.length > 0) sections.push({ title: t('report.uncounted'), detail: t('report.uncountedDetail'), entries });
+  const isLong = period.kind !== 'week';
   return {
     language,
     direction: WRITING[language].direction,
-    title: t('report.pageTitle'),
+    title: t(`report.${period.kind}.title`),
     name,
-    dates: dateRange(from, to),
-    figures: figuresOf(counted, days.length),
+    dates: dateRange(period.from, period.to),
+    figures: [...figuresOf(counted), ...(isLong ? [{ label: t('report.learnt'), value: number(ayahsLearnt) }] : [])],
+    byWeek: isLong ? figuresByWeek(period, counted) : undefined,
     sections,
     footer: [t('report.madeBy'), t('common.caution'), edition],
   };
