@@ -9,6 +9,10 @@ import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
 import { ListenScreen } from '../features/listen/ListenScreen';
+import { FeedbackScreen } from '../features/notes/FeedbackScreen';
+import { NoteScreen } from '../features/notes/NoteScreen';
+import { NotesScreen } from '../features/notes/NotesScreen';
+import { ReceivedFiles } from '../features/notes/ReceivedFiles';
 import { PacksScreen } from '../features/packs/PacksScreen';
 import { PickerScreen } from '../features/picker/PickerScreen';
 import { RangeScreen } from '../features/picker/RangeScreen';
@@ -131,7 +135,11 @@ export function Navigation() {
         <Stack.Screen name="Search" getComponent={() => SearchScreen} />
         <Stack.Screen name="Packs" getComponent={() => PacksScreen} />
         <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+        <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
+        <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+        <Stack.Screen name="NoteFeedback" getComponent={() => FeedbackScreen} />
       </Stack.Navigator>
+      <ReceivedFiles />
     </NavigationContainer>
   );
 }

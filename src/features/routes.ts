@@ -5,7 +5,7 @@ import type { AyahRef, Division, Passage, SurahNumber, WordRef } from '../quran'
 import type { MilestoneCode } from '../revision';
 import type { Turn } from '../sitting';
 
-export type Purpose = 'test' | 'listen' | 'goal' | 'name';
+export type Purpose = 'test' | 'listen' | 'goal' | 'name' | 'note';
 
 export type { Turn };
 
@@ -48,6 +48,10 @@ export type StackRoutes = {
   /** Without a place, it opens where the profile left it. */
   Reader: { place: WordRef; chosen?: Passage } | undefined;
   Search: undefined;
+  Notes: undefined;
+  /** A voice note, and the passage that has just been named for it. */
+  Note: { id: string; passage?: Passage };
+  NoteFeedback: { id: string };
   Packs: { kind: PackKind };
   Report: undefined;
 };

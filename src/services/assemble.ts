@@ -1,7 +1,7 @@
 import { grade } from '../grading';
 import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
 import { persistence } from '../platform/persistence';
-import type { Device, Exchange, Platform } from '../platform/types';
+import type { Device, Exchange, Pictures, Platform } from '../platform/types';
 import {
   SittingVoice,
   Speaker,
@@ -16,6 +16,7 @@ import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
 import { ChosenTexts } from './chosen-texts';
 import { EvictionGuard } from './eviction-guard';
+import { NoteChecker } from './note-checker';
 import { Outbox } from './outbox';
 import { openPlayback } from './playback';
 import { Reminders } from './reminders';
@@ -28,10 +29,12 @@ export interface Services {
   library: Library;
   outbox: Outbox;
   exchange: Exchange;
+  pictures: Pictures;
   models: Models;
   packs: Packs;
   texts: ChosenTexts;
   sittings: Sittings;
+  noteChecker: NoteChecker;
   takePlayer: TakePlayer;
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
@@ -78,25 +81,29 @@ export async function assembleServices(platform: Platform): Promise<Services> {
 
   const playback = await openPlayback(platform, source, speaker, household);
   const reminders = new Reminders(library, platform.notifier, device, now, texts);
+  const engine = createEngine(models, openModel, () => library.settings);
+  const sittings = new Sittings({
+    engine,
+    library,
+    files,
+    microphone,
+    device,
+    newId,
+    voice: new SittingVoice(speaker, playback.referenceAudio),
+    mushaf: () => texts.current.mushaf,
+    profileId: () => household.current.id,
+  });
   return {
     household,
     library,
     outbox,
     exchange: platform.exchange,
+    pictures: platform.pictures,
     models,
     packs,
     texts,
-    sittings: new Sittings({
-      engine: createEngine(models, openModel, () => library.settings),
-      library,
-      files,
-      microphone,
-      device,
-      newId,
-      voice: new SittingVoice(speaker, playback.referenceAudio),
-      mushaf: () => texts.current.mushaf,
-      profileId: () => household.current.id,
-    }),
+    sittings,
+    noteChecker: new NoteChecker({ ...platform, household, engine, models, now, isReciting: () => sittings.isOpen }),
     takePlayer: new TakePlayer(speaker, files),
     ...playback,
     reminders,

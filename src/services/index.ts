@@ -4,6 +4,7 @@ import type { Platform } from '../platform/types';
 import { assembleServices, type Services } from './assemble';
 
 export type { Services } from './assemble';
+export type { CheckerState } from './note-checker';
 export type { ReminderWording } from './reminders';
 export { CHECKS, type Check, type Finding } from './self-check';
 

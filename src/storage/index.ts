@@ -20,6 +20,10 @@ export {
   MAX_PROFILES,
   nameProblem,
   searchProfiles,
+  tidyName,
   type NameProblem,
   type Profile,
 } from './household/profile';
+export { isDone, isOnlyInInbox, keepsOriginal, needsChecking, originalOf } from './notes/note';
+export type { Note, NoteProblem } from './notes/note';
+export type { NoteTake } from './notes/notes';

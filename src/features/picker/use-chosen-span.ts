@@ -12,6 +12,7 @@ export function useChosenSpan() {
     else if (purpose === 'goal') navigation.dispatch(StackActions.popTo('Goal', { passage: span }));
     else if (purpose === 'name')
       navigation.dispatch(StackActions.popTo('Unplaced', { passage: span }, { merge: true }));
+    else if (purpose === 'note') navigation.dispatch(StackActions.popTo('Note', { passage: span }, { merge: true }));
     else navigation.navigate('Recite', { passage: span });
   };
 }

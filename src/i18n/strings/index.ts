@@ -6,6 +6,7 @@ import { failures } from './failures';
 import { history } from './history';
 import { home } from './home';
 import { listen } from './listen';
+import { notes } from './notes';
 import { packs } from './packs';
 import { picker } from './picker';
 import { planning } from './planning';
@@ -28,6 +29,7 @@ export const AREAS = [
   history,
   home,
   listen,
+  notes,
   packs,
   picker,
   planning,

@@ -18,6 +18,8 @@ import { readBackup, type Backup } from '../backup/read';
 import { prepareRestore, type RestoreMode, type RestoreOptions } from '../backup/restore';
 import { writeBackup } from '../backup/write';
 import { Library } from '../library';
+import { NoteTable } from '../notes/note-table';
+import { Notes } from '../notes/notes';
 import type { Db } from '../schema';
 import { copySettings, PHONE_SETTINGS, readSettings } from '../settings';
 import type { StoreTools } from '../store';
@@ -29,6 +31,8 @@ import { Summaries } from './summaries';
 export type HouseholdTools = StoreTools & Pick<Platform, 'openDatabase' | 'deleteDatabase' | 'sha256'>;
 
 const REGISTER_DATABASE = 'hifz.db';
+/** Laid out as a profile's is. It holds the voice notes that are nobody's yet. */
+const INBOX_DATABASE = 'inbox.db';
 
 async function noteNewDatabase(register: Register, { newId }: StoreTools): Promise<string> {
   const name = `${newId()}.db`;
@@ -54,9 +58,11 @@ const currentOf = ({ profiles, currentId }: Roster) => profiles.find(({ id }) =>
 export class Household {
   private readonly changes = new Emitter();
   private readonly oneAtATime = pLimit(1);
+  private readonly noteTable: NoteTable;
 
   readonly subscribe = this.changes.subscribe;
   readonly summaries: Summaries;
+  readonly notes: Notes;
 
   private constructor(
     readonly library: Library,
@@ -66,6 +72,14 @@ export class Household {
     private readonly tools: HouseholdTools,
   ) {
     this.summaries = new Summaries(register, databases, () => this.roster, this.oneAtATime);
+    this.noteTable = new NoteTable(register.db);
+    this.notes = new Notes({
+      ...tools,
+      table: this.noteTable,
+      profileIds: () => this.roster.profiles.map(({ id }) => id),
+      withLibrary: (id, work, options) =>
+        id === null ? this.inTurn(() => this.withLibraryOf(INBOX_DATABASE, work)) : this.withLibrary(id, work, options),
+    });
   }
 
   static async open(tools: HouseholdTools): Promise<Household> {
@@ -170,7 +184,11 @@ export class Household {
 
   /** The models and the language stay, so that the app can still be used. */
   eraseAll(): Promise<void> {
-    return this.inTurn(async () => this.adopt(await freshRoster(this.register, this.tools), ['language']));
+    return this.inTurn(async () => {
+      await this.noteTable.removeAll();
+      await this.tools.deleteDatabase(INBOX_DATABASE);
+      await this.adopt(await freshRoster(this.register, this.tools), ['language']);
+    });
   }
 
   /** Over every profile. */
@@ -281,10 +299,14 @@ export class Household {
       const { database } = this.find(id);
       if (id === this.roster.currentId) return work(this.library);
       if (!readOnly) await this.register.deleteSummaries(database);
-      return this.databases.use(database, async (db) => {
-        const library = await Library.open(db, this.tools);
-        return work(library).finally(() => library.idle());
-      });
+      return this.withLibraryOf(database, work);
+    });
+  }
+
+  private withLibraryOf<T>(database: string, work: (library: Library) => Promise<T>): Promise<T> {
+    return this.databases.use(database, async (db) => {
+      const library = await Library.open(db, this.tools);
+      return work(library).finally(() => library.idle());
     });
   }
 
@@ -329,7 +351,11 @@ export class Household {
       for (const name of unused) await deleteDatabase(name);
       // Listed first: a take's row is written before its file, so one that begins now is not mistaken for a stray.
       const recordings = await files.list('recordings');
-      const owned = new Set(recordings.length > 0 ? (await this.inEach(ownedRecordings)).flat() : []);
+      const inInbox = (await this.noteTable.isEmpty()) ? [] : await this.databases.use(INBOX_DATABASE, ownedRecordings);
+      const owned = new Set([
+        ...inInbox,
+        ...(recordings.length > 0 ? (await this.inEach(ownedRecordings)).flat() : []),
+      ]);
       for (const name of recordings) if (!owned.has(name)) await files.remove(name);
       await this.register.swept(unused);
     } catch {

@@ -4,6 +4,7 @@ import { readState, writeState } from '../app-state';
 import { connect } from '../connect';
 import { anyOf, putRows } from '../many-rows';
 import { migrate, type Migration } from '../migrations';
+import type { NoteRow } from '../notes/note';
 import type { Profile } from './profile';
 
 export interface StoredProfile extends Profile {
@@ -28,6 +29,7 @@ interface RegisterSchema {
   database: { name: string };
   appState: { name: string; json: string };
   summary: SummaryKey & { database: string; json: string };
+  note: NoteRow;
 }
 
 /** Only ever add to this list. */
@@ -45,6 +47,13 @@ const REGISTER_MIGRATIONS: readonly Migration[] = [
       name text not null, database text not null, inputs text not null, json text not null, primary key (name, database)
     ) strict`,
     'create index summary_by_database on summary (database)',
+    `create table note (
+      id text primary key, fileName text not null, sha256 text, addedAt integer not null, day text not null,
+      profileId text, status text not null, problem text, tries integer not null, named text not null, takeId text,
+      sittingId text, holderId text, isFiled integer not null, durationMs integer not null, summary text not null,
+      reviewedAt integer
+    ) strict`,
+    'create index note_by_file on note (sha256)',
   ],
 ];
 
