@@ -6,7 +6,7 @@ import { RECITER_IDS } from '../media/reciters';
 import { codeOf, InputError, unreadable } from '../node/errors';
 import { BUNDLED_MODELS } from '../node/model';
 import { packRoutes } from '../packs/pack-routes';
-import { pooledAyahTasks } from '../server/ayah-pool';
+import { pooledAlignAyah } from '../server/ayah-pool';
 import { keepFreeOfDrafts } from '../server/files';
 import { upstreamOf, type UpstreamOptions } from '../server/reciter-upstreams';
 import { ReferenceAudio } from '../server/reference-audio';
@@ -42,8 +42,8 @@ export async function serve(options: ServeOptions): Promise<void> {
     return { reciter, upstream, folder: options.cache ?? defaultCache(upstream) };
   });
   for (const folder of new Set(sources.map((source) => source.folder))) await keepFreeOfDrafts(folder);
-  const tasks = pooledAyahTasks(modelsFolder);
-  const audio = sources.map((source) => new ReferenceAudio({ ...source, modelsFolder, tasks }));
+  const align = pooledAlignAyah(modelsFolder);
+  const audio = sources.map((source) => new ReferenceAudio({ ...source, modelsFolder, align }));
   const packs = packRoutes(cachedPacks(options), printError);
   const server = await startServer({
     host,

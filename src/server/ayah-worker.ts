@@ -1,5 +1,5 @@
 // The program that `ayah-pool.ts` starts.
 import { worker } from 'workerpool';
-import { ayahTasks, load } from './ayah-tasks';
+import { alignAyah, load } from './align-ayah';
 
-worker({ ...ayahTasks, load });
+worker({ alignAyah, load });

@@ -1,6 +1,6 @@
 import type { Graded, Mark } from '../grading';
 import { everydayWords } from '../quran';
-import type { Recording } from './word-clips';
+import type { Recording } from './word-times';
 
 /** Of the ayah's letters. */
 const MAX_SHARE_LACKING = 0.2;

@@ -4,9 +4,10 @@ import { resolve } from 'node:path';
 import pLimit from 'p-limit';
 import { ayahAudioPath, ayahFileStem, wordAudioPath, wordTimesPath } from '../media/media-source';
 import { DEFAULT_RECITER, type ReciterId } from '../media/reciters';
-import { parseWordTimes, type WordTimes } from '../media/word-times';
+import { parseWordTimes } from '../media/word-times';
+import { mp3Clip } from '../playback/mp3-clip';
 import { ayahWords, type AyahRef, type WordIndex } from '../quran';
-import { ayahTasks, type AyahTasks } from './ayah-tasks';
+import { alignAyah } from './align-ayah';
 import { publish } from './files';
 import { download, UpstreamError } from './upstream';
 
@@ -16,7 +17,7 @@ export interface ReferenceAudioOptions {
   upstream: string;
   modelsFolder: string;
   reciter?: ReciterId;
-  tasks?: AyahTasks;
+  align?: typeof alignAyah;
   stallMs?: number;
   deadlineMs?: number;
 }
@@ -33,18 +34,16 @@ const FETCHES_AT_ONCE = 16;
  */
 export class ReferenceAudio {
   readonly reciter: ReciterId;
-  private readonly tasks: AyahTasks;
   private readonly inFlight = new Map<string, Promise<void>>();
   private readonly fetches = pLimit(FETCHES_AT_ONCE);
 
   constructor(private readonly options: ReferenceAudioOptions) {
     this.reciter = options.reciter ?? DEFAULT_RECITER;
-    this.tasks = options.tasks ?? ayahTasks;
   }
 
   async ayahFiles(ayah: AyahRef): Promise<{ audio: string; times: string }> {
     const { audio, times } = this.paths(ayah);
-    if (!existsSync(audio) || !existsSync(times)) await this.once(`fetch ${audio}`, () => this.fillMiss(ayah));
+    if (!existsSync(audio) || !existsSync(times)) await this.once(audio, () => this.fillMiss(ayah));
     return { audio, times };
   }
 
@@ -53,10 +52,12 @@ export class ReferenceAudio {
     const files = await this.ayahFiles(ayah);
     const clip = this.clipPath(ayah, wordIndex);
     if (existsSync(clip)) return clip;
-    const times = parseWordTimes(JSON.parse(await readFile(files.times, 'utf8')));
-    if (!times.words[wordIndex - 1]) return null;
-    if (!existsSync(clip)) await this.once(`cut ${files.audio}`, () => this.cutClips(ayah, times));
-    return clip;
+    await this.once(clip, async () => {
+      const span = parseWordTimes(JSON.parse(await readFile(files.times, 'utf8'))).words[wordIndex - 1];
+      const bytes = span && mp3Clip(await readFile(files.audio), ...span);
+      if (bytes) await publish(clip, bytes);
+    });
+    return existsSync(clip) ? clip : null;
   }
 
   private paths(ayah: AyahRef) {
@@ -104,11 +105,7 @@ export class ReferenceAudio {
   }
 
   private align(file: string, ayah: AyahRef, isWhole: boolean) {
-    return this.tasks.align({ file, ayah, isWhole, modelsFolder: this.options.modelsFolder });
-  }
-
-  private async cutClips(ayah: AyahRef, times: WordTimes): Promise<void> {
-    const clips = await this.tasks.cutClips(this.paths(ayah).audio, times);
-    await Promise.all(clips.map((clip, index) => clip && publish(this.clipPath(ayah, index + 1), clip)));
+    const { align = alignAyah, modelsFolder } = this.options;
+    return align({ file, ayah, isWhole, modelsFolder });
   }
 }

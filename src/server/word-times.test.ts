@@ -1,12 +1,24 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
-import { ayahAudio, cut, decode, durationMs, needs, RATE, sampleTimings, tempFile } from '../../test/support';
+import {
+  ayahAudio,
+  cut,
+  decode,
+  durationMs,
+  needs,
+  RATE,
+  sampleFile,
+  sampleTimings,
+  tempFile,
+} from '../../test/support';
 import { grade } from '../grading';
 import type { WordTimes } from '../media';
 import { listenTo } from '../node/listen';
 import { loadWordsModel } from '../node/model';
+import { mp3Clip } from '../playback/mp3-clip';
 import { ayahWords, passageIn } from '../quran';
-import { cutWordClips, FADE_MS, wordTimes } from './word-clips';
+import { wordTimes } from './word-times';
 
 /** Other sources number the words of these differently. */
 const DISPUTED = ['2:181', '8:6', '13:37', '37:130'];
@@ -47,9 +59,7 @@ describe('word clips', needs('fixtures', 'ffmpeg'), () => {
       const [surah, ayah] = name.split(':').map(Number);
       assert.equal(spans.filter(Boolean).length, ayahWords(surah, ayah).length, name);
       assert.ok(
-        spans.every(
-          ({ startMs, endMs }, index) => startMs < endMs && startMs >= (spans[index - 1]?.endMs ?? 0) - FADE_MS,
-        ),
+        spans.every(({ startMs, endMs }, index) => startMs < endMs && startMs >= (spans[index - 1]?.endMs ?? 0) - 40),
         name,
       );
     }
@@ -81,9 +91,9 @@ describe('word clips', needs('fixtures', 'ffmpeg'), () => {
     }
   });
 
-  test('each clip is an MP3 of its own span', async () => {
+  test('each clip is an MP3 of its own span', () => {
     const { samples, spans, times } = ayahs.get('2:181');
-    const clips = await cutWordClips(recordingOf(samples), times);
+    const clips = times.words.map((word) => mp3Clip(readFileSync(sampleFile(2, 181)), ...word));
     spans.forEach(({ startMs, endMs }, index) => {
       const clip = decode(tempFile('clip.mp3', clips[index]));
       const added = durationMs(clip) - (endMs - startMs);

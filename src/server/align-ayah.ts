@@ -9,14 +9,14 @@ import { loadWordsModel } from '../node/model';
 import { passageIn, type AyahRef } from '../quran';
 import { SAMPLE_RATE, type Recogniser } from '../recognition';
 import { lacksText } from './completeness';
-import { CLIP_SAMPLE_RATE, cutWordClips, wordTimes, type Recording } from './word-clips';
+import { wordTimes, type Recording } from './word-times';
 
-async function decode(file: string, sampleRate: number, allowRaggedEnd: boolean): Promise<Recording> {
+async function decode(file: string, allowRaggedEnd: boolean): Promise<Recording> {
   const blocks: Uint8Array[] = [];
-  for await (const { samples } of readMono(file, { sampleRate, allowRaggedEnd })) {
+  for await (const { samples } of readMono(file, { allowRaggedEnd })) {
     blocks.push(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength));
   }
-  return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate };
+  return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate: SAMPLE_RATE };
 }
 
 const recognisers = new Map<string, Recogniser>();
@@ -27,13 +27,13 @@ async function recogniserIn(modelsFolder: string): Promise<Recogniser> {
   return recogniser;
 }
 
-/** Loads the decoder and the model side by side, ahead of the first task. */
+/** Loads the decoder and the model side by side, and grades an empty take, which builds the grader's tables. */
 export async function load(modelsFolder: string): Promise<void> {
   startDecoder();
-  await recogniserIn(modelsFolder);
+  await listenTo([], passageIn(1, 1), () => recogniserIn(modelsFolder));
 }
 
-export interface AlignRequest {
+interface AlignRequest {
   file: string;
   ayah: AyahRef;
   /** The host said how much it would send, and sent it. */
@@ -41,11 +41,11 @@ export interface AlignRequest {
   modelsFolder: string;
 }
 
-/** `fault` follows the file's address in a sentence. */
+/** `fault` ends a sentence that starts with the file's URL. */
 type Alignment = { times: WordTimes } | { fault: string; isAudio: boolean };
 
 async function align({ file, ayah, isWhole, modelsFolder }: AlignRequest): Promise<Alignment> {
-  const recording = await decode(file, SAMPLE_RATE, isWhole).catch((error: unknown) => {
+  const recording = await decode(file, isWhole).catch((error: unknown) => {
     if (!(error instanceof InputError)) throw error;
   });
   if (!recording) return { fault: 'is not a whole audio file', isAudio: false };
@@ -57,14 +57,8 @@ async function align({ file, ayah, isWhole, modelsFolder }: AlignRequest): Promi
     : { fault: `lacks much of the text of ${ayah.surah}:${ayah.ayah}`, isAudio: true };
 }
 
-/** Each task keeps the one thread busy, so two at once would both finish late. */
-const inTurn = pLimit(1);
+/** Grading keeps the one thread busy, so two ayahs at once would both finish late. */
+const oneAtATime = pLimit(1);
 
-/** The costly work on an ayah's recording, done in this process. */
-export const ayahTasks = {
-  align: (request: AlignRequest) => inTurn(() => align(request)),
-  cutClips: (file: string, times: WordTimes) =>
-    inTurn(async () => cutWordClips(await decode(file, CLIP_SAMPLE_RATE, true), times)),
-};
-
-export type AyahTasks = typeof ayahTasks;
+/** Grades an ayah's recording in this process, and finds its words' times if it is whole. */
+export const alignAyah = (request: AlignRequest): Promise<Alignment> => oneAtATime(() => align(request));

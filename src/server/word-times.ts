@@ -1,4 +1,3 @@
-import { createMp3Encoder } from 'wasm-media-encoders';
 import type { Mark } from '../grading';
 import type { WordTimes } from '../media/word-times';
 
@@ -12,10 +11,6 @@ interface Span {
   endMs: number;
 }
 
-/** Keeps sound up to 12 kHz, which is all of a voice. */
-export const CLIP_SAMPLE_RATE = 24_000;
-/** A clip fades in and out over this long, centred on its span's edges, so that it does not click. */
-export const FADE_MS = 40;
 /** The model reports a sound a little after it begins. */
 const LEAD_IN_MS = 20;
 const STEP_MS = 40;
@@ -55,30 +50,4 @@ export function wordTimes(recording: Recording, marks: Mark[]): WordTimes {
     return startMs < endMs ? [startMs, endMs] : null;
   });
   return { durationMs, words };
-}
-
-function excerpt(recording: Recording, [startMs, endMs]: [number, number]): Float32Array {
-  const fade = indexAt(recording, FADE_MS);
-  const clip = recording.samples.slice(
-    indexAt(recording, startMs - FADE_MS / 2),
-    indexAt(recording, endMs + FADE_MS / 2),
-  );
-  for (let i = 0; i < Math.min(fade, clip.length); i++) {
-    if (startMs > 0) clip[i]! *= i / fade;
-    clip[clip.length - 1 - i]! *= i / fade;
-  }
-  return clip;
-}
-
-let mp3Encoder: ReturnType<typeof createMp3Encoder> | undefined;
-
-/** An MP3 for each word of the ayah, in order, or null for a word that could not be placed. */
-export async function cutWordClips(recording: Recording, { words }: WordTimes): Promise<(Buffer | null)[]> {
-  const encoder = await (mp3Encoder ??= createMp3Encoder());
-  return words.map((span) => {
-    if (!span) return null;
-    encoder.configure({ sampleRate: recording.sampleRate, channels: 1, bitrate: 64 });
-    // The encoder reuses its buffer, so the first part is copied before the second is made.
-    return Buffer.concat([encoder.encode([excerpt(recording, span)]).slice(), encoder.finalize()]);
-  });
 }
