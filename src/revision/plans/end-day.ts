@@ -16,13 +16,28 @@ function shownKnown(recited: Recited, except: Ranges): IndexRange[] {
   );
 }
 
-/** Where a rotation goes on from. It follows someone who recites more than was set. */
-function nextInRotation({ rotation, record }: SetDay, portion: JudgedPortion | undefined) {
-  const last = portion?.cleared.at(-1);
-  if (!portion || !last) return undefined;
-  const following = without(roundFrom(rotation, last.endIndex + 1), portion.ranges);
+/**
+ * The last of the rotation that the day has dealt with. It follows someone who recites more than was set. A portion
+ * that fails is dealt with at once, since it is carried over until it passes.
+ */
+function lastDealtWith({ rotation, record }: SetDay, portion: JudgedPortion): IndexRange | undefined {
+  const end = portion.ranges.at(-1)!;
+  const following = without(roundFrom(rotation, end.endIndex + 1), portion.ranges);
   const ahead = hasPassed(portion) ? startWithin(following, record.recitations) : [];
-  return (wordsInAll(ahead) >= FEWEST_WORDS_AHEAD ? ahead.at(-1)! : last).endIndex + 1;
+  if (wordsInAll(ahead) >= FEWEST_WORDS_AHEAD) return ahead.at(-1);
+  if (!portion.again) return portion.overMark ? end : portion.cleared.at(-1);
+}
+
+/** Where a rotation goes on from, if it has moved. */
+function nextInRotation(set: SetDay, portion: JudgedPortion | undefined, known: Ranges) {
+  const { rotation } = set;
+  const last = portion && lastDealtWith(set, portion);
+  if (!last) return undefined;
+  const next = last.endIndex + 1;
+  if (!rotation.some(({ endIndex }) => endIndex >= next)) return 0;
+  // Recent lessons join the rotation a few ayahs a day. Stopping just before them would set those few for ever.
+  const recent = without(known, rotation).find((range) => holds([range], next));
+  return recent ? recent.endIndex + 1 : next;
 }
 
 /** Any other portion that is left undone is simply set afresh, from where the plan has reached. */
@@ -53,14 +68,15 @@ export function endDay(set: SetDay): PlanState {
   lesson.push(...shown.filter(({ startIndex }) => startIndex - 1 === end && ayahAt(startIndex).ayah > 1));
   // With no sabaq to push them out, the last lessons would otherwise be the sabqi for ever.
   const isLessonDay = sabaq ? lesson.length > 0 : sabqi !== undefined && hasPassed(sabqi);
+  const known = merged([...state.known, ...lesson, ...shown]);
 
   return {
     plan: state.plan,
-    known: merged([...state.known, ...lesson, ...shown]),
+    known,
     lastLearnt: lesson.at(-1)?.endIndex ?? state.lastLearnt,
     lessons: isLessonDay ? [...state.lessons, lesson].slice(-LARGEST_AMOUNTS.sabqi.day) : state.lessons,
-    manzilFrom: nextInRotation(set, own('manzil')) ?? state.manzilFrom,
-    khatmFrom: nextInRotation(set, own('khatm')) ?? state.khatmFrom,
+    manzilFrom: nextInRotation(set, own('manzil'), known) ?? state.manzilFrom,
+    khatmFrom: nextInRotation(set, own('khatm'), known) ?? state.khatmFrom,
     carried: carriedOver(set),
   };
 }

@@ -37,9 +37,11 @@ export function sabaqAndSabqi(
 
   function recent(): IndexRange[] {
     if (sabqi.count === 0) return [];
-    if (unlearnt.length === 0) return lastLessons(sabqi.unit === 'day' ? sabqi.count : LAST_SABQI_DAYS);
-    if (sabqi.unit === 'page') return lastAmount(learnt, { count: sabqi.count, unit: 'page' }, mushaf);
+    const isFinished = unlearnt.length === 0;
+    if (sabqi.unit === 'page')
+      return lastAmount(isFinished ? lastLessons(LAST_SABQI_DAYS) : learnt, { ...sabqi, unit: 'page' }, mushaf);
     const dated = lastLessons(sabqi.count);
+    if (isFinished) return dated;
     const undated = { ...sabaq, count: sabaq.count * Math.max(0, sabqi.count - lessons.length) };
     return [...dated, ...lastAmount(without(learnt, dated), undated, mushaf)];
   }
