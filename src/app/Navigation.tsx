@@ -9,6 +9,7 @@ import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ChooseAyahsScreen } from '../features/listen/ChooseAyahsScreen';
 import { ListenScreen } from '../features/listen/ListenScreen';
+import { LogScreen } from '../features/logbook/LogScreen';
 import { FeedbackScreen } from '../features/notes/FeedbackScreen';
 import { NoteScreen } from '../features/notes/NoteScreen';
 import { NotesScreen } from '../features/notes/NotesScreen';
@@ -114,6 +115,7 @@ export function Navigation() {
         <Stack.Screen name="Range" getComponent={() => RangeScreen} />
         <Stack.Screen name="Span" getComponent={() => SpanScreen} />
         <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+        <Stack.Screen name="Log" getComponent={() => LogScreen} />
         <Stack.Screen name="Goal" getComponent={() => GoalScreen} />
         <Stack.Screen name="Known" getComponent={() => KnownScreen} />
         <Stack.Screen name="Juz" getComponent={() => JuzScreen} />

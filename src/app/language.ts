@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { workLeft } from '../features/plan/wording';
 import { i18n } from '../i18n';
 import { passageName } from '../i18n/format';
 import { chooseLanguage, WRITING, type Language, type LanguageSetting } from '../i18n/languages';
@@ -19,10 +20,12 @@ export async function speak(setting: LanguageSetting): Promise<void> {
   await i18n.changeLanguage(language);
 }
 
-const reminderWording: ReminderWording = (passage, mushaf) => ({
-  title: i18n.t('reminder.title'),
-  body: passage ? i18n.t('reminder.due', { passage: passageName(passage, mushaf) }) : i18n.t('reminder.nothingDue'),
-});
+const reminderWording: ReminderWording = (passage, mushaf, work) => {
+  const title = i18n.t('reminder.title');
+  if (!passage) return { title, body: i18n.t('reminder.nothingDue') };
+  if (work.kind !== 'spaced') return { title, body: workLeft(work, mushaf) };
+  return { title, body: i18n.t('reminder.due', { passage: passageName(passage, mushaf) }) };
+};
 
 /** Keeps the screens and the scheduled reminders in the language of the setting, or else of the device. */
 export async function followLanguage({ library, device, reminders }: Services): Promise<void> {

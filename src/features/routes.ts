@@ -2,10 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PackKind } from '../media';
 import type { AyahRef, Division, Passage, SurahNumber, WordRef } from '../quran';
-import type { MilestoneCode } from '../revision';
+import type { MilestoneCode, Portion } from '../revision';
 import type { Turn } from '../sitting';
 
-export type Purpose = 'test' | 'listen' | 'goal' | 'name' | 'note';
+/** With a portion, the passage is to take that portion's place in today's work. */
+export type Purpose = { portion: Portion } | 'test' | 'listen' | 'goal' | 'khatm' | 'add' | 'log' | 'name' | 'note';
 
 export type { Turn };
 
@@ -23,7 +24,10 @@ export type StackRoutes = {
   Range: { purpose: Purpose; surah: SurahNumber; passage?: Passage };
   Span: { purpose: Purpose; division: Division };
   ChooseAyahs: { surahs: SurahNumber[]; ayahs: AyahRef[] };
-  Plan: undefined;
+  /** With the span that has just been picked for a khatm. */
+  Plan: { span: Passage } | undefined;
+  /** "Recited to my teacher." */
+  Log: { passages: Passage[] };
   /** With the passage that has just been picked for it. */
   Goal: { passage: Passage } | undefined;
   Known: undefined;

@@ -77,6 +77,9 @@ export const weekdayInitial = (day: string) =>
     ? formatDate(dateOf(day), { weekday: 'long' }).charAt(0)
     : formatDate(dateOf(day), { weekday: 'narrow' });
 
+/** From 0 for Sunday, which 1 January 2023 was. */
+export const weekdayName = (weekday: number) => formatDate(new Date(2023, 0, 1 + weekday, 12), { weekday: 'short' });
+
 export function timeOfDay(when: Date | number): string {
   const time = formatDate(when, { hour: 'numeric', minute: '2-digit' });
   return currentLanguage() === 'ur' ? withUrduDayPart(time, new Date(when).getHours()) : time;
@@ -198,7 +201,10 @@ export function spanName(passage: Passage, mushaf: Mushaf): string {
   return division ? divisionName(division, mushaf) : passageName(passage, mushaf);
 }
 
-export const passageLength = (passage: Passage) => t('units.ayahs', { count: countAyahs(passage) });
+export const passagesLength = (passages: readonly Passage[]): string =>
+  t('units.ayahs', { count: passages.reduce((sum, passage) => sum + countAyahs(passage), 0) });
+
+export const passageLength = (passage: Passage) => passagesLength([passage]);
 
 export const ayahName = ({ surah, ayah }: AyahRef, mushaf: Mushaf) =>
   t('passage.reference', { surah: surahName(surah), surahNumber: surah, ayah: ayahNumber({ surah, ayah }, mushaf) });

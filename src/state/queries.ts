@@ -31,6 +31,8 @@ export const queries = createApi({
 
     return {
       today: query(({ library, texts }) => library.today(texts.current.mushaf)),
+      lastPlans: query(({ library }) => library.lastPlans()),
+      logDrafts: query(({ library }) => library.logbook.drafts()),
       unfinished: query(({ sittings }) => sittings.unfinished()),
       result: queryBy(async ({ library: { sittings } }, id: string) => ({
         parts: await sittings.parts(id),
@@ -91,6 +93,8 @@ export const everyProfileQueries = createApi({
     const query = <Result>(read: Read<Result>) =>
       build.query<Result, void>({ query: () => read, providesTags: ['library'] });
     return {
+      lastPlans: query(({ library }) => library.lastPlans()),
+      logDrafts: query(({ library }) => library.logbook.drafts()),
       evictionRisk: query(({ evictionGuard }) => evictionGuard.risk()),
       totals: query(({ household }) => household.totals()),
     };
@@ -108,6 +112,8 @@ export const {
   useBookmarksQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
+  useLastPlansQuery,
+  useLogDraftsQuery,
   useLookAlikesQuery,
   useManifestReadQuery,
   usePacksListedQuery,

@@ -2,6 +2,7 @@ import { loggedEvidence, markKeyOf } from '../grading/verdict/logged';
 import { localDay, localMoment } from '../platform/local-time';
 import {
   ayahAt,
+  formatPassage,
   indexOfAyah,
   inPassage,
   rangeOf,
@@ -11,59 +12,57 @@ import {
   type WordRef,
 } from '../quran';
 import type { Day } from '../revision';
-import { readState, writeState } from './app-state';
+import { readStates, removeState, writeState } from './app-state';
 import { derive } from './derive';
 import { gradeRecord } from './results';
 import type { Db, HeardBy } from './schema';
 import { readSettings } from './settings';
 import type { Store } from './store';
 
-const DRAFT = 'log-draft';
+const DRAFT = 'log-draft ';
 /** A recitation of an earlier day has no time, and is taken to have come after that day's others. */
 const END_OF_DAY = '23:59';
 
-/** The words that were tapped on the page. */
-export interface TappedWords {
+export interface LogEntry {
+  /** Of any length. */
+  passages: Passage[];
+  day: Day;
   mistakes: WordRef[];
   prompts: WordRef[];
 }
 
-export const NOTHING_TAPPED: TappedWords = { mistakes: [], prompts: [] };
-
-export interface LogEntry extends TappedWords {
-  /** Of any length. */
-  passages: Passage[];
-  day: Day;
-}
+const draftName = (passages: Passage[]) => DRAFT + passages.map(formatPassage).join();
 
 /** Recitations that the app did not hear. They have no audio, and their only marks are the user's own. */
 export class Logbook {
   constructor(private readonly store: Store) {}
 
   /** What has been tapped so far, which outlives the app's being closed during a long recitation. */
-  draft(): Promise<LogEntry | null> {
-    return readState<LogEntry>(this.store.db, DRAFT);
+  drafts(): Promise<LogEntry[]> {
+    return readStates<LogEntry>(this.store.db, DRAFT);
   }
 
   /** Tells no subscriber, since it comes with every tap. */
   keepDraft(entry: LogEntry): Promise<void> {
-    return writeState(this.store.db, DRAFT, entry.mistakes.length + entry.prompts.length > 0 ? entry : null);
+    const { db } = this.store;
+    const name = draftName(entry.passages);
+    return entry.mistakes.length + entry.prompts.length > 0 ? writeState(db, name, entry) : removeState(db, name);
   }
 
-  discardDraft(): Promise<void> {
-    return this.store.change((trx) => writeState(trx, DRAFT, null));
+  discardDraft(passages: Passage[]): Promise<void> {
+    return this.store.change((trx) => removeState(trx, draftName(passages)));
   }
 
   /** "Recited to my teacher." */
   add(entry: LogEntry, mushaf: Mushaf): Promise<void> {
     return this.store.change(async (trx) => {
-      await writeState(trx, DRAFT, null);
+      await removeState(trx, draftName(entry.passages));
       await this.insert(trx, entry, 'teacher', mushaf);
     });
   }
 
   markDone(passages: Passage[], mushaf: Mushaf): Promise<void> {
-    const entry = { ...NOTHING_TAPPED, passages, day: localDay(this.store.now()) };
+    const entry = { passages, day: localDay(this.store.now()), mistakes: [], prompts: [] };
     return this.store.change((trx) => this.insert(trx, entry, 'self', mushaf));
   }
 

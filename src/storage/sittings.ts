@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { indexOfAyah, passageBetween, rangeOf, wordsIn, type Passage } from '../quran';
 import type { SittingRecord } from '../sitting';
-import { writeState } from './app-state';
+import { readStates, removeState, writeState } from './app-state';
 import {
   recitation,
   summaries,
@@ -66,14 +66,8 @@ export class StoredSittings {
   constructor(private readonly store: Store) {}
 
   /** The latest first. */
-  async paused(): Promise<StoredSitting[]> {
-    const rows = await this.store.db
-      .selectFrom('appState')
-      .select('json')
-      .where('name', 'like', `${PREFIX}%`)
-      .orderBy(sql`rowid`, 'desc')
-      .execute();
-    return rows.map(({ json }) => JSON.parse(json) as StoredSitting);
+  paused(): Promise<StoredSitting[]> {
+    return readStates<StoredSitting>(this.store.db, PREFIX);
   }
 
   put(sitting: StoredSitting): Promise<void> {
@@ -81,13 +75,8 @@ export class StoredSittings {
   }
 
   /** Forgets its steps. Its recitations stay. */
-  async remove(id: string): Promise<void> {
-    await this.store.change((trx) =>
-      trx
-        .deleteFrom('appState')
-        .where('name', '=', PREFIX + id)
-        .execute(),
-    );
+  remove(id: string): Promise<void> {
+    return this.store.change((trx) => removeState(trx, PREFIX + id));
   }
 
   async recitationIds(id: string): Promise<string[]> {

@@ -16,6 +16,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Ear from 'lucide-react-native/icons/ear';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flame from 'lucide-react-native/icons/flame';
@@ -31,6 +32,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -74,6 +76,7 @@ const ICONS = {
   down: ChevronDown,
   download: Download,
   ear: Ear,
+  edit: Pencil,
   heat: Flame,
   goal: Flag,
   hide: EyeOff,
@@ -86,6 +89,7 @@ const ICONS = {
   microphone: Mic,
   microphoneOff: MicOff,
   minus: Minus,
+  more: Ellipsis,
   next: ChevronRight,
   offline: WifiOff,
   pause: Pause,

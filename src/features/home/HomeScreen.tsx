@@ -2,25 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { pair } from '../../i18n/format';
 import { onNewDay } from '../../platform/local-time';
-import type { DailyPlan } from '../../revision';
 import { useAppSelector } from '../../state/hooks';
-import { useTodayQuery, useUnfinishedQuery } from '../../state/queries';
-import { Button, TextButton } from '../../ui/Button';
+import { useLogDraftsQuery, useTodayQuery, useUnfinishedQuery } from '../../state/queries';
+import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionTitle } from '../../ui/Row';
 import { Body, Dock, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
+import { DraftNotices } from '../logbook/DraftNotices';
 import { MissingPackNotice } from '../packs/MissingPackNotice';
 import { GoalRow, KnownRow } from '../plan/PlanRows';
-import { minutes, timeNeeded } from '../plan/wording';
+import { minutes, planName } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
 import { ReadRow } from '../reader/ReadRow';
-import { reciteInTurn } from '../recite/turns';
 import { UnfinishedNotices } from '../recite/UnfinishedNotices';
+import { MainAction } from './MainAction';
 import { StorageNotices } from './StorageNotices';
 import { TodayCover } from './TodayCover';
 import { TodayPlan } from './TodayPlan';
@@ -30,10 +29,12 @@ function Notices() {
   const navigation = useNavigation();
   const hasModel = useAppSelector(({ downloads }) => downloads.words.installed !== null);
   const { data: unfinished = { sittings: [], takes: [] } } = useUnfinishedQuery();
-  if (hasModel && unfinished.sittings.length + unfinished.takes.length === 0) return null;
+  const { data: drafts = [] } = useLogDraftsQuery();
+  if (hasModel && unfinished.sittings.length + unfinished.takes.length + drafts.length === 0) return null;
   return (
     <View style={styles.notices}>
       <UnfinishedNotices {...unfinished} />
+      <DraftNotices drafts={drafts} />
       {!hasModel && (
         <Notice
           icon="download"
@@ -45,28 +46,15 @@ function Notices() {
   );
 }
 
-function MainAction({ plan }: { plan: DailyPlan }) {
+function ByHand() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const test = { label: t('home.test'), onPress: () => navigation.navigate('Picker', { purpose: 'test' }) };
-  if (plan.secondsLeft === 0) return <Button icon="microphone" {...test} />;
-
-  function start() {
-    const lessons = (plan.lesson?.passages ?? []).map((passage) => ({ passage, lesson: true }));
-    const revision = plan.revision.map(({ start, end }) => ({ passage: { start, end } }));
-    navigation.navigate('Recite', { ...reciteInTurn([...lessons, ...revision]), startAtOnce: true });
-  }
-
+  const pick = (purpose: 'add' | 'log') => () => navigation.navigate('Picker', { purpose });
   return (
-    <>
-      <Button
-        label={pair(t(plan.secondsDone > 0 ? 'plan.carryOn' : 'plan.start'), timeNeeded(plan.secondsLeft))}
-        onPress={start}
-      />
-      <View style={styles.otherAction}>
-        <TextButton icon="microphone" {...test} />
-      </View>
-    </>
+    <View style={styles.byHand}>
+      <TextButton icon="plus" label={t('work.add')} onPress={pick('add')} />
+      <TextButton icon="teacher" label={t('logbook.title')} onPress={pick('log')} />
+    </View>
   );
 }
 
@@ -78,8 +66,10 @@ export function HomeScreen() {
   const { refetch } = query;
   useEffect(() => onNewDay(() => void refetch()), [refetch]);
   if (!query.data) return <Unloaded query={query} />;
-  const { day, streak, recitedToday, recentDays, plan, hasCards } = query.data;
-  const begun = hasCards || plan.goal !== null;
+  const { day, streak, recitedToday, recentDays, chosen, work, plan, hasCards } = query.data;
+  const isSpaced = chosen.kind === 'spaced';
+  const begun = hasCards || plan.goal !== null || !isSpaced;
+  const openPlan = () => navigation.navigate('Plan');
 
   return (
     <Screen>
@@ -90,23 +80,25 @@ export function HomeScreen() {
         <MissingPackNotice kind="mushaf" />
         <MissingPackNotice kind="translation" />
         <TodayPlan today={query.data} />
+        {begun && <ByHand />}
         {begun && <SectionTitle title={t('plan.hifz')} />}
         <ReadRow />
-        <GoalRow progress={plan.goal} />
+        {isSpaced && <GoalRow progress={plan.goal} />}
+        {!hasCards && <KnownRow />}
         {begun ? (
           <LinkRow
             icon="clock"
             title={t('plan.title')}
-            detail={t('plan.detail', { time: minutes(planMinutes) })}
-            onPress={() => navigation.navigate('Plan')}
+            detail={isSpaced ? t('plan.detail', { time: minutes(planMinutes) }) : planName(chosen)}
+            onPress={openPlan}
           />
         ) : (
-          <KnownRow />
+          <LinkRow icon="teacher" title={t('plans.invite')} detail={t('plans.inviteDetail')} onPress={openPlan} />
         )}
         <PractiseRows hasCards={hasCards} />
       </Body>
       <Dock aboveTabs>
-        <MainAction plan={plan} />
+        <MainAction portions={work.portions} />
       </Dock>
     </Screen>
   );
@@ -114,5 +106,11 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   notices: { paddingTop: space.lg, gap: space.sm },
-  otherAction: { marginTop: -space.xs, marginBottom: -space.sm },
+  byHand: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingTop: space.sm,
+  },
 });

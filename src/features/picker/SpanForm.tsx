@@ -57,6 +57,13 @@ export function SpanForm({ purpose, span, shortcut, children }: Props) {
               onPress={() => span && navigation.navigate('ChooseAyahs', { surahs: surahsOf(span), ayahs: [] })}
             />
           )}
+          {typeof purpose === 'object' && (
+            <TextButton
+              icon="search"
+              label={t('work.another')}
+              onPress={() => navigation.navigate('Picker', { purpose })}
+            />
+          )}
           {shortcut}
         </View>
       </Body>

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { passageAyahs, type Passage } from '../../quran';
+import { useAttempt, useServices } from '../../state/hooks';
 import { useChoosePlaylist } from '../listen/use-choose-playlist';
 import type { Purpose } from '../routes';
 
@@ -7,9 +8,17 @@ import type { Purpose } from '../routes';
 export function useChosenSpan() {
   const navigation = useNavigation();
   const choosePlaylist = useChoosePlaylist();
+  const { assignments } = useServices().library;
+  const attempt = useAttempt();
+  const thenToday = (change: Promise<void>) =>
+    attempt(change.then(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'today' }))));
   return (purpose: Purpose, span: Passage) => {
     if (purpose === 'listen') choosePlaylist(passageAyahs(span));
     else if (purpose === 'goal') navigation.dispatch(StackActions.popTo('Goal', { passage: span }));
+    else if (purpose === 'khatm') navigation.dispatch(StackActions.popTo('Plan', { span }));
+    else if (purpose === 'log') navigation.navigate('Log', { passages: [span] });
+    else if (purpose === 'add') thenToday(assignments.add(span));
+    else if (typeof purpose === 'object') thenToday(assignments.change(purpose.portion, [span]));
     else if (purpose === 'name')
       navigation.dispatch(StackActions.popTo('Unplaced', { passage: span }, { merge: true }));
     else if (purpose === 'note') navigation.dispatch(StackActions.popTo('Note', { passage: span }, { merge: true }));

@@ -1,9 +1,24 @@
 import { i18n } from '../../i18n';
 import { pair, shortDate, spanName } from '../../i18n/format';
-import type { Mushaf } from '../../quran';
-import type { Goal, GoalProgress } from '../../revision';
+import type { Mushaf, Passage } from '../../quran';
+import {
+  PARTS,
+  type Amount,
+  type AmountUnit,
+  type Day,
+  type DayWork,
+  type Goal,
+  type GoalProgress,
+  type Part,
+  type Plan,
+  type PlanKind,
+  type Portion,
+} from '../../revision';
+import { nameOfSpan, nameOfSpans } from '../recite/wording';
 
 const { t } = i18n;
+const MOST_PASSAGES_NAMED = 3;
+const SPACED_PARTS = { sabaq: 'lesson', sabqi: 'recent', manzil: 'older' } as const;
 
 export const minutes = (count: number) => t('plan.minutes', { count });
 
@@ -20,3 +35,62 @@ export function goalStatus({ ayahs, ayahsLeft, pace }: GoalProgress): string {
   const done = t('goal.progress', { done: ayahs - ayahsLeft, total: ayahs });
   return pace ? pair(done, paceNeeded(pace)) : done;
 }
+
+export const planName = (plan: Plan): string =>
+  plan.kind === 'khatm'
+    ? t('plans.names.khatm', { days: t('plans.amounts.day', { count: plan.days }) })
+    : t(`plans.names.${plan.kind}`);
+
+export const partName = (kind: PlanKind, part: Part): string =>
+  kind === 'spaced' && part !== 'khatm' && part !== 'added'
+    ? t(`plan.parts.${SPACED_PARTS[part]}`)
+    : t(`plans.parts.${part}`);
+
+export type PlanUnit = AmountUnit | 'day';
+
+export function measureName(unit: PlanUnit, { style: { parts } }: Mushaf): string {
+  if (unit === 'quarter' && parts === 'para') return t('plans.measures.paraQuarter');
+  return t(`plans.measures.${unit === 'juz' ? parts : unit}`);
+}
+
+export const amountName = ({ count, unit }: Amount<PlanUnit>, { style: { parts } }: Mushaf): string =>
+  unit === 'ayah' ? t('units.ayahs', { count }) : t(`plans.amounts.${unit === 'juz' ? parts : unit}`, { count });
+
+export function portionName(passages: readonly Passage[], mushaf: Mushaf): string {
+  if (passages.length > MOST_PASSAGES_NAMED) return nameOfSpans(passages, mushaf);
+  return passages
+    .map((passage) => nameOfSpan(passage, mushaf))
+    .reduce((first, second) => t('work.list', { first, second }));
+}
+
+/** Only sabaq, sabqi and manzil have a mark to pass. */
+export function statusName(kind: PlanKind, { status, again }: Pick<Portion, 'status' | 'again'>): string {
+  if (status === 'passed' && kind !== 'sabaq') return t('work.status.done');
+  return t(`work.status.${status === 'waiting' && again ? 'again' : status}`);
+}
+
+export function dueNote({ dueDate, untested }: NonNullable<Portion['due']>, today: Day): string {
+  if (untested) return t('plan.untested');
+  return dueDate === today ? t('home.dueToday') : t('home.dueSince', { day: shortDate(dueDate) });
+}
+
+/** What a portion's row says after its length. */
+export function portionNotes(kind: PlanKind, portion: Portion, today: Day): string[] {
+  const { due, lesson, status, again, mistakes, prompts } = portion;
+  if (due) return [dueNote(due, today)];
+  if (status === 'waiting' && !again) return lesson ? [t('plan.lesson.ready')] : [];
+  const notes = [statusName(kind, portion)];
+  if (mistakes > 0) notes.push(t('result.mistakes', { count: mistakes }));
+  if (prompts > 0) notes.push(t('summary.prompts', { number: prompts }));
+  return notes;
+}
+
+export const secondsIn = (portions: readonly Portion[]): number =>
+  portions.reduce((sum, { seconds }) => sum + seconds, 0);
+
+/** A line for each part that has something left. */
+export const workLeft = ({ kind, portions }: DayWork, mushaf: Mushaf): string =>
+  PARTS.flatMap((part) => {
+    const left = portions.flatMap((portion) => (portion.part === part ? portion.left : []));
+    return left.length > 0 ? t('work.named', { name: partName(kind, part), value: portionName(left, mushaf) }) : [];
+  }).join('\n');

@@ -8,22 +8,31 @@ const ROWS_AT_ONCE = 200;
 
 const clock = (time: number) => new Date(time).toTimeString().slice(0, 5);
 
+type Column = (recitation: RecitationSummary) => string | number;
+
+/** Empty for a recitation that the app did not hear. */
+const ifHeard =
+  (column: Column): Column =>
+  (recitation) =>
+    recitation.heardBy === 'app' ? column(recitation) : '';
+
 /** A surah and an ayah never share a cell: a spreadsheet would read `2:25` as a time. */
 const COLUMNS = {
   date: ({ day }) => day,
-  time: ({ createdAt }) => clock(createdAt),
+  time: ifHeard(({ createdAt }) => clock(createdAt)),
   surah: ({ passage }) => surahName(passage.start.surah),
   fromSurah: ({ passage }) => passage.start.surah,
   fromAyah: ({ passage }) => passage.start.ayah,
   toSurah: ({ passage }) => passage.end.surah,
   toAyah: ({ passage }) => passage.end.ayah,
-  score: ({ score }) => score,
-  seconds: ({ durationMs }) => Math.round(durationMs / 1000),
-  mode: ({ mode }) => t(`modes.${mode}`),
-  clarity: ({ clarityLevel }) => t(`clarity.${clarityLevel}`),
+  score: ({ score, heardBy }) => (heardBy === 'self' ? '' : score),
+  seconds: ifHeard(({ durationMs }) => Math.round(durationMs / 1000)),
+  mode: ifHeard(({ mode }) => t(`modes.${mode}`)),
+  clarity: ifHeard(({ clarityLevel }) => t(`clarity.${clarityLevel}`)),
   counted: ({ counts }) => t(counts ? 'report.yes' : 'report.no'),
   mistakes: ({ mistakes }) => mistakes,
-} satisfies Record<string, (recitation: RecitationSummary) => string | number>;
+  heardBy: ({ heardBy }) => t(`logbook.listeners.${heardBy}`),
+} satisfies Record<string, Column>;
 
 /** Newest first. */
 export async function writeHistoryCsv(library: Library, name: string, append: (text: string) => Promise<void>) {

@@ -40,18 +40,20 @@ function noteOf({ kind, surah, ayah, words, heard, source }: Remark, mushaf: Mus
 }
 
 function entryOf(
-  { id, passage, score, createdAt, mode, mistakes, assistedAyahs, grade, prompts }: Recitation,
+  { id, passage, score, createdAt, mode, mistakes, assistedAyahs, grade, prompts, heardBy }: Recitation,
   mushaf: Mushaf,
 ): ReportEntry {
   const pages = mushaf.pagesOf(passage);
   const onPages = divisionName({ unit: 'page', first: pages[0]!, last: pages.at(-1)! }, mushaf);
-  const details = [onPages, timeOfDay(createdAt), t('result.mode', { mode: t(`modes.${mode}`) })];
+  const details = [onPages];
+  if (heardBy === 'app') details.push(timeOfDay(createdAt), t('result.mode', { mode: t(`modes.${mode}`) }));
+  else details.push(t(`logbook.sources.${heardBy}`));
   if (mistakes > 0) details.push(t('result.mistakes', { count: mistakes }));
   if (assistedAyahs.length > 0) details.push(t('report.assisted'));
   return {
     id,
     passage: passageName(passage, mushaf),
-    score: percent(score),
+    score: heardBy === 'self' ? '–' : percent(score),
     detail: details.reduce((first, second) => pair(first, second)),
     notes: remarksOn(grade, prompts, mushaf).map((remark) => noteOf(remark, mushaf)),
   };
@@ -73,9 +75,10 @@ function figuresOf(counted: Recitation[]): Report['figures'] {
   const days = new Set(counted.map(({ day }) => day)).size;
   const ayahs = new Set(counted.flatMap(ayahsReached).map(indexOfAyah));
   const minutes = Math.ceil(counted.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
+  const heard = counted.filter(({ heardBy }) => heardBy !== 'self');
   // By words, so that a perfect short surah does not hide a poor page.
-  const words = counted.reduce((sum, { grade }) => sum + grade.marks.length, 0);
-  const score = counted.reduce((sum, each) => sum + each.score * each.grade.marks.length, 0) / words;
+  const words = heard.reduce((sum, { grade }) => sum + grade.marks.length, 0);
+  const score = heard.reduce((sum, each) => sum + each.score * each.grade.marks.length, 0) / words;
   return [
     { label: t('report.days'), value: number(days) },
     { label: t('report.ayahs'), value: number(ayahs.size) },
@@ -113,6 +116,7 @@ export function wordReport(
   }));
   const entries = recitations.filter(({ counts }) => !counts).map((each) => uncountedEntryOf(each, mushaf));
   if (entries.length > 0) sections.push({ title: t('report.uncounted'), detail: t('report.uncountedDetail'), entries });
+  const madeBy = t(recitations.every(({ heardBy }) => heardBy === 'app') ? 'report.madeBy' : 'logbook.madeBy');
   const isLong = period.kind !== 'week';
   return {
     language,
@@ -123,6 +127,6 @@ export function wordReport(
     figures: [...figuresOf(counted), ...(isLong ? [{ label: t('report.learnt'), value: number(ayahsLearnt) }] : [])],
     byWeek: isLong ? figuresByWeek(period, counted) : undefined,
     sections,
-    footer: [t('report.madeBy'), t('common.caution'), edition],
+    footer: [madeBy, t('common.caution'), edition],
   };
 }

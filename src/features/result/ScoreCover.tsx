@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayAndTime, pair, percent } from '../../i18n/format';
+import { dayAndTime, dayName, pair, percent } from '../../i18n/format';
 import type { Recitation } from '../../storage';
 import { IconButton } from '../../ui/Button';
 import { Cover } from '../../ui/Cover';
@@ -16,7 +16,7 @@ interface Props {
 
 export function ScoreCover({ title, score, parts, onBack }: Props) {
   const { t } = useTranslation();
-  const [recitation] = parts;
+  const [{ heardBy, createdAt, day, mode }] = parts;
   const { clarityLevel } = parts.reduce((worst, part) => (part.grade.clarity < worst.grade.clarity ? part : worst));
   const clarity = t('result.clarity', { level: t(`clarity.${clarityLevel}`) });
   return (
@@ -27,17 +27,21 @@ export function ScoreCover({ title, score, parts, onBack }: Props) {
           {title}
         </Text>
         <Text variant="caption" colour="onCoverMuted">
-          {dayAndTime(recitation.createdAt)}
+          {heardBy === 'app' ? dayAndTime(createdAt) : dayName(day)}
         </Text>
         <Text variant="caption" colour="onCover">
-          {pair(clarity, t('result.mode', { mode: t(`modes.${recitation.mode}`) }))}
+          {heardBy === 'app'
+            ? pair(clarity, t('result.mode', { mode: t(`modes.${mode}`) }))
+            : t(`logbook.sources.${heardBy}`)}
         </Text>
       </View>
-      <View accessible role="img" aria-label={t('result.score', { score: percent(score) })}>
-        <Text variant="figure" colour="coverGilt" allowFontScaling={false}>
-          {percent(score)}
-        </Text>
-      </View>
+      {heardBy !== 'self' && (
+        <View accessible role="img" aria-label={t('result.score', { score: percent(score) })}>
+          <Text variant="figure" colour="coverGilt" allowFontScaling={false}>
+            {percent(score)}
+          </Text>
+        </View>
+      )}
     </Cover>
   );
 }

@@ -10,6 +10,7 @@ import { notes } from './notes';
 import { packs } from './packs';
 import { picker } from './picker';
 import { planning } from './planning';
+import { plans } from './plans';
 import { profiles } from './profiles';
 import { progress } from './progress';
 import { reader } from './reader';
@@ -33,6 +34,7 @@ export const AREAS = [
   packs,
   picker,
   planning,
+  plans,
   profiles,
   progress,
   reader,
