@@ -8,6 +8,7 @@ import { nativeMediaUrl } from './src/platform/media-url';
 
 const APP_ID = process.env.HIFZ_APP_ID ?? 'org.hifzchecker.app';
 const COVER = '#0F3D2E';
+const VOICE_NOTE_TYPES = ['audio/*', 'application/ogg'];
 
 // Gradle and Xcode both make their JavaScript with `expo export:embed`, so a release with no media address stops there.
 const isBundlingRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
@@ -78,7 +79,7 @@ const config: ExpoConfig = {
         usesApi('DiskSpace', 'E174.1'), // Checking for room before writing.
         usesApi('FileTimestamp', 'C617.1'), // Files in the app's own container.
         usesApi('SystemBootTime', '35F9.1'), // Timers.
-        usesApi('UserDefaults', 'CA92.1'), // The app's own preferences.
+        usesApi('UserDefaults', 'CA92.1', '1C8F.1'), // The app's own preferences, and its share extension's.
       ],
     },
   },
@@ -111,6 +112,14 @@ const config: ExpoConfig = {
     // The app mirrors itself, by its own language and not the phone's: see src/ui/direction.tsx.
     ['expo-localization', { supportsRTL: false, supportedLocales: { ios: [...LANGUAGES] } }],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: COVER }],
+    [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: VOICE_NOTE_TYPES, multipleShareMimeTypes: VOICE_NOTE_TYPES },
+        // Any file: a rule for audio alone would depend on iOS knowing a messenger's Opus as audio.
+        ios: { enabled: true, appGroupId: `group.${APP_ID}`, activationRule: { supportsFileWithMaxCount: 100 } },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/icons/emblem.png', imageWidth: 240, backgroundColor: COVER }],
   ],
 };

@@ -21,12 +21,15 @@ const PERMISSIONS = {
   VIBRATE: 'haptics',
 };
 const NATIVE_LIBRARIES = [
-  ...['audio', 'clipboard', 'crypto', 'file-system', 'keep-awake', 'network', 'notifications', 'sqlite'].map(
+  ...['audio', 'clipboard', 'crypto', 'file-system', 'keep-awake', 'network', 'notifications', 'sharing', 'sqlite'].map(
     (name) => `expo-${name}`,
   ),
   'onnxruntime-react-native',
+  'react-native-audio-api',
   'react-native-background-actions',
   'react-native-blob-util',
+  'react-native-share',
+  'react-native-view-shot',
 ];
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
@@ -169,6 +172,16 @@ void describe('Android', () => {
     assert.ok(existsSync(join(project, 'android/app/src/main/res/drawable-mdpi/notification_icon.png')));
   });
 
+  void test('is offered for one audio file or several, and for nothing else', () => {
+    const filters = manifest().match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
+    for (const action of ['SEND', 'SEND_MULTIPLE']) {
+      const offered = filters.filter((filter) => filter.includes(`"android.intent.action.${action}"`)).join();
+      assert.deepEqual(offered.match(/(?<=mimeType=")[^"]+/g), ['audio/*', 'application/ogg']);
+    }
+    assert.match(manifest(), /android:launchMode="singleTask"/);
+    assert.match(generated('android/app/src/main/res/values/strings.xml'), /"share_into_scheme"/);
+  });
+
   void test('can play with the screen off', () => {
     assert.match(manifest(), /AudioControlsService"[^>]*foregroundServiceType="mediaPlayback"/);
   });
@@ -182,8 +195,24 @@ void describe('iOS', () => {
     assert.match(generated('ios/Hifz/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
   });
 
-  void test('has no entitlements, so no push', () => {
-    assert.doesNotMatch(plist('Hifz.entitlements'), /<key>/);
+  void test('has no entitlement but its app group, so no push', () => {
+    assert.deepEqual(plist('Hifz.entitlements').match(/(?<=<key>)[^<]+/g), ['com.apple.security.application-groups']);
+  });
+
+  void test('has a share extension that takes files and no links, shares its app group, and can open it', () => {
+    const extension = plist('../expo-sharing-extension/Info.plist');
+    const valueOf = (key: string) => new RegExp(`${key}</key>(<string>[^<]+</string>)`).exec(extension)?.[1] ?? key;
+    assert.deepEqual(extension.match(/(?<=NSExtensionActivationSupports)\w+(?=<\/key><(true|integer>[1-9]))/g), [
+      'FileWithMaxCount',
+    ]);
+    for (const file of ['Hifz.entitlements', '../expo-sharing-extension/expo-sharing-extension.entitlements']) {
+      assert.ok(plist(file).includes(valueOf('AppGroupId')), file);
+    }
+    assert.match(
+      plist('Info.plist'),
+      new RegExp(`CFBundleURLSchemes</key><array>(<string>[^<]*</string>)*${valueOf('MainTargetUrlScheme')}`),
+    );
+    assert.match(generated('ios/Hifz.xcodeproj/project.pbxproj'), /ShareIntoViewController\.swift in Sources/);
   });
 
   void test('explains the microphone, and runs in the background only for audio', () => {

@@ -4,11 +4,19 @@ import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from
 import { join, sep } from 'node:path';
 import { buildSync } from 'esbuild';
 import app from '../app.config';
+import { SHARE_PATH } from '../src/platform/workers/shared-files';
 import { isHashedFile } from '../src/server/hashed-file';
 
 const root = join(__dirname, '..');
 const SERVICE_WORKER = 'service-worker.js';
 const ICON_SIZES = [192, 512];
+/** Puts the installed app in the system's share sheet. The service worker answers, so the files reach no server. */
+const SHARE_TARGET = {
+  action: SHARE_PATH,
+  method: 'POST',
+  enctype: 'multipart/form-data',
+  params: { files: [{ name: 'notes', accept: ['audio/*', 'application/ogg', '.opus', '.ogg', '.oga', '.m4a'] }] },
+};
 const HEAD = '<link rel="manifest" href="/manifest.webmanifest"><link rel="apple-touch-icon" href="/icon-192.png">';
 
 function addManifest(folder: string): void {
@@ -20,7 +28,7 @@ function addManifest(folder: string): void {
   const manifest = { name: app.name, description: app.description, start_url: '/', display: 'standalone', icons };
   writeFileSync(
     join(folder, 'manifest.webmanifest'),
-    JSON.stringify({ ...manifest, theme_color: colour, background_color: colour }),
+    JSON.stringify({ ...manifest, theme_color: colour, background_color: colour, share_target: SHARE_TARGET }),
   );
 
   const page = join(folder, 'index.html');

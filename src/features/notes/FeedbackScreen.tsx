@@ -15,7 +15,7 @@ import { useProfiles } from '../profiles/use-profiles';
 import { hasParts, sittingReview, type Parts } from '../result/sitting-review';
 import type { ScreenProps } from '../routes';
 import { MarkedPage } from './MarkedPage';
-import { useNotePartsQuery } from './use-note-parts';
+import { useNotePartsQuery } from './note-queries';
 import { useNotes } from './use-notes';
 import { feedbackText } from './wording';
 

@@ -4,7 +4,7 @@ import type { Library, Note, Recitation } from '../../storage';
 import { Notice } from '../../ui/Notice';
 import { column } from '../../ui/theme';
 import { PAGE_MARGIN } from '../mushaf/geometry';
-import { useAmendNote } from './use-note-parts';
+import { useAmendNote } from './note-queries';
 import { LIMITS } from './wording';
 
 /** The first thing about a note that its marks do not show. */

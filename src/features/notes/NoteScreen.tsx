@@ -17,7 +17,7 @@ import { CheckerNotice } from './CheckerNotice';
 import { NoteDetails } from './NoteDetails';
 import { NoteReview } from './NoteReview';
 import { noteAfter } from './places';
-import { useNotePartsQuery } from './use-note-parts';
+import { useNotePartsQuery } from './note-queries';
 import { useChecker, useNotes } from './use-notes';
 import { LIMITS } from './wording';
 

@@ -5,7 +5,7 @@ import { steppingThrough, verdictOf, type Entry } from '../result/review';
 import { sittingReview, type Parts } from '../result/sitting-review';
 import { START, useTakePlayback, type Place } from '../result/use-take-playback';
 import { stretchAround } from './places';
-import { useAmendNote } from './use-note-parts';
+import { useAmendNote } from './note-queries';
 
 const placeOf = ({ part, mark }: Entry): Place => ({ part, markKey: mark.markKey });
 

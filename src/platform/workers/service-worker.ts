@@ -1,6 +1,8 @@
 // Caches the app's own files, so that it opens without a connection. Models and audio go straight to the network.
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { registerRoute } from 'workbox-routing';
+import { keepSharedFiles, SHARE_PATH } from './shared-files';
 
 /** Filled in after the export by scripts/finish-web-export.ts. */
 declare const APP_FILES: PrecacheEntry[];
@@ -22,6 +24,7 @@ declare const self: {
 };
 
 precacheAndRoute(APP_FILES, { ignoreURLParametersMatching: [/.*/] });
+registerRoute(SHARE_PATH, ({ request }) => keepSharedFiles(request), 'POST');
 // There is no skipWaiting: an update takes over once the app's tab has closed, so a page never mixes two versions.
 clientsClaim();
 

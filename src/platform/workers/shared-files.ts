@@ -1,5 +1,6 @@
 // Files that another app shares to the installed web app. The service worker keeps them until the page takes them.
 
+export const SHARE_PATH = '/share';
 const CACHE = 'shared-files';
 
 export async function keepSharedFiles(request: Request): Promise<Response> {

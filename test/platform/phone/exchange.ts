@@ -45,7 +45,7 @@ export function fakeExchange(os: 'android' | 'ios', { File, Paths }: ReturnType<
       clearSharedPayloads: () => void (user.shares = []),
     },
     share: {
-      async open({ urls, type, message }: { urls: string[]; type: string; message: string }) {
+      async open({ url = '', urls = [url], type = '', message = '' }) {
         // On Android the library's file provider reaches no other folder of the app's.
         if (!urls.every((uri) => uri.startsWith(Paths.cache!.uri))) throw new Error('Failed to find configured root');
         for (const uri of urls) await shareAsync(uri, { mimeType: type });

@@ -7,12 +7,17 @@ import { TestLibrary } from './library';
 const heard = new Map<string, ReturnType<typeof evidenceOf>>();
 
 /** Through the real listener and grader. `omit` counts the passage's words from 0. */
-export async function reciteAloud(app: TestLibrary, passage: string, omit?: number, audioBytes = 700): Promise<string> {
+export function evidenceOfSaying(passage: string, omit?: number) {
   const key = `${passage} ${omit}`;
   let word = 0;
   const said = ayahs(passage).filter((sounds) => sounds === PAUSE || word++ !== omit);
   const evidence = heard.get(key) ?? evidenceOf(passage, said);
   heard.set(key, evidence);
+  return evidence;
+}
+
+export async function reciteAloud(app: TestLibrary, passage: string, omit?: number, audioBytes = 700): Promise<string> {
+  const evidence = evidenceOfSaying(passage, omit);
   const { id } = await app.library.takes.begin(evidence.passage);
   await app.disk.append(audioFileOf(id), randomBytes(audioBytes));
   await app.library.takes.save(id, { evidence, durationMs: 9000, choices: {} });

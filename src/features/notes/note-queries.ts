@@ -14,10 +14,18 @@ const noteQueries = queries.enhanceEndpoints({ addTagTypes: ['note'] }).injectEn
       providesTags: ['library', 'note'],
       keepUnusedDataFor: 0,
     }),
+    // Its argument only says when to ask again.
+    inboxBytes: build.query<number, string[]>({
+      query:
+        () =>
+        ({ household }: Services) =>
+          household.notes.audioBytes(),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
-export const { useNotePartsQuery } = noteQueries;
+export const { useInboxBytesQuery, useNotePartsQuery } = noteQueries;
 
 /** Changes a note's recitations, whoever has them, and shows the change. */
 export function useAmendNote(id: string) {
