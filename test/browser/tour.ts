@@ -190,6 +190,35 @@ async function practise({ page, press, back, close, stop }: Steps) {
   await back();
 }
 
+async function teachersPlan({ page, press, back, close, tab, stop }: Steps) {
+  await press('plan.title');
+  await press('plans.kinds.khatm', 'radio');
+  await stop('Plan', 'khatm');
+  await press('plans.kinds.sabaq', 'radio');
+  await stop('Plan', 'sabaq');
+  await press('plans.parts.sabaq');
+  await stop('Plan', 'amount');
+  await close();
+  await back();
+
+  await press('work.options');
+  await stop('today', 'portion');
+  await press('logbook.title');
+  const words = page.locator('[dir=ltr] button').filter({ visible: true, hasText: /[\u064b-\u0652]/ });
+  for (const place of [0, 1, 2, 2]) await words.nth(place).click();
+  await stop('Log');
+  await press('plan.save');
+  await stop('today', 'sabaq');
+  await tab('history');
+  await page.getByRole('button', { name: /%/ }).first().click();
+  await stop('Result', 'logged');
+  await press('common.done');
+
+  await press('plan.title');
+  await press('plans.kinds.spaced', 'radio');
+  await back();
+}
+
 async function sitting({ page, named, press, back, close, tab, stop }: Steps) {
   await press('justRecite.title');
   await press('recite.record');
@@ -333,7 +362,7 @@ export async function tour(url: string, language: Language, atStop: AtStop, opti
     await firstRun(steps, releaseModel);
     await read(steps);
     await recite(steps, microphone);
-    for (const part of [plan, practise, sitting, lookBack, listen, settings, family]) await part(steps);
+    for (const part of [plan, practise, teachersPlan, sitting, lookBack, listen, settings, family]) await part(steps);
   } finally {
     await browser.close();
   }
