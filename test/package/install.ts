@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
@@ -40,6 +40,15 @@ describe(`installed from ${source}`, needs('fixtures'), () => {
       [],
     );
     assert.ok(!existsSync(join(folder, 'node_modules', name, 'src')));
+  });
+
+  test('holds no GPU library', (t) => {
+    const modules = join(folder, 'node_modules');
+    const files = readdirSync(modules, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+    const bytes = files.reduce((sum, file) => sum + statSync(join(file.parentPath, file.name)).size, 0);
+    t.diagnostic(`Installed size: ${Math.round(bytes / 1e6)} MB`);
+    const libraries = new Set(files.map((file) => file.name).filter((file) => file.endsWith('.dll')));
+    assert.deepEqual([...libraries], ['onnxruntime.dll']);
   });
 
   test("runs no install script, so ONNX Runtime's does not fetch CUDA", () => {
