@@ -13,7 +13,7 @@ export async function speak(setting: LanguageSetting): Promise<void> {
   const deviceCodes = getLocales().map(({ languageCode }) => languageCode);
   const language = (wanted = chooseLanguage(setting, deviceCodes));
   await loadFonts(language);
-  // A later choice can overtake one whose typeface was still loading.
+  // The setting may have changed again while the fonts were loading.
   if (language !== wanted || language === i18n.language) return;
   if (Platform.OS === 'web')
     Object.assign(document.documentElement, { lang: language, dir: WRITING[language].direction });

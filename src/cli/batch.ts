@@ -11,7 +11,7 @@ function parseLine(line: string): Record<string, unknown> | undefined {
   try {
     const value: unknown = JSON.parse(line);
     if (typeof value !== 'object' || value === null || Array.isArray(value)) return undefined;
-    // A "Passage" that went unread would not be missed, since the place would be found instead.
+    // Field names ignore case. Otherwise a "Passage" would be dropped silently, and the place found from the audio.
     return Object.fromEntries(Object.entries(value).map(([name, field]) => [name.trim().toLowerCase(), field]));
   } catch {
     return undefined;

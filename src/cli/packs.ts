@@ -14,7 +14,7 @@ export interface PackOptions {
   cache?: string;
 }
 
-/** Every upstream gives the same bytes or none, so they can share one cache. */
+/** Sources are checked against their checksums, so all upstreams can share one cache. */
 export const cachedPacks = ({ cache = cacheRoot(), packUpstream }: PackOptions) =>
   new PackFolder(join(cache, 'packs'), packUpstream);
 

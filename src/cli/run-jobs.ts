@@ -6,7 +6,7 @@ import { typedPassage } from './jobs';
 import type { Outcome } from './outcome';
 import { runJob, type GradingOptions, type RunJob } from './run-job';
 
-/** For each worker. Results wait for their turn, so that one long recording does not leave the other workers idle. */
+/** How many jobs each worker may run ahead of the output, so that one long recording leaves no worker idle. */
 const JOBS_AHEAD = 32;
 
 interface Runner {

@@ -21,7 +21,7 @@ export interface ServeOptions extends UpstreamOptions, PackOptions {
   app?: string;
 }
 
-/** The package holds it. A checkout has it once `npm start` has built it. */
+/** The built web app. The package includes it, and in a checkout `npm start` builds it. */
 const BUNDLED_APP = fileURLToPath(new URL('../../build/web', import.meta.url));
 
 /** One for each upstream, so that two reciters are never mixed. */

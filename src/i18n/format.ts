@@ -28,7 +28,7 @@ import { inDigitsOf, numberIn } from './numbers';
 const { t } = i18n;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** The device's region decides the order of dates and the clock, as long as it speaks the app's language. */
+/** The device's region sets the date order and the clock, if the device's language is the app's. */
 function locale(): string {
   return getLocales().find(({ languageCode }) => codeOf(languageCode) === i18n.language)?.languageTag ?? i18n.language;
 }
@@ -89,7 +89,7 @@ export const pair = (first: string, second: string) => t('units.pair', { first, 
 
 export const dayAndTime = (when: number) => pair(dayName(when), timeOfDay(when));
 
-/** For a number that stands alone. One that is passed to `t` is formatted there. */
+/** For a number outside any sentence. One that is passed to `t` is formatted there. */
 export const number = (value: number) => numberIn(currentLanguage(), value);
 
 /** For text with digits in it, such as `2:255`. */

@@ -25,7 +25,7 @@ export type LanguageSetting = Language | 'system';
 /** Android before 15 reports Indonesian by its withdrawn code. */
 export const codeOf = (languageCode: string | null) => (languageCode === 'in' ? 'id' : languageCode);
 
-/** Left to the system, the first of the device's languages that the app speaks. */
+/** With the setting `system`, the first of the device's languages that the app supports. */
 export function chooseLanguage(setting: LanguageSetting, deviceCodes: (string | null)[]): Language {
   const spoken = (code: string | null): code is Language => LANGUAGES.some((language) => language === code);
   return [setting, ...deviceCodes.map(codeOf)].find(spoken) ?? 'en';

@@ -24,7 +24,7 @@ export interface DownloadStatus {
   failure: FailureCode | null;
 }
 
-/** What outlives the app. How much has been downloaded is always read from the file itself. */
+/** What is stored between runs of the app. The downloaded size is always read from the file itself. */
 export interface DownloadRecord<Entry extends FileEntry = FileEntry> {
   installed?: Entry;
   pending?: Entry;
@@ -170,7 +170,8 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
     try {
       await this.owner.tryFile(this.fileOf(entry), entry);
     } catch (error) {
-      // The file is what the server meant, so it is kept for a retry, but it is not tried again at every start.
+      // Its checksum matched, so the file is kept for a retry. It is marked paused, so that it is not tried at every
+      // start.
       await this.remember({ installed, pending: entry, paused: true });
       throw new Failure(this.owner.unusable, 'The downloaded file could not be loaded.', error);
     }
@@ -198,7 +199,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
     });
   }
 
-  /** The count starts again whenever an attempt gains ground, so a poor connection still gets there. */
+  /** An attempt that downloads anything resets the count of retries, so a poor connection still finishes. */
   private async withRetries<T>(signal: AbortSignal, attempt: () => Promise<T>): Promise<T> {
     for (let retries = 0; ; retries++) {
       const bytesBefore = await this.pendingBytes();

@@ -31,7 +31,7 @@ export interface Print {
   centredOpening?: boolean;
 }
 
-/** The sources do not say which lines are centred. A surah's last line is, if it fills less of the width than this. */
+/** A surah's last line is centred if it fills less than this share of the width. The sources do not say which are. */
 const SHORT_LINE = 0.7;
 
 function inBundledText(ayahs: PlacedItem[][]): PlacedItem[][] {

@@ -8,7 +8,7 @@ const DATABASE_FOLDER = 'SQLite';
 export const fileAt = (name: FileName) => new File(Paths.document, name);
 const withoutScheme = (uri: string) => uri.replace(/^file:\/\//, '');
 
-/** expo-file-system speaks in URIs, but blob-util and ONNX Runtime take bare, unescaped paths. */
+/** expo-file-system uses URIs, but blob-util and ONNX Runtime take bare, unescaped paths. */
 export function pathOf(name: FileName): string {
   return decodeURIComponent(withoutScheme(fileAt(name).uri));
 }

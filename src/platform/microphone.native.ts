@@ -31,7 +31,7 @@ export const microphone: Microphone = {
     }
     // Float samples, because iOS sends those whatever was asked for when it cannot convert.
     const stream = new AudioModule.AudioStream({ sampleRate: SAMPLE_RATE, channels: 1, encoding: 'float32' });
-    // Only that same case gives several channels, and they then lie one after another, not interleaved.
+    // When iOS cannot convert, it may also send several channels. They lie one after another, not interleaved.
     const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate, channels }) =>
       onSamples(new Float32Array(data).slice(0, data.byteLength / 4 / channels), sampleRate),
     );

@@ -82,7 +82,7 @@ export function createPlayer(): Player {
     stop() {
       current = null;
       player.pause();
-      // So that nothing is heard between such a resumption and the pause that answers it.
+      // Muted, in case the system resumes it after a call before the app can pause it again.
       player.muted = true;
       showOnLockScreen(undefined);
       removeClip();

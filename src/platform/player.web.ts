@@ -19,7 +19,7 @@ export function createPlayer(): Player {
     if (audio.paused && !audio.ended) listener?.('paused');
   };
 
-  // Loading during a tap counts as such a start. So the first sound, too, may come later than the tap that led to it.
+  // Calling `load` during any tap unlocks the element in Safari, so the first sound can start later, with no tap.
   addEventListener('click', () => !audio.src && audio.load(), { capture: true, once: true });
 
   function start(): void {

@@ -125,7 +125,10 @@ export interface PickedFile extends ReadableFile {
   release(): void;
 }
 
-/** The ways in and out of the app. The user sees each one, and none says whether they went through with it. */
+/**
+ * Sharing and picking files. Each call shows the system's own dialog. Sharing does not report whether the user
+ * cancelled.
+ */
 export interface Exchange {
   share(file: FileName, mimeType: string): Promise<void>;
   /** As a PDF from a phone, and as HTML from a browser. */

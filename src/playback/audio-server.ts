@@ -16,7 +16,7 @@ export const MISSING_IN_A_ROW = 3;
 /** `hifz serve` answers 502 for a recording that is cut short or not there, and a static host 404. */
 export const isMissing = (error: unknown) => error instanceof HttpFailure && [404, 502].includes(error.status);
 
-/** A tag or a frame, which a hotel's login page has not. */
+/** Whether the bytes start with an ID3 tag or an MP3 frame. A captive portal's login page does not. */
 const isMp3 = ([a, b = 0, c]: Uint8Array) => (a === 0x49 && b === 0x44 && c === 0x33) || (a === 0xff && b >= 0xe0);
 
 /** Downloads an ayah's audio and word times, whole. */

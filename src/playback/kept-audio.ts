@@ -73,7 +73,7 @@ export class KeptAudio {
     return this.files.has(keptName(ayah, reciter, 'missing'));
   }
 
-  /** All of them that the server has. */
+  /** Whether every one of these ayahs is kept, apart from those that the server lacks. */
   holds(ayahs: readonly AyahRef[], reciter: ReciterId = DEFAULT_RECITER): boolean {
     return withBasmala(ayahs).every((ayah) => this.fileOf(ayah, reciter) || this.isMissing(ayah, reciter));
   }
@@ -89,7 +89,7 @@ export class KeptAudio {
       .catch(() => null);
   }
 
-  /** In unbroken runs. A basmala that is kept only to open other surahs is not one. */
+  /** What is kept, as unbroken passages. Ayah 1:1 is left out if it is kept only as other surahs' basmala. */
   passages(): KeptPassage[] {
     return [...this.files.ayahs()].flatMap(([reciter, ayahs]) => {
       const runs: IndexRange[] = [];

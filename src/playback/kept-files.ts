@@ -21,7 +21,7 @@ export class KeptFiles {
     private readonly names: Set<FileName>,
   ) {}
 
-  /** A file with a longer name stands beside each one while it is written. If that is left over, both go. */
+  /** An empty `.part` file marks a file that is being written. If a crash has left one, both are deleted. */
   static async open(files: FileStore): Promise<KeptFiles> {
     const names = await files.list('reference');
     const kept = new KeptFiles(files, new Set(names));

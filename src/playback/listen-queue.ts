@@ -72,11 +72,11 @@ export class ListenQueue {
   private request: ListenRequest | null = null;
   private sound: SoundControls | null = null;
   private streaming = false;
-  /** Passed over since anything was last heard. */
+  /** The items skipped in a row since a recording last played. */
   private skipped: ListenItem[] = [];
   /** How long the present sound has been heard for, without its pauses. */
   private heard = { ms: 0, since: 0 };
-  /** Tells the present sound's events and checks from those of earlier ones. */
+  /** Raised for each new sound, so that late events from an earlier one can be ignored. */
   private turn = 0;
   readonly subscribe = this.changes.subscribe;
 

@@ -7,7 +7,7 @@ import type { Sound } from '../sitting';
 import type { ReferenceAudio } from './reference-audio';
 import type { Speaker } from './speaker';
 
-/** Everything that it plays is in memory. */
+/** Short, since every sound is already in memory. */
 const STALL_MS = 3000;
 
 /** What the app says during a sitting: tones, and words in the chosen reciter's voice. */
@@ -27,7 +27,7 @@ export class SittingVoice implements Voice {
     const turn = ++this.turn;
     for (const sound of sounds) {
       const source = await this.sourceOf(sound, waitMs);
-      // Once it has been stopped the microphone is listened to again, so nothing more may sound.
+      // After `stop`, the app is listening again and would hear any further sound.
       if (turn !== this.turn) return;
       await this.speaker.playToEnd(source, STALL_MS).ended;
     }

@@ -14,16 +14,16 @@ export interface PrintStyle {
   /** The width of a line on the first two pages. */
   openingLineEm: number;
   spaceEm: number;
-  /** A rule parts each line from the next. */
+  /** A horizontal rule is drawn between lines. */
   ruled: boolean;
-  /** Which bounds its thirty parts have. A mushaf of paras also shows rukus and quarters in its margin. */
+  /** Whether its thirty parts are Madinah juz or IndoPak paras. With paras, the margin shows rukus and quarters. */
   parts: 'juz' | 'para';
 }
 
 /** In a list of an ayah's items, this starts an ayah's marker. */
 export const MARKER = '#';
 
-/** All that tells one mushaf from another. */
+/** Everything that differs between mushafs. */
 export interface MushafData {
   id: string;
   style: PrintStyle;
@@ -38,14 +38,14 @@ export interface MushafData {
   centredLines: Readonly<Record<number, readonly number[]>>;
   /** Each is `header`, `basmala`, `header basmala`, or the widths of its items in hundredths of an em. */
   pageLines(page: number): readonly string[];
-  /** Its markers, and one text for each of the record's words: empty where the word before holds that one too. */
+  /** An ayah's words and markers. A word's text is empty if this mushaf writes it as part of the word before. */
   ayahItems(index: AyahIndex): readonly string[];
 }
 
 /** Past the last word of any ayah. */
 const AYAH_END = 255;
 
-/** One print of the Quran. Its ayahs and words go by the record's numbers, whatever the page shows. */
+/** One print of the Quran. Ayahs and words keep the bundled text's numbers (the record's), whatever the page shows. */
 export class Mushaf {
   readonly id: string;
   readonly style: PrintStyle;
@@ -81,7 +81,9 @@ export class Mushaf {
     return wordOfKey(at(this.data.pageStarts, page - 1));
   }
 
-  /** The ayahs that start on a page, so that pages share none. Where none starts, the one that fills it. */
+  /**
+   * The ayahs that start on a page, so that no two pages share an ayah. If none starts there, the ayah that fills it.
+   */
   pagePassage(page: number): Passage {
     const endIndex = this.firstAyahFrom(page + 1) - 1;
     return passageAt({ startIndex: Math.min(this.firstAyahFrom(page), endIndex), endIndex });

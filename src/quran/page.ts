@@ -3,7 +3,7 @@ import type { AyahRef } from './surahs';
 
 interface Drawn extends AyahRef {
   text: string;
-  /** In the mushaf's font. */
+  /** The text's width in the mushaf's font. */
   widthEm: number;
 }
 
@@ -38,7 +38,7 @@ export type PageLine = TextLine | HeaderLine | { kind: 'basmala'; surah: SurahNu
 
 export interface Page {
   number: number;
-  /** Of the page's first word. */
+  /** The surah and ayah of the page's first word. */
   surah: SurahNumber;
   ayah: AyahNumber;
   lines: PageLine[];

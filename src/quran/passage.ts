@@ -14,7 +14,7 @@ export const compareAyahs = (a: AyahRef, b: AyahRef): number => a.surah - b.sura
 export const sameAyah = (a: AyahRef, b: AyahRef): boolean => a.surah === b.surah && a.ayah === b.ayah;
 export const indexOfAyah = ({ surah, ayah }: AyahRef): AyahIndex => ayahIndex(surah, ayah);
 
-/** Copies the ends, so a mark or a card can stand for its ayah. */
+/** Copies only `surah` and `ayah`, so a mark or a card can be passed as an end. */
 export const passageBetween = (start: AyahRef, end = start): Passage => ({
   start: { surah: start.surah, ayah: start.ayah },
   end: { surah: end.surah, ayah: end.ayah },

@@ -10,7 +10,7 @@ export interface Pronunciation {
   stem: string;
   joinedEnding: string;
   pausalEnding: string;
-  /** With nothing lost to the next word, as a learner without tajweed says it. */
+  /** The joined ending with no assimilation to the next word, as a learner without tajweed says it. */
   plainEnding: string;
   /** `a`, `i`, `u`, `an`, `in`, `un`, or empty. */
   lastVowel: string;
@@ -19,7 +19,7 @@ export interface Pronunciation {
 /** One way to say a word. */
 export interface Form {
   sounds: string;
-  /** What the modes compare: its consonants and long vowels, undoing what joining took away, and without tanwin. */
+  /** Its consonants and long vowels, before any assimilation and without tanwin. The modes compare these. */
   letters: string;
 }
 
@@ -30,7 +30,7 @@ const IN_ARABIC = ['ء', ...'بتثجحخدذرزسشصضطظعغفقكلمنه�
 /** The table has one entry for all the words that sound alike. */
 export const ENTRY_COUNT = table.entries.length;
 
-/** The entry of each word. */
+/** For each word of an ayah, its entry in the pronunciation table. */
 export const ayahEntries = (surah: SurahNumber, ayah: AyahNumber): number[] =>
   JSON.parse(`[${at(at(table.ayahs, getSurah(surah).number - 1), ayah - 1).replaceAll(' ', ',')}]`);
 

@@ -52,7 +52,7 @@ type Entry = ReturnType<typeof buildIndex>[number];
 let built: Entry[] | undefined;
 const entries = () => (built ??= buildIndex());
 
-/** A short name is too easily another word: `fool` is not Al-Fil. */
+/** How many vowels may differ. None may in a short name, or `fool` would match Al-Fil. */
 const vowelsForgiven = ({ length }: string) => (length < 4 ? 0 : length < 7 ? 1 : 2);
 
 /** The surahs whose names have the same consonants, with how far the vowels differ. Nearest first. */
@@ -104,7 +104,7 @@ export function surahNamed(name: string): Surah | undefined {
   return undefined;
 }
 
-/** The surah of whose name this is another spelling, such as qadar or ikhlash. Half of another's name is none. */
+/** The surah for a variant spelling, such as qadar or ikhlash. None if the text also starts another surah's name. */
 export function surahSpelled(name: string): Surah | undefined {
   const [best, ...others] = spelledLike(name).filter(({ isClose }) => isClose);
   if (!best) return undefined;

@@ -4,12 +4,15 @@ import { ayahEntries, ENTRY_COUNT, lettersAlone } from './pronunciation';
 import { ayahAt, ayahIndex, SURAHS, type AyahRef } from './surahs';
 import { everydayWords } from './text';
 
-/** Stands between ayahs, so that opening or closing alike counts as a likeness. */
+/** The separator between ayahs. It counts as a word, so two ayahs that open or close alike score higher. */
 const BREAK = 0;
 const CONTEXT_WORDS = 3;
 const MOST_LOOK_ALIKES = 3;
 
-/** The whole Quran as a row of word numbers, indexed to find where else a phrase occurs. Words that have the same letters share a number. */
+/**
+ * The whole Quran as one row of word ids, indexed to find where else a phrase occurs. Words with the same letters share
+ * an id.
+ */
 export class Concordance {
   private readonly wordOfEntry = new Int32Array(ENTRY_COUNT);
   private readonly firstPlaceOfEntry = new Int32Array(ENTRY_COUNT);
@@ -61,7 +64,9 @@ export class Concordance {
       : this.places[second]!.some((at) => this.text[at - 1] === first);
   }
 
-  /** Where a row of words is from, if about half of them stand together somewhere. Some may be misheard. */
+  /**
+   * The passage that a row of word ids comes from, if about half of them occur together there. Some may be misheard.
+   */
   sourceOf(words: number[], near: AyahRef): Passage | undefined {
     const { text, ayahOfPlace } = this;
     const own = ayahIndex(near.surah, near.ayah);
@@ -91,8 +96,8 @@ export class Concordance {
   }
 
   /**
-   * How much the text around a word, somewhere else, is like the text up to the place `before` and from the place
-   * `after`: how improbable by chance the shared words are, in nats.
+   * How well a word would fit between the places `before` and `after`, judged by its neighbours where it does occur.
+   * The score is the shared neighbours' rarity, in nats.
    */
   likeness(word: number, before: ConcordancePlace, after: ConcordancePlace): number {
     const { text } = this;

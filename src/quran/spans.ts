@@ -39,7 +39,9 @@ export function startOf({ startIndex, endIndex }: IndexRange, maxWords: number):
   return { startIndex, endIndex: next - 1 };
 }
 
-/** Where people stop: at the end of a surah, or else of a page, unless that leaves only a scrap. */
+/**
+ * Moves a range's end back to the end of a surah, or else of a page, unless under a quarter of the range would be left.
+ */
 function naturalEnd({ startIndex, endIndex }: IndexRange, mushaf: Mushaf): AyahIndex {
   const { surah, ayah } = ayahAt(endIndex + 1);
   const ends = [ayahIndex(surah, 1) - 1, indexOfAyah(mushaf.pagePassage(mushaf.pageOf({ surah, ayah })).start) - 1];

@@ -12,14 +12,14 @@ export interface FoundWords extends AyahRef {
 export interface TextSearch {
   /** The indexes of the ayahs found, in the mushaf's order. */
   found: AyahIndex[];
-  /** They hold the phrase as it was typed, and not only something like it. */
+  /** False if the ayahs match only loosely, or have the words in another order. */
   isExact: boolean;
   /** Which words matched in one of them. */
   wordsIn(index: AyahIndex): FoundWords;
 }
 
 const MIN_LETTERS = 2;
-/** Enough to tell any two ayahs apart that differ. It bounds the work that a pasted page could cause. */
+/** Longer queries are cut to this, which still tells any two ayahs apart and bounds the work for a pasted page. */
 const MAX_LETTERS = 160;
 
 /** What each typed letter can stand for. People leave hamzas off, and an Urdu keyboard has its own ک, ہ and ی. */

@@ -35,7 +35,7 @@ export const searchWords = (text: string): string[] =>
     .replace(/[يىكهھةۃ]/g, (letter) => SAME_LETTER[letter]!)
     .match(/\p{L}+/gu) ?? [];
 
-/** A shorter term would be found inside too many other words. Indonesian puts prefixes before a stem: ber-sabar. */
+/** The fewest letters with which a term matches a word's start, and its middle, as Indonesian's sabar in bersabar. */
 const LETTERS_TO_START_A_WORD = 3;
 const LETTERS_TO_LIE_INSIDE = 5;
 

@@ -88,7 +88,7 @@ export function divisionPassage({ unit, first, last }: Division, mushaf: Mushaf)
   return { start: passage(first).start, end: passage(last).end };
 }
 
-/** By a mushaf's parts, the units that its readers name a passage in, largest first. */
+/** The units in which readers of each kind of mushaf name a passage, largest first. */
 const SPOKEN_UNITS = {
   juz: ['juz', 'para', 'hizb', 'quarter', 'page'],
   para: ['para', 'paraQuarter', 'page'],

@@ -156,7 +156,7 @@ export class LiveTake {
     }
   }
 
-  /** Only someone who has just tapped Stop is there to be asked. */
+  /** Asks which place was recited, if the user has just tapped Stop. Otherwise takes the likeliest. */
   private async ask(ayahs: AyahRef[]): Promise<AyahRef> {
     if (this.end !== 'stopped' && ayahs[0]) return this.answer ?? ayahs[0];
     if (this.answer === undefined) {

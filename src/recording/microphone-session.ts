@@ -82,7 +82,7 @@ export class MicrophoneSession {
     this.background?.then((leave) => leave()).catch(() => undefined);
   }
 
-  /** A phone may be locked during the count, which stops its timers, so there the microphone's own buffers count. */
+  /** On a phone the countdown is timed by the microphone's buffers, since timers stop if the screen is locked. */
   private async countDown(notice: BackgroundNotice): Promise<void> {
     const { microphone, files } = this.tools;
     if (!(await microphone.requestPermission())) throw new Failure('microphone-denied', 'The user refused.');

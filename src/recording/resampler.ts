@@ -1,6 +1,6 @@
-/** Of the sinc, on each side of a sample. */
+/** The sinc filter's zero crossings on each side of a sample. */
 const ZERO_CROSSINGS = 8;
-/** Of the lower Nyquist frequency, which leaves the filter room to roll off. */
+/** The cutoff as a share of the lower Nyquist frequency, which leaves the filter room to roll off. */
 const PASSBAND = 0.92;
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
@@ -13,7 +13,7 @@ export class Resampler {
   private readonly width: number;
   private readonly taps: Float32Array;
   private pending: Float32Array;
-  /** Of the next output's first tap in `pending`, in 1/phases of a sample. */
+  /** Where the next output's first tap lies in `pending`, in 1/phases of a sample. */
   private position = 0;
 
   constructor(

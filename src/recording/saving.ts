@@ -58,7 +58,7 @@ function gradeEach({ evidence: all, step, end }: HeardTake, { mode }: Library['s
   });
 }
 
-/** Where words show as they are passed, one that is then put right may have been read. */
+/** With words revealed as they are recited, a corrected word may have been read, so its ayah counts as helped. */
 function helpIn({ evidence: { passage }, graded }: Found, help: Help, revealed: boolean): Help {
   const read = revealed ? graded.marks.filter(({ corrected }) => corrected) : [];
   const assisted = [...help.assistedAyahs, ...read].filter((ayah) => inPassage(passage, ayah));

@@ -86,7 +86,7 @@ export class Sittings {
     return checkStoredTake(this.tools, id, passage, onProgress);
   }
 
-  /** Someone who starts the same thing afresh has no more use for the paused sitting, once what it heard is saved. */
+  /** Removes the paused sittings that a newer one covers, unless they still have an ungraded take. */
   private async forgetOvertaken(newerId: string, planned: readonly Step[]): Promise<void> {
     const { sittings } = this.tools.library;
     for (const { id, takeId, steps } of await sittings.paused()) {

@@ -3,7 +3,7 @@ import { dayNumber, dayOfNumber, remembering, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
 export const MASTERED_STEP = 3;
-/** Where an ayah that the user already knew goes with its first perfect recitation: one more masters it. */
+/** The step that a known ayah jumps to at its first perfect recitation. One more then masters it. */
 const KNOWN_STEP = MASTERED_STEP - 1;
 const TOP_STEP = INTERVAL_DAYS.length - 1;
 /**
@@ -28,7 +28,7 @@ export interface Review {
 export interface KnownAyah {
   ayahIndex: AyahIndex;
   dueDate: Day;
-  /** Places the tick after the recitations that the ayah already had. It is 0 if there were none. */
+  /** When it was ticked, which orders the tick among the ayah's recitations. It is 0 if there were none yet. */
   tickedAt: number;
 }
 
@@ -51,7 +51,7 @@ export interface Card extends AyahRef {
 export const isLearnt = ({ learntOn, perfectCount }: Pick<Card, 'learntOn' | 'perfectCount'>): boolean =>
   learntOn === null || perfectCount > 0;
 
-/** In day numbers, which keep a long replay quick. */
+/** A card during a replay. Dates that are compared are day numbers, which is quicker. */
 interface CardState extends AyahRef {
   step: number;
   due: number;
@@ -69,7 +69,7 @@ interface CardState extends AyahRef {
 /** The cards that a history leads to. Give it the reviews in the order in which they were made. */
 export class Deck {
   private readonly states = new Map<AyahIndex, CardState>();
-  /** Ticks that the replay has not come to yet. */
+  /** Ayahs ticked as known, each until the replay reaches the time of its tick. */
   private readonly ticks = new Map<AyahIndex, KnownAyah>();
   private readonly masteredIn = new Map<SurahNumber, number>();
   private masteredTotal = 0;
@@ -194,7 +194,7 @@ function moveTo(card: CardState, step: number, today: number): void {
   card.claimed = false;
   const longestGap = card.started === null ? Infinity : today - card.started + GAP_MARGIN_DAYS;
   card.due = today + Math.min(INTERVAL_DAYS[step] ?? 1, longestGap);
-  // Flying west can bring a date round again.
+  // The local date can go backwards after a flight west.
   card.moved = Math.max(card.moved, today);
 }
 

@@ -11,19 +11,21 @@ import {
 import type { Card } from './cards';
 import { addDays, dayNumber, remembering, type Day } from './days';
 
-/** A lesson stays recent for as long as it takes to climb the first steps. */
+/** How long an ayah counts as a recent lesson: about the time that its first steps take. */
 const RECENT_DAYS = 21;
-/** In days overdue, by step. A weak ayah jumps the queue by so much and no more, so that nothing waits for ever. */
+/**
+ * By step: days added to how overdue an ayah is. Weak ayahs come first, yet a long-overdue strong one can pass them.
+ */
 const HEAD_START = [14, 10, 5];
 /** An untested ayah may be weak or strong, so it goes between the two. */
 const UNTESTED_AS_STEP = 1;
-/** Reciting through a gap this short is quicker than stopping and starting again. */
+/** Two due runs with at most this many words between them are joined, since that is quicker than starting again. */
 const BRIDGE_WORDS = 40;
 
 export type ScheduledAyah = Omit<Card, 'movedOn' | 'startedOn' | 'revisedOn'>;
 
 export interface DuePassage extends Passage {
-  /** Of its longest-waiting ayah. */
+  /** The earliest due date among its ayahs. */
   dueDate: Day;
   part: 'recent' | 'older';
   /** It holds an ayah that is known but has never been recited. */

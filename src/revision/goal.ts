@@ -34,7 +34,7 @@ export function learningOrder({ passage, fromEnd }: Goal): AyahIndex[] {
 export const wordsOf = (indexes: readonly AyahIndex[]): number =>
   indexes.reduce((sum, index) => sum + wordsAt(index), 0);
 
-/** Counting today and the date itself. */
+/** Days until the goal's date, counting both ends. Null with no date, or once it has passed. */
 export const daysLeft = ({ by }: Goal, today: Day): number | null =>
   by === null || by < today ? null : dayNumber(by) - dayNumber(today) + 1;
 

@@ -3,7 +3,7 @@ import type { KnownAyah } from './cards';
 import { addDays, type Day } from './days';
 
 const LONGEST_SPREAD_DAYS = 35;
-/** Of a day's minutes. The rest is for lessons, and for these ayahs as they come round again. */
+/** The share of a day's minutes that first tests may take. The rest is for lessons and for revision. */
 const FIRST_TESTS_SHARE = 0.4;
 
 /** Gives each ayah the day of its first test: whole passages in the order of the mushaf, from today on. */

@@ -3,7 +3,7 @@ import { INTERVAL_DAYS } from './cards';
 import { addDays, type Day } from './days';
 import { learningOrder, SECONDS_TO_LEARN_A_WORD, wordsOf, type Goal } from './goal';
 
-/** Of a day's minutes. With a date to meet, a lesson may also take whatever revision leaves. */
+/** The lesson's share of a day's minutes. If the goal has a date, the lesson also takes whatever revision leaves. */
 const LESSON_SHARE = 1 / 3;
 /** About a line of the mushaf. */
 const SHORT_AYAH_WORDS = 9;
@@ -25,8 +25,8 @@ export const secondsForLesson = (budget: number, spare: number): number =>
 const isOneShortAyah = (ayahs: readonly AyahIndex[]) => ayahs.length === 1 && wordsOf(ayahs) <= SHORT_AYAH_WORDS;
 
 /**
- * The next ayahs, up to `most` words and at least one ayah. With `needed`, it goes on into further surahs to reach that
- * many. One short ayah is not worth a day, so the end of a surah joins the lesson before it, or else the one after.
+ * The next ayahs to learn: at least one, and up to `most` words. It stops at a surah's end, unless it must reach
+ * `needed` words. A short remainder of a surah is never a lesson of its own.
  */
 export function nextLesson(unlearnt: readonly AyahIndex[], most: number, needed: number | null): AyahIndex[] {
   const lesson: AyahIndex[] = [];
@@ -73,7 +73,7 @@ function revisionsWithin(days: number): number {
   return count;
 }
 
-/** The first date that so many minutes a day can meet. Lessons are even, so the last day, with most revision, decides. */
+/** The earliest date by which the goal can be reached. The last day has the most revision, so it sets the limit. */
 export function earliestDate(goal: Goal, today: Day, minutes: number, isLearnt: (index: AyahIndex) => boolean): Day {
   const words = wordsOf(learningOrder(goal).filter((index) => !isLearnt(index)));
   for (let lastDay = 0; ; lastDay++) {

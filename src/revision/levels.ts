@@ -31,7 +31,7 @@ export interface Tally {
   untested: number;
 }
 
-/** Those that have a card, whatever its level. */
+/** How many ayahs have a card, at any level. */
 export const heldIn = ({ mastered, revising, untested }: Tally): number => mastered + revising + untested;
 
 export function tally(levels: Levels, passage: Passage): Tally {

@@ -1,6 +1,6 @@
 import { SLOW_SECONDS_A_WORD, wordsIn, type IndexRange } from '../quran';
 
-/** A juz in about 43 minutes. It stands until the user's own recitations outweigh it. */
+/** The prior for a user's pace: a second a word (a juz in 43 minutes), weighted as 200 words of their own. */
 const USUAL = { words: 200, seconds: 200 };
 const FASTEST_SECONDS_A_WORD = 0.4;
 /** For the countdown, and a look at the result. */

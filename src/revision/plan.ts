@@ -27,7 +27,7 @@ import { holds } from './plans/ranges';
 
 /** With more days' work than this waiting, a teacher stops new lessons until the old ones are safe. */
 const BACKLOG_DAYS = 3;
-/** Less time than this is not worth cutting a passage for. */
+/** A passage is cut to fit the day only if at least this many seconds are left. */
 const SCRAP_SECONDS = 60;
 
 export interface PlanRequest {
@@ -87,7 +87,7 @@ export function planDay(request: PlanRequest): { plan: DailyPlan; due: DuePassag
   );
   const isLearntAt = (index: AyahIndex) => inGoal.has(index) && isLearnt(inGoal.get(index)!);
 
-  // The lesson is chosen from how things stood this morning, so that learning it does not bring on another.
+  // Ayahs learnt today still count as unlearnt here, so that finishing the lesson does not bring on another.
   const unlearnt = (goal ? learningOrder(goal) : []).filter(
     (index) => !isLearntAt(index) || inGoal.get(index)?.learntOn === day,
   );
@@ -107,7 +107,7 @@ export function planDay(request: PlanRequest): { plan: DailyPlan; due: DuePassag
   const isLesson = ({ endIndex }: IndexRange) => longestLesson.has(endIndex);
   const revised = sum(recitedToday.filter((range) => !isLesson(range)).map((range) => secondsToRecite(range, pace)));
   const waiting = sum(due.map((passage) => secondsToRecite(rangeOf(passage), pace)));
-  // What has been done still counts, so that the plan does not change its mind halfway through the day.
+  // Revision already done today counts in the load, so that the plan stays the same through the day.
   const load = waiting > 0 ? revised + waiting : Math.min(revised, budget);
   const catchingUp = load > BACKLOG_DAYS * budget;
 

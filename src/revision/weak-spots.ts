@@ -1,7 +1,7 @@
 import { indexOfAyah, wordKey, wordOfKey, type AyahIndex, type WordKey, type WordRef } from '../quran';
 import { OUTCOME } from './cards';
 
-/** Once is chance. */
+/** A word is a weak spot from its second slip. */
 const FEWEST_SLIPS = 2;
 const CLEAN_TIMES_TO_CLEAR = 3;
 

@@ -2,7 +2,7 @@ import type { Pool } from 'workerpool';
 import { defaultWorkerCount, startPool } from '../node/pool';
 import type { alignAyah } from './align-ayah';
 
-/** More would only wait for the upstream. */
+/** With more workers than this, the upstream is the bottleneck. */
 const MAX_WORKERS = 4;
 const IDLE_MS = 120_000;
 

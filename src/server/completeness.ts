@@ -2,10 +2,10 @@ import type { Graded, Mark } from '../grading';
 import { everydayWords } from '../quran';
 import type { Recording } from './word-times';
 
-/** Of the ayah's letters. */
+/** The largest share of an ayah's letters that may be missing. */
 const MAX_SHARE_LACKING = 0.2;
 const MAX_WORDS_MISSED = 3;
-/** Twice the pace of a juz in half an hour. No reference reciter ends an ayah as fast. */
+/** A last word that is quicker than this was cut short. It is twice the pace of a juz in half an hour. */
 const MIN_MS_A_LETTER = 80;
 /** About three steps of 16-bit audio. */
 const DIGITAL_SILENCE = 1e-4;

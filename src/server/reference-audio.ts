@@ -25,7 +25,7 @@ export interface ReferenceAudioOptions {
 /** The host works, but its recording of this ayah is faulty. */
 export class IncompleteAyahError extends UpstreamError {}
 
-/** More wait their turn, which spares the upstream host and bounds memory. */
+/** Further fetches are queued, which spares the upstream host and bounds memory. */
 const FETCHES_AT_ONCE = 16;
 
 /**

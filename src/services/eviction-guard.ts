@@ -4,9 +4,9 @@ import type { Household } from '../storage';
 
 const BACKED_UP_AT = 'backed-up-at';
 const REMINDED_AT = 'backup-reminded-at';
-/** After a backup, or after "Later". Safari evicts a site that has not been used for this long. */
+/** The notice stays away this long after a backup or "Later". Safari evicts a site that is unused for as long. */
 const QUIET_MS = 7 * 86_400_000;
-/** Less history than either is not worth interrupting a new user for. */
+/** The notice appears only once the history reaches either figure, so that it does not interrupt a new user. */
 const WORTH_SAVING = { days: 3, recitations: 20 };
 
 export interface EvictionRisk {

@@ -1,10 +1,10 @@
-// The moves that transitions are made of.
+// The small changes of state, each with its effects, from which the machine's transitions are built.
 import { passageAyahs, sameAyah, type AyahRef, type WordRef } from '../quran';
 import type { Draft, PauseReason, Sound, TakeEnd, TakeState } from './state';
 import { wordsOfStep, type Step } from './steps';
 import { ayahsOfSpan } from './word-spans';
 
-/** Far longer than any sound takes. A player that the system has paused must not leave the app deaf. */
+/** The time allowed for a sound. Past it the app listens again, in case the system has paused the player. */
 const SOUND_MS = { each: 3000, aWord: 5000 };
 
 export function play(draft: Draft, sounds: Sound[], waitMs = 0): void {
@@ -46,7 +46,7 @@ export function endTake(draft: Draft, end: TakeEnd): void {
   draft.effects.push({ type: 'checkTake', take: draft.take.id, end });
 }
 
-/** These ayahs will not rise. */
+/** Records that the reciter was helped with these ayahs, so their cards will not step up. */
 export function noteHelp(draft: Draft, ayahs: readonly AyahRef[], words: readonly WordRef[] = []): void {
   const { take } = draft;
   if (!take || take.end) return;

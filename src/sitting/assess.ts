@@ -16,7 +16,7 @@ export const NOTHING_HEARD: Assessment = { heard: false, resumeAt: null, slip: n
 export function assess(step: Step, grade: Grade): Assessment {
   if (grade.status === 'unclear' || (step.kind === 'test' && grade.otherPassage)) return NOTHING_HEARD;
   const words = step.kind === 'open' ? wordsOfPassage(grade.passage) : wordsOfStep(step);
-  // Practice is not failed for what is said around it. A recitation that will be saved is judged as it will be shown.
+  // In practice steps, marks outside the step's words are ignored. A step that is saved is judged on all its marks.
   const isPractice = isLessonStep(step) && step.kind !== 'final';
   const marks = grade.marks.filter(
     (mark) => !isPractice || (inSpan(words, mark) && !(mark.added && wordKey(mark) === wordKey(words.last))),
@@ -38,7 +38,8 @@ export function assess(step: Step, grade: Grade): Assessment {
 /** `plain` is the take's grade with no choices. */
 export function choicesFor(step: Step, end: TakeEnd, plain: Grade): Choices {
   if (step.kind === 'open') return { stoppedOnPurpose: true, ...(end === 'full' && { wholeAyahs: true }) };
-  // Whoever says a cue's words as well has recited the whole ayah, which may then rise. An examiner's never does.
+  // A reciter who repeats the cue has recited the whole ayah, so its card may step up. That does not hold for an exam
+  // question.
   const beganAfterCue = plain.status === 'graded' && plain.marks.find(({ added }) => !added)?.type === 'missed';
   const endedByApp = step.kind === 'test' && (end === 'paused' || end === 'full' || end === 'skipped');
   return {

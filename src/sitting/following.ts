@@ -9,15 +9,18 @@ import type { Draft, LiveMistake, Sitting, TakeEnd, TakeReport, TakeState } from
 import { isLessonStep, runsInto, wordsOfStep, type Step } from './steps';
 import { inSpan } from './word-spans';
 
-/** Time to go back and put the last words right. */
+/** A take ends after this much silence past its last word, which leaves time to go back and correct it. */
 const FINISHED_MS = 2500;
-/** The same, where the reciter is waiting to be told what comes next. */
+/** The shorter silence that ends a take when the reciter is waiting for the next step. */
 const WAITING_MS = 1200;
 /** With this much said after a part's last word, the reciter has gone on and not gone back. */
 const GONE_ON_MS = 3000;
 /** The same, if the part's end was left out: it takes about an ayah to notice that and go back. */
 const UNNOTICED_MS = 15_000;
-/** Half a basmala would be taken for added words, so between surahs a breath is waited for, up to this long. */
+/**
+ * Between surahs, the next take starts at a breath, or after this long. A cut within the basmala would give extra
+ * words.
+ */
 const BASMALA_MS = 12_000;
 /** A lesson's try is over after this much silence: once it has begun, and before it has. */
 const STALLED_MS = 5000;
@@ -123,7 +126,7 @@ export function follow(draft: Draft, { atMs, behindMs, progress }: Extract<TakeR
   else if (step.kind === 'test' && quietMs >= ABSENT_MS) halt(draft, 'silence');
 }
 
-/** An open step's take is ended between two passages if it can be, as in the bowing of a prayer. */
+/** Ends an open step's take as it nears the length limit: in a silence between passages, if there is one. */
 export function listen(draft: Draft, atMs: number, quietMs: number): void {
   const isReciting = draft.take?.next && draft.take.quietMs < BREATH_MS;
   if (atMs >= FULL_MS.anywhere || (atMs >= FULL_MS.atSilence && quietMs >= FINISHED_MS && !isReciting))

@@ -1,4 +1,4 @@
-// When the app speaks up: prompts, and the tone and the phrase for a mistake.
+// The help that the app gives during a take: prompts, and the tone and the correct phrase after a mistake.
 import {
   ayahAt,
   everydayWords,
@@ -16,16 +16,19 @@ import type { Draft, LiveMistake, Sitting } from './state';
 import { isLessonStep, wordsOfStep } from './steps';
 import { inSpan, phraseAround, wordsOfAyah, wordsOfPassage } from './word-spans';
 
-/** Well over a breath, which takes a learner up to three seconds. */
+/** The silence after which a prompt is given. A learner's breath takes up to three seconds. */
 const STUCK_MS = 5000;
 const MOST_PROMPTS_IN_SILENCE = 3;
 /** Heard alone, a word as short as من or إن reminds nobody, so the next one is said with it. */
 const SHORT_WORD_LETTERS = 3;
-/** After the tone, the phrase is played if the reciter stops for this long, */
+/** After the mistake tone, the correct phrase is played once the reciter has been silent for this long. */
 const GAVE_UP_MS = 2500;
-/** or at their first breath once they have gone on for this long. */
+/** If the reciter carries on for this long after the tone, the phrase is played at their next breath. */
 const WENT_ON_MS = 5000;
-/** A single test fetches nothing ahead, which would tell the server what is being tested. So a tap may have to wait. */
+/**
+ * How long a tapped prompt waits for its audio. A single test prefetches none, which would tell the server what is
+ * tested.
+ */
 const TAP_WAIT_MS = 1000;
 const MOST_AYAHS_AHEAD = 200;
 export const BREATH_MS = 240;
@@ -76,7 +79,10 @@ export function signalMistakes(draft: Draft, before: readonly LiveMistake[], now
 const promptsByItself = ({ options, handsFree }: Sitting) =>
   options.promptOnSilence || (options.spokenHelp && handsFree);
 
-/** Only ever in a pause, since what is said under the app's own voice is not heard. */
+/**
+ * Gives a prompt or the correct phrase when one is due. It waits for a pause, since the app cannot listen while it
+ * plays.
+ */
 export function helpIfDue(draft: Draft): void {
   const { take } = draft;
   if (!take || take.end || draft.sound || draft.phase.name !== 'running') return;
@@ -85,7 +91,8 @@ export function helpIfDue(draft: Draft): void {
     const sinceMs = atMs - signalled.atMs;
     const wentBack = next !== null && wordKey(next) <= wordKey(signalled.word);
     const gaveUp = Math.min(quietMs, sinceMs) >= GAVE_UP_MS;
-    // A correction takes a moment to be settled, so its time runs from when the reciter last was before the word.
+    // While the reciter is repeating from before the word, the wait starts again, which leaves time to grade the
+    // correction.
     if (wentBack && quietMs < BREATH_MS) draft.take = { ...take, signalled: { ...signalled, atMs } };
     else if (gaveUp || (!wentBack && sinceMs >= WENT_ON_MS && quietMs >= BREATH_MS)) {
       draft.take = { ...take, signalled: null, helpedAtMs: atMs, overrunMs: 0 };

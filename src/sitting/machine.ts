@@ -102,7 +102,7 @@ function passTime(draft: Draft, ms: number, level: number): void {
   }
 }
 
-/** Takes back what was saved of the part that a pause cut short. */
+/** Deletes the recitation that a pause cut short, and makes its whole part the current step again. */
 function takeBack(draft: Draft): void {
   if (!draft.shortened) return;
   const { step, recitationId } = draft.shortened;

@@ -44,7 +44,7 @@ export function afterSound(draft: Draft): void {
   enterStep(draft);
 }
 
-/** In a lesson, one step. Otherwise all that is left of the span. */
+/** Skips one step of a lesson, or all the remaining parts of a span. */
 export function skipStep(draft: Draft): void {
   const [step] = draft.steps;
   const isLater = (other: Step) =>
@@ -105,14 +105,14 @@ export function afterTake(draft: Draft, outcome: Outcome): void {
   else if (end === 'join' || end === 'full') carryOn(draft);
 }
 
-/** Whoever comes back to a part needs its first words to know where they are. */
+/** Adds a cue to a part that starts within its span, so that the reciter knows where to resume. */
 export function cueCurrentStep(draft: Draft): void {
   const [step] = draft.steps;
   if (step?.kind === 'test' && !sameAyah(step.passage.start, step.span.start)) replaceStep(draft, [withCue(step)]);
   draft.page = pageFor(draft.steps[0], draft.page);
 }
 
-/** Once the microphone has closed and every take has been checked. */
+/** Leaves the `stopping` phase, once the last take has been checked. */
 export function settle(draft: Draft): void {
   if (draft.phase.name !== 'stopping' || draft.take) return;
   const { reason } = draft.phase;

@@ -7,7 +7,7 @@ const MOST_CUE_WORDS = 6;
 
 let openings: string[][] | undefined;
 
-/** How many words tell this ayah's opening from every other's. Null if no fair number does, as for a refrain. */
+/** How many words make this ayah's opening unique. Null if ten do not, as for a refrain. */
 export function openingLength(ayah: AyahRef): number | null {
   openings ??= Array.from({ length: TOTAL_AYAHS }, (_, index) => {
     const { surah, ayah } = ayahAt(index);

@@ -109,7 +109,7 @@ export interface Sitting extends SittingRecord {
   newMilestones: MilestoneCode[];
   /** Takes with speech in them whose place was not found. */
   unplacedIds: string[];
-  /** Numbers takes and sounds, so that a late event from an old one is known for that. */
+  /** The last id given to a take or a sound. An event that carries an older id is ignored. */
   lastId: number;
 }
 
@@ -177,7 +177,7 @@ export type Effect =
   | { type: 'announce'; word: WordRef }
   | { type: 'deleteRecitation'; id: string };
 
-/** A transition at work. Its fields are replaced, and what they hold is never changed. */
+/** The state while a transition builds it. Assign to its fields, but never mutate the objects that they hold. */
 export interface Draft extends Sitting {
   effects: Effect[];
 }

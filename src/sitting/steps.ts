@@ -58,7 +58,7 @@ export function spansAfter(steps: readonly Step[]): number {
 export const canSkip = ({ steps }: { steps: readonly Step[] }): boolean =>
   isLessonStep(steps[0]) || spansAfter(steps) > 0;
 
-/** Each of `steps` ends within what is planned. */
+/** Whether each of `steps` ends within one of the `planned` ones. */
 export const covers = (planned: readonly Step[], steps: readonly Step[]): boolean =>
   steps.every((step) =>
     planned.some((other) =>
@@ -70,7 +70,7 @@ export const covers = (planned: readonly Step[], steps: readonly Step[]): boolea
 
 const adjoins = (before: Passage, after: Passage) => indexOfAyah(before.end) + 1 === indexOfAyah(after.start);
 
-/** The reciter goes straight on from one to the other, and is told nothing. */
+/** Whether the next step continues this one's text, so that the reciter goes on with no cue. */
 export const runsInto = (step: Step | undefined, next: Step | undefined): boolean =>
   step?.kind === 'test' && next?.kind === 'test' && !next.cue && adjoins(step.passage, next.passage);
 

@@ -30,7 +30,9 @@ export const inSpan = ({ first, last }: WordSpan, word: WordRef): boolean =>
 
 export const ayahsOfSpan = ({ first, last }: WordSpan): AyahRef[] => passageAyahs({ start: first, end: last });
 
-/** An ayah cut at its pause signs. A scrap joins its neighbour, and a long stretch with no sign is cut evenly. */
+/**
+ * An ayah cut at its pause signs. Under three words join a neighbour, and a long stretch with no sign is cut evenly.
+ */
 export function phrasesOf(ayah: AyahRef): WordSpan[] {
   const words = ayahWords(ayah.surah, ayah.ayah);
   const phrases: WordSpan[] = [];

@@ -34,7 +34,7 @@ export function useToast() {
   );
 }
 
-/** Sees a change through, and tells the user if it fails. */
+/** Gives a function that runs a change in the background, and shows a toast if it fails. */
 export function useAttempt() {
   const { t } = useTranslation();
   const show = useToast();

@@ -25,7 +25,7 @@ export async function removeDiscardedFiles(db: Db, files: FileStore): Promise<vo
   await db.deleteFrom('discardedFile').where('name', 'in', anyOf(names)).execute();
 }
 
-/** In one statement, so that a take which is being saved is seen on one side or the other. */
+/** The files that takes and recitations own. One statement reads both, so a take that is being saved is not missed. */
 export async function ownedRecordings(db: Db): Promise<FileName[]> {
   const rows = await db.selectFrom('take').select('id').unionAll(db.selectFrom('recitation').select('id')).execute();
   return rows.map(({ id }) => audioFileOf(id));

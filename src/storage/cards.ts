@@ -15,7 +15,7 @@ import { award } from './milestones';
 import { putRows } from './many-rows';
 import type { Db } from './schema';
 
-/** Few enough that the screen gets a turn in between. */
+/** Batch sizes small enough for the screen to update between batches. */
 const ROWS_AT_ONCE = 500;
 const REVIEWS_AT_ONCE = 200;
 
@@ -49,7 +49,7 @@ const knownIn = (db: Db, { startIndex, endIndex }: IndexRange) =>
     .selectAll()
     .where((eb) => eb.between('ayahIndex', startIndex, endIndex));
 
-/** For a recitation that the cards know nothing of yet. The latest needs no replay, however long the history. */
+/** Applies a new recitation to the cards. If it is the latest one, the history is not replayed. */
 export async function reviewNew(trx: Db, row: IndexRange & { seq: number; createdAt: number }): Promise<void> {
   const fromHere = sql<boolean>`(createdAt, seq) >= (${row.createdAt}, ${row.seq})`;
   const [first, later] = await reviews(trx).select('seq').where(fromHere).limit(2).execute();
@@ -84,7 +84,7 @@ export async function replayPassage(trx: Db, range: IndexRange): Promise<void> {
 export async function replayEverything(trx: Db, mode: Mode): Promise<void> {
   const deck = new Deck(await trx.selectFrom('known').selectAll().execute());
   const reached = new Map<MilestoneCode, number>();
-  // In pages, so that the interface gets a turn in between.
+  // Read in pages, so that the screen can update in between.
   const pages = reviews(trx).select('seq').limit(REVIEWS_AT_ONCE);
   for (let page = await pages.execute(); page.length > 0;) {
     for (const review of page) {

@@ -57,7 +57,7 @@ function touching(surah: SurahNumber) {
   return sql<boolean>`startIndex <= ${endIndex} and endIndex >= ${startIndex}`;
 }
 
-/** Wherever it was recited, a local date is within a day of the same date in UTC. This lets the index be used. */
+/** Filters by local day. The wider bound on `createdAt` is there only so that SQLite can use that index. */
 export const madeBetween = (from: Day, to: Day) =>
   sql<boolean>`createdAt between ${Date.parse(addDays(from, -1))} and ${Date.parse(addDays(to, 2))}
     and day between ${from} and ${to}`;

@@ -11,7 +11,7 @@ import { readSettings } from './settings';
 export const knownAyahs = (db: Db): Promise<KnownAyah[]> =>
   db.selectFrom('known').selectAll().orderBy('ayahIndex').execute();
 
-/** By the index of each ayah that has been recited. */
+/** For each ayah that has been recited, the day on which it last was. */
 async function lastRecited(db: Db): Promise<Map<AyahIndex, Day>> {
   const days = new Map<AyahIndex, Day>();
   for (const card of await schedule(db)) if (card.lastReviewed !== null) days.set(indexOfAyah(card), card.lastReviewed);

@@ -8,7 +8,7 @@ import { readSettings } from './settings';
 
 const OWED = 'regrade-owed';
 const BATCH = 25;
-/** About three pages. Writing their results gives the screen a turn. */
+/** About three pages' marks. Results are written after this many, which lets the screen update. */
 const MARKS_AT_ONCE = 400;
 
 export interface RegradeProgress {
@@ -16,7 +16,7 @@ export interface RegradeProgress {
   total: number;
 }
 
-/** Part of the transaction that changes the mode, so that a killed app knows to carry on. */
+/** Call it in the transaction that changes the mode, so that an app that is killed resumes the re-grade. */
 export function oweRegrade(trx: Db): Promise<void> {
   return writeState(trx, OWED, true);
 }
@@ -25,7 +25,7 @@ export async function isRegradeOwed(db: Db): Promise<boolean> {
   return (await readState<boolean>(db, OWED)) ?? false;
 }
 
-/** Graded in another mode, by an earlier version, or not at all, as after a restore. */
+/** The recitations graded in another mode, by an earlier version, or not at all, as after a restore. */
 const needingGrading = (db: Db, mode: Mode) =>
   db
     .selectFrom('recitation')

@@ -45,12 +45,12 @@ interface ResultTable {
   recitationId: string;
   mode: Mode;
   score: number;
-  /** An ayah that was skipped or added whole is one. */
+  /** An ayah that was skipped or added whole counts as one mistake. */
   mistakes: number;
   /** The index of each mistake's ayah. */
   mistakeAyahs: Json;
   clarityLevel: ClarityLevel;
-  /** As long as the passage that was graded, which may end before the one that was picked. */
+  /** An OUTCOME for each ayah that was graded. That may be fewer than were picked. */
   outcomes: string;
   counts: Flag;
   /** The `wordKey` of each word that counts against the reciter. */

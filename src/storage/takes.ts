@@ -20,7 +20,7 @@ export interface StoredTake {
 
 /** What the reciter was shown while recording. */
 export interface Help {
-  /** These do not step up. */
+  /** Their cards do not step up. */
   assistedAyahs: readonly AyahRef[];
   prompts: readonly WordRef[];
 }

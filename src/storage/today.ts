@@ -32,7 +32,7 @@ export interface Today {
   weak: Passage[];
   /** What spaced revision asks for, or would ask for under another plan. */
   plan: DailyPlan;
-  /** Whether it fits today's plan or not. */
+  /** Everything that is due, whether or not it fits today's plan. */
   due: DuePassage[];
   /** When nothing is due, the first passage that will be. */
   next: DuePassage | null;

@@ -2,7 +2,7 @@ import { wordOfKey, type WordKey, type WordRef } from '../quran';
 import { SlipTally, type WeakSpot } from '../revision';
 import type { Db } from './schema';
 
-/** Few enough that the screen gets a turn between pages. */
+/** Rows a page: few enough for the screen to update between pages. */
 const AT_ONCE = 200;
 
 export async function weakSpots(db: Db): Promise<WeakSpot[]> {

@@ -43,7 +43,7 @@ export function Button({ label, onPress, icon, kind = 'primary', disabled, busy,
 
 interface TextButtonProps extends Action {
   colour?: ColourName;
-  /** For a screen reader, where the label leans on what is beside it. */
+  /** For a screen reader, where the visible label makes sense only with what is beside it. */
   spokenLabel?: string;
   disabled?: boolean;
 }

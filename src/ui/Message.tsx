@@ -14,7 +14,7 @@ interface Props {
   action?: Action;
 }
 
-/** Stands where content would be: an empty list, or something that could not be opened. */
+/** Shown in place of content: for an empty list, or something that could not be opened. */
 export function Message({ icon, title, detail, action }: Props) {
   return (
     <View style={styles.message}>

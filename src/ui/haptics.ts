@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-/** A light knock, for someone reciting with their eyes closed. Not every device can give one. */
+/** A light vibration, for someone reciting with their eyes closed. Not every device can give one. */
 export function knock(): void {
   impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }

@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Closing it would stop its job, so a stray tap or Back only asks, and the job goes on meanwhile. */
+/** A sheet that runs a job. While the job runs, closing asks first, since it would stop the job. */
 export function JobSheet({ title, job, onClose, children }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);

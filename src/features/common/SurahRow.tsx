@@ -15,7 +15,7 @@ export function SurahNumber({ surah }: { surah: SurahNumber }) {
   );
 }
 
-/** Left out where the name beside it is in Arabic already. */
+/** Draws nothing in a language that already writes surahs' names in Arabic. */
 export function ArabicName({ surah }: { surah: SurahNumber }) {
   if (useDirection() === 'rtl') return null;
   return (

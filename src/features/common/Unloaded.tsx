@@ -7,7 +7,7 @@ interface Props {
   query: { error?: FailureCode | SerializedError; refetch: () => unknown };
 }
 
-/** Stands in for a query that has no data: it is still loading, or it failed. */
+/** Shown in place of a query's data while it loads, or after it has failed. */
 export function Unloaded({ query: { error, refetch } }: Props) {
   const { t } = useTranslation();
   if (!error) return <Loading />;

@@ -33,7 +33,7 @@ export function DownloadScreen({ navigation, route }: ScreenProps<'Download'>) {
 
   useEffect(() => {
     const { state } = models.status('words');
-    // A model that is downloaded here would be of no use on the home screen.
+    // On an iPhone the installed app has storage of its own, so a model downloaded in the browser would be wasted.
     if (state === 'absent' && homeScreen() === 'outside') return;
     if (state === 'absent' || state === 'failed') void models.download('words');
   }, [models]);

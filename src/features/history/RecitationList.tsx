@@ -14,7 +14,7 @@ import { nameOfSpans } from '../recite/wording';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
-  /** Left out, every surah. */
+  /** Lists only this surah's recitations. */
   surah?: SurahNumber;
   /** Above the rows, when there are any. */
   header: ReactElement;

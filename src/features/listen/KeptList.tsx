@@ -10,7 +10,7 @@ import { Row, SectionTitle } from '../../ui/Row';
 interface Props {
   passages: KeptPassage[];
   onPlay: (kept: KeptPassage) => void;
-  /** With no passage, all of them. */
+  /** With no argument, removes all the kept audio. */
   onRemove: (kept?: KeptPassage) => void;
 }
 

@@ -31,7 +31,7 @@ export function ListenScreen() {
   const reciter = useAppSelector(({ settings }) => reciterOf(settings));
   const playlist = useAppSelector(({ player }) => player.playlist);
 
-  // Outside the tabs, leaving would take the only controls away.
+  // Outside the tabs, playback stops on leaving, since no other screen has its controls.
   useEffect(() => (inTabs ? undefined : () => listenQueue.stop()), [inTabs, listenQueue]);
 
   const chooseAyahs = () =>

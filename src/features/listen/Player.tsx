@@ -20,7 +20,7 @@ import { useSpokenWord } from './use-spoken-word';
 /** A longer playlist is shown a juz at a time. */
 const AYAHS_SHOWN = 600;
 
-/** It is the basmala. */
+/** Ayah 1:1, which is the basmala. */
 const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 function Place({ whileIdle }: { whileIdle?: string }) {

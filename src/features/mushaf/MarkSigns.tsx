@@ -101,7 +101,7 @@ interface ChipProps {
   extra: ExtraLook;
   fontSize: number;
   height: number;
-  /** The middle of the gap that the chip stands over. */
+  /** The middle of the gap between words over which the chip is drawn. */
   x: number;
 }
 

@@ -27,7 +27,7 @@ interface Props {
   mushaf: Mushaf;
   page: Page;
   geometry: Geometry;
-  /** The surahs being read. Other surahs' headers are dimmed. Left out, none is. */
+  /** If given, the headers of all other surahs are dimmed. */
   surahs?: readonly SurahNumber[];
   /** The surah whose basmala is playing. */
   highlightedBasmala?: number;

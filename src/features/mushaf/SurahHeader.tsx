@@ -17,7 +17,7 @@ interface Props {
   geometry: Geometry;
 }
 
-/** Of a surah's name and its basmala, which must each fit one line however large the text is. */
+/** The font size of a surah's name and basmala, which must each fit one line however large the text is. */
 export const titleSize = ({ fontSize, lineWidth }: Geometry): number => Math.min(fontSize, lineWidth / 11);
 
 export function SurahHeader({ mushaf, line: { surah, withBasmala }, dimmed, playing, geometry }: Props) {

@@ -1,8 +1,8 @@
 import { OPENING_PAGES, type Page, type PrintStyle, type TextLine } from '../../quran';
 
 /**
- * A calligrapher fills each line by drawing letters wider or narrower, and leaves their height alone. So do these
- * limits. Past them, a short line has wider spaces and a long one is set smaller.
+ * Lines are justified by scaling letters horizontally, as a calligrapher does, within these limits. Past them, a short
+ * line gets wider spaces and a long one a smaller font.
  */
 const NARROWEST = 0.86;
 const WIDEST = 1.14;
@@ -60,7 +60,7 @@ export function widthToFit(height: number, { linesAPage, lineHeightEm, lineEm }:
 
 export const isOpening = (page: Page, { reflowed }: Geometry) => page.number <= OPENING_PAGES && !reflowed;
 
-/** Of a page's lines. The first two pages hold a few short ones, which prints set larger, in a panel. */
+/** The geometry of a page's lines. The first two pages hold a few short ones, set larger in a panel. */
 export function textGeometry(page: Page, outer: Geometry): Geometry {
   if (!isOpening(page, outer)) return outer;
   const lineWidth = outer.lineWidth * 0.88;

@@ -12,7 +12,7 @@ const URGENT: (keyof Look)[] = [
   'highlighted',
 ];
 
-/** One look for two of the record's words that a mushaf writes as one, and which of the two it then stands for. */
+/** The look for two words that a mushaf writes as one, and which of the two it comes from. */
 export function joinedLook(first: Look, second: Look): { look: Look; isSecond: boolean } {
   const deciding = URGENT.find((name) => !first[name] !== !second[name]);
   const isSecond = deciding !== undefined && !!second[deciding];

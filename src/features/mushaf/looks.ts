@@ -19,7 +19,7 @@ export interface Look {
   bookmarked?: boolean;
   selected?: boolean;
   mark?: MarkLook;
-  /** Or any other short vowel. */
+  /** Its ending, or another of its short vowels, was wrong. */
   endingWrong?: boolean;
   /** Framed in gold, whatever its mark. */
   prompted?: boolean;
@@ -52,5 +52,5 @@ export interface LiveLooks {
   lookAt(key: WordKey): Look | undefined;
 }
 
-/** Stands in for `subscribe` where nothing is live. */
+/** A `subscribe` that does nothing, for a page with no live looks. */
 export const neverChanges = () => () => undefined;

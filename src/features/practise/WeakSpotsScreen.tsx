@@ -21,7 +21,7 @@ import { drillOf } from './drills';
 
 export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>) {
   const { t } = useTranslation();
-  // It reads the whole history, which must not hold up the drill's results.
+  // Skipped while another screen is in front: it reads the whole history, and would delay the drill's results.
   const query = useWeakSpotsQuery(undefined, { skip: !useIsFocused() });
   const spots = query.data;
   const [first] = spots ?? [];

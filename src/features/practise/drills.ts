@@ -9,7 +9,7 @@ const DRILL_AYAHS = 10;
 const turnsOf = (indexes: Iterable<number>): Turn[] =>
   runsOf([...indexes].sort((a, b) => a - b).map(ayahAt)).map((run) => ({ passage: passageAt(run) }));
 
-/** A surah's first ayah follows from nothing. */
+/** For a surah's first ayah, that ayah itself. */
 const ayahBefore = ({ surah, ayah }: AyahRef): AyahRef => ({ surah, ayah: Math.max(1, ayah - 1) });
 
 /** Each ayah that had a mistake, with the one before it, since the join is what is most often forgotten. */

@@ -11,5 +11,5 @@ export function useProfiles() {
   return { profiles, current, nameOf, shownName };
 }
 
-/** Inside a sentence, so that a name in the other direction leaves the words around it in order. */
+/** Wraps a name in Unicode's bidi isolates, so that its direction does not reorder the sentence around it. */
 export const isolated = (name: string) => `\u2068${name}\u2069`;

@@ -9,7 +9,7 @@ const GAP = 2;
 
 interface Props {
   pages: Tally[];
-  /** Of the longest juz, which fills the width. */
+  /** The page count of the longest juz, which fills the width. */
   mostPages: number;
   width: number;
 }

@@ -20,7 +20,7 @@ export function useReaderLooks({ chosen, uncovered, onPress, onLongPress }: Opti
   const { t } = useTranslation();
   const mushaf = useMushaf();
   const showsWeakWords = useAppSelector(({ settings }) => settings.readerShowsWeakWords);
-  // It reads the whole history, which must not hold up a recitation that was started from here.
+  // Skipped while another screen is in front: it reads the whole history, and would delay a recitation.
   const { currentData: spots } = useWeakSpotsQuery(undefined, { skip: !useIsFocused() || !showsWeakWords });
   const { data: bookmarks } = useBookmarksQuery();
   const slipsOf = useMemo(() => new Map(spots?.map((spot) => [wordKey(spot), spot.slips])), [spots]);

@@ -26,7 +26,10 @@ function promptOf({ page }: Sitting, mushaf: Mushaf): string {
     .join(' ');
 }
 
-/** For a pocket, since a browser stops listening when its screen is off. Only a long press on the star leaves it. */
+/**
+ * A black screen for reciting with the phone in a pocket, since a browser stops listening when the screen is off. Only
+ * a long press on the star closes it.
+ */
 export function DarkFace({ runner, onClose }: { runner: SittingRunner; onClose: () => void }) {
   const { t } = useTranslation();
   const time = useSitting(runner, ({ elapsedMs }) => stopwatch(elapsedMs));

@@ -8,7 +8,7 @@ import { SectionTitle } from '../../ui/Row';
 import { Body } from '../../ui/Screen';
 import { SurahRow } from '../common/SurahRow';
 
-/** The next word usually settles it, and a list that flashes up would only distract. */
+/** How long candidates wait before they are shown. The next word usually rules out all but one. */
 const WAIT_MS = 1500;
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
   onChoose: (ayah: AyahRef) => void;
 }
 
-/** Stands where the page will be, until the place is known. It shows no text, which would be a prompt. */
+/** Shown in place of the page until the place is known. It shows no Quran text, which would be a prompt. */
 export function PlaceFinder({ listening, candidates, onChoose }: Props) {
   const { t } = useTranslation();
   const mushaf = useMushaf();

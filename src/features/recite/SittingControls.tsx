@@ -65,7 +65,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
   const pause = () => send({ type: 'pause', reason: 'asked' });
   const stop = () => send({ type: 'stop' });
   const skip = { icon: 'skipForward', label: t('sitting.skip'), onPress: () => send({ type: 'skip' }) } as const;
-  // It stays through a pause, whose buttons a pocket must not press.
+  // It stays during a pause, so that the pause's buttons are not pressed by accident in a pocket.
   const darkFace = shown === 'dark' && <DarkFace runner={runner} onClose={() => setShown(null)} />;
 
   if (phase.name === 'paused' || phase.name === 'unsaved') {
@@ -88,7 +88,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
   const running = phase.name === 'running';
   const mainButton = {
     ready: <RecordButton face={inLesson ? 'lesson' : 'ready'} onPress={() => send({ type: 'start' })} />,
-    // It does nothing during the count, so that a double tap records.
+    // It ignores taps during the countdown, so that a double tap on Record does not cancel.
     countdown: <RecordButton face="countdown" />,
     running: inLesson ? (
       <RecordButton face="teaching" onPress={pause} />

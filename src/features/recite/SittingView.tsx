@@ -18,7 +18,7 @@ import { SittingPage } from './SittingPage';
 import { useSitting } from './use-sitting';
 import { detailOfSteps, nameOfSpan, nameOfStep } from './wording';
 
-/** An examiner's question stands in for the page, which would give its place away, until the answer has begun. */
+/** An exam question that has no answer yet. It is shown instead of the page, which would give its place away. */
 function unansweredQuestion({ steps: [step], page }: Sitting) {
   const hasBegun = page && page.heard.size + page.prompted.size > 0;
   return step?.kind === 'test' && step.question && !hasBegun ? step : undefined;

@@ -29,7 +29,7 @@ export const ResultNotices = memo(function ResultNotices({ parts, newMilestones 
   const { height } = useWindowDimensions();
   const prompted = parts.flatMap(promptsIn);
 
-  /** That an earlier part was shortened is no news, since the next one carries on from it. */
+  /** Only the last part is reported as shortened, since the next part carries on from any other. */
   function noticesOf({ id, grade, choices, counts, confirmed, interrupted }: Recitation, isLast: boolean) {
     const setStopped = (stoppedOnPurpose: boolean) => attempt(library.setChoices(id, { stoppedOnPurpose }));
     const named = (message: string) => (parts.length > 1 ? pair(passageName(grade.passage, mushaf), message) : message);

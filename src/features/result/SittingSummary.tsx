@@ -16,7 +16,7 @@ import { verdictOf, type Entry } from './review';
 interface Props {
   parts: readonly Recitation[];
   totals: SittingTotals;
-  /** With the prompts. */
+  /** Prompted words are included. */
   mistakes: readonly Entry[];
   onSelect: (entry: Entry) => void;
   onShowPart: (part: number) => void;

@@ -9,7 +9,7 @@ export interface Entry {
   part: number;
   /** Its place among all the sitting's marks. */
   order: number;
-  /** The marks that make one mistake with it, or that were overruled beside it. It is one of them. */
+  /** All the marks of its mistake, or all those overruled with it. Its own mark is among them. */
   group: JudgedMark[];
   /** Where the text that was added comes from. */
   source: Passage | undefined;
@@ -28,10 +28,10 @@ export function verdictOf({ mark, prompted }: Entry): Verdict {
   return mark.corrected ? 'corrected' : 'ok';
 }
 
-/** The app found fault with it, whether or not that lowers the score. */
+/** Whether it is a mistake or has a wrong vowel. A wrong vowel does not lower the score. */
 export const isFaulted = ({ type, endingWrong, vowelWrong }: JudgedMark) => type !== 'ok' || endingWrong || vowelWrong;
 
-/** By ayah, so that what was accepted with one tap can be taken back with one. */
+/** Groups overruled marks by ayah, so that what one tap accepted, one tap can take back. */
 function groupAccepted(marks: readonly JudgedMark[]): JudgedMark[][] {
   const groups = new Map<string, JudgedMark[]>();
   for (const mark of marks.filter(({ overruled, type }) => overruled && type === 'ok')) {
@@ -44,9 +44,9 @@ function groupAccepted(marks: readonly JudgedMark[]): JudgedMark[][] {
 const placeOf = ({ surah, ayah }: AyahRef, wordIndex: WordIndex) => `${surah}:${ayah}:${wordIndex}`;
 
 export const steppingThrough = (mistakes: readonly Entry[]) => ({
-  /** The first word of each, with the wrong vowels and the prompts. */
+  /** The first word of each mistake, and each word that had a wrong vowel or a prompt. */
   mistakes,
-  /** Both go round at the ends. */
+  /** `next` and `previous` wrap around. */
   next: (from?: Entry) => mistakes.find(({ order }) => order > (from?.order ?? -1)) ?? mistakes[0],
   previous: (from?: Entry) =>
     mistakes.findLast(({ order, group }) => order < (from?.order ?? 0) && group !== from?.group) ?? mistakes.at(-1),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices, useToast } from '../../state/hooks';
 import type { Entry } from './review';
 
-/** Added text has no word of the reciter's to go with it, and is played as one stretch. */
+/** Added text has no reference audio, so the user's own recording of it is played, as one stretch. */
 const spanOf = ({ mark, group }: Entry): Entry['mark'] =>
   mark.added ? { ...mark, type: 'extra', segStartMs: group[0]!.segStartMs, segEndMs: group.at(-1)!.segEndMs } : mark;
 

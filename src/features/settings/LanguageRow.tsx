@@ -20,7 +20,7 @@ export function LanguageRow() {
       <Row
         title={t('language.title')}
         detail={WRITING[currentLanguage()].name}
-        // The sign finds the row for someone who cannot read the present language.
+        // The icon lets someone who cannot read the current language find this row.
         trailing={<Icon name="language" colour="accent" />}
         onPress={() => setOpen(true)}
       />

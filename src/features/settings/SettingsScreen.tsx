@@ -21,7 +21,7 @@ import { ReminderSettings } from './ReminderSettings';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
-/** Offline, nobody can say that there is no endings model, so it stays on offer. */
+/** False only once the server's manifest has been read and lists no endings model. */
 function useEndingsExist(): boolean {
   const { isSuccess: manifestRead } = useManifestReadQuery();
   return useAppSelector(({ downloads: { endings } }) => {

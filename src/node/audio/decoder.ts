@@ -7,8 +7,8 @@ import { decodeMessages, MESSAGES_FD, type DecodeRequest, type DecoderMessage } 
 const IDLE_MS = 30_000;
 
 /**
- * FFmpeg in a process of its own. It cannot pause a run, so it needs a thread that a full pipe can block, and as a
- * separate program it keeps its licence to itself.
+ * FFmpeg in a process of its own, for two reasons. A run cannot be paused except by blocking on a full pipe, and as a
+ * separate program its GPL does not extend to `hifz`.
  */
 class DecoderProcess {
   private readonly child;

@@ -17,10 +17,10 @@ export type Place = Partial<Record<Level, number>> & {
 
 /** The tokens between two joins. */
 interface Phrase {
-  /** What stands between it and the phrase before. */
+  /** The word or sign between it and the phrase before. */
   join?: Join;
   place: Place;
-  /** A number that only the phrases around it can explain. */
+  /** A number with no label. The phrases around it decide what it counts. */
   bare?: number;
   /** What its last number or name counts. */
   level?: Level;

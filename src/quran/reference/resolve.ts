@@ -185,7 +185,7 @@ function referenceAt(place: Place, mushaf: Mushaf): Reference {
     : wholeParts(level, last - count + 1, last, mushaf);
 }
 
-/** Gives a place the surah, or the hizb, that is said only once: `2:1-5`, `ayahs 1 to 5 of al-Baqarah`. */
+/** Copies a surah or a hizb that is given only once to both ends: `2:1-5`, `ayahs 1 to 5 of al-Baqarah`. */
 function shareOuterParts(places: Place[]) {
   for (const place of places) if (place.name !== undefined) place.surah = surahOf(place);
   function share(from: Place, to: Place): Place {

@@ -60,7 +60,7 @@ export async function entryAt(file: ReadableFile, position: number): Promise<Ent
   return { name, size, offset: position + BLOCK };
 }
 
-/** Tells a file that was cut off from its last bytes, without a walk through gigabytes. An editor may add a line end. */
+/** Detects a cut-off file from its last bytes alone. It allows for a line end that an editor may have added. */
 async function hasEnding(file: ReadableFile): Promise<boolean> {
   const tail = await file.read(Math.max(0, file.size - END_OF_ARCHIVE.length), BLOCK);
   return tail.every((byte) => byte === 0);

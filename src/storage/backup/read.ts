@@ -26,7 +26,7 @@ export async function readBackup(file: ReadableFile, sha256: Sha256, onProgress?
   if (String.fromCharCode(...(await file.read(0, MANIFEST.length))) !== MANIFEST) {
     throw new Failure('not-a-backup', 'This file is not a backup.');
   }
-  // Before anything else, since a later format may differ in anything else.
+  // The version is checked first, since everything else may differ in a later format.
   const first = await entryAt(file, 0);
   const { version, schemaVersion } = parseEntry(MANIFEST, await file.read(first.offset, first.size), Versions);
   if (version > FORMAT_VERSION || schemaVersion > MIGRATIONS.length) {

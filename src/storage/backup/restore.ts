@@ -78,7 +78,7 @@ async function deriveAll(db: Db, { grade, now }: StoreTools, onProgress: OnProgr
   await today(db, localDay(now()));
 }
 
-/** Anything but trouble with the disk is the fault of the rows. */
+/** Rethrows a disk failure as it is, and any other error as a damaged backup. */
 function blameBackup(error: unknown): never {
   if (error instanceof Failure && !(error.code === 'storage-failed' && /constraint/i.test(error.message))) throw error;
   throw damaged('The backup holds records that the app cannot use.', error);

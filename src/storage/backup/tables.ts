@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db, Schema } from '../schema';
 
-/** Every other table is part of the record, so a new one is backed up without a word here. */
+/** The tables that a backup leaves out. Any other table, a new one included, is backed up. */
 const DERIVED_OR_HOUSEKEEPING: readonly string[] = [
   'result',
   'card',

@@ -3,7 +3,7 @@ import { connect } from '../connect';
 import { migrate, MIGRATIONS } from '../migrations';
 import type { Db } from '../schema';
 
-/** The profiles' databases, of which one at a time stands behind `current`. */
+/** The profiles' databases. `current` forwards to whichever is in use. */
 export class Databases {
   private inUse: { name: string; sqlite: SqlConnection } | null = null;
 
@@ -42,7 +42,7 @@ export class Databases {
       throw error;
     }
     const swap = () => Promise.resolve(void (this.inUse = next));
-    // Holding the connection lets a transaction that has begun end where it began.
+    // Swapped while holding the connection, so that no transaction straddles two databases.
     await (old ? this.current.connection().execute(swap) : swap());
     await old?.sqlite.close().catch(() => undefined);
   }

@@ -5,7 +5,7 @@ import type { Db } from '../schema';
 import { planOn } from './chosen';
 import { emptyRecord, nextRecordedDay, recordsBetween, undatedTicks } from './records';
 
-/** Few enough that the screen gets a turn in between. */
+/** Few enough for the screen to update between batches. */
 const DAYS_AT_ONCE = 30;
 /** Enough for a recitation that is dated some days back to leave an earlier one standing. */
 const MORNINGS_KEPT = 14;

@@ -12,7 +12,7 @@ const FLUENT_SCORE = 80;
 /** A few minutes' work. */
 const MOST_WEAK_AYAHS = 10;
 
-/** From earlier days only, so that the plan holds still while it is being followed. */
+/** Seconds a word. Today's recitations are left out, so that the plan does not change while it is followed. */
 export async function usualPace(db: Db, day: Day): Promise<number> {
   const latest = db
     .selectFrom('recitation')
