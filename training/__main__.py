@@ -10,13 +10,13 @@ from training.evaluate import letter_error
 from training.examples import Batch, Examples
 from training.export import export, read_exported
 from training.fit import Plan, Task, best_device, fit, open_run
-from training.losses import Student, rate_shares, words_loss
+from training.losses import Student, rate_multipliers, words_loss
 from training.second.encoded import Encoded, EncodedExamples
 from training.second.encoder import WIDTH
 from training.whisper import SHAPES, from_whisper, toward_whisper
 
 # The projection starts from nothing, so it learns this many times as fast as the top layer.
-PROJECTION_SHARE = 10.0
+PROJECTION_MULTIPLIER = 10.0
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -60,7 +60,8 @@ def main() -> None:
     model = from_whisper(SHAPES[options.start]) if options.start in SHAPES else read_exported(Path(options.start))
     student = Student(model, WIDTH).to(device)
     # Freezing the front and the first layer, which run at twice the frame rate, makes a step a third quicker.
-    shares = rate_shares(model, 1 if device == "cpu" else 0) | {PROJECTION_SHARE: list(student.imitate.parameters())}
+    shares = rate_multipliers(model, 1 if device == "cpu" else 0)
+    shares[PROJECTION_MULTIPLIER] = list(student.imitate.parameters())
     plan = replace(Plan.on(device, options.minutes), learning_rate=options.learning_rate)
     model = fit(student, Task(draw, examples.random, shares, words_loss, report), plan, run / "words.pt").model.cpu()
     if options.toward_whisper:

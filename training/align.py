@@ -17,7 +17,7 @@ from training.model import DELAY_MS, FRAME_MS, flushed
 from training.pronunciation import VOCABULARY, token_ids
 from training.spelling import Pattern
 
-# A clip is dropped when its label fits this much worse than the model's own hearing, in nats a sound.
+# A clip is dropped when its label fits this much worse than the greedy decoding, in nats a sound.
 WORST_FIT = {"recitation": 1, "isolated-words": 1.5, "everyday-speech": 2, "clips": 2}
 # A sound is reported about this long after it starts.
 ONSET_MS = 50
@@ -25,7 +25,7 @@ ONSET_MS = 50
 SOUND_BONUS = 1.0
 
 
-def force(log_probs: NDArray[np.float32], patterns: list[Pattern]) -> tuple[float, list[str], list[int]]:
+def forced_alignment(log_probs: NDArray[np.float32], patterns: list[Pattern]) -> tuple[float, list[str], list[int]]:
     """The best CTC path through the words: its score, each word's sounds, and the frame where each sound starts."""
     # State 0 is the opening blank. Each sound then has a state, and one for the blank after it.
     tokens, owners, sources, ends = [0], [0], [[0]], [0]
@@ -68,7 +68,7 @@ def force(log_probs: NDArray[np.float32], patterns: list[Pattern]) -> tuple[floa
 
 
 def align(exported: Path, corpus: Corpus, path: Path) -> list[Clip]:
-    """The clips whose labels fit, with how and where their words were said. `path` keeps what has been worked out."""
+    """The clips whose labels fit, with how and where their words were said. `path` caches the alignments."""
     found = json.loads(path.read_text()) if path.exists() else {}
     missing = [clip for clip in corpus.clips if clip.key not in found]
     if missing:
@@ -76,7 +76,7 @@ def align(exported: Path, corpus: Corpus, path: Path) -> list[Clip]:
 
         def place(clip: Clip) -> dict[str, object]:
             log_probs = listen_exported(session, flushed(corpus.samples(clip).cpu())).numpy()
-            score, words, starts = force(log_probs, clip.patterns)
+            score, words, starts = forced_alignment(log_probs, clip.patterns)
             misfit = (float(log_probs.max(1).sum()) - score) / max(1, len(starts))
             return {"words": words, "misfit": round(misfit, 2), "frames": starts}
 
@@ -86,7 +86,7 @@ def align(exported: Path, corpus: Corpus, path: Path) -> list[Clip]:
     kept = []
     for clip in corpus.clips:
         result = found[clip.key]
-        # A listed word's label is its source's own, so a bad fit there only shows a voice that is hard to hear.
+        # A clip from a word list has a trusted label. A bad fit there means a hard voice, so the clip is kept.
         is_listed_word = clip.first_word is None and len(clip.patterns) <= 2
         if (result["misfit"] > WORST_FIT[clip.kind] and not is_listed_word) or not result["frames"]:
             continue

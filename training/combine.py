@@ -6,7 +6,7 @@ import numpy as np
 import onnx
 from onnx import TensorProto, compose, helper, numpy_helper
 
-from training.export import METADATA, described, properties_of, write_properties
+from training.export import METADATA, metadata_tensor, properties_of, write_properties
 from training.features import SAMPLE_RATE
 from training.pronunciation import VOCABULARY
 
@@ -42,7 +42,7 @@ def combine(streaming: Path, second: Path, version: str, path: Path) -> None:
     graph.node.remove(next(node for node in graph.node if "metadata" in node.output))
     graph.node.extend(
         [
-            constant("metadata", described(METADATA | {"version": version}).numpy()),
+            constant("metadata", metadata_tensor(METADATA | {"version": version}).numpy()),
             helper.make_node("Cast", ["window_length"], ["is_asked"], to=TensorProto.BOOL),
             helper.make_node("If", ["is_asked"], ["window_log_probs"], then_branch=asked, else_branch=unasked),
         ]

@@ -40,7 +40,7 @@ class Clip:
     words: list[str] = field(default_factory=list)
     cuts: list[int] = field(default_factory=list)
     heard_at: list[int] = field(default_factory=list)
-    # How much worse its label fits than the aligning model's own hearing, in nats a sound.
+    # How much worse its label fits than the aligning model's greedy decoding, in nats a sound.
     misfit: float = 0
 
 

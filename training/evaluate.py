@@ -1,4 +1,4 @@
-"""How far a model's own hearing is from what was said, with no grader in between."""
+"""The error rate of a model's greedy decoding, with no grader in between."""
 
 from collections.abc import Iterable
 

@@ -14,7 +14,7 @@ from training.model import EXTRA_MELS, MELS_PER_CHUNK
 from training.pronunciation import token_ids
 
 EXAMPLE_CHUNKS = 16
-# The head's delay pushes the last sounds this far.
+# Mel frames left empty at an example's end, since the head reports each sound this much later.
 END_MARGIN_MELS = 16
 FASTEST_SOUNDS_A_SECOND = 15
 FADE_SAMPLES = 80
@@ -43,7 +43,7 @@ class Span(NamedTuple):
 @dataclass
 class Batch:
     audio: Tensor
-    # How many source frames each frame of the example stands for.
+    # Source frames for each frame of the example: 2 is twice as fast.
     tempo: Tensor
     targets: Tensor
     target_lengths: Tensor
@@ -53,7 +53,7 @@ class Batch:
 
 
 def voice_weights(voices: list[list[Clip]]) -> list[float]:
-    """Grows slowly with each voice's vocabulary, so that neither a long recording nor a list of seven words rules."""
+    """Sampling weights, which grow slowly with a voice's vocabulary, so that no long or repetitive voice dominates."""
     return [len({word for clip in clips for word in clip.words}) ** 0.7 for clips in voices]
 
 
@@ -67,13 +67,13 @@ class Examples:
         self.kinds = [*self.voices, "silence"]
         self.weights = {kind: voice_weights(list(voices.values())) for kind, voices in self.voices.items()}
 
-    def span(self, clip: Clip, most_words: int) -> Span:
+    def span(self, clip: Clip, max_words: int) -> Span:
         count = len(clip.words)
-        if not clip.cuts or most_words >= count:
+        if not clip.cuts or max_words >= count:
             return Span(clip.start, clip.end, clip, range(count))
-        # Breaths start and end as often as they are cut into.
-        first = min(max(self.random.randint(-1, count - most_words + 1), 0), count - most_words)
-        last = first + most_words
+        # Drawn past both ends and then clamped, so that more spans start or end at a breath.
+        first = min(max(self.random.randint(-1, count - max_words + 1), 0), count - max_words)
+        last = first + max_words
         edges = [clip.start, *clip.cuts, clip.end]
         return Span(edges[first], edges[last], clip, range(first, last))
 
@@ -82,13 +82,13 @@ class Examples:
         if kind == "silence":
             return []
         clips = self.random.choices(list(self.voices[kind].values()), self.weights[kind])[0]
-        most_words = self.random.choice([2, 3, 5, 12])
+        max_words = self.random.choice([2, 3, 5, 12])
         hesitation = self.random.choice([0, 0, 0.1, 0.5])
         at = int(self.random.expovariate(4) * SAMPLE_RATE * self.random.randint(0, 1))
         placed: list[tuple[int, Span]] = []
         for _ in range(24):
             clip = self.random.choice(clips)
-            span = self.span(clip, len(clip.words) if whole else self.random.randint(1, most_words))
+            span = self.span(clip, len(clip.words) if whole else self.random.randint(1, max_words))
             pauses = placed and (placed[-1][1].ends_breath or span.starts_breath or self.random.random() < hesitation)
             start = at + (int(self.random.expovariate(5) * SAMPLE_RATE) if pauses else 0)
             if 0 < span.end - span.start <= room - start:

@@ -39,7 +39,7 @@ METADATA: dict[str, object] = {
 FLOAT_NODES = re.compile(r"/(front|output|features)/|(^|layers\.\d+)/MatMul")
 
 
-def described(metadata: dict[str, object]) -> Tensor:
+def metadata_tensor(metadata: dict[str, object]) -> Tensor:
     """ONNX Runtime's JavaScript packages cannot read a model's properties, so they are an output too."""
     return torch.tensor(list(json.dumps(metadata).encode()), dtype=torch.float32)
 
@@ -105,7 +105,7 @@ class Step(nn.Module):
         audio = torch.cat([tail, audio], 1)
         mels = self.model.features(self.model.features.power(audio))
         log_probs, kept = self.model(mels, position.long(), list(caches))
-        return log_probs, described(METADATA), audio[:, -TAIL_SAMPLES:], (position + 1) % POSITION_CHUNKS, *kept
+        return log_probs, metadata_tensor(METADATA), audio[:, -TAIL_SAMPLES:], (position + 1) % POSITION_CHUNKS, *kept
 
 
 def export(model: WordsModel, path: Path) -> None:

@@ -17,7 +17,7 @@ from torch.optim.swa_utils import get_ema_multi_avg_fn
 
 REPORTS = 8
 WARM_UP_STEPS = 150
-# A step that took longer was paused.
+# A step counts as at most this long, so that a suspended run does not use up its time.
 LONGEST_STEP_SECONDS = 15
 
 
@@ -34,14 +34,14 @@ Batch = TypeVar("Batch", bound=Labelled)
 class Plan:
     minutes: float
     batch_size: int = 64
-    # Each step sums this many batches. One a core keeps a processor busier than splitting each product.
+    # Each step sums this many batches' gradients. On a CPU, a batch for each core is quicker than threaded operators.
     batches: int = 1
     learning_rate: float = 3e-4
     dropout: float = 0.1
 
     @staticmethod
     def on(device: str, minutes: float) -> "Plan":
-        """Without a GPU the corpus is seen only a few times, so there is nothing to overfit and steps are scarce."""
+        """A CPU gets through few epochs, so it uses small batches, for more steps, and no dropout."""
         if device == "cuda":
             return Plan(minutes)
         return Plan(minutes, batch_size=4, batches=max(2, torch.get_num_threads()), dropout=0)
@@ -49,10 +49,10 @@ class Plan:
 
 @dataclass(frozen=True)
 class Task(Generic[Model, Batch]):
-    # Draws a batch of a size, by the chance that is given.
+    # Draws a batch of the given size, using `rng`.
     draw: Callable[[int], Batch]
-    chance: random.Random
-    # The weights that are trained, by their share of the learning rate.
+    rng: random.Random
+    # The weights that are trained, by the multiplier of their learning rate.
     shares: dict[float, list[nn.Parameter]]
     # Summed over a batch.
     loss: Callable[[Model, Batch], Tensor]
@@ -97,7 +97,7 @@ def fit(model: Model, task: Task[Model, Batch], plan: Plan, checkpoint: Path) ->
         for name, part in parts.items():
             part.load_state_dict(saved[name])
         step, progress = saved["step"], saved["progress"]
-    task.chance.seed(f"{checkpoint.name} {step}")
+    task.rng.seed(f"{checkpoint.name} {step}")
     for module in model.train().modules():
         if isinstance(module, nn.Dropout):
             module.p = plan.dropout

@@ -1,4 +1,4 @@
-"""What the words model learns from, and how quickly each part of it does."""
+"""The words model's losses, and each layer's learning rate."""
 
 import torch
 from torch import Tensor, nn
@@ -10,18 +10,18 @@ from training.fit import Labelled
 from training.model import POSITION_CHUNKS, Linear, WordsModel
 from training.second.encoded import Encoded
 
-# Each layer learns at this share of the rate of the one above, so that 40 men do not erase Whisper's other voices.
+# Layer-wise decay of the learning rate, so that a corpus of 40 men does not erase what Whisper knows of other voices.
 LAYER_DECAY = 0.75
-HEAD_SHARE = 3.0
+HEAD_MULTIPLIER = 3.0
 DISTILLATION_WEIGHT = 0.5
 
 
-def rate_shares(model: WordsModel, frozen_layers: int) -> dict[float, list[Parameter]]:
+def rate_multipliers(model: WordsModel, frozen_layers: int) -> dict[float, list[Parameter]]:
     depth = len(model.layers)
     groups: dict[float, list[Parameter]] = {}
     for name, parameter in model.named_parameters():
         part, number = name.split(".")[:2]
-        share = HEAD_SHARE
+        share = HEAD_MULTIPLIER
         if part in ("front", "stride"):
             share = LAYER_DECAY**depth
         elif part == "layers" and "distance_bias" not in name:

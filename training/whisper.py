@@ -48,7 +48,7 @@ def from_whisper(shape: Shape) -> WordsModel:
 
 @torch.no_grad()
 def toward_whisper(model: WordsModel, share: float) -> None:
-    """Takes back this share of what training changed in the lower layers. Voices unlike the corpus's gain by it."""
+    """Interpolates the lower layers' weights toward Whisper's by this share, which helps voices unlike the corpus's."""
     original = from_whisper(model.shape).state_dict()
     lower = ("front.", "stride.", *(f"layers.{i}." for i in range(LOWER_LAYERS)))
     for name, parameter in model.named_parameters():

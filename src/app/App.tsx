@@ -20,8 +20,8 @@ import { Toast } from './Toast';
 
 async function start() {
   // In the device's language until the settings are read, so that a failure to read them can be explained.
-  const spoken = speak('system').catch(() => undefined);
-  const services = await openServices().finally(() => spoken);
+  const languageApplied = speak('system').catch(() => undefined);
+  const services = await openServices().finally(() => languageApplied);
   await followLanguage(services);
   return { services, store: createStore(services) };
 }

@@ -3,7 +3,7 @@ import { Failure, failureCode, type FailureCode } from '../platform/failure';
 import type { Device, FileName, Folder } from '../platform/types';
 import { continueDownload, type DownloadTools } from './download';
 import type { FileEntry } from './manifest';
-import { isNetworkFault, mayPassByItself, pause, type Patience } from './patience';
+import { isNetworkFault, isTransient, pause, type RetryPolicy } from './retry';
 import { TimeLeft } from './time-left';
 
 const REPORT_EVERY_MS = 200;
@@ -33,7 +33,7 @@ export interface DownloadRecord<Entry extends FileEntry = FileEntry> {
 
 export interface SlotTools extends DownloadTools {
   device: Pick<Device, 'isOnline' | 'onConnectionChange'>;
-  patience: Patience;
+  patience: RetryPolicy;
 }
 
 interface Owner<Entry extends FileEntry> {
@@ -212,7 +212,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
         }
         if ((await this.pendingBytes()) > bytesBefore) retries = 0;
         const delay = this.tools.patience.retryDelaysMs[retries];
-        if (delay === undefined || !mayPassByItself(error)) throw error;
+        if (delay === undefined || !isTransient(error)) throw error;
         this.show({ secondsLeft: null });
         await pause(delay, signal);
       }

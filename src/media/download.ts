@@ -1,7 +1,7 @@
 import { Failure, storageFailure } from '../platform/failure';
 import type { FetchRange, FileName, FileStore } from '../platform/types';
 import { HttpFailure } from './media-source';
-import { unlessStalled } from './patience';
+import { unlessStalled } from './retry';
 
 const RANGE_BYTES = 4 * 2 ** 20;
 const COPY_BYTES = 2 ** 20;

@@ -3,7 +3,7 @@ import type { FileName } from '../platform/types';
 import { DownloadSlot, type DownloadRecord, type DownloadStatus, type SlotTools } from './download-slot';
 import { MODEL_KINDS, type Manifest, type ModelKind } from './manifest';
 import type { MediaSource } from './media-source';
-import { unlessOffline, unlessStalled } from './patience';
+import { unlessOffline, unlessStalled } from './retry';
 
 export interface ModelTools extends SlotTools {
   source: MediaSource;

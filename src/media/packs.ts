@@ -5,7 +5,7 @@ import { DownloadSlot, type DownloadRecord, type DownloadStatus, type SlotTools 
 import type { MediaSource } from './media-source';
 import { readMushafPack, readTranslationPack } from './pack-file';
 import type { PackEntry, PackKind } from './pack-manifest';
-import { unlessOffline, unlessStalled } from './patience';
+import { unlessOffline, unlessStalled } from './retry';
 
 /** By a pack's id. */
 export type PackRecords = Record<string, DownloadRecord<PackEntry>>;

@@ -1,7 +1,7 @@
 import type { MediaSource } from '../media';
 import type { DownloadTools } from '../media/download';
 import { HttpFailure } from '../media/media-source';
-import { PATIENCE, unlessStalled } from '../media/patience';
+import { PATIENCE, unlessStalled } from '../media/retry';
 import type { ReciterId } from '../media/reciters';
 import { parseWordTimes, type WordTimes } from '../media/word-times';
 import { Failure } from '../platform/failure';

@@ -77,7 +77,7 @@ export class ListenQueue {
   /** How long the present sound has been heard for, without its pauses. */
   private heard = { ms: 0, since: 0 };
   /** Raised for each new sound, so that late events from an earlier one can be ignored. */
-  private turn = 0;
+  private generation = 0;
   readonly subscribe = this.changes.subscribe;
 
   constructor(private readonly tools: Tools) {}
@@ -177,12 +177,12 @@ export class ListenQueue {
   private playSound(source: Sound['source'], speed: number, onEvent = (event: SoundEvent) => this.handle(event)): void {
     const { current } = this.current;
     const lockScreen = current ? this.request?.describe(current) : undefined;
-    const turn = ++this.turn;
+    const generation = ++this.generation;
     this.heard.ms = 0;
     const sound = this.tools.speaker.play({ source, speed, lockScreen }, STALL_MS, (event) => {
-      if (turn === this.turn) onEvent(event);
+      if (generation === this.generation) onEvent(event);
     });
-    if (turn === this.turn) this.sound = sound;
+    if (generation === this.generation) this.sound = sound;
   }
 
   /** The gap is a silent sound, so it can be paused and needs no timer. */
@@ -226,9 +226,9 @@ export class ListenQueue {
     this.playSound({ wav: silentWav(STALL_MS) }, 1, (event) => {
       if (event === 'displaced') this.handle(event);
     });
-    const { turn } = this;
+    const { generation } = this;
     const isMissing = await this.tools.reference.isMissing(recordingOf(current));
-    if (turn !== this.turn) return;
+    if (generation !== this.generation) return;
     if (this.current.status === 'paused') return this.dropSound();
     if (!isMissing) return this.fail('server');
 
@@ -246,21 +246,21 @@ export class ListenQueue {
 
   /** A phone's player can go on trying for a long while before it reports this itself. */
   private failIfOffline(): void {
-    const { turn } = this;
+    const { generation } = this;
     void this.tools.device
       .isOnline()
-      .then((online) => (online || turn !== this.turn ? undefined : this.skipIfMissing()));
+      .then((online) => (online || generation !== this.generation ? undefined : this.skipIfMissing()));
   }
 
   private async fail(failure: FailureCode): Promise<void> {
     this.dropSound();
-    const { turn } = this;
+    const { generation } = this;
     const online = await this.tools.device.isOnline();
-    if (turn === this.turn) this.show({ status: 'failed', failure: online ? failure : 'offline' });
+    if (generation === this.generation) this.show({ status: 'failed', failure: online ? failure : 'offline' });
   }
 
   private dropSound(): void {
-    this.turn++;
+    this.generation++;
     this.sound?.stop();
     this.sound = null;
     this.streaming = false;

@@ -12,7 +12,7 @@ const STALL_MS = 3000;
 
 /** What the app says during a sitting: tones, and words in the chosen reciter's voice. */
 export class SittingVoice implements Voice {
-  private turn = 0;
+  private generation = 0;
 
   constructor(
     private readonly speaker: Speaker,
@@ -24,17 +24,17 @@ export class SittingVoice implements Voice {
   }
 
   async play(sounds: readonly (Sound | 'signal')[], waitMs = 0): Promise<void> {
-    const turn = ++this.turn;
+    const generation = ++this.generation;
     for (const sound of sounds) {
       const source = await this.sourceOf(sound, waitMs);
       // After `stop`, the app is listening again and would hear any further sound.
-      if (turn !== this.turn) return;
+      if (generation !== this.generation) return;
       await this.speaker.playToEnd(source, STALL_MS).ended;
     }
   }
 
   stop(): void {
-    this.turn++;
+    this.generation++;
     this.speaker.silence();
   }
 

@@ -58,7 +58,7 @@ export function clipsOf(parts: readonly Part[], from = { part: 0, ms: 0 }): Clip
 export class TakePlayer {
   private readonly changes = new Emitter();
   private sound: SoundControls | null = null;
-  private turn = 0;
+  private generation = 0;
   readonly subscribe = this.changes.subscribe;
   /** Null when it is not playing. */
   place: PlayingPlace | null = null;
@@ -75,7 +75,7 @@ export class TakePlayer {
 
   async playClips(parts: readonly Part[], clips: readonly Clip[], lockScreen?: Sound['lockScreen']): Promise<void> {
     this.stop();
-    const { turn } = this;
+    const { generation } = this;
     const decode = (clip: Clip | undefined) => {
       const decoding = clip && ownClip(this.files, parts[clip.part]!.id, clip.startMs, clip.endMs);
       decoding?.catch(() => undefined);
@@ -86,18 +86,18 @@ export class TakePlayer {
       for (const [index, clip] of clips.entries()) {
         if (this.place?.part !== clip.part) this.show({ part: clip.part, word: null });
         const wav = await next;
-        if (!wav || turn !== this.turn) return;
+        if (!wav || generation !== this.generation) return;
         const playing = this.playClip({ source: { wav }, speed: 1, lockScreen }, clip, parts[clip.part]!);
         next = decode(clips[index + 1]);
-        if (!(await playing) || turn !== this.turn) return;
+        if (!(await playing) || generation !== this.generation) return;
       }
     } finally {
-      if (turn === this.turn) this.show(null);
+      if (generation === this.generation) this.show(null);
     }
   }
 
   stop(): void {
-    this.turn++;
+    this.generation++;
     this.sound?.stop();
     this.show(null);
   }

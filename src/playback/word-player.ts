@@ -20,7 +20,7 @@ export interface WordPlayback {
 export class WordPlayer {
   private readonly changes = new Emitter<[NowPlaying]>();
   private sound: { stop(): void } | null = null;
-  private turn = 0;
+  private generation = 0;
   readonly subscribe = this.changes.subscribe;
 
   constructor(
@@ -31,21 +31,25 @@ export class WordPlayer {
   ) {}
 
   async playWord(recitationId: string, mark: Mark): Promise<WordPlayback | null> {
-    const turn = this.beginTurn();
+    const generation = this.beginPlayback();
     const playback: WordPlayback = { reference: 'none', own: 'none' };
     if (mark.type !== 'extra' && mark.wordIndex > 0) {
-      playback.reference = await this.playReference(turn, 'reference', await this.reference.word(mark, mark.wordIndex));
+      playback.reference = await this.playReference(
+        generation,
+        'reference',
+        await this.reference.word(mark, mark.wordIndex),
+      );
     }
     if (mark.segStartMs !== null && mark.segEndMs !== null) {
       const wav = await ownClip(this.files, recitationId, mark.segStartMs, mark.segEndMs).catch(() => null);
-      playback.own = wav && (await this.play(turn, 'own', { wav })) ? 'played' : 'missing';
+      playback.own = wav && (await this.play(generation, 'own', { wav })) ? 'played' : 'missing';
     }
-    return this.endTurn(turn, playback);
+    return this.endPlayback(generation, playback);
   }
 
   async playAyah(ayah: AyahRef): Promise<'played' | 'unavailable' | null> {
-    const turn = this.beginTurn();
-    return this.endTurn(turn, await this.playReference(turn, 'ayah', this.reference.ayah(ayah)));
+    const generation = this.beginPlayback();
+    return this.endPlayback(generation, await this.playReference(generation, 'ayah', this.reference.ayah(ayah)));
   }
 
   /** Words `first` to `last`, from 1. Unless told to wait, it uses only what is kept or was fetched ahead. */
@@ -55,9 +59,12 @@ export class WordPlayer {
     last: WordIndex,
     options?: { wait?: boolean },
   ): Promise<'played' | 'unavailable' | null> {
-    const turn = this.beginTurn();
+    const generation = this.beginPlayback();
     const source = await this.reference.span(ayah, first, last, options);
-    return this.endTurn(turn, source ? await this.playReference(turn, 'reference', source) : 'unavailable');
+    return this.endPlayback(
+      generation,
+      source ? await this.playReference(generation, 'reference', source) : 'unavailable',
+    );
   }
 
   /** An ayah's first words, and no more of it. */
@@ -66,37 +73,37 @@ export class WordPlayer {
   }
 
   stop(): void {
-    this.beginTurn();
+    this.beginPlayback();
     this.changes.emit(null);
   }
 
-  private beginTurn(): number {
-    this.turn++;
+  private beginPlayback(): number {
+    this.generation++;
     this.sound?.stop();
-    return this.turn;
+    return this.generation;
   }
 
-  private endTurn<T>(turn: number, result: T): T | null {
-    if (turn !== this.turn) return null;
+  private endPlayback<T>(generation: number, result: T): T | null {
+    if (generation !== this.generation) return null;
     this.changes.emit(null);
     return result;
   }
 
   private async playReference(
-    turn: number,
+    generation: number,
     what: NowPlaying,
     source: Sound['source'],
   ): Promise<'played' | 'unavailable'> {
     if ('url' in source && !(await this.device.isOnline())) return 'unavailable';
-    return (await this.play(turn, what, source)) ? 'played' : 'unavailable';
+    return (await this.play(generation, what, source)) ? 'played' : 'unavailable';
   }
 
-  private async play(turn: number, what: NowPlaying, source: Sound['source']): Promise<boolean> {
-    if (turn !== this.turn) return false;
+  private async play(generation: number, what: NowPlaying, source: Sound['source']): Promise<boolean> {
+    if (generation !== this.generation) return false;
     this.changes.emit(what);
     const sound = (this.sound = this.speaker.playToEnd(source, STALL_MS));
     const ending = await sound.ended;
-    if (ending === 'displaced' && turn === this.turn) this.stop();
+    if (ending === 'displaced' && generation === this.generation) this.stop();
     return ending === 'finished';
   }
 }

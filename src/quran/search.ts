@@ -53,7 +53,7 @@ let built: Entry[] | undefined;
 const entries = () => (built ??= buildIndex());
 
 /** How many vowels may differ. None may in a short name, or `fool` would match Al-Fil. */
-const vowelsForgiven = ({ length }: string) => (length < 4 ? 0 : length < 7 ? 1 : 2);
+const maxVowelEdits = ({ length }: string) => (length < 4 ? 0 : length < 7 ? 1 : 2);
 
 /** The surahs whose names have the same consonants, with how far the vowels differ. Nearest first. */
 function spelledLike(name: string) {
@@ -64,7 +64,7 @@ function spelledLike(name: string) {
         .filter((entry) => entry.consonants.includes(wanted))
         .map(({ surah, spellings }) => {
           const distance = Math.min(...spellings.map((spelling) => spellingDistance(typed, spelling)));
-          return { surah, distance, isClose: distance <= vowelsForgiven(typed) };
+          return { surah, distance, isClose: distance <= maxVowelEdits(typed) };
         });
     })
     .sort((a, b) => a.distance - b.distance);

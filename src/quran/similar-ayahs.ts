@@ -7,8 +7,8 @@ export interface LookAlike {
   identical: boolean;
 }
 
-const MOST_COMPARED = 60;
-const MOST_LISTED = 12;
+const MAX_COMPARED = 60;
+const MAX_LISTED = 12;
 /** Two ayahs are alike if this share of their words is in both, in order, or else if so many words in a row are. */
 const ALIKE_SHARE = 0.6;
 const ALIKE_RUN = 5;
@@ -67,7 +67,7 @@ export function lookAlikesOf(ref: AyahRef): LookAlike[] {
   const own = soundsOf(ref);
   return concordance()
     .sharingPairsWith(ref)
-    .slice(0, MOST_COMPARED)
+    .slice(0, MAX_COMPARED)
     .flatMap((index) => {
       const ayah = ayahAt(index);
       const other = soundsOf(ayah);
@@ -77,6 +77,6 @@ export function lookAlikesOf(ref: AyahRef): LookAlike[] {
       return alike ? [{ ayah, index, share }] : [];
     })
     .sort((a, b) => b.share - a.share || a.index - b.index)
-    .slice(0, MOST_LISTED)
+    .slice(0, MAX_LISTED)
     .map(({ ayah, share }) => ({ ayah, identical: share === 1 }));
 }

@@ -7,7 +7,7 @@ import { everydayWords } from './text';
 /** The separator between ayahs. It counts as a word, so two ayahs that open or close alike score higher. */
 const BREAK = 0;
 const CONTEXT_WORDS = 3;
-const MOST_LOOK_ALIKES = 3;
+const MAX_LOOK_ALIKES = 3;
 
 /**
  * The whole Quran as one row of word ids, indexed to find where else a phrase occurs. Words with the same letters share
@@ -161,7 +161,7 @@ export class Concordance {
       .sort((a, b) => b.fit - a.fit);
     return ranked
       .filter(({ fit }) => fit === ranked[0]!.fit)
-      .slice(0, MOST_LOOK_ALIKES)
+      .slice(0, MAX_LOOK_ALIKES)
       .map(({ index }) => ayahAt(index));
   }
 }

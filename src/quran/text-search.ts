@@ -23,7 +23,7 @@ const MIN_LETTERS = 2;
 const MAX_LETTERS = 160;
 
 /** What each typed letter can stand for. People leave hamzas off, and an Urdu keyboard has its own ک, ہ and ی. */
-const STANDS_FOR: [typed: string, written: string][] = [
+const LETTER_VARIANTS: [typed: string, written: string][] = [
   ['اأإآٱ', 'اأإآ'],
   ['يیىے', 'يىئ'],
   ['ئ', 'ئءيأإؤ'],
@@ -34,7 +34,7 @@ const STANDS_FOR: [typed: string, written: string][] = [
   ['كک', 'ك'],
   ['ں', 'ن'],
 ];
-const written = (letter: string) => STANDS_FOR.find(([typed]) => typed.includes(letter))?.[1] ?? letter;
+const written = (letter: string) => LETTER_VARIANTS.find(([typed]) => typed.includes(letter))?.[1] ?? letter;
 
 /** People part and join words as they please: يا أيها, ياأيها. */
 const GAP = '[| ]?';

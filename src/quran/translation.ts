@@ -46,7 +46,7 @@ export function isFoundBy(word: string, term: string): boolean {
 }
 
 /** Reading more ayahs than this, to see which hold the exact phrase, would hold up typing on a phone. */
-const MOST_RANKED = 150;
+const MAX_RANKED = 150;
 
 export class Translation {
   readonly id: string;
@@ -77,7 +77,7 @@ export class Translation {
       found = found?.filter((index) => holding.has(index)) ?? [...holding].sort((a, b) => a - b);
       if (found.length === 0) break;
     }
-    if (!found || terms.length < 2 || found.length > MOST_RANKED) return found ?? [];
+    if (!found || terms.length < 2 || found.length > MAX_RANKED) return found ?? [];
     const phrase = terms.join(' ');
     const exact = found.filter((index) => searchWords(this.data.meaningAt(index).text).join(' ').includes(phrase));
     return [...new Set([...exact, ...found])];

@@ -89,14 +89,14 @@ export function divisionPassage({ unit, first, last }: Division, mushaf: Mushaf)
 }
 
 /** The units in which readers of each kind of mushaf name a passage, largest first. */
-const SPOKEN_UNITS = {
+const NAMING_UNITS = {
   juz: ['juz', 'para', 'hizb', 'quarter', 'page'],
   para: ['para', 'paraQuarter', 'page'],
 } as const;
 
 /** The passage in the largest unit that measures it exactly, if any does. */
 export function divisionOf({ start, end }: Passage, mushaf: Mushaf): Division | null {
-  for (const unit of SPOKEN_UNITS[mushaf.style.parts]) {
+  for (const unit of NAMING_UNITS[mushaf.style.parts]) {
     const { holding } = unitsOf(mushaf)[unit];
     const division = { unit, first: holding(start.surah, start.ayah), last: holding(end.surah, end.ayah) };
     const whole = divisionPassage(division, mushaf);

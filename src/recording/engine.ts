@@ -4,7 +4,7 @@ import { Failure } from '../platform/failure';
 import type { FileName, Platform } from '../platform/types';
 import { loadRecogniser, type ModelSession, type Recogniser } from '../recognition';
 import type { Settings } from '../storage';
-import type { Engine } from './hearing';
+import type { Engine } from './engine-take';
 
 interface Loaded {
   session: ModelSession;

@@ -4,8 +4,15 @@ import { wordsOfStep, type Step, type TakeEnd, type TakeReport } from '../sittin
 import { audioFileOf, type Help } from '../storage';
 import type { AudioBacklog } from './audio-backlog';
 import { AudioFileWriter, samplesToMs } from './audio-file';
-import { hearFile, MAX_TAKE_SAMPLES, type Engine, type Following, type Heard, type Hearing } from './hearing';
-import { MOST_CARRIED_SAMPLES, saveHeard, type Checked, type SavingTools } from './saving';
+import {
+  hearFile,
+  MAX_TAKE_SAMPLES,
+  type Engine,
+  type FollowOptions,
+  type Heard,
+  type EngineTake,
+} from './engine-take';
+import { MAX_CARRIED_SAMPLES, saveHeard, type Checked, type SavingTools } from './saving';
 import { VoiceDetector } from './voice-detector';
 
 export interface TakeTools extends SavingTools {
@@ -31,7 +38,7 @@ export function passageOf(step: Step): Passage | null {
   return passageBetween(first, last);
 }
 
-export const followStep = (engine: Engine, step: Step, reports?: Following): Promise<Hearing> =>
+export const followStep = (engine: Engine, step: Step, reports?: FollowOptions): Promise<EngineTake> =>
   engine.follow(passageOf(step), {
     firstWord: step.kind === 'open' ? 1 : wordsOfStep(step).first.wordIndex,
     span: step.kind === 'test' ? step.span : undefined,
@@ -41,7 +48,7 @@ export const followStep = (engine: Engine, step: Step, reports?: Following): Pro
 /** One step's audio. It goes to the disk as it comes, and to the engine as fast as that can take it. */
 export class LiveTake {
   private readonly detector = new VoiceDetector();
-  private readonly hearing: Promise<Hearing>;
+  private readonly engineTake: Promise<EngineTake>;
   private file: Promise<{ id: string; close(): Promise<void> }> | null = null;
   private help: Help = { assistedAyahs: [], prompts: [] };
   /** Counts of samples, from the take's start. */
@@ -60,7 +67,7 @@ export class LiveTake {
   ) {
     const { step, backlog, start, report } = request;
     const fail = (error: unknown) => void (this.end || report({ type: 'failed', problem: failureCode(error) }));
-    this.hearing = followStep(tools.engine, step, {
+    this.engineTake = followStep(tools.engine, step, {
       onProgress: (progress) => {
         const behindMs = samplesToMs(backlog.end - start - this.listened);
         report({ type: 'progress', atMs: samplesToMs(this.listened), behindMs, progress });
@@ -88,7 +95,7 @@ export class LiveTake {
   choose(ayah: AyahRef | null): void {
     this.answer = ayah;
     this.onAnswer?.();
-    if (ayah && !this.end) this.hearing.then((hearing) => hearing.choose?.(ayah)).catch(() => undefined);
+    if (ayah && !this.end) this.engineTake.then((engineTake) => engineTake.choose?.(ayah)).catch(() => undefined);
   }
 
   /** Grades and saves what the engine has heard so far. After a rejection nothing is lost, and it can be called again. */
@@ -121,7 +128,7 @@ export class LiveTake {
 
   private async listen(): Promise<void> {
     const { step, backlog, start, store, report } = this.request;
-    const hearing = await this.hearing;
+    const engineTake = await this.engineTake;
     while (!this.end) {
       const samples = backlog.read(start + this.listened);
       if (!samples && backlog.isClosed) return report({ type: 'drained' });
@@ -130,8 +137,8 @@ export class LiveTake {
         continue;
       }
       this.listened += samples.length;
-      await hearing.hear(samples);
-      backlog.forgetBefore(start + Math.min(this.listened - MOST_CARRIED_SAMPLES, store ? this.written : Infinity));
+      await engineTake.hear(samples);
+      backlog.forgetBefore(start + Math.min(this.listened - MAX_CARRIED_SAMPLES, store ? this.written : Infinity));
       if (step.kind !== 'open') continue;
       this.detector.push(samples);
       report({ type: 'listened', atMs: samplesToMs(this.listened), quietMs: this.detector.quietMs });
@@ -148,7 +155,7 @@ export class LiveTake {
     }
     const heard = { samples: this.listened, hasSpeech: this.detector.heardSpeech };
     try {
-      return { ...heard, evidence: await (await this.hearing).finish() };
+      return { ...heard, evidence: await (await this.engineTake).finish() };
     } catch (error) {
       if (error === WITHDRAWN) return { ...heard, evidence: [], hasSpeech: true };
       this.engineFailed = true;

@@ -5,7 +5,7 @@ import type { SittingEvent } from '../sitting';
 import { AudioBacklog } from './audio-backlog';
 import { msToSamples } from './audio-file';
 import { meterLevel, startCapture, type Capture } from './capture';
-import type { Engine } from './hearing';
+import type { Engine } from './engine-take';
 import { signalFilter } from './tones';
 
 /** Room for a full-length recording and its result. */

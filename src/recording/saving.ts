@@ -6,7 +6,7 @@ import { assess, choicesFor, isKept, NOTHING_HEARD, type Outcome, type Step, typ
 import { audioFileOf, type Help, type Library, type TakePiece } from '../storage';
 import { BLOCK_SAMPLES } from './adpcm';
 import { copySamples, msToSamples, samplesToMs } from './audio-file';
-import type { Heard } from './hearing';
+import type { Heard } from './engine-take';
 
 export interface SavingTools {
   library: Pick<Library, 'takes' | 'settings'>;
@@ -37,7 +37,7 @@ interface Found {
 
 export const NO_OUTCOME: Outcome = { ...NOTHING_HEARD, recitationIds: [], newMilestones: [] };
 /** The next part may begin this far back. A long ayah at a slow pace fits. */
-export const MOST_CARRIED_SAMPLES = msToSamples(120_000);
+export const MAX_CARRIED_SAMPLES = msToSamples(120_000);
 /** Kept before each passage of a take that has several. */
 const LEAD_IN_MS = 500;
 
@@ -69,7 +69,7 @@ function helpIn({ evidence: { passage }, graded }: Found, help: Help, revealed: 
 }
 
 /** Gives each passage its own stretch of the take's audio, so that together they hold all of it, once. */
-async function cutUp({ files }: SavingTools, id: string, found: Found[], samples: number) {
+async function splitByPassage({ files }: SavingTools, id: string, found: Found[], samples: number) {
   const starts = found.map(({ graded }, index) => {
     const firstMs = Math.min(...graded.marks.flatMap(({ segStartMs }) => segStartMs ?? []));
     const start = index === 0 ? 0 : Math.min(samples, msToSamples(Math.max(0, firstMs - LEAD_IN_MS)));
@@ -96,14 +96,14 @@ export async function saveHeard(tools: SavingTools, take: HeardTake): Promise<Ch
   const assessment = last ? assess(step, last.graded) : NOTHING_HEARD;
   const { joinMs, ...reached } = assessment;
   const join = (end === 'join' || end === 'full') && joinMs !== null ? msToSamples(joinMs) : samples;
-  const ownSamples = Math.min(samples, Math.max(join, samples - MOST_CARRIED_SAMPLES));
+  const ownSamples = Math.min(samples, Math.max(join, samples - MAX_CARRIED_SAMPLES));
   const checked = (saved?: Partial<Outcome>) => ({ outcome: { ...NO_OUTCOME, ...reached, ...saved }, ownSamples });
 
   if (id === null) return checked();
   if (!last && (take.keepIfUnclear || (step.kind === 'open' && take.hasSpeech))) return checked({ unplacedId: id });
   if (!last || !isKept(step, end, assessment)) return takes.discard(id).then(() => checked());
   const stretches =
-    found.length > 1 ? await cutUp(tools, id, found, ownSamples) : [{ ...last, id, samples: ownSamples }];
+    found.length > 1 ? await splitByPassage(tools, id, found, ownSamples) : [{ ...last, id, samples: ownSamples }];
   const pieces = stretches.map((stretch): TakePiece => ({
     id: stretch.id,
     evidence: stretch.evidence,

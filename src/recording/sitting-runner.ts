@@ -4,7 +4,7 @@ import { failureCode } from '../platform/failure';
 import type { BackgroundNotice } from '../platform/types';
 import type { AyahRef, WordRef } from '../quran';
 import {
-  ayahsToVoice,
+  ayahsToPrefetch,
   isLessonStep,
   recordOf,
   transition,
@@ -210,7 +210,7 @@ export class SittingRunner {
   }
 
   private fetchAhead(): void {
-    if (!this.state.left) this.tools.voice.fetchAhead(ayahsToVoice(this.state));
+    if (!this.state.left) this.tools.voice.fetchAhead(ayahsToPrefetch(this.state));
   }
 
   private releaseDevice(): void {

@@ -63,7 +63,7 @@ export class Sittings {
     unsubscribe();
     this.current = null;
     this.tools.voice.fetchAhead([]);
-    if (runner.state.elapsedMs > 0) await this.forgetOvertaken(runner.id, planned);
+    if (runner.state.elapsedMs > 0) await this.removeSuperseded(runner.id, planned);
   }
 
   async unfinished(): Promise<Unfinished> {
@@ -87,7 +87,7 @@ export class Sittings {
   }
 
   /** Removes the paused sittings that a newer one covers, unless they still have an ungraded take. */
-  private async forgetOvertaken(newerId: string, planned: readonly Step[]): Promise<void> {
+  private async removeSuperseded(newerId: string, planned: readonly Step[]): Promise<void> {
     const { sittings } = this.tools.library;
     for (const { id, takeId, steps } of await sittings.paused()) {
       if (id !== newerId && takeId === null && covers(planned, steps)) await sittings.remove(id);

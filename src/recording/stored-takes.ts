@@ -3,7 +3,7 @@ import { Failure } from '../platform/failure';
 import type { Passage } from '../quran';
 import { assess, type Outcome, type Step } from '../sitting';
 import { audioFileOf, type Library } from '../storage';
-import { hearFile } from './hearing';
+import { hearFile } from './engine-take';
 import { followStep, type TakeTools } from './live-take';
 import { NO_OUTCOME, saveHeard } from './saving';
 

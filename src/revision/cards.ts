@@ -1,5 +1,5 @@
 import { ayahAt, indexOfAyah, type AyahIndex, type AyahRef, type SurahNumber } from '../quran';
-import { dayNumber, dayOfNumber, remembering, type Day } from './days';
+import { dayNumber, dayOfNumber, memoised, type Day } from './days';
 
 export const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60, 120] as const;
 export const MASTERED_STEP = 3;
@@ -140,7 +140,7 @@ export class Deck {
   /** In the order of the mushaf. */
   cards(): Card[] {
     for (const tick of this.ticks.values()) this.applyTick(tick);
-    const dayOf = remembering(dayOfNumber);
+    const dayOf = memoised(dayOfNumber);
     return [...this.states]
       .sort(([a], [b]) => a - b)
       .map(([, { surah, ayah, step, due, reviewed, learntOn, claimed, moved, started, revisedOn, perfectCount }]) => ({

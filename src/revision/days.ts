@@ -17,7 +17,7 @@ export function addDays(day: Day, days: number): Day {
 }
 
 /** Thousands of cards share a few dates, and converting one is slow on a phone. */
-export function remembering<From, To>(convert: (from: From) => To): (from: From) => To {
+export function memoised<From, To>(convert: (from: From) => To): (from: From) => To {
   const converted = new Map<From, To>();
   return (from) => {
     let to = converted.get(from);

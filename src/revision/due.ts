@@ -9,18 +9,18 @@ import {
   type Passage,
 } from '../quran';
 import type { Card } from './cards';
-import { addDays, dayNumber, remembering, type Day } from './days';
+import { addDays, dayNumber, memoised, type Day } from './days';
 
 /** How long an ayah counts as a recent lesson: about the time that its first steps take. */
 const RECENT_DAYS = 21;
 /**
  * By step: days added to how overdue an ayah is. Weak ayahs come first, yet a long-overdue strong one can pass them.
  */
-const HEAD_START = [14, 10, 5];
+const PRIORITY_DAYS = [14, 10, 5];
 /** An untested ayah may be weak or strong, so it goes between the two. */
 const UNTESTED_AS_STEP = 1;
 /** Two due runs with at most this many words between them are joined, since that is quicker than starting again. */
-const BRIDGE_WORDS = 40;
+const MAX_GAP_WORDS = 40;
 
 export type ScheduledAyah = Omit<Card, 'movedOn' | 'startedOn' | 'revisedOn'>;
 
@@ -61,19 +61,19 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = 
     }
     const index = indexOfAyah(card);
     due.set(index, card);
-    if (open && wordsIn({ startIndex: open.endIndex + 1, endIndex: index - 1 }) <= BRIDGE_WORDS) open.endIndex = index;
+    if (open && wordsIn({ startIndex: open.endIndex + 1, endIndex: index - 1 }) <= MAX_GAP_WORDS) open.endIndex = index;
     else runs.push((open = { startIndex: index, endIndex: index, part }));
   }
 
-  const daysOverdue = remembering((dueDate: Day) => dayNumber(day) - dayNumber(dueDate));
-  function weigh({ startIndex, endIndex }: IndexRange, part: Run['part']) {
+  const daysOverdue = memoised((dueDate: Day) => dayNumber(day) - dayNumber(dueDate));
+  function withUrgency({ startIndex, endIndex }: IndexRange, part: Run['part']) {
     const found = { urgency: 0, startIndex: Infinity, endIndex, dueDate: day, part, untested: false };
     for (let index = startIndex; index <= endIndex; index++) {
       const card = due.get(index);
       if (!card) continue;
       const untested = card.lastReviewed === null;
-      const headStart = HEAD_START[untested ? UNTESTED_AS_STEP : card.step] ?? 0;
-      found.urgency = Math.max(found.urgency, daysOverdue(card.dueDate) + headStart);
+      const priorityDays = PRIORITY_DAYS[untested ? UNTESTED_AS_STEP : card.step] ?? 0;
+      found.urgency = Math.max(found.urgency, daysOverdue(card.dueDate) + priorityDays);
       found.startIndex = Math.min(found.startIndex, index);
       found.endIndex = index;
       found.untested ||= untested;
@@ -83,7 +83,7 @@ export function duePassages(cards: readonly ScheduledAyah[], day: Day, mushaf = 
   }
 
   return runs
-    .flatMap((run) => splitRange(run, mushaf).map((range) => weigh(range, run.part)))
+    .flatMap((run) => splitRange(run, mushaf).map((range) => withUrgency(range, run.part)))
     .filter(({ startIndex }) => startIndex !== Infinity)
     .sort(
       (a, b) =>

@@ -4,7 +4,7 @@ export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './du
 export { goalProgress, type Goal, type GoalProgress } from './goal';
 export { spreadKnown } from './known';
 export { earliestDate, type Lesson } from './lesson';
-export { heldIn, isLearntAt, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
+export { countWithCards, isLearntAt, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
 export {
   activityMilestones,
   LONGEST_STREAK_NEEDED,

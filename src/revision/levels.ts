@@ -32,7 +32,7 @@ export interface Tally {
 }
 
 /** How many ayahs have a card, at any level. */
-export const heldIn = ({ mastered, revising, untested }: Tally): number => mastered + revising + untested;
+export const countWithCards = ({ mastered, revising, untested }: Tally): number => mastered + revising + untested;
 
 export function tally(levels: Levels, passage: Passage): Tally {
   const { startIndex, endIndex } = rangeOf(passage);

@@ -28,7 +28,7 @@ import { holds } from './plans/ranges';
 /** With more days' work than this waiting, a teacher stops new lessons until the old ones are safe. */
 const BACKLOG_DAYS = 3;
 /** A passage is cut to fit the day only if at least this many seconds are left. */
-const SCRAP_SECONDS = 60;
+const MIN_SECONDS_TO_CUT = 60;
 
 export interface PlanRequest {
   day: Day;
@@ -67,7 +67,7 @@ function fit(due: readonly DuePassage[], seconds: number, pace: number): DailyPl
     if (left <= SECONDS_A_TAKE) break;
     const whole = rangeOf(passage);
     const part = startOf(whole, (Math.floor(left) - SECONDS_A_TAKE) / pace);
-    if (part.endIndex < part.startIndex || (part.endIndex < whole.endIndex && left < SCRAP_SECONDS)) continue;
+    if (part.endIndex < part.startIndex || (part.endIndex < whole.endIndex && left < MIN_SECONDS_TO_CUT)) continue;
     const needed = secondsToRecite(part, pace);
     if (needed > left) continue;
     chosen.push({ ...passage, ...passageAt(part), seconds: needed });

@@ -2,7 +2,7 @@ import { indexOfAyah, wordKey, wordOfKey, type AyahIndex, type WordKey, type Wor
 import { OUTCOME } from './cards';
 
 /** A word is a weak spot from its second slip. */
-const FEWEST_SLIPS = 2;
+const MIN_SLIPS = 2;
 const CLEAN_TIMES_TO_CLEAR = 3;
 
 /** One recitation, as weak spots see it. */
@@ -43,7 +43,7 @@ export class SlipTally {
   /** In the order of the mushaf. */
   weakSpots(): WeakSpot[] {
     return [...this.byAyah.values()]
-      .flatMap((words) => [...words].filter(([, { slips }]) => slips >= FEWEST_SLIPS))
+      .flatMap((words) => [...words].filter(([, { slips }]) => slips >= MIN_SLIPS))
       .sort(([a], [b]) => a - b)
       .map(([key, { slips }]) => ({ ...wordOfKey(key), slips }));
   }

@@ -11,9 +11,9 @@ import { SAMPLE_RATE, type Recogniser } from '../recognition';
 import { lacksText } from './completeness';
 import { wordTimes, type Recording } from './word-times';
 
-async function decode(file: string, allowRaggedEnd: boolean): Promise<Recording> {
+async function decode(file: string, allowPartialLastFrame: boolean): Promise<Recording> {
   const blocks: Uint8Array[] = [];
-  for await (const { samples } of readMono(file, { allowRaggedEnd })) {
+  for await (const { samples } of readMono(file, { allowPartialLastFrame })) {
     blocks.push(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength));
   }
   return { samples: new Float32Array(new Uint8Array(Buffer.concat(blocks)).buffer), sampleRate: SAMPLE_RATE };

@@ -7,7 +7,7 @@ const REMINDED_AT = 'backup-reminded-at';
 /** The notice stays away this long after a backup or "Later". Safari evicts a site that is unused for as long. */
 const QUIET_MS = 7 * 86_400_000;
 /** The notice appears only once the history reaches either figure, so that it does not interrupt a new user. */
-const WORTH_SAVING = { days: 3, recitations: 20 };
+const MIN_HISTORY = { days: 3, recitations: 20 };
 
 export interface EvictionRisk {
   /** Recitations since the last backup, over every profile. */
@@ -35,7 +35,7 @@ export class EvictionGuard {
     const remindedAt = (await this.household.readState<number>(REMINDED_AT)) ?? 0;
     if (this.now() - Math.max(backedUpAt, remindedAt) < QUIET_MS) return null;
     const { recitations, days } = await this.household.recitedSince(backedUpAt);
-    if (days < WORTH_SAVING.days && recitations < WORTH_SAVING.recitations) return null;
+    if (days < MIN_HISTORY.days && recitations < MIN_HISTORY.recitations) return null;
     return { unsaved: recitations, installation: this.persistence.installation() };
   }
 

@@ -4,7 +4,7 @@ import { Failure, failureCode, type FailureCode } from '../platform/failure';
 import { localDay } from '../platform/local-time';
 import type { PickedFile, Platform } from '../platform/types';
 import { AudioFileWriter, samplesToMs } from '../recording/audio-file';
-import type { Engine } from '../recording/hearing';
+import type { Engine } from '../recording/engine-take';
 import { saveHeard } from '../recording/saving';
 import { dayOfNote, decodeNote, MAX_NOTE_BYTES, storedNote, type NoteAudio } from '../recording/voice-note';
 import type { Step } from '../sitting';
@@ -30,7 +30,7 @@ export interface CheckerState {
 
 const IDLE: CheckerState = { noteId: null, percent: 0, failure: null };
 /** A note during which the app died this often may be the cause, so the others go ahead of it. */
-const MOST_TRIES = 3;
+const MAX_TRIES = 3;
 const PERCENT_STEP = 5;
 const RECITING_POLL_MS = 500;
 
@@ -107,7 +107,7 @@ export class NoteChecker {
 
   /** Rejects only with a failure that the next note would meet as well. */
   private async check(note: Note): Promise<void> {
-    if (note.tries >= MOST_TRIES) return this.notes.failCheck(note.id, 'unknown');
+    if (note.tries >= MAX_TRIES) return this.notes.failCheck(note.id, 'unknown');
     try {
       const take = await this.notes.beginCheck(note.id, this.tools.household.library.settings);
       if (!take) return;
@@ -130,7 +130,7 @@ export class NoteChecker {
 
   private async listen({ id, named }: Note, take: NoteTake, audio: NoteAudio): Promise<void> {
     const { engine, files, isReciting } = this.tools;
-    const hearing = await engine.follow(named);
+    const engineTake = await engine.follow(named);
     let writeFailure: Failure | undefined;
     const writer = new AudioFileWriter(files, audioFileOf(take.takeId), (failure) => (writeFailure = failure));
     let samples = 0;
@@ -142,7 +142,7 @@ export class NoteChecker {
         const block = await read();
         writer.write(block);
         samples += block.length;
-        await hearing.hear(block);
+        await engineTake.hear(block);
         const percent = Math.floor((100 * samples) / audio.samples);
         if (percent >= this.state.percent + PERCENT_STEP) this.show({ ...this.state, percent });
       }
@@ -152,7 +152,7 @@ export class NoteChecker {
     if (writeFailure) throw writeFailure;
 
     const step: Step = named ? { kind: 'test', passage: named, span: named } : { kind: 'open' };
-    const heard = { id: take.takeId, step, samples, evidence: await hearing.finish(), hasSpeech: true };
+    const heard = { id: take.takeId, step, samples, evidence: await engineTake.finish(), hasSpeech: true };
     const help = { assistedAyahs: [], prompts: [] };
     await this.notes.endCheck(id, { ...take, durationMs: samplesToMs(samples) }, async (library) => {
       const saved = await saveHeard({ library, files }, { ...heard, help, end: 'finished', keepIfUnclear: true });

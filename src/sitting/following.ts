@@ -51,24 +51,24 @@ function missedEnd(sitting: Sitting, justHeard: readonly WordRef[]): LiveMistake
   return isSettled ? [{ ...word, type: 'missed', heard: null }] : [];
 }
 
-function turnPage(draft: Draft, step: Step, { heard, mistakes }: Progress): void {
+function updatePage(draft: Draft, step: Step, { heard, mistakes }: Progress): void {
   const { page, take } = draft;
   if (!page || !take) return;
   const own = isLessonStep(step) ? heard.filter((word) => inSpan(step.words, word)) : heard;
-  const standing = [...mistakes, ...missedEnd(draft, heard)].filter(
+  const current = [...mistakes, ...missedEnd(draft, heard)].filter(
     (mark) => (!isLessonStep(step) || inSpan(step.words, mark)) && !(mark.type === 'missed' && isInCue(step, mark)),
   );
   const focus = take.next ?? own.at(-1) ?? page.focus;
   const hasMoved = wordKey(focus) !== wordKey(page.focus);
-  const isRemarked = JSON.stringify(standing) !== JSON.stringify(page.mistakes);
-  if (own.length === 0 && !hasMoved && !isRemarked) return;
+  const marksChanged = JSON.stringify(current) !== JSON.stringify(page.mistakes);
+  if (own.length === 0 && !hasMoved && !marksChanged) return;
   draft.page = {
     ...page,
     ...(hasMoved && { focus }),
     ...(own.length > 0 && { heard: new Set([...page.heard, ...own.map(wordKey)]) }),
-    ...(isRemarked && { mistakes: standing }),
+    ...(marksChanged && { mistakes: current }),
   };
-  if (isRemarked && !take.end) signalMistakes(draft, page.mistakes, standing);
+  if (marksChanged && !take.end) signalMistakes(draft, page.mistakes, current);
 }
 
 function tryIsOver({ next, quietMs, overrunMs, atMs, helpedAtMs }: TakeState, step: LessonStep): boolean {
@@ -113,7 +113,7 @@ export function follow(draft: Draft, { atMs, behindMs, progress }: Extract<TakeR
     overrunMs: next || before.next ? 0 : before.overrunMs + voicedMs,
     promptsInSilence: voicedMs > 0 ? 0 : before.promptsInSilence,
   };
-  turnPage(draft, step, progress);
+  updatePage(draft, step, progress);
   if (isLessonStep(step)) {
     if (tryIsOver(draft.take, step)) endTake(draft, 'finished');
     return;

@@ -18,7 +18,7 @@ import { inSpan, phraseAround, wordsOfAyah, wordsOfPassage } from './word-spans'
 
 /** The silence after which a prompt is given. A learner's breath takes up to three seconds. */
 const STUCK_MS = 5000;
-const MOST_PROMPTS_IN_SILENCE = 3;
+const MAX_PROMPTS_IN_SILENCE = 3;
 /** Heard alone, a word as short as من or إن reminds nobody, so the next one is said with it. */
 const SHORT_WORD_LETTERS = 3;
 /** After the mistake tone, the correct phrase is played once the reciter has been silent for this long. */
@@ -30,7 +30,7 @@ const WENT_ON_MS = 5000;
  * tested.
  */
 const TAP_WAIT_MS = 1000;
-const MOST_AYAHS_AHEAD = 200;
+const MAX_AYAHS_AHEAD = 200;
 export const BREATH_MS = 240;
 
 const isShort = ({ surah, ayah, wordIndex }: WordRef) =>
@@ -66,11 +66,11 @@ export function signalMistakes(draft: Draft, before: readonly LiveMistake[], now
   const known = new Set(before.map(nameOf));
   const fresh = now.find((mark) => !known.has(nameOf(mark)));
   const { signalled } = take;
-  const standing = signalled && now.some((mark) => wordKey(mark) === wordKey(signalled.word)) ? signalled : null;
-  draft.take = { ...take, signalled: standing };
+  const uncorrected = signalled && now.some((mark) => wordKey(mark) === wordKey(signalled.word)) ? signalled : null;
+  draft.take = { ...take, signalled: uncorrected };
   if (!fresh) return;
   if (options.vibrateOnMistake) draft.effects.push({ type: 'vibrate' });
-  if (!options.soundOnMistake || isLessonStep(draft.steps[0]) || standing) return;
+  if (!options.soundOnMistake || isLessonStep(draft.steps[0]) || uncorrected) return;
   const { surah, ayah, wordIndex } = fresh;
   draft.take = { ...take, signalled: { word: { surah, ayah, wordIndex }, atMs: take.atMs } };
   if (!draft.sound) draft.effects.push({ type: 'signal' });
@@ -99,13 +99,13 @@ export function helpIfDue(draft: Draft): void {
       noteHelp(draft, [signalled.word]);
       play(draft, [phraseAround(signalled.word)]);
     }
-  } else if (promptsByItself(draft) && take.promptsInSilence < MOST_PROMPTS_IN_SILENCE) {
+  } else if (promptsByItself(draft) && take.promptsInSilence < MAX_PROMPTS_IN_SILENCE) {
     if (Math.min(quietMs, atMs - take.helpedAtMs) >= STUCK_MS) prompt(draft);
   }
 }
 
 /** The ayahs whose audio the sitting may play, the soonest needed first. */
-export function ayahsToVoice({ steps, options, handsFree, page }: Sitting): AyahRef[] {
+export function ayahsToPrefetch({ steps, options, handsFree, page }: Sitting): AyahRef[] {
   const helpsAloud = options.soundOnMistake || (options.spokenHelp && (handsFree || options.promptOnSilence));
   const [needed, possible]: [AyahRef[], AyahRef[]] = [[], []];
   for (const step of steps) {
@@ -113,7 +113,7 @@ export function ayahsToVoice({ steps, options, handsFree, page }: Sitting): Ayah
     else if (step.kind !== 'test') needed.push(step.words.first);
     else {
       if (step.cue) needed.push(step.passage.start);
-      if (possible.length < MOST_AYAHS_AHEAD) possible.push(...passageAyahs(step.passage));
+      if (possible.length < MAX_AYAHS_AHEAD) possible.push(...passageAyahs(step.passage));
     }
   }
   return [...new Set([...needed, ...(helpsAloud ? possible : [])].map(indexOfAyah))].map(ayahAt);

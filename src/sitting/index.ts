@@ -1,6 +1,6 @@
 export { assess, choicesFor, isKept, NOTHING_HEARD, type Assessment } from './assess';
-export { ayahsToVoice } from './help';
-export { MOST_ROUNDS, roundsOf, type LessonStep } from './lesson';
+export { ayahsToPrefetch } from './help';
+export { MAX_ROUNDS, roundsOf, type LessonStep } from './lesson';
 export { MAX_SITTING_MS, newSitting, recordOf, restoredSitting, transition, type Transition } from './machine';
 export { openingLength } from './opening';
 export { isInCue } from './page';

@@ -28,10 +28,10 @@ export interface LessonStep {
 /** A join goes no further back, so that a long lesson does not take quadratic time. */
 const JOINED_AYAHS = 3;
 /** The most that the counts of listenings and repeats can be set to. */
-export const MOST_ROUNDS = 10;
+export const MAX_ROUNDS = 10;
 const CUE_WORDS = 2;
 /** Then the lesson moves on: the app may be the one that is wrong. */
-export const MOST_SLIPS = 3;
+export const MAX_SLIPS = 3;
 
 const cueOf = (ayah: AyahRef) => Math.min(CUE_WORDS, countWords(ayah) - 1);
 
@@ -59,7 +59,7 @@ export function lessonSteps(span: Passage, isMemorised: (ayah: AyahRef) => boole
 const sameWords = (a: WordSpan, b: WordSpan) =>
   wordKey(a.first) === wordKey(b.first) && wordKey(a.last) === wordKey(b.last);
 
-export const isLastTry = ({ slips = 0 }: LessonStep): boolean => slips + 1 >= MOST_SLIPS;
+export const isLastTry = ({ slips = 0 }: LessonStep): boolean => slips + 1 >= MAX_SLIPS;
 
 export function roundsOf({ kind, remedial }: LessonStep, counts: { lessonListens: number; lessonRepeats: number }) {
   if (remedial || kind === 'join' || kind === 'final') return 1;

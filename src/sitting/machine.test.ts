@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { formatPassage, parsePassage, wordKey } from '../quran';
 import { driven, word } from '../../test/sitting/driven';
-import { ayahsToVoice, MAX_SITTING_MS, recordOf } from '.';
+import { ayahsToPrefetch, MAX_SITTING_MS, recordOf } from '.';
 
 const mistake = (type: string, at: string) => ({ ...word(at), type, heard: 'قال' });
 
@@ -12,7 +12,7 @@ describe('a single test', () => {
     run.hear('112:1:3', { heard: [word('112:1:1')], mistakes: [mistake('missed', '112:1:2')] });
     run.wait(60_000).hear(null).wait(60_000);
     assert.ok(run.sitting.page.heard.has(wordKey(word('112:1:1'))));
-    assert.deepEqual([run.done(), ayahsToVoice(run.sitting)], [[], []]);
+    assert.deepEqual([run.done(), ayahsToPrefetch(run.sitting)], [[], []]);
   });
 
   test('records after a double tap, and Cancel goes back', () => {

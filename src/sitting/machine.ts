@@ -2,7 +2,7 @@
 import { endTake, halt, newTake, notePeek, silence } from './actions';
 import { endOfAudio, follow, listen } from './following';
 import { prompt } from './help';
-import { afterSound, afterTake, cueCurrentStep, enterStep, settle, skipStep } from './moving-on';
+import { afterSound, afterTake, cueCurrentStep, enterStep, finishStopping, skipStep } from './moving-on';
 import { blankPage, pageFor } from './page';
 import type { Draft, Effect, Sitting, SittingEvent, SittingOptions, SittingRecord, TakeEvent } from './state';
 import { canSkip, type Step } from './steps';
@@ -91,7 +91,7 @@ function run(draft: Draft): void {
   enterStep(draft);
 }
 
-function passTime(draft: Draft, ms: number, level: number): void {
+function advanceClock(draft: Draft, ms: number, level: number): void {
   if (draft.phase.name !== 'running') return;
   draft.elapsedMs += ms;
   draft.levels = [...draft.levels.slice(1), draft.sound ? 0 : level];
@@ -103,7 +103,7 @@ function passTime(draft: Draft, ms: number, level: number): void {
 }
 
 /** Deletes the recitation that a pause cut short, and makes its whole part the current step again. */
-function takeBack(draft: Draft): void {
+function undoShortenedPart(draft: Draft): void {
   if (!draft.shortened) return;
   const { step, recitationId } = draft.shortened;
   draft.shortened = null;
@@ -179,7 +179,7 @@ function apply(draft: Draft, event: SittingEvent): void {
     case 'opened':
       return run(draft);
     case 'audio':
-      return passTime(draft, event.ms, event.level);
+      return advanceClock(draft, event.ms, event.level);
     case 'played':
       if (event.sound === draft.sound?.id) afterSound(draft);
       return;
@@ -201,7 +201,7 @@ function apply(draft: Draft, event: SittingEvent): void {
     case 'retry':
     case 'discard':
       if (draft.phase.name !== 'paused') return;
-      takeBack(draft);
+      undoShortenedPart(draft);
       return event.type === 'retry' ? countDown(draft) : stop(draft);
     case 'leave':
       return leave(draft);
@@ -213,7 +213,7 @@ function apply(draft: Draft, event: SittingEvent): void {
 export function transition(before: Sitting, event: SittingEvent): Transition {
   const draft: Draft = { ...before, effects: [] };
   apply(draft, event);
-  settle(draft);
+  finishStopping(draft);
   const { effects, ...sitting } = draft;
   return { sitting, effects };
 }

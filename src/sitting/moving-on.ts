@@ -7,7 +7,7 @@ import type { Draft, Outcome, Sound, TakeEnd, Tone } from './state';
 import { restOf, runsInto, samePassage, withCue, wordsOfStep, type Step, type TestStep } from './steps';
 import { wordsOfAyah } from './word-spans';
 
-const MOST_SILENT_TRIES = 3;
+const MAX_SILENT_TRIES = 3;
 const FETCH_WAIT_MS = { lesson: 15_000, cue: 2000 };
 
 const replaceStep = (draft: Draft, steps: Step[]) => void (draft.steps = [...steps, ...draft.steps.slice(1)]);
@@ -54,7 +54,7 @@ export function skipStep(draft: Draft): void {
   enterStep(draft, 'next');
 }
 
-function carryOn(draft: Draft): void {
+function beginJoinedTake(draft: Draft): void {
   const [step] = draft.steps;
   draft.page = pageFor(step, draft.page);
   if (step) beginTake(draft, step, { joined: true });
@@ -68,13 +68,13 @@ function afterPart(draft: Draft, step: TestStep, end: TakeEnd, outcome: Outcome)
     if (!sameAyah(resumeAt, step.passage.start)) replaceStep(draft, [restOf(step, resumeAt)]);
     const [recitationId] = outcome.recitationIds;
     if (end === 'paused' && recitationId) draft.shortened = { step, recitationId };
-    if (end === 'full' && outcome.heard) carryOn(draft);
+    if (end === 'full' && outcome.heard) beginJoinedTake(draft);
     else halt(draft, draft.handsFree ? 'silence' : 'stop');
     return;
   }
   replaceStep(draft, []);
   if (!runsInto(step, draft.steps[0])) enterStep(draft, 'next');
-  else if (!wasCutShort) carryOn(draft);
+  else if (!wasCutShort) beginJoinedTake(draft);
 }
 
 function afterTry(draft: Draft, step: LessonStep, end: TakeEnd, { heard, slip }: Outcome): void {
@@ -85,7 +85,7 @@ function afterTry(draft: Draft, step: LessonStep, end: TakeEnd, { heard, slip }:
   }
   if (end !== 'finished') return;
   replaceStep(draft, heard && slip ? afterSlip(step, slip) : afterSilence(step));
-  if (draft.silentTries >= MOST_SILENT_TRIES) halt(draft, 'silence');
+  if (draft.silentTries >= MAX_SILENT_TRIES) halt(draft, 'silence');
   else enterStep(draft, 'slip');
 }
 
@@ -102,7 +102,7 @@ export function afterTake(draft: Draft, outcome: Outcome): void {
   if (end === 'skipped') skipStep(draft);
   else if (step.kind === 'test') afterPart(draft, step, end, outcome);
   else if (step.kind !== 'open') afterTry(draft, step, end, outcome);
-  else if (end === 'join' || end === 'full') carryOn(draft);
+  else if (end === 'join' || end === 'full') beginJoinedTake(draft);
 }
 
 /** Adds a cue to a part that starts within its span, so that the reciter knows where to resume. */
@@ -113,7 +113,7 @@ export function cueCurrentStep(draft: Draft): void {
 }
 
 /** Leaves the `stopping` phase, once the last take has been checked. */
-export function settle(draft: Draft): void {
+export function finishStopping(draft: Draft): void {
   if (draft.phase.name !== 'stopping' || draft.take) return;
   const { reason } = draft.phase;
   const hasResult = draft.recitationIds.length + draft.unplacedIds.length > 0;

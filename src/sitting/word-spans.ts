@@ -8,9 +8,9 @@ export interface WordSpan {
 
 /** The signs that allow a stop: صلى, قلى, م and ج. */
 const PAUSE_SIGN = /[\u06d6\u06d7\u06d8\u06da]/;
-const FEWEST_PHRASE_WORDS = 3;
+const MIN_PHRASE_WORDS = 3;
 /** About a line and a half, which is as much as a learner says in one breath. */
-const MOST_PHRASE_WORDS = 12;
+const MAX_PHRASE_WORDS = 12;
 
 export const countWords = ({ surah, ayah }: AyahRef): number => ayahWords(surah, ayah).length;
 
@@ -39,8 +39,8 @@ export function phrasesOf(ayah: AyahRef): WordSpan[] {
   let done = 0;
   for (const [index, word] of words.entries()) {
     const [length, left] = [index + 1 - done, words.length - index - 1];
-    if (left > 0 && !(PAUSE_SIGN.test(word) && Math.min(length, left) >= FEWEST_PHRASE_WORDS)) continue;
-    const pieces = Math.ceil(length / MOST_PHRASE_WORDS);
+    if (left > 0 && !(PAUSE_SIGN.test(word) && Math.min(length, left) >= MIN_PHRASE_WORDS)) continue;
+    const pieces = Math.ceil(length / MAX_PHRASE_WORDS);
     const edge = (piece: number) => done + Math.round((piece * length) / pieces);
     for (let piece = 0; piece < pieces; piece++) phrases.push(wordsOfAyah(ayah, edge(piece) + 1, edge(piece + 1)));
     done = index + 1;

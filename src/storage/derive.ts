@@ -4,7 +4,7 @@ import { activityMilestones, addDays, LONGEST_STREAK_NEEDED, masteryMilestones, 
 import { mastery, replayPassage, reviewNew } from './cards';
 import { award, EVERY_MODE } from './milestones';
 import { putRows } from './many-rows';
-import { isRegradeOwed } from './regrade';
+import { isRegradePending } from './regrade';
 import { resultRow, type StoredRecitation } from './results';
 import type { Db } from './schema';
 
@@ -67,7 +67,7 @@ export async function derive(trx: Db, record: StoredRecitation, graded: Graded, 
 
   await (isNew ? reviewNew : replayPassage)(trx, row);
   // Halfway through a re-grade the cards mix two modes. Its final replay awards what is owed.
-  if (await isRegradeOwed(trx)) return;
+  if (await isRegradePending(trx)) return;
   const surahs = await mastery(trx);
   const inAll = surahs.reduce((sum, { mastered }) => sum + mastered, 0);
   const reached = surahsOf(graded.passage).flatMap((surah) =>

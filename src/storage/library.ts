@@ -33,7 +33,7 @@ import { milestones, type Milestone } from './milestones';
 import { Assignments } from './plans/assignments';
 import { choosePlan, lastOfEachKind, planOn } from './plans/chosen';
 import { workFrom } from './plans/work';
-import { isRegradeOwed, oweRegrade, regrade, type RegradeProgress } from './regrade';
+import { isRegradePending, requestRegrade, regrade, type RegradeProgress } from './regrade';
 import { gradeRecord, loadRecords } from './results';
 import type { Db } from './schema';
 import { DEFAULT_SETTINGS, readSettings, writeSettings, type Settings } from './settings';
@@ -272,7 +272,7 @@ export class Library {
   private async applySettings(trx: Db, change: Partial<Settings>): Promise<void> {
     const { mode, planMinutes } = await readSettings(trx);
     await writeSettings(trx, change);
-    if (change.mode && change.mode !== mode) await oweRegrade(trx);
+    if (change.mode && change.mode !== mode) await requestRegrade(trx);
     if (change.planMinutes && change.planMinutes !== planMinutes) {
       await spreadFirstTests(trx, this.day, { onlySooner: change.planMinutes > planMinutes });
     }
@@ -302,11 +302,11 @@ export class Library {
   /** What this cannot finish, say on a full disk, stays noted in the database and is tried again after the next change. */
   private async tidyUp(): Promise<void> {
     await removeDiscardedFiles(this.db, this.tools.files).catch(() => undefined);
-    this.background = this.background.then(() => this.regradeIfOwed()).catch(() => undefined);
+    this.background = this.background.then(() => this.regradeIfPending()).catch(() => undefined);
   }
 
-  private async regradeIfOwed(): Promise<void> {
-    if (!(await isRegradeOwed(this.db))) return;
+  private async regradeIfPending(): Promise<void> {
+    if (!(await isRegradePending(this.db))) return;
     const report = (progress: RegradeProgress | null) => this.regradeChanges.emit((this.regradeProgress = progress));
     this.regradeFault = null;
     try {

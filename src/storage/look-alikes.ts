@@ -11,7 +11,7 @@ export interface LookAlikePair {
 }
 
 /** Enough for one drill, in which both ayahs of each are asked. */
-const MOST_PAIRS = 5;
+const MAX_PAIRS = 5;
 const LATEST_SLIPS = 200;
 const CLEAN_TIMES_TO_CLEAR = 3;
 
@@ -43,10 +43,10 @@ export async function ownLookAlikes(db: Db): Promise<LookAlikePair[]> {
     const known = pairs.get(key) ?? { from, into, slips: 0 };
     pairs.set(key, { ...known, slips: known.slips + 1 });
   }
-  const standing: LookAlikePair[] = [];
+  const uncleared: LookAlikePair[] = [];
   for (const { from, into, slips } of pairs.values()) {
-    if (standing.length === MOST_PAIRS) break;
-    if (!(await isCleared(db, from))) standing.push({ from: ayahAt(from), into: ayahAt(into), slips });
+    if (uncleared.length === MAX_PAIRS) break;
+    if (!(await isCleared(db, from))) uncleared.push({ from: ayahAt(from), into: ayahAt(into), slips });
   }
-  return standing;
+  return uncleared;
 }

@@ -6,7 +6,7 @@ import { gradeRecord, loadRecords, resultRow, type Grader } from './results';
 import type { Db, Schema } from './schema';
 import { readSettings } from './settings';
 
-const OWED = 'regrade-owed';
+const REGRADE_PENDING = 'regrade-owed';
 const BATCH = 25;
 /** About three pages' marks. Results are written after this many, which lets the screen update. */
 const MARKS_AT_ONCE = 400;
@@ -17,12 +17,12 @@ export interface RegradeProgress {
 }
 
 /** Call it in the transaction that changes the mode, so that an app that is killed resumes the re-grade. */
-export function oweRegrade(trx: Db): Promise<void> {
-  return writeState(trx, OWED, true);
+export function requestRegrade(trx: Db): Promise<void> {
+  return writeState(trx, REGRADE_PENDING, true);
 }
 
-export async function isRegradeOwed(db: Db): Promise<boolean> {
-  return (await readState<boolean>(db, OWED)) ?? false;
+export async function isRegradePending(db: Db): Promise<boolean> {
+  return (await readState<boolean>(db, REGRADE_PENDING)) ?? false;
 }
 
 /** The recitations graded in another mode, by an earlier version, or not at all, as after a restore. */
@@ -48,7 +48,7 @@ async function gradeBatch(trx: Db, grade: Grader, ids: string[], mode: Mode): Pr
 
 /** In short transactions, newest first, so the app stays usable and the top of History is right at once. */
 export async function regrade(db: Db, grade: Grader, onProgress: (progress: RegradeProgress) => void): Promise<void> {
-  while (await isRegradeOwed(db)) {
+  while (await isRegradePending(db)) {
     const { mode } = await readSettings(db);
     const unlessModeChanged = (work: (trx: Db) => Promise<void>) =>
       db.transaction().execute(async (trx) => {
@@ -68,7 +68,7 @@ export async function regrade(db: Db, grade: Grader, onProgress: (progress: Regr
       // The mode can have gone away and come back, with a recitation saved in between.
       if (await needingGrading(trx, mode).limit(1).executeTakeFirst()) return;
       await replayEverything(trx, mode);
-      await writeState(trx, OWED, false);
+      await writeState(trx, REGRADE_PENDING, false);
     });
   }
 }

@@ -29,7 +29,7 @@ const GROUPS: Record<string, { every: number; rightPct?: number; caughtPct?: num
   other: { every: 10, rightPct: 100 },
 };
 
-const MOST_WORDS = 100;
+const MAX_WORDS = 100;
 
 test('accuracy has not fallen', needs('fixtures', 'ffmpeg'), async (t) => {
   const folder = tempFolder();
@@ -38,7 +38,7 @@ test('accuracy has not fallen', needs('fixtures', 'ffmpeg'), async (t) => {
   for (const name of ['cases.jsonl', 'hard-cases.jsonl']) {
     const lines = readFileSync(fixture('bench', name), 'utf8').trim().split('\n');
     const isScored = ({ group, words }) =>
-      group in GROUPS && words <= MOST_WORDS && seen[group]++ % GROUPS[group].every === 0;
+      group in GROUPS && words <= MAX_WORDS && seen[group]++ % GROUPS[group].every === 0;
     writeFileSync(join(folder, name), lines.filter((line) => isScored(JSON.parse(line))).join('\n'));
   }
   const command = [fixture('bench', 'score.mjs'), '--dir', folder, '--endings', '--failures'];

@@ -10,9 +10,9 @@ import { Tally } from './tally';
 import { usual, withOtherPronoun } from '../../scripts/calibration/variants';
 
 const LONGEST_AYAH_MS = 14000;
-const MOST_JOINS = 100;
+const MAX_JOINS = 100;
 /** A join that few words allow is made with up to this many others for each. */
-const MOST_OTHERS = 4;
+const MAX_OTHERS = 4;
 const FADE_SAMPLES = 80;
 
 interface Spoken {
@@ -128,14 +128,14 @@ export async function measureJoined(recordings: Recording[], listen: Listen) {
         const alike = (other: Spoken) => other !== word && `${other.joins}` === `${word.joins}` && fits!(word, other);
         if (!fits) return { word, other: undefined };
         const others = words.filter(alike);
-        const picked = new Set(Array.from({ length: MOST_OTHERS }, () => pick(others)));
+        const picked = new Set(Array.from({ length: MAX_OTHERS }, () => pick(others)));
         return [...picked].flatMap((other) => (other ? { word, other } : []));
       }),
     );
     // One for each word first, so that common words do not crowd out the rest.
     const firsts = possible.filter(({ word }, i) => word !== possible[i - 1]?.word);
-    const pool = firsts.length >= MOST_JOINS / 2 ? firsts : possible;
-    const chosen = pool.filter((_, i) => (i * MOST_JOINS) % pool.length < MOST_JOINS);
+    const pool = firsts.length >= MAX_JOINS / 2 ? firsts : possible;
+    const chosen = pool.filter((_, i) => (i * MAX_JOINS) % pool.length < MAX_JOINS);
     for (const { word, other } of chosen) {
       const evidence = await listen(joined(word, other));
       const isTheWord = ({ type, wordIndex }: Mark) => type !== 'extra' && wordIndex === word.mark.wordIndex;

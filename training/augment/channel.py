@@ -33,7 +33,7 @@ def add_room(audio: Tensor) -> Tensor:
 
 
 def remove_echo(power: Tensor) -> Tensor:
-    """The corpus is recorded in halls; learners are mostly dry."""
+    """Reduces reverberation: the corpus was recorded in halls, and learners mostly recite in small rooms."""
     draw = Sampler(power)
     late = functional.pad(smooth(power, 13), (0, 0, 11, 0))[:, : power.shape[1]]
     gain = 1 - late * draw.uniform(0.05, 0.5) / (smooth(power, 3) + 1e-12)

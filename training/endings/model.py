@@ -6,15 +6,15 @@ import onnx
 import torch
 from torch import Tensor, nn
 
-from training.export import METADATA, described, load_weights, trace, write_properties
+from training.export import METADATA, load_weights, metadata_tensor, trace, write_properties
 from training.features import HOP, MELS, WINDOW, Features
 from training.model import CHUNK_SAMPLES
 
 VOWELS = "aiu"
-# The mel frames behind one answer, which are 285 ms of audio, and those from one answer to the next.
-REACH = 27
+# In mel frames. The receptive field is 285 ms of audio.
+RECEPTIVE_FIELD = 27
 STRIDE = 4
-TAIL_SAMPLES = (REACH - STRIDE - 1) * HOP + WINDOW
+TAIL_SAMPLES = (RECEPTIVE_FIELD - STRIDE - 1) * HOP + WINDOW
 ENDINGS_METADATA = METADATA | {"kind": "endings", "vocabulary": VOWELS}
 WIDTH = 256
 
@@ -62,7 +62,7 @@ class Step(nn.Module):
     def forward(self, audio: Tensor, tail: Tensor) -> tuple[Tensor, ...]:
         audio = torch.cat([tail, audio], 1)
         mels = self.model.features(self.model.features.power(audio))
-        return self.model(mels), described(ENDINGS_METADATA), audio[:, -TAIL_SAMPLES:]
+        return self.model(mels), metadata_tensor(ENDINGS_METADATA), audio[:, -TAIL_SAMPLES:]
 
 
 def export(model: EndingsModel, path: Path) -> None:

@@ -8,16 +8,16 @@ from torch import Tensor
 
 from training.augment.batch import augmented_mels
 from training.corpus import PER_MS, Clip, Corpus
-from training.endings.model import REACH, STRIDE, VOWELS, EndingsModel
+from training.endings.model import RECEPTIVE_FIELD, STRIDE, VOWELS, EndingsModel
 from training.examples import Batch
 from training.features import HOP, WINDOW
 from training.model import DELAY_MS, FRAME_MS
 from training.pronunciation import VOCABULARY, token_ids
 
-# An answer's audio ends this long after the start of the frame that it is for.
+# An output frame's receptive field ends this many samples after the frame starts.
 AHEAD_SAMPLES = (FRAME_MS + DELAY_MS) * PER_MS
-BEHIND_SAMPLES = (REACH - 1) * HOP + WINDOW - AHEAD_SAMPLES
-HEAVIEST = 4
+BEHIND_SAMPLES = (RECEPTIVE_FIELD - 1) * HOP + WINDOW - AHEAD_SAMPLES
+MAX_WEIGHT = 4
 
 
 def vowels_of(clip: Clip) -> Iterator[tuple[int, str, int]]:
@@ -29,12 +29,12 @@ def vowels_of(clip: Clip) -> Iterator[tuple[int, str, int]]:
 
 
 class BalancedLoss:
-    """After any one consonant the three vowels weigh the same, so that the consonant gives nothing away."""
+    """Weights the three vowels equally after each consonant, so that the model cannot guess from the consonant."""
 
     def __init__(self, clips: list[Clip]) -> None:
         pairs = Counter((before, vowel) for clip in clips for _, before, vowel in vowels_of(clip))
         self.weights = {
-            (before, vowel): min(HEAVIEST, sum(pairs[before, each] for each in range(3)) / 3 / count)
+            (before, vowel): min(MAX_WEIGHT, sum(pairs[before, each] for each in range(3)) / 3 / count)
             for (before, vowel), count in pairs.items()
         }
 

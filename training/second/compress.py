@@ -10,7 +10,7 @@ from training.whisper import from_whisper
 
 # On short windows, a linear probe tells sounds apart best after the eighth layer.
 SOURCE = Shape("openai/whisper-small", WIDTH, layers=(1, 7))
-# Of each layer's 3,072. The lower layers' neurons are seldom active, so they lose most.
+# How many of its 3,072 feed-forward neurons each layer keeps. The lower layers' are seldom active.
 NEURONS = [512, 768, 1024, 1280, 1536, 1792, 2048, 2176]
 MEMORY = 32
 MEMORY_STEPS = 60
@@ -19,7 +19,7 @@ WHISPER_MELS = 3003
 
 
 def fit_memory(block: Block, x: Tensor, padding: Tensor) -> None:
-    """Whisper attends heavily to the silence that pads its audio to 30 s. A few fixed keys and values stand for it."""
+    """Whisper attends heavily to the silence that pads its audio to 30 s. A few fixed keys and values replace it."""
     query, key, value = block.project(x)
     _, padding_key, padding_value = block.project(padding)
     keys, values = (
@@ -39,7 +39,7 @@ def fit_memory(block: Block, x: Tensor, padding: Tensor) -> None:
         row = [step % len(x)]
         with torch.enable_grad():
             optimiser.zero_grad()
-            functional.mse_loss(block.weigh(query[row], key[row], value[row]), wanted[row]).backward()
+            functional.mse_loss(block.attention_output(query[row], key[row], value[row]), wanted[row]).backward()
         optimiser.step()
 
 
@@ -47,7 +47,7 @@ def prune(block: Block, whole: Block, attended: Tensor) -> None:
     """Keeps the neurons that move the output most, and refits them to make up for the others."""
     neurons = whole.neurons(attended).flatten(0, 1)
     output = whole.narrow(neurons)
-    # A few frames have outputs fifty times the usual size, and would rule the fit.
+    # A few frames have outputs fifty times the usual size, and would dominate the fit.
     usual = output.norm(dim=1) < 5 * output.norm(dim=1).median()
     weight = whole.narrow.weight
     kept = (neurons.std(0) * weight.norm(dim=1)).topk(len(block.widen.bias)).indices

@@ -35,12 +35,12 @@ class Block(nn.Module):
         query, key, value = qkv.split(self.heads, 1)
         return query * HEAD_SIZE**-0.5, key, value
 
-    def weigh(self, query: Tensor, key: Tensor, value: Tensor) -> Tensor:
+    def attention_output(self, query: Tensor, key: Tensor, value: Tensor) -> Tensor:
         weights = torch.cat([query @ self.memory_keys + self.memory_bias, query @ key.transpose(2, 3)], 3).softmax(3)
         return weights[..., : self.memory] @ self.memory_values + weights[..., self.memory :] @ value
 
     def attend(self, x: Tensor) -> Tensor:
-        heard = self.weigh(*self.project(x)).transpose(1, 2).reshape(x.shape[0], -1, self.heads * HEAD_SIZE)
+        heard = self.attention_output(*self.project(x)).transpose(1, 2).reshape(x.shape[0], -1, self.heads * HEAD_SIZE)
         attended: Tensor = x + self.mix(heard)
         return attended
 

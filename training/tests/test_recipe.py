@@ -10,7 +10,7 @@ import pytest
 import soundfile
 import torch
 
-from training.align import align, force
+from training.align import align, forced_alignment
 from training.augment.batch import augmented_mels
 from training.calibration.logistic import fit_weights
 from training.combine import combine
@@ -78,7 +78,7 @@ def test_everyday_spelling_allows_how_it_is_said(text, sounds):
 def test_forced_alignment_finds_how_each_word_was_said_and_where_each_sound_starts():
     heard = [VOCABULARY.index(sound) for sound in "_bb__ut_"]
     log_probs = np.log(np.eye(len(VOCABULARY), dtype=np.float32)[heard] + 1e-6)
-    score, words, starts = force(log_probs, [[["b"], ["", "a", "u"]], [["2a", ""], ["t"], ["i", ""]]])
+    score, words, starts = forced_alignment(log_probs, [[["b"], ["", "a", "u"]], [["2a", ""], ["t"], ["i", ""]]])
     assert (words, starts) == (["bu", "t"], [1, 5, 6])
     assert score == pytest.approx(0, abs=1e-3)
 

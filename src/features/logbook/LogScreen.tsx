@@ -19,7 +19,7 @@ import { Mushaf } from '../mushaf/Mushaf';
 import { portionName } from '../plan/wording';
 import type { ScreenProps } from '../routes';
 
-const MOST_DAYS_BACK = 365;
+const MAX_DAYS_BACK = 365;
 
 const has = (words: readonly WordRef[], word: WordRef) => words.some((each) => wordKey(each) === wordKey(word));
 
@@ -113,7 +113,7 @@ function LogForm({ navigation, opened, today }: ScreenProps<'Log'> & { opened: L
           <DateField
             label={t('logbook.date')}
             value={entry.day}
-            earliest={addDays(today, -MOST_DAYS_BACK)}
+            earliest={addDays(today, -MAX_DAYS_BACK)}
             latest={today}
             onChange={(day) => setEntry((last) => ({ ...last, day }))}
           />

@@ -17,7 +17,7 @@ export const LARGE_PHONE = 430;
 export const HEAD_HEIGHT = 26;
 export const FOOT_HEIGHT = 6;
 /** How far lines may be spread to fill a tall screen. */
-const MOST_SPREAD = 1.25;
+const MAX_SPREAD = 1.25;
 
 export interface Geometry {
   style: PrintStyle;
@@ -40,7 +40,7 @@ export function pageGeometry(width: number, style: PrintStyle, height = 0): Geom
   const fontSize = lineWidth / style.lineEm;
   const usual = Math.round(fontSize * style.lineHeightEm);
   const filling = (height - HEAD_HEIGHT - FOOT_HEIGHT - 2 * inset) / style.linesAPage;
-  const lineHeight = Math.max(usual, Math.floor(Math.min(filling, usual * MOST_SPREAD)));
+  const lineHeight = Math.max(usual, Math.floor(Math.min(filling, usual * MAX_SPREAD)));
   return { style, width, inset, lineWidth, lineHeight, fontSize, reflowed: false };
 }
 

@@ -20,7 +20,7 @@ import { useNotes } from './use-notes';
 import { feedbackText } from './wording';
 
 /** More would flood a chat. The text names the other mistakes. */
-const MOST_PICTURES = 4;
+const MAX_PICTURES = 4;
 
 export function FeedbackScreen({ navigation, route: { params } }: ScreenProps<'NoteFeedback'>) {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ function Feedback({ parts, pupil }: { parts: Parts; pupil: string | undefined })
   const marks = useMemo(() => sittingReview(parts), [parts]);
   const text = feedbackText(parts, marks.mistakes, mushaf, pupil);
   const ayahs = marks.mistakes.length > 0 ? marks.mistakes.map(({ mark }) => mark) : [parts[0].passage.start];
-  const pages = [...new Set(ayahs.flatMap((ayah) => mushaf.pagesOf(passageBetween(ayah))))].slice(0, MOST_PICTURES);
+  const pages = [...new Set(ayahs.flatMap((ayah) => mushaf.pagesOf(passageBetween(ayah))))].slice(0, MAX_PICTURES);
   const views = useRef(new Map<number, View | null>());
   const [busy, setBusy] = useState(false);
 

@@ -7,7 +7,7 @@ import { nameOfSpans } from '../recite/wording';
 import { verdictOf, type Entry } from '../result/review';
 
 const { t } = i18n;
-const MOST_AYAHS_LISTED = 8;
+const MAX_AYAHS_LISTED = 8;
 
 export const LIMITS = { minutes: MAX_RECORDING_SECONDS / 60, megabytes: MAX_NOTE_BYTES / 1e6 };
 
@@ -20,13 +20,13 @@ export function feedbackText(parts: readonly Recitation[], mistakes: readonly En
     byAyah.set(ayah, (byAyah.get(ayah) ?? new Set<string>()).add(t(`marks.${verdictOf(entry)}`)));
   }
   const lines = [...byAyah].map(([ayah, verdicts]) => `${ayah}: ${[...verdicts].reduce(pair)}`);
-  const unlisted = lines.length - MOST_AYAHS_LISTED;
+  const unlisted = lines.length - MAX_AYAHS_LISTED;
   const outcome = totals.mistakes > 0 ? t('result.mistakes', { count: totals.mistakes }) : t('result.perfect');
   return [
     ...(pupil ? [pupil] : []),
     pair(nameOfSpans(totals.spans, mushaf), shortDate(parts[0]!.day)),
     pair(percent(totals.score), outcome),
-    ...lines.slice(0, MOST_AYAHS_LISTED),
+    ...lines.slice(0, MAX_AYAHS_LISTED),
     ...(unlisted > 0 ? [t('notes.moreAyahs', { number: unlisted })] : []),
   ].join('\n');
 }

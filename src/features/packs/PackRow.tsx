@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { FileProgress } from '../download/DownloadProgress';
 import { useNextAction } from '../download/use-download-action';
-import { useChoice, worded } from './use-packs';
+import { useChoice, inCurrentLanguage } from './use-packs';
 
 interface OptionProps {
   title: string;
@@ -56,8 +56,8 @@ export function PackRow({ entry, status }: { entry: PackEntry; status: DownloadS
   const action = useNextAction(status, { download: () => packs.download(id), pause: () => packs.pause(id) });
   const [aboutOpen, setAboutOpen] = useState(false);
   const { state, installed } = status;
-  const name = worded(entry.name);
-  const detail = pair(worded(entry.detail), fileSize(entry.sizeBytes));
+  const name = inCurrentLanguage(entry.name);
+  const detail = pair(inCurrentLanguage(entry.detail), fileSize(entry.sizeBytes));
 
   function remove() {
     setAboutOpen(false);
@@ -92,7 +92,7 @@ export function PackRow({ entry, status }: { entry: PackEntry; status: DownloadS
         <Sheet title={name} onClose={() => setAboutOpen(false)}>
           <Text colour="muted">{detail}</Text>
           <Text style={styles.credit}>{entry.credit}</Text>
-          <Text>{worded(entry.terms)}</Text>
+          <Text>{inCurrentLanguage(entry.terms)}</Text>
           {state !== 'absent' && (
             <>
               <Text variant="detail" colour="muted">

@@ -10,7 +10,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useColours } from '../../ui/use-theme';
-import { useChoice, usePack, worded } from './use-packs';
+import { useChoice, usePack, inCurrentLanguage } from './use-packs';
 
 const TEXT_SIZES = [
   ['printed', 1],
@@ -28,7 +28,9 @@ function ChoiceRow({ kind, onLeave }: { kind: PackKind; onLeave?: () => void }) 
   function detail() {
     if (isDefault) return t(`packs.default.${kind}`);
     if (!pack?.entry) return t('packs.absent');
-    return pack.status.installed ? worded(pack.entry.name) : pair(worded(pack.entry.name), t('packs.absent'));
+    return pack.status.installed
+      ? inCurrentLanguage(pack.entry.name)
+      : pair(inCurrentLanguage(pack.entry.name), t('packs.absent'));
   }
 
   function open() {

@@ -5,7 +5,7 @@ import type { PackKind, PackState, Wording } from '../../media';
 import { useMushaf, useServices, useSettings } from '../../state/hooks';
 import { DEFAULT_SETTINGS } from '../../storage';
 
-export const worded = (wording: Wording): string => wording[currentLanguage()] ?? wording.en;
+export const inCurrentLanguage = (wording: Wording): string => wording[currentLanguage()] ?? wording.en;
 
 export function usePacks(): readonly PackState[] {
   const { packs } = useServices();
@@ -18,7 +18,7 @@ export const usePack = (id: string) => usePacks().find((pack) => pack.id === id)
 export function useEdition(): string {
   const { t } = useTranslation();
   const entry = usePack(useMushaf().id)?.entry;
-  return entry ? t('packs.edition', { name: worded(entry.name) }) : t('common.edition');
+  return entry ? t('packs.edition', { name: inCurrentLanguage(entry.name) }) : t('common.edition');
 }
 
 /** The profile's mushaf or translation. The default, which is the bundled mushaf or no translation, needs no pack. */

@@ -8,7 +8,7 @@ import { Choices } from '../../ui/Choices';
 import { Header, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
-import { countingOf, edgeWords, PAGE_UNITS, recut } from './counting';
+import { countingOf, edgeWords, PAGE_UNITS, pageStartAs } from './counting';
 import { NumberField } from './NumberField';
 import { SpanForm } from './SpanForm';
 
@@ -25,7 +25,7 @@ export function SpanScreen(props: ScreenProps<'Span'>) {
           label={t('picker.measure')}
           options={PAGE_UNITS.map((value) => ({ value, label: t(`picker.measures.${value}`) }))}
           value={unit}
-          onChange={(chosen) => chosen !== unit && setOpened(recut(division, chosen, mushaf))}
+          onChange={(chosen) => chosen !== unit && setOpened(pageStartAs(division, chosen, mushaf))}
         />
       </View>
     );

@@ -31,7 +31,7 @@ export function countingOf({ unit, first, last }: Division, mushaf: Mushaf): { b
 const FIRST_LINES = 5;
 
 /** The page on which a division starts: all of it, its first half or its first lines. */
-export function recut({ unit, first }: Division, to: (typeof PAGE_UNITS)[number], mushaf: Mushaf): Division {
+export function pageStartAs({ unit, first }: Division, to: (typeof PAGE_UNITS)[number], mushaf: Mushaf): Division {
   const page = isPagePart(unit) ? placeOnPage(unit, first, mushaf).page : first;
   if (to === 'page') return oneOf(to, page);
   const start = numberInMushaf(to, page, 1, mushaf);

@@ -17,7 +17,7 @@ import { space } from '../../ui/theme';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
 import type { ScreenProps } from '../routes';
-import { MOST_MINUTES } from './PlanScreen';
+import { MAX_MINUTES } from './PlanScreen';
 import { minutes, paceNeeded } from './wording';
 
 const FIRST_OFFER_DAYS = 90;
@@ -70,11 +70,11 @@ function GoalForm({ navigation, route, day, levels }: ScreenProps<'Goal'> & { da
 
   function advice() {
     if (!pace || by === null || by >= earliestDate(goal, day, planMinutes, learnt)) return null;
-    const earliest = earliestDate(goal, day, MOST_MINUTES, learnt);
+    const earliest = earliestDate(goal, day, MAX_MINUTES, learnt);
     return by < earliest ? (
       <Notice
         icon="calendar"
-        message={t('goal.outOfReach', { time: minutes(MOST_MINUTES), day: shortDate(earliest) })}
+        message={t('goal.outOfReach', { time: minutes(MAX_MINUTES), day: shortDate(earliest) })}
         actions={[{ label: t('goal.moveTo', { day: shortDate(earliest) }), onPress: () => setBy(earliest) }]}
       />
     ) : (

@@ -19,8 +19,8 @@ import { GoalRow, KnownRow } from './PlanRows';
 import { SabaqForm } from './SabaqForm';
 import { minutes } from './wording';
 
-export const MOST_MINUTES = 120;
-const MINUTES = [10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, MOST_MINUTES];
+export const MAX_MINUTES = 120;
+const MINUTES = [10, 15, 20, 25, 30, 40, 45, 50, 60, 75, 90, MAX_MINUTES];
 /** From Monday, which keeps every country's weekend together. */
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 

@@ -17,7 +17,7 @@ import {
 import { nameOfSpan, nameOfSpans } from '../recite/wording';
 
 const { t } = i18n;
-const MOST_PASSAGES_NAMED = 3;
+const MAX_PASSAGES_NAMED = 3;
 const SPACED_PARTS = { sabaq: 'lesson', sabqi: 'recent', manzil: 'older' } as const;
 
 export const minutes = (count: number) => t('plan.minutes', { count });
@@ -57,7 +57,7 @@ export const amountName = ({ count, unit }: Amount<PlanUnit>, { style: { parts }
   unit === 'ayah' ? t('units.ayahs', { count }) : t(`plans.amounts.${unit === 'juz' ? parts : unit}`, { count });
 
 export function portionName(passages: readonly Passage[], mushaf: Mushaf): string {
-  if (passages.length > MOST_PASSAGES_NAMED) return nameOfSpans(passages, mushaf);
+  if (passages.length > MAX_PASSAGES_NAMED) return nameOfSpans(passages, mushaf);
   return passages
     .map((passage) => nameOfSpan(passage, mushaf))
     .reduce((first, second) => t('work.list', { first, second }));

@@ -3,7 +3,7 @@ import { openingLength } from '../../sitting';
 import type { Turn } from '../routes';
 
 const QUESTIONS = 3;
-const FEWEST_ANSWER_WORDS = 3;
+const MIN_ANSWER_WORDS = 3;
 /** About three lines of the mushaf. */
 const ANSWER_WORDS = 25;
 
@@ -21,7 +21,7 @@ function questionAt(memorised: readonly AyahRef[], at: number): Turn | null {
     if (next?.surah !== start.surah || next.ayah !== end.ayah + 1) break;
     answerWords += wordsOf((end = next)).length;
   }
-  return answerWords >= FEWEST_ANSWER_WORDS ? { passage: passageBetween(start, end), opening } : null;
+  return answerWords >= MIN_ANSWER_WORDS ? { passage: passageBetween(start, end), opening } : null;
 }
 
 /** Up to three questions that share no ayah. `memorised` is in the order of the mushaf. */

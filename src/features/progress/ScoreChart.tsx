@@ -19,7 +19,7 @@ const GUTTER = 10;
 const LIBRARY_FOOT = 40;
 const AXIS_WIDTH = 40;
 const DOT = 8;
-const MOST_DOTS = 30;
+const MAX_DOTS = 30;
 
 export function ScoreChart({ scores }: { scores: Score[] }) {
   const { t } = useTranslation();
@@ -78,7 +78,7 @@ export function ScoreChart({ scores }: { scores: Score[] }) {
               </LineChart>
             </LineChart.Provider>
           )}
-          {scores.length <= MOST_DOTS &&
+          {scores.length <= MAX_DOTS &&
             scores.map(({ score }, index) => (
               <View
                 key={index}

@@ -1,4 +1,4 @@
-import { heldIn, type Tally } from '../../revision';
+import { countWithCards, type Tally } from '../../revision';
 
 /** Rounded down, so that 100 means all of it. */
 export const masteredPercent = ({ mastered, ayahs }: Tally) => Math.floor((100 * mastered) / ayahs);
@@ -8,7 +8,7 @@ export const SHADES = [
   {
     name: 'untested',
     colour: 'giltSoft',
-    share: (counts: Tally) => heldIn(counts) / counts.ayahs,
+    share: (counts: Tally) => countWithCards(counts) / counts.ayahs,
   },
   {
     name: 'started',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { number } from '../../i18n/format';
-import { MOST_ROUNDS } from '../../sitting';
+import { MAX_ROUNDS } from '../../sitting';
 import { useSettings } from '../../state/hooks';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/Row';
@@ -32,7 +32,7 @@ function CountRow({ name }: { name: 'lessonListens' | 'lessonRepeats' }) {
           <IconButton
             icon="plus"
             label={t('lesson.more', { title })}
-            disabled={count >= MOST_ROUNDS}
+            disabled={count >= MAX_ROUNDS}
             onPress={() => updateSettings({ [name]: count + 1 })}
           />
         </View>

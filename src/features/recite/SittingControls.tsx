@@ -12,7 +12,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { DarkFace } from './DarkFace';
+import { DarkScreen } from './DarkScreen';
 import { Meter } from './Meter';
 import { OptionsSheet } from './OptionsSheet';
 import { PausedControls } from './PausedControls';
@@ -33,10 +33,10 @@ function SideButton({ icon, label, onPress }: Required<Action>) {
 }
 
 /** About a page. */
-const MOST_SHORT_WORDS = 150;
+const MAX_SHORT_WORDS = 150;
 
 const takesLong = ({ handsFree, steps: [step] }: Sitting) =>
-  handsFree || (step !== undefined && (step.kind === 'open' || wordsIn(rangeOf(step.span)) > MOST_SHORT_WORDS));
+  handsFree || (step !== undefined && (step.kind === 'open' || wordsIn(rangeOf(step.span)) > MAX_SHORT_WORDS));
 
 function hintFor({ phase, steps, take, sound, handsFree, peeking }: Sitting) {
   if (phase.name === 'stopping' || phase.name === 'ended') return 'recite.checking';
@@ -66,7 +66,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
   const stop = () => send({ type: 'stop' });
   const skip = { icon: 'skipForward', label: t('sitting.skip'), onPress: () => send({ type: 'skip' }) } as const;
   // It stays during a pause, so that the pause's buttons are not pressed by accident in a pocket.
-  const darkFace = shown === 'dark' && <DarkFace runner={runner} onClose={() => setShown(null)} />;
+  const darkScreen = shown === 'dark' && <DarkScreen runner={runner} onClose={() => setShown(null)} />;
 
   if (phase.name === 'paused' || phase.name === 'unsaved') {
     return (
@@ -80,7 +80,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
           </>
         )}
         {options}
-        {darkFace}
+        {darkScreen}
       </>
     );
   }
@@ -133,7 +133,7 @@ export function SittingControls({ runner }: { runner: SittingRunner }) {
         {t(hint)}
       </Text>
       {options}
-      {darkFace}
+      {darkScreen}
     </>
   );
 }

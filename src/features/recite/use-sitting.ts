@@ -6,7 +6,7 @@ import type { Feedback, SittingRunner, Sittings } from '../../recording';
 import { recordOf, type Sitting } from '../../sitting';
 import { useAppDispatch, useAttempt, useServices, useToast } from '../../state/hooks';
 import { refreshQueries } from '../../state/queries';
-import { knock } from '../../ui/haptics';
+import { vibrateLightly } from '../../ui/haptics';
 
 export type OpenSitting = (sittings: Sittings, feedback: Feedback) => Promise<SittingRunner | null>;
 
@@ -15,7 +15,7 @@ export function useSitting<Value>(runner: SittingRunner, read: (sitting: Sitting
   return useSyncExternalStore(runner.subscribe, () => read(runner.state));
 }
 
-function whatBecameOf(sitting: Sitting) {
+function outcomeOnLeaving(sitting: Sitting) {
   if (recordOf(sitting)) return 'paused';
   if (sitting.unplacedIds.length > 0) return 'unplaced';
   return sitting.recitationIds.length > 0 ? 'saved' : 'nothing';
@@ -34,7 +34,7 @@ export function useOpenSitting(open: OpenSitting): SittingRunner | null | undefi
   const enter = useEffectEvent(() => {
     return open(sittings, {
       notice: { title: t('sitting.notice'), text: t('sitting.noticeDetail') },
-      vibrate: knock,
+      vibrate: vibrateLightly,
       announce: (word) => AccessibilityInfo.announceForAccessibility(wordText(word)),
       onFailure,
     }).catch((error: unknown) => (onFailure(error), null));
@@ -45,7 +45,7 @@ export function useOpenSitting(open: OpenSitting): SittingRunner | null | undefi
     const wasRecording = ['running', 'stopping', 'unsaved'].includes(left.state.phase.name);
     await sittings.close(left).catch(onFailure);
     dispatch(refreshQueries());
-    if (wasRecording) show(t(`sitting.left.${whatBecameOf(left.state)}`));
+    if (wasRecording) show(t(`sitting.left.${outcomeOnLeaving(left.state)}`));
   });
 
   useEffect(() => {

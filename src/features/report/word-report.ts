@@ -59,7 +59,7 @@ function entryOf(
   };
 }
 
-/** Its score and marks may be the app's own mistakes, so a teacher is not shown them. */
+/** A recitation that does not count is listed without score or marks, since those may be the app's own errors. */
 const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation, mushaf: Mushaf): ReportEntry => ({
   id,
   passage: passageName(passage, mushaf),
@@ -76,7 +76,7 @@ function figuresOf(counted: Recitation[]): Report['figures'] {
   const ayahs = new Set(counted.flatMap(ayahsReached).map(indexOfAyah));
   const minutes = Math.ceil(counted.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
   const heard = counted.filter(({ heardBy }) => heardBy !== 'self');
-  // By words, so that a perfect short surah does not hide a poor page.
+  // Scores are weighted by words, so that a perfect short surah does not hide a poor page.
   const words = heard.reduce((sum, { grade }) => sum + grade.marks.length, 0);
   const score = heard.reduce((sum, each) => sum + each.score * each.grade.marks.length, 0) / words;
   return [

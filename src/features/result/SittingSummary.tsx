@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** A page with more than this many is better stepped through on the page itself. */
-const MOST_LISTED = 6;
+const MAX_LISTED = 6;
 
 function SummarySheet({ parts, mistakes, onSelect, onShowPart, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation();
@@ -38,11 +38,11 @@ function SummarySheet({ parts, mistakes, onSelect, onShowPart, onClose }: Props 
     <Sheet title={t('summary.title')} onClose={onClose}>
       <View>
         {[...pages].map(([page, entries]) => {
-          const unlisted = entries[MOST_LISTED];
+          const unlisted = entries[MAX_LISTED];
           return (
             <View key={page}>
               <SectionTitle title={t('mushaf.page', { page })} />
-              {entries.slice(0, MOST_LISTED).map((entry) => (
+              {entries.slice(0, MAX_LISTED).map((entry) => (
                 <Row
                   key={entry.order}
                   title={t(`marks.${verdictOf(entry)}`)}
@@ -57,7 +57,7 @@ function SummarySheet({ parts, mistakes, onSelect, onShowPart, onClose }: Props 
               ))}
               {unlisted && (
                 <NextRow
-                  title={t('summary.others', { number: entries.length - MOST_LISTED })}
+                  title={t('summary.others', { number: entries.length - MAX_LISTED })}
                   onPress={select(unlisted)}
                 />
               )}

@@ -13,9 +13,9 @@ export interface Slot extends Omit<Segment, 'kind' | 'said'> {
 }
 
 /** A longer skip, or one of a whole ayah, is plain to hear, and gets no slots. */
-const MOST_DELETIONS = 2;
+const MAX_DELETIONS = 2;
 /** An insertion that has this many after it replaces no word. */
-const MOST_WAITING = 12;
+const MAX_WAITING = 12;
 /** Of leaving a word unpaired. Pairing costs from 0, for the same sounds, to 1. */
 const UNPAIRED = 0.7;
 
@@ -44,7 +44,7 @@ export class SlotBuilder {
 
   add(segment: Segment): void {
     if (segment.kind === 'insertion') {
-      if (this.inserted.push(segment) > MOST_WAITING) this.emit(this.inserted.shift()!);
+      if (this.inserted.push(segment) > MAX_WAITING) this.emit(this.inserted.shift()!);
       return;
     }
     this.matchInsertedAyah();
@@ -94,7 +94,7 @@ export class SlotBuilder {
     const from = Math.max(script.start, replacesAll ? position : firstSkipped({ position, furthest }, target));
     let skipped = Array.from({ length: Math.min(target, script.end) - from }, (_, i) => from + i);
     const isWholeAyahs = inserted.length === 0 && startsAyah(script, from) && startsAyah(script, from + skipped.length);
-    const isLong = isWholeAyahs || skipped.length > 2 * inserted.length + MOST_DELETIONS;
+    const isLong = isWholeAyahs || skipped.length > 2 * inserted.length + MAX_DELETIONS;
     if (isLong && inserted.length > 0) {
       // They belong to the end of the skip that they were said nearest to.
       const leadsIn = frame - inserted.at(-1)!.lastFrame < inserted[0]!.firstFrame - this.lastFrame;

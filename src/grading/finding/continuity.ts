@@ -3,9 +3,9 @@ import type { Slot } from '../align/slots';
 import { isGraded, type Script } from '../script';
 
 /** The aligner can take almost any sound for the next word. */
-const LEAST_CONFIDENCE = 0.2;
+const MIN_CONFIDENCE = 0.2;
 /** To leave out more ayahs than this is a choice of another passage, and no slip. */
-const MOST_SKIPPED = { withinSurah: 3, betweenSurahs: 1 };
+const MAX_SKIPPED = { withinSurah: 3, betweenSurahs: 1 };
 
 /** Tracks whether a take with no passage is still following on in the text. */
 export class Continuity {
@@ -25,8 +25,8 @@ export class Continuity {
   leaves(ayah: AyahRef): boolean {
     const reached = this.script.words[this.furthest]!;
     const skipped = indexOfAyah(ayah) - indexOfAyah(reached) - 1;
-    if (ayah.surah === reached.surah) return skipped > MOST_SKIPPED.withinSurah;
-    return ayah.surah < reached.surah || skipped > MOST_SKIPPED.betweenSurahs;
+    if (ayah.surah === reached.surah) return skipped > MAX_SKIPPED.withinSurah;
+    return ayah.surah < reached.surah || skipped > MAX_SKIPPED.betweenSurahs;
   }
 
   /** Returns whether it follows on. */
@@ -34,7 +34,7 @@ export class Continuity {
     if (kind === 'aside' || kind === 'deletion') return false;
     const followsOn =
       kind === 'match' &&
-      confidence >= LEAST_CONFIDENCE &&
+      confidence >= MIN_CONFIDENCE &&
       position === this.expected &&
       isGraded(this.script, position) &&
       !this.leaves(this.script.words[position]!);

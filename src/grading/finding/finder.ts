@@ -18,7 +18,7 @@ const SCORES = {
 };
 /** Talk holds words of the Quran too, so a match that is not sure needs this much more for each sound it leaves out. */
 const UNEXPLAINED_SOUND = 0.3;
-const MOST_ALIGNED = 40;
+const MAX_ALIGNED = 40;
 /** What is older is forgotten, so that memory stays flat however long nothing is found. */
 export const REMEMBERED_MS = 90_000;
 const REMEMBERED_SOUNDS = 320;
@@ -118,7 +118,7 @@ export class Finder {
     const { text, sounds, oldest } = this;
     const matches = this.leads
       .ranked(oldest)
-      .slice(0, MOST_ALIGNED)
+      .slice(0, MAX_ALIGNED)
       .map((lead) => align(text, lead, sounds, oldest, !!this.opening?.isBasmala))
       .sort((a, b) => b.score - a.score || a.part - b.part)
       .filter((match, i, all) => all.findIndex(({ part }) => part === match.part) === i);

@@ -2,7 +2,7 @@ import type { SoundText } from './sound-text';
 
 const SEED_SOUNDS = 5;
 /** A run of sounds that is commoner than this points nowhere. */
-const MOST_OCCURRENCES = 300;
+const MAX_OCCURRENCES = 300;
 /** Shifts this near each other are one lead, with a few sounds added or dropped on the way. */
 const DRIFT = 6;
 /** Beyond these, a lead is forgotten once this many sounds have added nothing to it. */
@@ -35,7 +35,7 @@ export class Leads {
     this.recent = (this.recent + sound).slice(-SEED_SOUNDS);
     if (this.recent.length < SEED_SOUNDS) return;
     const firstSound = number - SEED_SOUNDS + 1;
-    const places = this.text.occurrences(this.recent, MOST_OCCURRENCES);
+    const places = this.text.occurrences(this.recent, MAX_OCCURRENCES);
     const rarity = Math.log(this.text.sounds.length / places.length);
     for (const place of places) {
       const shift = place - firstSound;

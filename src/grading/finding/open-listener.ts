@@ -20,7 +20,7 @@ import { Finder, REMEMBERED_MS, type Start } from './finder';
 import { recitedPart } from './recited-part';
 
 /** Places are offered while the reciter goes on only if they are few enough to choose from at a glance. */
-const MOST_OFFERED = 5;
+const MAX_OFFERED = 5;
 /** Replay reports as often as a live take does, or words would pass unreported between a guess and a verdict. */
 const REPLAY_FRAMES = 12;
 /** After this many words that do not follow on, another passage is looked for. */
@@ -110,7 +110,7 @@ export class OpenListener {
     const { current } = this;
     if (!current) {
       const { starts, settled } = this.finder!.search(ended);
-      if (!settled && !ended) this.offer(starts.length > 1 && starts.length <= MOST_OFFERED ? starts : []);
+      if (!settled && !ended) this.offer(starts.length > 1 && starts.length <= MAX_OFFERED ? starts : []);
       return settled || ended ? starts[0] : undefined;
     }
     const { continuity, passage, firstFrame } = current;

@@ -8,9 +8,9 @@ import { Continuity } from './continuity';
 /** What a word that is not the text's takes from the case that the recitation goes on. A word that follows on adds 1. */
 const DEPARTURE = 0.5;
 /** More added words than this before the first word or after the last are talk, and no slip. */
-const MOST_EDGE_EXTRAS = 2;
+const MAX_EDGE_EXTRAS = 2;
 /** To leave out fewer of the first ayah's words than this is a mistake, and more a choice of where to start. */
-const FEWEST_BEFORE_START = 3;
+const MIN_BEFORE_START = 3;
 
 const isSaidWord = (slot: CalibratedSlot) => isWord(slot) && !!slot.said;
 
@@ -64,13 +64,13 @@ export function recitedPart(listener: Listener, slots: CalibratedSlot[]): Eviden
   const firstWord = Math.max(0, slots.findIndex(isSaidWord));
   const before = slots.slice(0, firstWord).filter(({ kind }) => kind === 'insertion');
   const kept = [
-    ...slots.slice(0, count).filter((each) => before.length <= MOST_EDGE_EXTRAS || !before.includes(each)),
-    ...(afterwards.length <= MOST_EDGE_EXTRAS ? afterwards.filter(({ kind }) => kind === 'insertion') : []),
+    ...slots.slice(0, count).filter((each) => before.length <= MAX_EDGE_EXTRAS || !before.includes(each)),
+    ...(afterwards.length <= MAX_EDGE_EXTRAS ? afterwards.filter(({ kind }) => kind === 'insertion') : []),
   ];
 
   const wordsBeforeStart = (slots[firstWord]?.position ?? script.start) - script.start;
   return {
     ...listener.evidence({ ...script, end }, kept),
-    ...(wordsBeforeStart >= FEWEST_BEFORE_START && { wordsBeforeStart }),
+    ...(wordsBeforeStart >= MIN_BEFORE_START && { wordsBeforeStart }),
   };
 }

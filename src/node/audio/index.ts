@@ -20,7 +20,7 @@ interface ReadOptions {
   /** The model's by default. */
   sampleRate?: number;
   /** Accepts an MP3 that ends within a frame, for a file that is known to be whole. */
-  allowRaggedEnd?: boolean;
+  allowPartialLastFrame?: boolean;
 }
 
 /** What the file's bytes show without decoding. */
@@ -52,7 +52,7 @@ function areNumbers(samples: Float32Array): boolean {
  * shows it, and otherwise after the last, so nothing may be concluded from the sound until it has ended.
  */
 export async function* readMono(path: string, options: ReadOptions = {}): AsyncGenerator<MonoBlock> {
-  const { sampleRate = SAMPLE_RATE, allowRaggedEnd = false } = options;
+  const { sampleRate = SAMPLE_RATE, allowPartialLastFrame = false } = options;
   const refuseIf = (reason: string | false | undefined) => {
     if (reason) throw new InputError(`${path} ${reason}`);
   };
@@ -64,7 +64,7 @@ export async function* readMono(path: string, options: ReadOptions = {}): AsyncG
   for await (const message of decode({ path: resolve(path), sampleRate, maxSeconds: MAX_SECONDS })) {
     const { facts } = message;
     refuseIf(limitPassed(facts, seconds));
-    refuseIf(facts.container === 'mp3' && endsWithinMp3Frame && !allowRaggedEnd && CUT_OFF);
+    refuseIf(facts.container === 'mp3' && endsWithinMp3Frame && !allowPartialLastFrame && CUT_OFF);
     if ('succeeded' in message) return refuseIf(faultAtEnd({ ...message, seconds, hasSignature }));
     const { sound } = message;
     const samples = sound.channels === 1 ? sound.samples : mixDown.push(sound.samples, sound.samples.subarray(1), 2);

@@ -12,7 +12,7 @@ import {
   type IndexRange,
   type Mushaf,
 } from '../../quran';
-import { remembering } from '../days';
+import { memoised } from '../days';
 import { cutAt, type Ranges } from './ranges';
 
 /** A quarter is of a hizb, or in a mushaf of paras, of a para. */
@@ -34,7 +34,7 @@ interface Measure {
 const ROUNDING = 1e-6;
 
 function inLines(mushaf: Mushaf): Measure {
-  const linesOn = remembering((page: number) => {
+  const linesOn = memoised((page: number) => {
     const lines = new Map<AyahIndex, number>();
     for (const line of mushaf.page(page).lines) {
       if (line.kind !== 'text') continue;
@@ -45,7 +45,7 @@ function inLines(mushaf: Mushaf): Measure {
     return lines;
   });
   return {
-    sizeOf: remembering((index: AyahIndex) =>
+    sizeOf: memoised((index: AyahIndex) =>
       mushaf.pagesOf(passageBetween(ayahAt(index))).reduce((sum, page) => sum + (linesOn(page).get(index) ?? 0), 0),
     ),
     isStart: () => true,

@@ -6,7 +6,7 @@ import { holds, merged, roundFrom, startWithin, without, wordsInAll, type Ranges
 import type { JudgedPortion, PlanState, SetDay, SetPortion } from './set-day';
 
 /** About a page. Less than this after a portion is a drill that happens to lie there, not reading ahead. */
-const FEWEST_WORDS_AHEAD = 100;
+const MIN_WORDS_AHEAD = 100;
 
 /** Outside the sabaq, a new passage becomes known once most of its ayahs have been recited right with no help. */
 function shownKnown(recited: Recited, except: Ranges): IndexRange[] {
@@ -24,7 +24,7 @@ function lastDealtWith({ rotation, record }: SetDay, portion: JudgedPortion): In
   const end = portion.ranges.at(-1)!;
   const following = without(roundFrom(rotation, end.endIndex + 1), portion.ranges);
   const ahead = hasPassed(portion) ? startWithin(following, record.recitations) : [];
-  if (wordsInAll(ahead) >= FEWEST_WORDS_AHEAD) return ahead.at(-1);
+  if (wordsInAll(ahead) >= MIN_WORDS_AHEAD) return ahead.at(-1);
   if (!portion.again) return portion.overMark ? end : portion.cleared.at(-1);
 }
 

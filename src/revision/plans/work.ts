@@ -11,7 +11,7 @@ import { holds, merged, rangesOf, without, wordsInAll, type Ranges } from './ran
 import type { JudgedPortion, SetDay } from './set-day';
 
 /** About half a page. Stopping and starting around less than this is slower than reciting it again. */
-const FEWEST_WORDS_SKIPPED = 60;
+const MIN_WORDS_SKIPPED = 60;
 const LESSON_ID = 'lesson';
 
 export interface Portion {
@@ -51,8 +51,7 @@ export interface DayWork {
 function portionOf(judged: JudgedPortion, pace: number): Portion {
   const { id, part, ranges, unrecited, mistakes, prompts, again, byHand, assignment } = judged;
   const done = without(ranges, unrecited).filter(
-    (range) =>
-      ranges.some(({ startIndex }) => startIndex === range.startIndex) || wordsIn(range) >= FEWEST_WORDS_SKIPPED,
+    (range) => ranges.some(({ startIndex }) => startIndex === range.startIndex) || wordsIn(range) >= MIN_WORDS_SKIPPED,
   );
   function status(): Portion['status'] {
     if (hasPassed(judged)) return 'passed';

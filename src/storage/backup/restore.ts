@@ -5,7 +5,7 @@ import { audioFileOf, ownedRecordings } from '../audio-files';
 import type { Databases } from '../household/databases';
 import type { Roster } from '../household/register';
 import { anyOf } from '../many-rows';
-import { oweRegrade, regrade } from '../regrade';
+import { requestRegrade, regrade } from '../regrade';
 import type { Grader } from '../results';
 import type { Db } from '../schema';
 import type { StoreTools } from '../store';
@@ -73,13 +73,13 @@ async function deriveAll(db: Db, { grade, now }: StoreTools, onProgress: OnProgr
     Passage.parse(evidence.passage);
     return grade(evidence, mode, choices);
   };
-  await oweRegrade(db);
+  await requestRegrade(db);
   await regrade(db, gradeChecked, ({ done, total }) => onProgress(done / total));
   await today(db, localDay(now()));
 }
 
 /** Rethrows a disk failure as it is, and any other error as a damaged backup. */
-function blameBackup(error: unknown): never {
+function rethrowAsDamaged(error: unknown): never {
   if (error instanceof Failure && !(error.code === 'storage-failed' && /constraint/i.test(error.message))) throw error;
   throw damaged('The backup holds records that the app cannot use.', error);
 }
@@ -109,7 +109,7 @@ export async function prepareRestore(
   const restored: Roster = { profiles: [], currentId: backup.currentId };
   for (const [index, { id, name }] of backup.profiles.entries()) {
     const database = await tools.newDatabase();
-    const fill = (db: Db) => unpack(db, backup, index, ({ size }) => advance(size)).catch(blameBackup);
+    const fill = (db: Db) => unpack(db, backup, index, ({ size }) => advance(size)).catch(rethrowAsDamaged);
     await databases.use(database, fill, backup.schemaVersion);
     restored.profiles.push({ id, name, database });
   }
@@ -126,7 +126,7 @@ export async function prepareRestore(
     const [start, share] = [done, bytesIn(backup.rows.filter(({ profile }) => profile === index))];
     await databases.use(database, async (db) => {
       await matchRecordings(db, present, files);
-      await deriveAll(db, tools, (fraction) => advance(start + share * fraction - done)).catch(blameBackup);
+      await deriveAll(db, tools, (fraction) => advance(start + share * fraction - done)).catch(rethrowAsDamaged);
     });
   }
   onProgress(1);

@@ -11,7 +11,7 @@ import {
   PLAN_KINDS,
   type SabaqPart,
 } from '../../revision';
-import { MOST_ROUNDS } from '../../sitting';
+import { MAX_ROUNDS } from '../../sitting';
 import { HEARD_BY } from '../schema';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { Id, Time } from './format';
@@ -97,8 +97,8 @@ const SETTINGS = new Map<unknown, z.ZodMiniType>(
     textScale: between(1, 3),
     readerPlace: wholeBetween(1, wordKey({ surah: 114, ayah: 6, wordIndex: 3 })),
     ayahRepeats: Repeats,
-    lessonListens: wholeBetween(1, MOST_ROUNDS),
-    lessonRepeats: wholeBetween(1, MOST_ROUNDS),
+    lessonListens: wholeBetween(1, MAX_ROUNDS),
+    lessonRepeats: wholeBetween(1, MAX_ROUNDS),
     playlist: z.array(Passage).check(z.minLength(1), z.refine(areInOrder)),
     planMinutes: between(1, 24 * 60),
     goal: z.nullable(z.object({ passage: Passage, by: z.nullable(Day) })),

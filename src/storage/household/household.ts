@@ -246,7 +246,7 @@ export class Household {
       const chosen = await this.databases.current.selectFrom('setting').select('name').execute();
       const kept = PHONE_SETTINGS.filter((setting) => inUse || chosen.some(({ name }) => name === setting));
       // A restore that fails may have written recordings.
-      await this.register.oweSweep();
+      await this.register.requestSweep();
       await this.adopt(await prepareRestore(backup, mode, this.roster, tools, options), kept);
     });
   }
@@ -347,7 +347,7 @@ export class Household {
     try {
       const { files, deleteDatabase } = this.tools;
       const unused = await this.register.unusedDatabases();
-      if (unused.length === 0 && !(await this.register.isSweepOwed())) return;
+      if (unused.length === 0 && !(await this.register.isSweepPending())) return;
       for (const name of unused) await deleteDatabase(name);
       // Listed first: a take's row is written before its file, so one that begins now is not mistaken for a stray.
       const recordings = await files.list('recordings');

@@ -59,7 +59,7 @@ const REGISTER_MIGRATIONS: readonly Migration[] = [
 
 const CURRENT = 'current-profile';
 /** Some recordings may belong to no profile. */
-const SWEEP_OWED = 'sweep-owed';
+const SWEEP_PENDING = 'sweep-owed';
 
 /** The phone's own small database. A profile's database counts from the moment that it is listed here. */
 export class Register {
@@ -95,7 +95,7 @@ export class Register {
       await writeState(trx, CURRENT, currentId);
       const others = profiles.filter(({ id }) => id !== currentId).map(({ database }) => database);
       await trx.deleteFrom('summary').where('database', 'not in', anyOf(others)).execute();
-      if (before.some(({ database }) => !inUse.includes(database))) await writeState(trx, SWEEP_OWED, true);
+      if (before.some(({ database }) => !inUse.includes(database))) await writeState(trx, SWEEP_PENDING, true);
     });
   }
 
@@ -104,8 +104,8 @@ export class Register {
     await this.db.insertInto('database').values({ name }).execute();
   }
 
-  oweSweep(): Promise<void> {
-    return writeState(this.db, SWEEP_OWED, true);
+  requestSweep(): Promise<void> {
+    return writeState(this.db, SWEEP_PENDING, true);
   }
 
   async unusedDatabases(): Promise<string[]> {
@@ -114,14 +114,14 @@ export class Register {
     return rows.map(({ name }) => name);
   }
 
-  async isSweepOwed(): Promise<boolean> {
-    return (await readState<boolean>(this.db, SWEEP_OWED)) ?? false;
+  async isSweepPending(): Promise<boolean> {
+    return (await readState<boolean>(this.db, SWEEP_PENDING)) ?? false;
   }
 
   swept(databases: string[]): Promise<void> {
     return this.db.transaction().execute(async (trx) => {
       await trx.deleteFrom('database').where('name', 'in', anyOf(databases)).execute();
-      await writeState(trx, SWEEP_OWED, false);
+      await writeState(trx, SWEEP_PENDING, false);
     });
   }
 

@@ -10,7 +10,7 @@ const TAKES_FOR_PACE = 50;
 /** Below this, words may have been left out, which would make the reciter seem quick. */
 const FLUENT_SCORE = 80;
 /** A few minutes' work. */
-const MOST_WEAK_AYAHS = 10;
+const MAX_WEAK_AYAHS = 10;
 
 /** Seconds a word. Today's recitations are left out, so that the plan does not change while it is followed. */
 export async function usualPace(db: Db, day: Day): Promise<number> {
@@ -53,7 +53,7 @@ export async function weakPassages(db: Db, day: Day, { portions }: DayWork, mush
     .orderBy('surah')
     .orderBy('ayah')
     .execute();
-  const offered = weak.filter((ayah) => !set.some((passage) => inPassage(passage, ayah))).slice(0, MOST_WEAK_AYAHS);
+  const offered = weak.filter((ayah) => !set.some((passage) => inPassage(passage, ayah))).slice(0, MAX_WEAK_AYAHS);
   return passagesOf(
     offered.sort((a, b) => indexOfAyah(a) - indexOfAyah(b)),
     mushaf,

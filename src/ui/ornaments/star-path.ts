@@ -1,6 +1,6 @@
 const STEP = Math.PI / 8;
 /** Two squares, one turned by 45 degrees: their edges cross at this share of the radius. */
-const WAIST = Math.SQRT1_2 / Math.cos(STEP);
+const INNER_RADIUS = Math.SQRT1_2 / Math.cos(STEP);
 
 /** Corner `index` of 16, clockwise from the top. A fraction lies on the edge between two. */
 function corner(index: number): [number, number] {
@@ -9,7 +9,7 @@ function corner(index: number): [number, number] {
     const [[x1, y1], [x2, y2]] = [corner(before), corner(before + 1)];
     return [x1 + (x2 - x1) * (index - before), y1 + (y2 - y1) * (index - before)];
   }
-  const reach = index % 2 ? WAIST : 1;
+  const reach = index % 2 ? INNER_RADIUS : 1;
   return [reach * Math.sin(index * STEP), -reach * Math.cos(index * STEP)];
 }
 

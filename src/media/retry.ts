@@ -2,14 +2,14 @@ import { Failure } from '../platform/failure';
 import type { Device } from '../platform/types';
 import { HttpFailure } from './media-source';
 
-export interface Patience {
+export interface RetryPolicy {
   /** How long the server may send nothing. */
   stallMs: number;
   /** One pause for each automatic retry. */
   retryDelaysMs: readonly number[];
 }
 
-export const PATIENCE: Patience = { stallMs: 30_000, retryDelaysMs: [1000, 2000, 4000] };
+export const PATIENCE: RetryPolicy = { stallMs: 30_000, retryDelaysMs: [1000, 2000, 4000] };
 
 /** Runs a request, and cancels it if it goes `stallMs` without calling `alive`. Rejects only with a Failure. */
 export async function unlessStalled<T>(
@@ -54,7 +54,7 @@ export function isNetworkFault(error: unknown): boolean {
   return error instanceof Failure && (error.code === 'server' || error.code === 'stalled');
 }
 
-export function mayPassByItself(error: unknown): boolean {
+export function isTransient(error: unknown): boolean {
   if (error instanceof HttpFailure) return error.status >= 500 || error.status === 408 || error.status === 429;
   return isNetworkFault(error);
 }

@@ -30,7 +30,7 @@ function promptOf({ page }: Sitting, mushaf: Mushaf): string {
  * A black screen for reciting with the phone in a pocket, since a browser stops listening when the screen is off. Only
  * a long press on the star closes it.
  */
-export function DarkFace({ runner, onClose }: { runner: SittingRunner; onClose: () => void }) {
+export function DarkScreen({ runner, onClose }: { runner: SittingRunner; onClose: () => void }) {
   const { t } = useTranslation();
   const time = useSitting(runner, ({ elapsedMs }) => stopwatch(elapsedMs));
   const running = useSitting(runner, ({ phase }) => phase.name === 'running');

@@ -10,7 +10,7 @@ const READ_SAMPLES = 2 * SAMPLE_RATE;
 const BUFFER_SAMPLES = SAMPLE_RATE / 10;
 
 /** The engine, following one take. */
-export interface Hearing {
+export interface EngineTake {
   hear(samples: Float32Array): Promise<unknown>;
   /** Settles which of several places is being recited. */
   choose?(ayah: AyahRef): void;
@@ -19,7 +19,7 @@ export interface Hearing {
 }
 
 /** What the engine is told, and reports as it listens. The last three are for a take with no passage. */
-export interface Following {
+export interface FollowOptions {
   /** The word of the passage's first ayah at which the reciter is to begin. */
   firstWord?: WordIndex;
   /** The longer text of which the passage is one part. */
@@ -34,7 +34,7 @@ export interface Following {
 export interface Engine {
   /** Loads the model if it has not been loaded. */
   prepare(): Promise<unknown>;
-  follow(passage: Passage | null, following?: Following): Promise<Hearing>;
+  follow(passage: Passage | null, options?: FollowOptions): Promise<EngineTake>;
 }
 
 export interface Heard {
@@ -45,7 +45,7 @@ export interface Heard {
 }
 
 export async function hearFile(
-  hearing: Hearing,
+  engineTake: EngineTake,
   files: FileStore,
   name: FileName,
   onProgress?: (fraction: number) => void,
@@ -56,8 +56,8 @@ export async function hearFile(
     const audio = await readSamples(files, name, start, Math.min(start + READ_SAMPLES, samples));
     for (let at = 0; at < audio.length && !detector.heardSpeech; at += BUFFER_SAMPLES)
       detector.push(audio.subarray(at, at + BUFFER_SAMPLES));
-    await hearing.hear(audio);
+    await engineTake.hear(audio);
     onProgress?.((start + audio.length) / samples);
   }
-  return { evidence: await hearing.finish(), samples, hasSpeech: detector.heardSpeech };
+  return { evidence: await engineTake.finish(), samples, hasSpeech: detector.heardSpeech };
 }
