@@ -4,6 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AddPupilsScreen } from '../features/class/AddPupilsScreen';
+import { ClassScreen } from '../features/class/ClassScreen';
+import { CopyPlanScreen } from '../features/class/CopyPlanScreen';
+import { PupilScreen } from '../features/class/PupilScreen';
 import { DownloadScreen } from '../features/download/DownloadScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
@@ -133,6 +137,10 @@ export function Navigation() {
         <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
         <Stack.Screen name="AddProfile" getComponent={() => AddProfileScreen} />
         <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="Class" getComponent={() => ClassScreen} />
+        <Stack.Screen name="AddPupils" getComponent={() => AddPupilsScreen} />
+        <Stack.Screen name="CopyPlan" getComponent={() => CopyPlanScreen} />
+        <Stack.Screen name="Pupil" getComponent={() => PupilScreen} />
         <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={SWIPES_TURN_PAGES} />
         <Stack.Screen name="Search" getComponent={() => SearchScreen} />
         <Stack.Screen name="Packs" getComponent={() => PacksScreen} />

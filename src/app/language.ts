@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { workLeft } from '../features/plan/wording';
 import { i18n } from '../i18n';
-import { passageName } from '../i18n/format';
+import { pair, passageName } from '../i18n/format';
 import { chooseLanguage, WRITING, type Language, type LanguageSetting } from '../i18n/languages';
 import type { ReminderWording, Services } from '../services';
 import { loadFonts } from '../ui/load-fonts';
@@ -20,22 +20,26 @@ export async function speak(setting: LanguageSetting): Promise<void> {
   await i18n.changeLanguage(language);
 }
 
-const reminderWording: ReminderWording = (passage, mushaf, work) => {
-  const title = i18n.t('reminder.title');
-  if (!passage) return { title, body: i18n.t('reminder.nothingDue') };
-  if (work.kind !== 'spaced') return { title, body: workLeft(work, mushaf) };
-  return { title, body: i18n.t('reminder.due', { passage: passageName(passage, mushaf) }) };
-};
+/** The reminder is the current profile's, so among several it says whose. */
+const reminderWording =
+  (household: Services['household']): ReminderWording =>
+  (passage, mushaf, work) => {
+    const name = household.profiles.length > 1 && household.current.name;
+    const title = name ? pair(i18n.t('reminder.title'), name) : i18n.t('reminder.title');
+    if (!passage) return { title, body: i18n.t('reminder.nothingDue') };
+    if (work.kind !== 'spaced') return { title, body: workLeft(work, mushaf) };
+    return { title, body: i18n.t('reminder.due', { passage: passageName(passage, mushaf) }) };
+  };
 
 /** Keeps the screens and the scheduled reminders in the language of the setting, or else of the device. */
-export async function followLanguage({ library, device, reminders }: Services): Promise<void> {
+export async function followLanguage({ household, library, device, reminders }: Services): Promise<void> {
   await speak(library.settings.language);
   // If a typeface cannot be fetched the language stays, and the next change tries again.
   const follow = () => void speak(library.settings.language).catch(() => undefined);
   library.subscribe(follow);
   device.onForeground(follow);
 
-  const reword = () => reminders.keepScheduled(reminderWording);
+  const reword = () => reminders.keepScheduled(reminderWording(household));
   reword();
   i18n.on('languageChanged', reword);
 }

@@ -49,6 +49,10 @@ export type StackRoutes = {
   Profiles: undefined;
   AddProfile: undefined;
   Profile: { id: string };
+  Class: undefined;
+  AddPupils: undefined;
+  CopyPlan: undefined;
+  Pupil: { id: string };
   /** Without a place, it opens where the profile left it. */
   Reader: { place: WordRef; chosen?: Passage } | undefined;
   Search: undefined;

@@ -15,6 +15,7 @@ import { Sittings } from '../recording';
 import { createEngine, loadWordsModel } from '../recording/engine';
 import { Household, type Library } from '../storage';
 import { ChosenTexts } from './chosen-texts';
+import { ClassTable } from './class-table';
 import { EvictionGuard } from './eviction-guard';
 import { NoteChecker } from './note-checker';
 import { Outbox } from './outbox';
@@ -35,6 +36,7 @@ export interface Services {
   texts: ChosenTexts;
   sittings: Sittings;
   noteChecker: NoteChecker;
+  classTable: ClassTable;
   takePlayer: TakePlayer;
   wordPlayer: WordPlayer;
   listenQueue: ListenQueue;
@@ -93,6 +95,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     mushaf: () => texts.current.mushaf,
     profileId: () => household.current.id,
   });
+  const isReciting = () => sittings.isOpen;
   return {
     household,
     library,
@@ -103,7 +106,8 @@ export async function assembleServices(platform: Platform): Promise<Services> {
     packs,
     texts,
     sittings,
-    noteChecker: new NoteChecker({ ...platform, household, engine, models, now, isReciting: () => sittings.isOpen }),
+    noteChecker: new NoteChecker({ ...platform, household, engine, models, now, isReciting }),
+    classTable: await ClassTable.open({ household, texts, grade, now, isReciting }),
     takePlayer: new TakePlayer(speaker, files),
     ...playback,
     reminders,

@@ -4,7 +4,7 @@ import { readMushafPack, readTranslationPack, type MushafPack } from '../media/p
 import { Emitter } from '../platform/emitter';
 import type { FileName, Platform } from '../platform/types';
 import { MADINAH, type Mushaf, type Translation } from '../quran';
-import type { Library } from '../storage';
+import type { Library, Settings } from '../storage';
 
 export interface Texts {
   /** The bundled one, while the chosen one is not on this device. */
@@ -23,10 +23,14 @@ interface Opened<Content> {
 
 const NOTHING = { file: null, content: null };
 
+const mushafIn = (pack: MushafPack | null, { countBasmala }: Settings): Mushaf =>
+  pack?.[countBasmala ? 'basmalaCounted' : 'asPrinted'] ?? MADINAH;
+
 /** The mushaf and the translation of the current profile, kept in step with its settings and with the packs. */
 export class ChosenTexts {
   current: Texts = { mushaf: MADINAH, canCountBasmala: false, font: null, translation: null };
   private mushafPack: Opened<MushafPack> = NOTHING;
+  private otherMushafPack: Opened<MushafPack> = NOTHING;
   private translationPack: Opened<Translation> = NOTHING;
   private readonly inTurn = pLimit(1);
   private readonly changes = new Emitter();
@@ -50,6 +54,19 @@ export class ChosenTexts {
     return texts;
   }
 
+  /** Their files, whose names change with their content. */
+  get installedMushafs(): FileName[] {
+    return this.packs.all.flatMap(({ id }) => this.packs.installedFile(id, 'mushaf') ?? []).sort();
+  }
+
+  /** Any profile's, for its pages and lines. Its font is not loaded. */
+  async mushafOf(settings: Settings): Promise<Mushaf> {
+    const isCurrent = this.packs.installedFile(settings.mushaf, 'mushaf') === this.mushafPack.file;
+    if (isCurrent) return mushafIn(this.mushafPack.content, settings);
+    this.otherMushafPack = await this.open(settings.mushaf, 'mushaf', this.otherMushafPack, readMushafPack);
+    return mushafIn(this.otherMushafPack.content, settings);
+  }
+
   private async update(): Promise<void> {
     const { settings } = this.library;
     [this.mushafPack, this.translationPack] = await Promise.all([
@@ -62,7 +79,7 @@ export class ChosenTexts {
       this.open(settings.translation, 'translation', this.translationPack, readTranslationPack),
     ]);
     const pack = this.mushafPack.content;
-    const mushaf = pack?.[settings.countBasmala ? 'basmalaCounted' : 'asPrinted'] ?? MADINAH;
+    const mushaf = mushafIn(pack, settings);
     const translation = this.translationPack.content;
     if (mushaf === this.current.mushaf && translation === this.current.translation) return;
     this.current = {

@@ -26,8 +26,11 @@ export class Outbox {
   }
 
   /** `write` hands over the text piece by piece, so that a long history is never in memory at once. */
-  async shareCsv(write: (append: (text: string) => Promise<void>) => Promise<void>): Promise<void> {
-    const file = this.nameFor('history', 'csv');
+  async shareCsv(
+    kind: 'history' | 'class',
+    write: (append: (text: string) => Promise<void>) => Promise<void>,
+  ): Promise<void> {
+    const file = this.nameFor(kind, 'csv');
     try {
       await this.files.remove(file);
       await write((text) => this.files.append(file, new TextEncoder().encode(text)));

@@ -4,7 +4,8 @@ import { failureCode, type FailureCode } from '../platform/failure';
 import type { AyahRef, SurahNumber } from '../quran';
 import type { Day } from '../revision';
 import type { Services } from '../services';
-import type { HistoryEntry } from '../storage';
+import type { ClassDay } from '../services/class-table';
+import type { HistoryEntry, Library } from '../storage';
 import { periodRecord } from '../storage/period';
 
 const HISTORY_PAGE = 50;
@@ -19,18 +20,25 @@ const readServices: BaseQueryFn<Read, unknown, FailureCode> = async (read, { ext
   }
 };
 
+const readToday = ({ library, texts }: Services) => library.today(texts.current.mushaf);
+
+async function readPlan(library: Library) {
+  const { mushaf, countBasmala } = library.settings;
+  return { choice: await library.plan(), reading: { mushaf, countBasmala } };
+}
+
 /** What screens read. Each query is run again whenever the library changes. */
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: readServices,
-  tagTypes: ['library'],
+  tagTypes: ['library', 'class'],
   endpoints(build) {
     const queryBy = <Result, Arg>(read: (services: Services, arg: Arg) => Promise<Result>) =>
       build.query<Result, Arg>({ query: (arg: Arg) => (services) => read(services, arg), providesTags: ['library'] });
     const query = <Result>(read: Read<Result>) => queryBy<Result, void>(read);
 
     return {
-      today: query(({ library, texts }) => library.today(texts.current.mushaf)),
+      today: query(readToday),
       lastPlans: query(({ library }) => library.lastPlans()),
       logDrafts: query(({ library }) => library.logbook.drafts()),
       unfinished: query(({ sittings }) => sittings.unfinished()),
@@ -57,6 +65,14 @@ export const queries = createApi({
         // Frozen, which spares the store from freezing each mark of a whole term.
         Object.freeze(await periodRecord(library, from, to)),
       ),
+      // Each day and each pupil has an entry of its own, so that a screen never starts out with another's.
+      class: build.query<ClassDay, Day>({
+        query: () => (services) => services.classTable.today(),
+        providesTags: ['library', 'class'],
+      }),
+      pupilToday: queryBy((services, _: { id: string; day: Day }) => readToday(services)),
+      planOf: queryBy(({ household }, id: string) => household.withLibrary(id, readPlan, { readOnly: true })),
+      roomLeft: query(({ household }) => household.roomLeft()),
       history: build.infiniteQuery<HistoryEntry[], { surah?: SurahNumber }, HistoryEntry | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -110,6 +126,7 @@ export const { useEvictionRiskQuery, useTotalsQuery } = everyProfileQueries;
 export const {
   useAyahHistoryQuery,
   useBookmarksQuery,
+  useClassQuery,
   useHistoryInfiniteQuery,
   useKnownQuery,
   useLastPlansQuery,
@@ -117,9 +134,12 @@ export const {
   useLookAlikesQuery,
   useManifestReadQuery,
   usePacksListedQuery,
+  usePlanOfQuery,
   useProgressQuery,
+  usePupilTodayQuery,
   useReportQuery,
   useResultQuery,
+  useRoomLeftQuery,
   useScoresQuery,
   useSpaceQuery,
   useTodayQuery,

@@ -29,6 +29,7 @@ export function createStore(services: Services) {
     dispatch(refreshQueries());
   });
   device.onForeground(() => dispatch(refreshQueries()));
+  services.classTable.subscribe(() => dispatch(queries.util.invalidateTags(['class'])));
 
   services.texts.subscribe(() => dispatch(refreshQueries()));
 

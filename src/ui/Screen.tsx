@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { InFixedBar, Text } from './Text';
-import { column, space } from './theme';
+import { column, space, wideColumn } from './theme';
 import { useColours } from './use-theme';
 
 export function Screen({ children }: { children: ReactNode }) {
@@ -26,14 +26,15 @@ interface HeaderProps {
   trailing?: ReactNode;
   /** A tab's title is large, unless the page needs the room. */
   compact?: boolean;
+  wide?: boolean;
 }
 
-export function Header({ title, subtitle, onBack, trailing, compact = Boolean(onBack) }: HeaderProps) {
+export function Header({ title, subtitle, onBack, trailing, wide, compact = Boolean(onBack) }: HeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, borderBottomWidth: 1, borderColor: useColours().rule }}>
-      <View style={[column, styles.header, onBack && styles.withBack]}>
+      <View style={[wide ? wideColumn : column, styles.header, onBack && styles.withBack]}>
         <InFixedBar value>
           {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
           <View style={styles.fill}>

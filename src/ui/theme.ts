@@ -103,3 +103,6 @@ export const size = { touch: 44, button: 52, content: 640, radius: 6 } as const;
 
 /** Fills a phone, and stays a readable width on a tablet. */
 export const column = { width: '100%', maxWidth: size.content, alignSelf: 'center' } as const;
+
+/** For a table. */
+export const wideColumn = { ...column, maxWidth: 1200 } as const;

@@ -263,6 +263,8 @@ async function lookBack({ page, number, press, back, close, tab, stop }: Steps) 
   await close();
   await press('report.open');
   await stop('Report');
+  await press('report.term.name', 'radio');
+  await stop('Report', 'term');
   await back();
 
   await tab('progress');
@@ -317,7 +319,28 @@ async function settings({ page, named, press, back, close, tab, stop }: Steps) {
   await back();
 }
 
-async function family({ page, names, press, back, close, tab, stop }: Steps) {
+async function teach({ page, names, number, press, back, stop }: Steps) {
+  await press('class.teach');
+  await press('class.add');
+  await page.getByRole('textbox').fill(`${names[0]}\n${names[0]} ${number(2)}`);
+  await stop('AddPupils');
+  await page.getByRole('button').last().click();
+  await press('class.copyPlan');
+  await page.getByRole('checkbox').last().click();
+  await stop('CopyPlan');
+  await back();
+  await stop('Class');
+  await page.getByRole('button', { name: names[0] }).first().click();
+  await stop('Pupil');
+  await back();
+  await back();
+}
+
+async function family(steps: Steps) {
+  const { page, names, press, back, close, tab, stop } = steps;
+  await press('class.teach');
+  await stop('Class', 'empty');
+  await back();
   await press('profiles.add');
   await press('profiles.create');
   await stop('AddProfile');
@@ -334,6 +357,8 @@ async function family({ page, names, press, back, close, tab, stop }: Steps) {
   await stop('Profile');
   await back();
   await back();
+
+  await teach(steps);
 
   await press('backup.title');
   await stop('settings', 'backup');

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { onNewDay } from '../../platform/local-time';
 import { useAppSelector } from '../../state/hooks';
 import { useLogDraftsQuery, useTodayQuery, useUnfinishedQuery } from '../../state/queries';
-import { TextButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionTitle } from '../../ui/Row';
 import { Body, Dock, Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
+import { ClassLink } from '../class/ClassLinks';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
 import { DraftNotices } from '../logbook/DraftNotices';
@@ -19,6 +19,7 @@ import { minutes, planName } from '../plan/wording';
 import { PractiseRows } from '../practise/PractiseRows';
 import { ReadRow } from '../reader/ReadRow';
 import { UnfinishedNotices } from '../recite/UnfinishedNotices';
+import { ByHand } from './ByHand';
 import { MainAction } from './MainAction';
 import { StorageNotices } from './StorageNotices';
 import { TodayCover } from './TodayCover';
@@ -46,18 +47,6 @@ function Notices() {
   );
 }
 
-function ByHand() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const pick = (purpose: 'add' | 'log') => () => navigation.navigate('Picker', { purpose });
-  return (
-    <View style={styles.byHand}>
-      <TextButton icon="plus" label={t('work.add')} onPress={pick('add')} />
-      <TextButton icon="teacher" label={t('logbook.title')} onPress={pick('log')} />
-    </View>
-  );
-}
-
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -79,6 +68,7 @@ export function HomeScreen() {
         <StorageNotices />
         <MissingPackNotice kind="mushaf" />
         <MissingPackNotice kind="translation" />
+        <ClassLink />
         <TodayPlan today={query.data} />
         {begun && <ByHand />}
         {begun && <SectionTitle title={t('plan.hifz')} />}
@@ -106,11 +96,4 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   notices: { paddingTop: space.lg, gap: space.sm },
-  byHand: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    paddingTop: space.sm,
-  },
 });

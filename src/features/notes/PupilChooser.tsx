@@ -29,7 +29,7 @@ export function PupilChooser({ notes, onClose, onChosen }: Props) {
 
   function addPupils() {
     onClose();
-    navigation.navigate('Profiles');
+    navigation.navigate('AddPupils');
   }
 
   return (

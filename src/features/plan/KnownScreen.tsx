@@ -18,12 +18,11 @@ import { LEVEL, type Levels } from '../../revision';
 import { useAttempt, useMushaf, useServices } from '../../state/hooks';
 import { useKnownQuery } from '../../state/queries';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Body, Dock, Header, listContent, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { column, size, space } from '../../ui/theme';
-import { useColours } from '../../ui/use-theme';
+import { column, space } from '../../ui/theme';
+import { Tick } from '../../ui/Tick';
 import { ListChoice } from '../common/ListChoice';
 import { NumberTiles, type Checked } from '../common/NumberTiles';
 import { SurahNumber } from '../common/SurahRow';
@@ -48,20 +47,6 @@ function toggled(levels: Levels, ticks: Ticks, passage: Passage): Ticks {
   const indexes = new Set(indexesIn(passage));
   const untick = checkedIn(levels, ticks, passage) === true;
   return new Set(untick ? [...ticks].filter((index) => !indexes.has(index)) : [...ticks, ...indexes]);
-}
-
-function Tick({ checked }: { checked: Checked }) {
-  const colours = useColours();
-  return (
-    <View
-      style={[
-        styles.tick,
-        { borderColor: colours[checked ? 'accent' : 'muted'], backgroundColor: colours[checked ? 'accent' : 'page'] },
-      ]}
-    >
-      {checked && <Icon name={checked === true ? 'check' : 'minus'} colour="onAccent" size={18} strokeWidth={3} />}
-    </View>
-  );
 }
 
 export function KnownScreen({ navigation }: ScreenProps<'Known'>) {
@@ -154,12 +139,4 @@ function KnownForm({ levels, known }: { levels: Levels; known: AyahIndex[] }) {
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   note: { paddingTop: space.lg },
-  tick: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: size.radius,
-  },
 });

@@ -22,8 +22,12 @@ export function NameField({ label, problem, ...input }: Props) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="done"
-        style={[styles.input, { backgroundColor: colours.page, borderColor: colours[problem ? 'wrong' : 'gilt'] }]}
+        enterKeyHint={input.multiline ? 'enter' : 'done'}
+        style={[
+          styles.input,
+          input.multiline && styles.lines,
+          { backgroundColor: colours.page, borderColor: colours[problem ? 'wrong' : 'gilt'] },
+        ]}
         {...input}
       />
       {problem && (
@@ -37,5 +41,6 @@ export function NameField({ label, problem, ...input }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: space.xs, paddingTop: space.lg },
+  lines: { height: 160, paddingVertical: space.md, textAlignVertical: 'top' },
   input: { minHeight: size.button, paddingHorizontal: space.md, borderWidth: 1, borderRadius: size.radius },
 });

@@ -45,7 +45,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   async function deliver(way: Way, newName?: string) {
     if (newName) await household.rename(current.id, newName);
     const { name } = household.current;
-    if (way === 'csv') return outbox.shareCsv((append) => writeHistoryCsv(library, name, append));
+    if (way === 'csv') return outbox.shareCsv('history', (append) => writeHistoryCsv(library, name, append));
     const fontUrl = font
       ? `data:font/ttf;base64,${btoa(strFromU8(font, true))}`
       : await exchange.fontAsDataUrl(quranFont);

@@ -1,5 +1,6 @@
-import { Html, markup } from '../../formats/html';
+import { markup } from '../../formats/html';
 import { palettes } from '../../ui/theme';
+import { standalonePage } from '../common/standalone-page';
 import type { Report, ReportEntry, ReportNote } from './report';
 
 const { ink, muted, accent, gilt, giltInk, rule, wrong, page } = palettes.light;
@@ -53,28 +54,17 @@ const weekTable = ({ title, weeks }: NonNullable<Report['byWeek']>) => markup`<s
 ${weeks.map(({ dates, figures }) => markup`<tr><th scope="row">${dates}</th>${figures.map(({ value }) => markup`<td>${value}</td>`)}</tr>`)}
 </table></section>`;
 
-/** One file that needs nothing else, runs no script and asks no server for anything. */
 export function reportPage(report: Report, quranFont: string): string {
   const { language, direction, title, name, dates, figures, byWeek, sections, footer } = report;
-  return markup`<!doctype html>
-<html lang="${language}" dir="${direction}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
-<title>${name || title}</title>
-<style>${new Html(style(quranFont))}</style>
-</head>
-<body>
-<header>
+  return standalonePage(
+    { language, direction, title: name || title, style: style(quranFont) },
+    markup`<header>
 ${name ? markup`<p class="quiet">${title}</p>` : null}
 <h1><bdi>${name || title}</bdi></h1>
 <p>${dates}</p>
 <dl>${figures.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
 </header>
 <main>${byWeek ? weekTable(byWeek) : null}${sections.map(section)}</main>
-<footer>${footer.map((line) => markup`<p>${line}</p>`)}</footer>
-</body>
-</html>
-`.text;
+<footer>${footer.map((line) => markup`<p>${line}</p>`)}</footer>`,
+  );
 }

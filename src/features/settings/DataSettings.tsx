@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { BackupSheet } from '../backup/BackupSheet';
 import { LossSheet } from '../backup/LossSheet';
 import { RestoreSheet } from '../backup/RestoreSheet';
+import { TeachRow } from '../class/ClassLinks';
 import { ProfilesRow } from '../profiles/ProfilesRow';
 import { isolated, useProfiles } from '../profiles/use-profiles';
 
@@ -72,6 +73,7 @@ export function DataSettings() {
     <>
       <SectionTitle title={t('settings.data')} />
       <ProfilesRow />
+      <TeachRow />
       <NextRow title={t('backup.title')} detail={t('backup.detail')} onPress={() => setSheet('backup')} />
       <NextRow
         title={t('backup.restoreTitle')}

@@ -1,5 +1,6 @@
 import type { Language } from '../languages';
 import { backup } from './backup';
+import { classroom } from './classroom';
 import { common } from './common';
 import { download } from './download';
 import { failures } from './failures';
@@ -24,6 +25,7 @@ import { teaching } from './teaching';
 
 export const AREAS = [
   backup,
+  classroom,
   common,
   download,
   failures,

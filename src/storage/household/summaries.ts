@@ -1,20 +1,24 @@
 import pLimit, { type Limit } from 'p-limit';
+import { storageFailure } from '../../platform/failure';
 import { MIGRATIONS } from '../migrations';
 import type { Db } from '../schema';
 import type { Databases } from './databases';
 import type { Profile } from './profile';
 import type { Register, Roster } from './register';
 
-/** A small value that is wanted from every profile at once. */
-export interface Summary<T> {
+/** Names a small value that is wanted from every profile at once. */
+interface Key {
   /** A profile has one cached value under each name. */
   name: string;
   /** All that the value depends on besides the profile's database. A value cached for other inputs is not used. */
   inputs: string;
+}
+
+interface Summary<T> extends Key {
   read(db: Db): Promise<T>;
 }
 
-const keyOf = ({ name, inputs }: Summary<unknown>) => ({ name, inputs: `${MIGRATIONS.length} ${inputs}` });
+const keyOf = ({ name, inputs }: Key) => ({ name, inputs: `${MIGRATIONS.length} ${inputs}` });
 
 /**
  * Opening 200 databases takes seconds, so the register caches their summaries. None can be stale: the current profile's
@@ -48,42 +52,37 @@ export class Summaries {
 
   /** For every profile, reading those that are not cached. */
   async all<T>(summary: Summary<T>): Promise<T[]> {
+    const read = async (db: Db) => [await summary.read(db)];
     const values: T[] = [];
     for (const { profile, value } of await this.available(summary)) {
-      values.push(...(value === null ? await this.load(profile.id, [summary]) : [value]));
+      values.push(...(value === null ? await this.load(profile.id, [summary], read) : [value]));
     }
     return values;
   }
 
   /** The ids of the profiles, other than the current one, that lack any of these. */
-  uncached(summaries: readonly Summary<unknown>[]): Promise<string[]> {
+  uncached(keys: readonly Key[]): Promise<string[]> {
     return this.inTurn(async () => {
       const { profiles, currentId } = this.roster();
-      const complete = new Set(await this.register.databasesWith(summaries.map(keyOf)));
+      const complete = new Set(await this.register.databasesWith(keys.map(keyOf)));
       return profiles.filter(({ id, database }) => id !== currentId && !complete.has(database)).map(({ id }) => id);
     });
   }
 
-  /** Reads and caches one profile's, in order. It stops early, after one new value at least, if other work is waiting. */
-  load<T>(profileId: string, summaries: readonly Summary<T>[]): Promise<T[]> {
+  /** Reads and caches one profile's values, one for each key. It gives none if the profile has been removed. */
+  load<T>(profileId: string, keys: readonly Key[], read: (db: Db) => Promise<T[]>): Promise<T[]> {
     const work = async () => {
       const { profiles, currentId } = this.roster();
       const database = profiles.find(({ id }) => id === profileId)?.database;
       if (!database) return [];
-      const cached = await this.register.summariesOf<T>(database, summaries.map(keyOf));
+      const cached = await this.register.summariesOf<T>(database, keys.map(keyOf));
       if (cached.every((value) => value !== null)) return cached;
 
-      const values: T[] = [];
-      await this.databases.use(database, async (db) => {
-        for (const [index, summary] of summaries.entries()) {
-          values.push(cached[index] ?? (await summary.read(db)));
-          if (cached[index] === null && this.inTurn.pendingCount > 0) break;
-        }
-      });
-      const rows = values.map((value, index) => ({ ...keyOf(summaries[index]!), value }));
+      const values = await this.databases.use(database, read);
+      const rows = values.map((value, index) => ({ ...keyOf(keys[index]!), value }));
       if (profileId !== currentId) await this.register.putSummaries(database, rows);
       return values;
     };
-    return this.oneOpening(() => this.inTurn(work));
+    return this.oneOpening(() => this.inTurn(work)).catch((error: unknown) => Promise.reject(storageFailure(error)));
   }
 }
