@@ -55,7 +55,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
   const speaker = new Speaker(platform.player);
   const household = await Household.open({ ...platform, grade, now });
   const { library } = household;
-  const outbox = new Outbox(household, files, platform.exchange, now);
+  const outbox = new Outbox(household, files, platform.exchange, platform.pictures, now);
   // Only space is lost if this fails.
   await outbox.empty().catch(() => undefined);
 

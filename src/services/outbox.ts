@@ -1,6 +1,6 @@
 import { storageFailure } from '../platform/failure';
 import { localDay } from '../platform/local-time';
-import type { Exchange, FileName, FileStore } from '../platform/types';
+import type { Exchange, FileName, FileStore, Pictures } from '../platform/types';
 import type { Household, OnProgress } from '../storage';
 import { noteBackup } from './eviction-guard';
 
@@ -10,11 +10,13 @@ export class Outbox {
     private readonly household: Household,
     private readonly files: FileStore,
     private readonly exchange: Exchange,
+    private readonly pictures: Pictures,
     private readonly now: () => number,
   ) {}
 
   /** At the start, and on erasing. The share sheet closes while the receiving app may still be reading, so no sooner. */
   async empty(): Promise<void> {
+    this.pictures.removeAll();
     for (const name of await this.files.list('outbox')) await this.files.remove(name);
   }
 

@@ -5,9 +5,10 @@ import { i18n } from '../../src/i18n';
 import type { Language } from '../../src/i18n/languages';
 import { numberIn } from '../../src/i18n/numbers';
 import { parsePassage, wordText } from '../../src/quran';
-import { durationMs, recitation } from '../support';
+import { durationMs, quiet, recitation, tempFile, writeAudio } from '../support';
 import { openBrowser, type BrowserOptions } from '../support/browser';
 import { exposeServices, saveScripted, scriptedEvidence } from './scripted';
+import { dropFiles, notesChecked } from './voice-notes';
 
 export type Route = Exclude<keyof StackRoutes, 'Tabs'> | keyof TabRoutes;
 
@@ -371,6 +372,40 @@ async function family(steps: Steps) {
   await stop('settings', 'restore');
 }
 
+async function voiceNotes({ page, named, names, press, back, close, tab, stop }: Steps) {
+  // With no extension, since a Latin one would be taken for a missing translation.
+  const note = (name: string, samples: Float32Array) => writeAudio(samples, name, ['-f', 'opus']);
+  await page.reload();
+  await tab('today');
+  await exposeServices(page);
+  await dropFiles(page, [
+    note(names[0], recitation('112', { omit: '112:4:3' })),
+    note(names[1], quiet(2)),
+    tempFile(names.join(' '), ''),
+  ]);
+  await notesChecked(page, 3);
+  await stop('Notes');
+  await page.getByRole('checkbox').first().click();
+  await press('notes.assign');
+  await stop('Notes', 'whose');
+  await page.getByRole('radio', { name: names[0] }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await press('notes.review');
+  await stop('Note');
+  await press('notes.correct');
+  await stop('Note', 'correct');
+  await close();
+  await press('notes.feedback');
+  await stop('NoteFeedback');
+  await back();
+  await press('notes.next');
+  await page.getByText(named('notes.unplacedDetail')).waitFor();
+  await stop('Note', 'unplaced');
+  await back();
+  await back();
+  await stop('today', 'notes');
+}
+
 /** From a first run on a device set to the language. Rejects if the app throws anything uncaught. */
 export async function tour(url: string, language: Language, atStop: AtStop, options: BrowserOptions = {}) {
   const microphone = recitation('112', { omit: '112:3:2' });
@@ -387,7 +422,8 @@ export async function tour(url: string, language: Language, atStop: AtStop, opti
     await firstRun(steps, releaseModel);
     await read(steps);
     await recite(steps, microphone);
-    for (const part of [plan, practise, teachersPlan, sitting, lookBack, listen, settings, family]) await part(steps);
+    for (const part of [plan, practise, teachersPlan, sitting, lookBack, listen, settings, family, voiceNotes])
+      await part(steps);
   } finally {
     await browser.close();
   }

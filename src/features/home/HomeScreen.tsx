@@ -13,6 +13,7 @@ import { ClassLink } from '../class/ClassLinks';
 import { LinkRow } from '../common/LinkRow';
 import { Unloaded } from '../common/Unloaded';
 import { DraftNotices } from '../logbook/DraftNotices';
+import { NotesNotice } from '../notes/NotesNotice';
 import { MissingPackNotice } from '../packs/MissingPackNotice';
 import { GoalRow, KnownRow } from '../plan/PlanRows';
 import { minutes, planName } from '../plan/wording';
@@ -65,6 +66,7 @@ export function HomeScreen() {
       <TodayCover day={day} streak={streak} recitedToday={recitedToday} recentDays={recentDays} />
       <Body>
         <Notices />
+        <NotesNotice />
         <StorageNotices />
         <MissingPackNotice kind="mushaf" />
         <MissingPackNotice kind="translation" />

@@ -56,8 +56,6 @@ function Feedback({ parts, pupil }: { parts: Parts; pupil: string | undefined })
   async function send() {
     setBusy(true);
     try {
-      // Those of the last feedback. The share sheet closes while the messenger may still be reading, so no sooner.
-      pictures.removeAll();
       const captured: string[] = [];
       for (const page of pages) captured.push(await pictures.capture(views.current.get(page)!));
       await pictures.share(captured, text);

@@ -39,7 +39,7 @@ export function usePlaces(noteId: string, parts: Parts, title: string) {
     },
     [play, stop],
   );
-  const playFirst = useEffectEvent(() => selected && play(selected));
+  const playFirst = useEffectEvent(() => selected && parts[selected.part]!.hasAudio && play(selected));
   useEffect(() => void playFirst(), []);
 
   function settle(entry: Entry, wasRight: boolean) {

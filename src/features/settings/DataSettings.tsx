@@ -14,6 +14,7 @@ import { BackupSheet } from '../backup/BackupSheet';
 import { LossSheet } from '../backup/LossSheet';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { TeachRow } from '../class/ClassLinks';
+import { InboxSpaceRow } from '../notes/InboxSpaceRow';
 import { ProfilesRow } from '../profiles/ProfilesRow';
 import { isolated, useProfiles } from '../profiles/use-profiles';
 
@@ -84,6 +85,7 @@ export function DataSettings() {
         title={t(profiles.length > 1 ? 'settings.spaceOfAll' : 'settings.space')}
         detail={used && t('settings.spaceUsed', { count: used.recordings, size: fileSize(used.audioBytes) })}
       />
+      <InboxSpaceRow />
       {Boolean(used?.recordings) && (
         <NextRow
           title={t('settings.removeAudio')}

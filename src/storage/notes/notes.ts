@@ -217,7 +217,7 @@ export class Notes {
     }
   }
 
-  /** The note, once any move that it was owed has been made. */
+  /** The note, once any pending move has been finished. */
   private async filed(id: string): Promise<Note | undefined> {
     const note = await this.tools.table.get(id);
     if (!note?.sittingId || note.isFiled) return note;

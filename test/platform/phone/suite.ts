@@ -42,7 +42,7 @@ export function describePhone(os: 'android' | 'ios') {
     test('a backup goes out through the share sheet, and comes back in through the picker', async () => {
       const { platform, exchange } = phone;
       const household = await Household.open({ ...platform, grade, now: Date.now });
-      const outbox = new Outbox(household, platform.files, platform.exchange, Date.now);
+      const outbox = new Outbox(household, platform.files, platform.exchange, platform.pictures, Date.now);
       await household.add('Maryam');
       await outbox.shareBackup(true);
       const { name, bytes } = exchange.user.received.pop()!;
