@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -16,7 +17,7 @@ const HARNESS = `
   window.Notification = class extends Notification {
     constructor(title, options) { super(title, options); shown.push(options.body); }
   };
-  const opening = openPlatform();
+  const opening = (window.opening = openPlatform());
   window.runContract = async (name) =>
     contracts[name]({ platform: await opening, server: location.origin, shownNotifications: () => shown });`;
 
@@ -53,4 +54,23 @@ describe('the adapters in Chromium', needs('chromium', 'ffmpeg'), () => {
 
   for (const name of Object.keys(contracts))
     test(name, () => browser.page.evaluate(`runContract(${JSON.stringify(name)})`));
+
+  test('a write that the browser leaves unanswered is tried again, and is written once', async () => {
+    const { page } = browser;
+    const call = (method: string, ...more: string[]) =>
+      page.evaluate<Uint8Array>(`opening.then(({ files }) => files.${method}(${["'recordings/late'", ...more]}))`);
+    await call('append', 'Uint8Array.of(1)');
+    const worker = page.workers().find((each) => each.url().endsWith('files.js'));
+    await worker.evaluate(`{
+      const { prototype } = FileSystemFileHandle;
+      const open = prototype.createSyncAccessHandle;
+      prototype.createSyncAccessHandle = function () {
+        prototype.createSyncAccessHandle = open;
+        return new Promise((resolve) => (self.answerLate = () => open.call(this).then(resolve)));
+      };
+    } 0`);
+    await Promise.all([call('append', 'Uint8Array.of(2)'), call('append', 'Uint8Array.of(3)')]);
+    await worker.evaluate('answerLate()');
+    assert.deepEqual([...(await call('read', '0', '9'))], [1, 2, 3]);
+  });
 });

@@ -13,8 +13,21 @@ interface WorkerFileHandle extends FileSystemFileHandle {
   }>;
 }
 
+const UNANSWERED_MS = 5000;
+
 /** A file that is open for writing is locked, so calls take turns. */
-const inTurn = pLimit(1);
+const turns = pLimit(1);
+
+/** Chromium has left one of a long recording's thousands of calls unanswered. That must not hold up all the later ones. */
+const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
+  turns(() => {
+    let timer: ReturnType<typeof setInterval>;
+    return new Promise<T>((resolve, reject) => {
+      const attempt = () => void work().then(resolve, reject);
+      timer = setInterval(attempt, UNANSWERED_MS);
+      attempt();
+    }).finally(() => clearInterval(timer));
+  });
 
 function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
@@ -27,17 +40,23 @@ const files: FileStore = {
   read: (name, offset, length) =>
     inTurn(async () => new Uint8Array(await (await openFile(name)).slice(offset, offset + length).arrayBuffer())),
 
-  append: (name, bytes) =>
-    inTurn(async () => {
+  append(name, bytes) {
+    let isWritten = false;
+    return inTurn(async () => {
       const [folder, baseName] = await locate(name);
       const file = (await folder.getFileHandle(baseName, { create: true })) as WorkerFileHandle;
+      // An attempt that was only slow must neither write again nor lock the file against the next call.
+      if (isWritten) return;
       const access = await file.createSyncAccessHandle();
       try {
+        if (isWritten) return;
+        isWritten = true;
         if (access.write(bytes, { at: access.getSize() }) !== bytes.length) throw new Error('The disk is full.');
       } finally {
         access.close();
       }
-    }),
+    });
+  },
 
   remove: (name) =>
     inTurn(async () => {
