@@ -96,7 +96,7 @@ const indoPak13 = indoPakFromDart(
 const madinah1405: Recipe = {
   id: 'madinah-1405',
   kind: 'mushaf',
-  version,
+  version: '2',
   name: { en: 'Madinah, 1405 H', ar: 'مصحف المدينة، ١٤٠٥ هـ', ur: 'مصحفِ مدینہ، ۱۴۰۵ھ', id: 'Madinah, 1405 H' },
   detail: {
     en: 'The older print, 604 pages',
@@ -114,7 +114,7 @@ const madinah1405: Recipe = {
   licences: [SOURCES.digitalKhattLicence],
   async build(read) {
     const pages = readDigitalKhatt(`${await read(SOURCES.madinah1405)}`);
-    return mushafFiles({ id: this.id, style: { ...MADINAH_STYLE, openingLineEm: 17 }, pages, centredOpening: true });
+    return mushafFiles({ id: this.id, style: MADINAH_STYLE, pages, centredOpening: true });
   },
 };
 

@@ -32,7 +32,9 @@ export interface Print {
 }
 
 /** A surah's last line is centred if it fills less than this share of the width. The sources do not say which are. */
-const SHORT_LINE = 0.7;
+const SHORT_LAST_LINE = 0.7;
+/** So is any line that fills less than this. */
+const SHORT_LINE = 0.5;
 
 function inBundledText(ayahs: PlacedItem[][]): PlacedItem[][] {
   return ayahs.map((items, index) => {
@@ -105,7 +107,8 @@ export async function mushafFiles({ id, style, pages, font, centredOpening }: Pr
     if (page <= OPENING_PAGES) return centredOpening ?? false;
     const { surah, ayah } = ayahAt(last.ayahIndex);
     const widthEm = items.reduce((sum, { width }) => sum + style.spaceEm + width / 100, -style.spaceEm);
-    return last.wordIndex === null && ayah === ayahCount(surah) && widthEm < SHORT_LINE * style.lineEm;
+    const endsSurah = last.wordIndex === null && ayah === ayahCount(surah);
+    return widthEm < (endsSurah ? SHORT_LAST_LINE : SHORT_LINE) * style.lineEm;
   }
   const centredLines = pages
     .map(
