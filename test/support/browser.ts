@@ -8,6 +8,8 @@ export interface BrowserOptions extends BrowserContextOptions {
   microphone?: Float32Array;
   /** A folder from an earlier launch, to come back to the app's data with another recording. */
   profile?: string;
+  /** For Chromium's command line. */
+  flags?: string[];
 }
 
 export interface OpenBrowser {
@@ -19,8 +21,8 @@ export interface OpenBrowser {
 
 /** Real Chromium at phone size. */
 export async function openBrowser(options: BrowserOptions = {}): Promise<OpenBrowser> {
-  const { microphone, profile = tempFolder(), permissions = [], ...contextOptions } = options;
-  const args = ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'];
+  const { microphone, profile = tempFolder(), permissions = [], flags = [], ...contextOptions } = options;
+  const args = ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream', ...flags];
   if (microphone) {
     // Chromium repeats the file's last block for ever, so that must be quiet.
     const file = writeAudio(joinAudio(quiet(0.3), microphone, quiet(1)));
