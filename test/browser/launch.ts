@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { after, before, type TestContext } from 'node:test';
 import { needs } from '../support';
 import { openBrowser, type BrowserOptions } from '../support/browser';
-import { serveApp } from '../support/server';
+import { serveApp, type MediaOptions } from '../support/server';
 import { appOn } from './app';
 
 export const inChromium = { ...needs('fixtures', 'ffmpeg', 'chromium'), timeout: 600_000 };
 
 /** Inside a `describe`: serves the built app, and gives each test a browser of its own. */
-export function appLauncher() {
+export function appLauncher(media?: MediaOptions) {
   let server: Awaited<ReturnType<typeof serveApp>>;
-  before(async () => void (server = await serveApp()));
+  before(async () => void (server = await serveApp(media)));
   after(() => server.close());
 
   /** On a blank page. The test fails if the app throws anything uncaught. */

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { itemsOn, MADINAH, passageIn, type Mushaf, type Page } from '../../src/quran';
+import { ayahAudio, decode, tempFile, tempFolder, writeAudio } from '../support';
+import { corpusClips } from '../support/corpus';
 import { mushafPack, PACKED_MUSHAFS } from '../support/packs';
+import { wordsInClip } from '../support/words-in-clip';
 import { appLauncher, inChromium } from './launch';
 import { misplacedText, readerOn, useTexts } from './packs';
 import { exposeServices, saveScripted, scriptedEvidence } from './scripted';
@@ -11,7 +15,8 @@ const pagesOf = (mushaf: Mushaf) => Array.from({ length: mushaf.pageCount }, (_,
 const widestLine = ({ lines }: Page) => Math.max(...lines.map((line) => (line.kind === 'text' ? line.widthEm : 0)));
 
 describe('mushafs', { ...inChromium, timeout: process.env.HIFZ_EVERY_PAGE ? Infinity : inChromium.timeout }, () => {
-  const { start, launch } = appLauncher();
+  const moreAyahs = tempFolder();
+  const { start, launch } = appLauncher({ moreAyahs });
 
   test('one is chosen during the first download, followed everywhere, kept offline, and removed', async (t) => {
     const app = await start(t);
@@ -123,26 +128,55 @@ describe('mushafs', { ...inChromium, timeout: process.env.HIFZ_EVERY_PAGE ? Infi
       await saveScripted(page, [{ evidence, durationMs: 9000 }]);
     }
     await page.evaluate(`{
-      const { wordPlayer } = services;
-      const compare = wordPlayer.playWord.bind(wordPlayer);
-      wordPlayer.playWord = (...asked) => compare(...(window.asked = asked));
-    }`);
+      window.played = [];
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        const { src } = this;
+        const bytes = fetch(src).then((response) => response.bytes()).then((bytes) => bytes.toBase64());
+        const started = play.call(this);
+        played.push(started.then(() => bytes, () => null).then((sounded) => ({ src, sounded })));
+        return started;
+      };
+    } 0`);
     await app.tab('History');
     const rows = app.button(/%/);
     await app.until(async () => (await rows.count()) === cases.length);
     const scores = await rows.allInnerTexts();
 
-    await useTexts(page, { mushaf: 'indopak-15' });
-    assert.deepEqual(await rows.allInnerTexts(), scores);
-    for (const [index, [surah, ayah, wordIndex, letters]] of cases.entries()) {
-      await rows.nth(cases.length - 1 - index).click();
+    // The fixtures have recordings of 37:130 and 72:16. For the others, only the address can be checked.
+    const recorded = cases.filter(([surah]) => surah === 37 || surah === 72);
+    const clip = corpusClips('recitation').find(
+      ({ row }) => row.first_word === '72:16:1' && row.last_word === '72:16:7',
+    );
+    copyFileSync(writeAudio(clip.audio(), 'ayah.mp3', ['-ar', '44100']), join(moreAyahs, '072016.mp3'));
+
+    async function tapMissed(place: (typeof cases)[number], source: RegExp) {
+      const [surah, ayah, wordIndex, letters] = place;
+      await rows.nth(cases.length - 1 - cases.indexOf(place)).click();
       const missed = app.button(/^Missed: /);
       assert.equal((await missed.innerText()).replace(/[^ء-ي]/g, ''), letters);
       await missed.click();
-      const played = await page.evaluate(() => window.asked.find((given) => given?.wordIndex));
-      assert.deepEqual([played.surah, played.ayah, played.wordIndex], [surah, ayah, wordIndex]);
+      await page.waitForFunction('played.length > 0');
+      const { src, sounded } = await page.evaluate<{ src: string; sounded: string }>('played.shift()');
+      assert.match(src, source);
+      if (recorded.includes(place)) {
+        const samples = decode(tempFile('word.mp3', Buffer.from(sounded, 'base64')));
+        const recording = surah === 72 ? decode(join(moreAyahs, '072016.mp3')) : ayahAudio(surah, ayah);
+        assert.deepEqual(await wordsInClip(samples, recording, { surah, ayah }), [wordIndex], `${place}`);
+      }
       await app.button('Back').click();
     }
+
+    await useTexts(page, { mushaf: 'indopak-15' });
+    assert.deepEqual(await rows.allInnerTexts(), scores);
+    // The server cuts the clips now, since on a busy machine that could outlast the player's patience.
+    for (const [surah, ayah] of recorded) assert.ok((await fetch(`${app.url}/audio/words/${surah}_${ayah}_1.mp3`)).ok);
+    for (const place of cases) await tapMissed(place, new RegExp(`/words/${place.slice(0, 3).join('_')}.mp3$`));
+
+    await t.test('also when it is cut from an ayah that is on the device', async () => {
+      await page.evaluate('services.referenceAudio.fetchAhead([{ surah: 37, ayah: 130 }, { surah: 72, ayah: 16 }])');
+      for (const place of recorded) await tapMissed(place, /^blob:/);
+    });
 
     await t.test('and the report has that mushaf’s words, pages and font', async () => {
       await page.evaluate(`services.household.rename(services.household.current.id, 'Yusuf')`);

@@ -38,11 +38,18 @@ export const everyUpstreamAt = (url: string): string[] => [
   ...RECITER_IDS.filter((id) => id !== DEFAULT_RECITER).map((id) => `--reciter-upstream=${id}=${url}`),
 ];
 
+export interface MediaOptions {
+  modelsFolder?: string;
+  port?: number;
+  /** A folder of ayahs that Alafasy's upstream has besides the sample's. */
+  moreAyahs?: string;
+}
+
 /** The real media server, with an empty cache and the media samples as the upstreams of Alafasy and Minshawi. */
-export async function serveMedia(options: { appFolder?: string; modelsFolder?: string; port?: number } = {}) {
-  const { appFolder, modelsFolder = join(root, 'models'), port = 0 } = options;
+export async function serveMedia(options: MediaOptions & { appFolder?: string } = {}) {
+  const { appFolder, modelsFolder = join(root, 'models'), port = 0, moreAyahs } = options;
   const upstreams = {
-    alafasy: await listen(sampleUpstream()),
+    alafasy: await listen(moreAyahs ? express().use(express.static(moreAyahs), sampleUpstream()) : sampleUpstream()),
     minshawi: await listen(sampleUpstream('media-sample-minshawi')),
     packs: await listen(packUpstream()),
   };
@@ -56,6 +63,6 @@ export async function serveMedia(options: { appFolder?: string; modelsFolder?: s
 }
 
 /** The same with the web app. */
-export async function serveApp(options: { modelsFolder?: string; port?: number } = {}): Promise<RunningServer> {
+export async function serveApp(options: MediaOptions = {}): Promise<RunningServer> {
   return serveMedia({ ...options, appFolder: await buildWeb() });
 }
