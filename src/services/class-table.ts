@@ -13,7 +13,7 @@ import type { ChosenTexts } from './chosen-texts';
 const IN_USE = 'class-table-in-use';
 /** Today and two weeks. A pupil's rows are made again once they reach less than a week ahead. */
 const DAYS_CACHED = 15;
-const FEWEST_DAYS_CACHED = 8;
+const MIN_DAYS_CACHED = 8;
 /** Rows are made ahead only once the app has been left alone for this long. */
 const QUIET_MS = 2000;
 const ANNOUNCE_EVERY_MS = 500;
@@ -89,7 +89,7 @@ export class ClassTable {
     const { now, isReciting } = this.tools;
     return this.oneJob(async () => {
       const day = localDay(now());
-      for (const id of await this.lacking(day, FEWEST_DAYS_CACHED)) {
+      for (const id of await this.lacking(day, MIN_DAYS_CACHED)) {
         if (isReciting() || this.oneJob.pendingCount > 0) return this.prepareSoon();
         await this.load(id, day, DAYS_CACHED);
       }

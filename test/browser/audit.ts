@@ -56,7 +56,9 @@ function inspect({ rtl, allowed }: { rtl: boolean; allowed: string[] }): string[
       // Every <Text> has a direction. Words outside one are an error on a phone.
       if (!element.matches('[dir], span, text, textarea')) problems.add(`outside a Text: "${text.data}"`);
       checkWords(text.data);
-      if (text.data.trim() && !inQuranFace(element) && isClipped(element, text)) problems.add(`clipped: ${text.data}`);
+      // A text area draws its own text, which a range cannot measure.
+      if (inQuranFace(element) || element.matches('textarea')) continue;
+      if (text.data.trim() && isClipped(element, text)) problems.add(`clipped: ${text.data}`);
     }
 
     // WCAG's "label in name", for a control's title. The number in a row's star and its Arabic name are ornament.

@@ -17,7 +17,7 @@ import { JobSheet } from './JobSheet';
 import { useJob } from './use-job';
 
 /** A whole class would push the buttons out of sight. */
-const MOST_PROFILES_LISTED = 5;
+const MAX_PROFILES_LISTED = 5;
 
 function Contents({ backup: { createdAt, profiles, recordings } }: { backup: Backup }) {
   const { t } = useTranslation();
@@ -28,14 +28,14 @@ function Contents({ backup: { createdAt, profiles, recordings } }: { backup: Bac
       <Text variant="detail" colour="muted">
         {pair(dayAndTime(createdAt), audio)}
       </Text>
-      {profiles.slice(0, MOST_PROFILES_LISTED).map((profile) => {
+      {profiles.slice(0, MAX_PROFILES_LISTED).map((profile) => {
         const recitations = t('backup.recitations', { count: profile.recitations });
         if (profiles.length === 1 && !profile.name) return <Row key={profile.id} title={recitations} />;
         const name = nameOf(profile);
         return <Row key={profile.id} title={name} detail={recitations} leading={<Initial name={name} />} />;
       })}
-      {profiles.length > MOST_PROFILES_LISTED && (
-        <Row title={t('class.more', { number: profiles.length - MOST_PROFILES_LISTED })} colour="muted" />
+      {profiles.length > MAX_PROFILES_LISTED && (
+        <Row title={t('class.more', { number: profiles.length - MAX_PROFILES_LISTED })} colour="muted" />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { MADINAH } from '../../quran';
 import { useServices, useToast } from '../../state/hooks';
 import { usePlanOfQuery } from '../../state/queries';
@@ -72,7 +72,6 @@ export function CopyPlanScreen({ navigation }: ScreenProps<'CopyPlan'>) {
   return (
     <Screen>
       <Header title={t('class.copyPlan')} onBack={navigation.goBack} />
-      {searchBar}
       <FlatList
         data={others}
         extraData={ticked}
@@ -95,6 +94,7 @@ export function CopyPlanScreen({ navigation }: ScreenProps<'CopyPlan'>) {
               {t('copyPlan.about')}
             </Text>
             <SectionTitle title={t('copyPlan.to')} />
+            <View style={{ marginHorizontal: -space.gutter }}>{searchBar}</View>
             {others.length > 1 &&
               tickRow(
                 t('copyPlan.all'),

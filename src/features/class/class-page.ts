@@ -11,7 +11,7 @@ import { cellsOf, COLUMNS, passagesName, type Pupil } from './columns';
 
 const { t } = i18n;
 const { ink, muted, accent, gilt, giltInk, rule, wrong } = palettes.light;
-const MOST_PASSAGES = 4;
+const MAX_PASSAGES = 4;
 
 const style = `
 @page { margin: 12mm; }
@@ -31,7 +31,7 @@ function cells({ row }: Pupil, mushaf: Mushaf) {
   const { noWork, mistakes, lastHeard, juz, ayahs } = cellsOf(row, shortDate);
   const work = row.parts.map(
     (part) => markup`<p><span class="quiet">${partName(row.kind, part.part)}</span>
-${passagesName(part, mushaf, MOST_PASSAGES)} <b class="${part.status}">${statusName(row.kind, part)}</b></p>`,
+${passagesName(part, mushaf, MAX_PASSAGES)} <b class="${part.status}">${statusName(row.kind, part)}</b></p>`,
   );
   return markup`<td>${work.length > 0 ? work : noWork}</td><td>${mistakes}</td><td>${lastHeard}</td>
 <td><p>${juz}</p><p class="quiet">${ayahs}</p></td>`;

@@ -53,8 +53,8 @@ export function sorted(pupils: readonly Pupil[], { by, reversed }: Order): Pupil
 /** By ayahs, since pupils' pages differ with their mushafs. */
 export function passagesName({ passages }: PartOfDay, mushaf: Mushaf, most = Infinity): string {
   const names = passages.slice(0, most).map((passage) => passageName(passage, mushaf));
-  if (passages.length > most) names.push(t('class.more', { number: passages.length - most }));
-  return names.reduce((first, second) => t('work.list', { first, second }));
+  const listed = names.reduce((first, second) => t('work.list', { first, second }));
+  return passages.length > most ? `${listed}\u00a0${t('class.more', { number: passages.length - most })}` : listed;
 }
 
 /** Rounded down, so that 30 is the whole Quran. */

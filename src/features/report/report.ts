@@ -14,7 +14,7 @@ export interface Report {
   name: string;
   dates: string;
   figures: Figure[];
-  /** For a month or a term. */
+  /** For a month or a term. Each week goes by its first day. */
   byWeek?: { title: string; weeks: { dates: string; figures: Figure[] }[] };
   /** One for each day, and then one for the takes that do not count. */
   sections: { title: string; detail?: string; entries: ReportEntry[] }[];

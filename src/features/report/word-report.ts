@@ -71,7 +71,7 @@ const uncountedEntryOf = ({ id, passage, day, createdAt }: Recitation, mushaf: M
 const ayahsReached = ({ passage, outcomes }: Recitation) =>
   passageAyahs(passage).filter((_, i) => outcomes[i] !== OUTCOME.unreached);
 
-function figuresOf(counted: Recitation[]): Report['figures'] {
+function figuresOf(counted: Recitation[]) {
   const days = new Set(counted.map(({ day }) => day)).size;
   const ayahs = new Set(counted.flatMap(ayahsReached).map(indexOfAyah));
   const minutes = Math.ceil(counted.reduce((sum, { durationMs }) => sum + durationMs, 0) / MINUTE_MS);
@@ -79,21 +79,22 @@ function figuresOf(counted: Recitation[]): Report['figures'] {
   // Scores are weighted by words, so that a perfect short surah does not hide a poor page.
   const words = heard.reduce((sum, { grade }) => sum + grade.marks.length, 0);
   const score = heard.reduce((sum, each) => sum + each.score * each.grade.marks.length, 0) / words;
-  return [
-    { label: t('report.days'), value: number(days) },
-    { label: t('report.ayahs'), value: number(ayahs.size) },
-    { label: t('report.minutes'), value: number(minutes) },
-    { label: t('report.average'), value: words > 0 ? percent(Math.round(score * 10) / 10) : '–' },
-  ];
+  return {
+    days: { label: t('report.days'), value: number(days) },
+    ayahs: { label: t('report.ayahs'), value: number(ayahs.size) },
+    minutes: { label: t('report.minutes'), value: number(minutes) },
+    average: { label: t('report.average'), value: words > 0 ? percent(Math.round(score * 10) / 10) : '–' },
+  };
 }
 
 function figuresByWeek(period: Period, counted: Recitation[]): Report['byWeek'] {
   const weeks = weeksOf(period).map(({ from, to }) => {
     const own = counted.filter(({ day }) => day >= from && day <= to);
+    const { days, ayahs, average } = figuresOf(own);
     const mistakes = number(own.reduce((sum, each) => sum + each.mistakes, 0));
     return {
-      dates: dateRange(from, to),
-      figures: [...figuresOf(own), { label: t('report.columns.mistakes'), value: mistakes }],
+      dates: shortDate(from),
+      figures: [days, ayahs, average, { label: t('report.columns.mistakes'), value: mistakes }],
     };
   });
   return { title: t('report.byWeek'), weeks };
@@ -124,7 +125,10 @@ export function wordReport(
     title: t(`report.${period.kind}.title`),
     name,
     dates: dateRange(period.from, period.to),
-    figures: [...figuresOf(counted), ...(isLong ? [{ label: t('report.learnt'), value: number(ayahsLearnt) }] : [])],
+    figures: [
+      ...Object.values(figuresOf(counted)),
+      ...(isLong ? [{ label: t('report.learnt'), value: number(ayahsLearnt) }] : []),
+    ],
     byWeek: isLong ? figuresByWeek(period, counted) : undefined,
     sections,
     footer: [madeBy, t('common.caution'), edition],
