@@ -6,7 +6,7 @@ import type { Roster } from '../household/register';
 import { MIGRATIONS } from '../migrations';
 import type { Db } from '../schema';
 import type { StoreTools } from '../store';
-import { ArchiveWriter, type OnProgress, type Sha256 } from './archive';
+import { ArchiveWriter, MAX_ENTRIES, type OnProgress, type Sha256 } from './archive';
 import { FORMAT_VERSION, MANIFEST, rowsEntry, type Manifest } from './format';
 import { forEachPage, recordTables } from './tables';
 
@@ -52,11 +52,14 @@ export async function writeBackup(
     profiles: [],
   };
   let expectedBytes = 0;
+  let expectedRecordings = 0;
   for (const { id, name, database } of profiles) {
     const space = await databases.use(database, spaceUsed);
     manifest.profiles.push({ id, name, recitations: space.recitations });
     expectedBytes += backupBytes(space, withRecordings);
+    if (withRecordings) expectedRecordings += space.recordings;
   }
+  if (expectedRecordings >= MAX_ENTRIES) throw new Failure('backup-too-large', 'There are too many recordings.');
   await files.remove(file);
   if ((await files.freeBytes()) < expectedBytes) throw new Failure('low-storage', 'There is no room for the backup.');
 
