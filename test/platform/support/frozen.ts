@@ -6,7 +6,7 @@ import { openSqlite } from './disk';
 import { TestLibrary } from './library';
 import { snapshot } from './snapshot';
 
-type Format = 'first-format' | 'second-format';
+export type Format = 'first-format' | 'second-format' | 'third-format';
 
 /** A copy, opened on the day that it was last used. */
 export function frozenPhone(format: Format): Promise<TestLibrary> {
@@ -28,6 +28,7 @@ export async function schemasOf(app: TestLibrary) {
       'pragma user_version',
       `select name, wr, strict from pragma_table_list order by name`,
       `select m.type, m.name, m.tbl_name from sqlite_master m order by m.name`,
+      `select sql from sqlite_master where type = 'trigger' order by name`,
       ...['table_xinfo', 'index_xinfo', 'index_list', 'foreign_key_list'].map(
         (pragma) => `select m.name as owner, p.* from sqlite_master m, pragma_${pragma}(m.name) p order by m.name`,
       ),
