@@ -7,6 +7,8 @@ import { ayahAudio, ffmpeg, joinAudio, needs, quiet, recitation, root, tempFolde
 import { openBrowser, type BrowserOptions } from '../support/browser';
 import { serveApp } from '../support/server';
 import { appOn, type App } from './app';
+import { giveSampleClass } from './sample-class';
+import { exposeServices } from './scripted';
 import { tour, type AtStop } from './tour';
 
 const FOLDER = join(root, 'docs/screenshots');
@@ -127,6 +129,23 @@ async function inEnglish(url: string) {
   });
 }
 
+async function classTable(url: string) {
+  const browser = await openBrowser({ deviceScaleFactor: 1.5 });
+  try {
+    const app = appOn(browser.page);
+    await app.open(url);
+    await exposeServices(app.page);
+    await giveSampleClass(app.page);
+    await app.button(/^Class/).click();
+    await app.text(/of \d+ heard/).waitFor();
+    await photograph(app, 'class');
+    await app.page.setViewportSize({ width: 1000, height: 720 });
+    await photograph(app, 'class-wide');
+  } finally {
+    await browser.close();
+  }
+}
+
 async function main() {
   const { skip } = needs('fixtures', 'ffmpeg', 'chromium');
   if (skip) throw new Error(`The screenshots cannot be made: ${skip}.`);
@@ -138,6 +157,7 @@ async function main() {
   if (language) await everyStop(url, language, device);
   else {
     await inEnglish(url);
+    await classTable(url);
     await inArabic(url);
   }
   await close();
