@@ -1,6 +1,6 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { passageBetween, type AyahRef, type Page } from '../../quran';
+import { indexOfAyah, passageBetween, type AyahRef, type Page } from '../../quran';
 import { useAppSelector, useMushaf } from '../../state/hooks';
 import { size } from '../../ui/theme';
 import { LARGE_PHONE, PAGE_MARGIN, pageGeometry, pageHeight, reflowedGeometry, widthToFit } from './geometry';
@@ -27,13 +27,15 @@ const keyOf = ({ number }: Page) => String(number);
 
 export const Mushaf = memo(function Mushaf(props: Props) {
   const [frame, setFrame] = useState<LayoutRectangle>();
+  // A new list draws one page and then the others. Given other ayahs, the old one would draw five at once.
+  const listKey = props.ayahs[0] && indexOfAyah(props.ayahs[0]);
   return (
     // A covered screen measures zero in a browser, and would lose its place.
     <View
       style={{ flex: 1, minHeight: FOUR_LINES }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
     >
-      {frame && <Pages {...props} frame={frame} />}
+      {frame && <Pages key={listKey} {...props} frame={frame} />}
     </View>
   );
 });
