@@ -1,7 +1,7 @@
 import type { Passage } from '../quran';
 import { FrameStream, type Recogniser } from '../recognition';
 import { AudioQueue } from './audio-queue';
-import type { Evidence } from './evidence/evidence';
+import { shiftEvidence, type Evidence } from './evidence/evidence';
 import { Listener } from './listener';
 import { scriptFor } from './script';
 import type { Mode, Progress } from './types';
@@ -17,14 +17,23 @@ interface TakeOptions {
   firstWord?: number;
   /** The longer text of which the passage is one part. Going back or ahead within that adds nothing. */
   span?: Passage;
+  /** The audio opens with this much of the part before, so that the first word is heard in its context. */
+  runUpMs?: number;
 }
 
 /** One recitation, heard as it is recorded. A file is graded by feeding it through the same way. */
 export class Take {
   private readonly listener: Listener;
   private readonly audio: AudioQueue;
+  private readonly runUpMs: number;
 
-  constructor(recogniser: Recogniser, passage: Passage, live?: Live, { firstWord = 1, span }: TakeOptions = {}) {
+  constructor(
+    recogniser: Recogniser,
+    passage: Passage,
+    live?: Live,
+    { firstWord = 1, span, runUpMs = 0 }: TakeOptions = {},
+  ) {
+    this.runUpMs = runUpMs;
     const script = scriptFor(passage);
     const start = script.start + firstWord - 1;
     this.listener = new Listener(passage, recogniser, { script: { ...script, start, span } });
@@ -47,6 +56,15 @@ export class Take {
 
   async finish(): Promise<Evidence> {
     await this.audio.end();
-    return this.listener.finish();
+    const evidence = await this.listener.finish();
+    return this.runUpMs > 0 ? this.withoutRunUp() : evidence;
+  }
+
+  private withoutRunUp(): Evidence {
+    const { script, slots } = this.listener;
+    const first = slots.findIndex(({ position }) => position >= script.start);
+    const evidence = this.listener.evidence(script, first < 0 ? [] : slots.slice(first));
+    const extras = evidence.extras.filter(({ span: [start, end] }) => (start + end) / 2 > this.runUpMs);
+    return shiftEvidence({ ...evidence, extras }, this.runUpMs);
   }
 }

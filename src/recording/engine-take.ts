@@ -24,6 +24,8 @@ export interface FollowOptions {
   firstWord?: WordIndex;
   /** The longer text of which the passage is one part. */
   span?: Passage;
+  /** How much of the part before comes first. It is left out of the evidence. */
+  runUpMs?: number;
   onProgress?(progress: Progress): void;
   onCandidates?(ayahs: AyahRef[]): void;
   onPlace?(passage: Passage): void;

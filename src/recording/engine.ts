@@ -65,12 +65,12 @@ export function createEngine(
 
   return {
     prepare,
-    async follow(passage, { ask, firstWord, span, ...reports } = {}) {
+    async follow(passage, { ask, firstWord, span, runUpMs, ...reports } = {}) {
       const recogniser = await prepare();
       const { mode } = settings();
       const { onProgress } = reports;
       if (passage) {
-        const take = new Take(recogniser, passage, onProgress && { mode, onProgress }, { firstWord, span });
+        const take = new Take(recogniser, passage, onProgress && { mode, onProgress }, { firstWord, span, runUpMs });
         return { hear: (samples) => take.hear(samples), finish: async () => [await take.finish()] };
       }
       const take = new OpenTake(recogniser, { mode, ...reports });

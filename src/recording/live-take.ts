@@ -24,6 +24,8 @@ export interface TakeRequest {
   backlog: AudioBacklog;
   /** Its first sample's position in the backlog. */
   start: number;
+  /** Where the engine starts to listen, if that is earlier. */
+  runUpFrom?: number;
   /** Makes the take's row, and gives its id. Null for practice, which is not stored. */
   store: (() => Promise<string>) | null;
   report(report: TakeReport): void;
@@ -51,8 +53,8 @@ export class LiveTake {
   private readonly engineTake: Promise<EngineTake>;
   private file: Promise<{ id: string; close(): Promise<void> }> | null = null;
   private help: Help = { assistedAyahs: [], prompts: [] };
-  /** Counts of samples, from the take's start. */
-  private listened = 0;
+  /** Counts of samples, from the take's start. The first is negative during a run-up. */
+  private listened: number;
   private written = 0;
   private end: TakeEnd | null = null;
   private heard: Heard | null = null;
@@ -65,9 +67,11 @@ export class LiveTake {
     private readonly tools: TakeTools,
     readonly request: TakeRequest,
   ) {
-    const { step, backlog, start, report } = request;
+    const { step, backlog, start, runUpFrom = start, report } = request;
+    this.listened = runUpFrom - start;
     const fail = (error: unknown) => void (this.end || report({ type: 'failed', problem: failureCode(error) }));
     this.engineTake = followStep(tools.engine, step, {
+      runUpMs: samplesToMs(start - runUpFrom),
       onProgress: (progress) => {
         const behindMs = samplesToMs(backlog.end - start - this.listened);
         report({ type: 'progress', atMs: samplesToMs(this.listened), behindMs, progress });
@@ -153,7 +157,7 @@ export class LiveTake {
       await closeFile?.();
       return hearFile(await followStep(engine, this.request.step), files, audioFileOf(id));
     }
-    const heard = { samples: this.listened, hasSpeech: this.detector.heardSpeech };
+    const heard = { samples: Math.max(0, this.listened), hasSpeech: this.detector.heardSpeech };
     try {
       return { ...heard, evidence: await (await this.engineTake).finish() };
     } catch (error) {

@@ -27,6 +27,8 @@ export interface Checked {
   outcome: Outcome;
   /** How many of its samples are its own. At a join, the rest are the next part's. */
   ownSamples: number;
+  /** How many of the last of its own the next part's engine hears first. */
+  runUpSamples: number;
 }
 
 interface Found {
@@ -94,10 +96,15 @@ export async function saveHeard(tools: SavingTools, take: HeardTake): Promise<Ch
   const found = gradeEach(take, settings);
   const last = found.at(-1);
   const assessment = last ? assess(step, last.graded) : NOTHING_HEARD;
-  const { joinMs, ...reached } = assessment;
+  const { joinMs, runUpMs, ...reached } = assessment;
   const join = (end === 'join' || end === 'full') && joinMs !== null ? msToSamples(joinMs) : samples;
   const ownSamples = Math.min(samples, Math.max(join, samples - MAX_CARRIED_SAMPLES));
-  const checked = (saved?: Partial<Outcome>) => ({ outcome: { ...NO_OUTCOME, ...reached, ...saved }, ownSamples });
+  const runUpSamples = ownSamples === join ? msToSamples(runUpMs) : 0;
+  const checked = (saved?: Partial<Outcome>) => ({
+    outcome: { ...NO_OUTCOME, ...reached, ...saved },
+    ownSamples,
+    runUpSamples,
+  });
 
   if (id === null) return checked();
   if (!last && (take.keepIfUnclear || (step.kind === 'open' && take.hasSpeech))) return checked({ unplacedId: id });

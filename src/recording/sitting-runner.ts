@@ -54,8 +54,8 @@ export class SittingRunner {
   private microphone: MicrophoneSession | null = null;
   private closing = Promise.resolve();
   private take: LiveTake | null = null;
-  /** Where, in the backlog, the last take's own audio ended. */
-  private join = 0;
+  /** Where, in the backlog, the last take's own audio ended, and where the run-up to that began. */
+  private join = { at: 0, runUpFrom: 0 };
   private stored: { steps?: Step[]; takeId?: string | null; shortened?: unknown } | null;
   readonly subscribe = this.changes.subscribe;
   state: Sitting;
@@ -167,7 +167,9 @@ export class SittingRunner {
     this.take = new LiveTake(this.tools, {
       step,
       backlog,
-      start: joined ? Math.max(this.join, backlog.start) : backlog.end,
+      start: joined ? Math.max(this.join.at, backlog.start) : backlog.end,
+      runUpFrom:
+        joined && step.kind === 'test' && this.join.runUpFrom >= backlog.start ? this.join.runUpFrom : undefined,
       store: isLessonStep(step) && step.kind !== 'final' ? null : store,
       report: (report) => this.send({ ...report, take }),
       onDiskFull: () => this.send({ type: 'pause', reason: 'low-storage' }),
@@ -181,8 +183,9 @@ export class SittingRunner {
         const onProgress = (fraction: number) => this.send({ type: 'checking', take, fraction });
         return takeId && step ? recoverTake(this.tools, takeId, step, onProgress) : NO_OUTCOME;
       }
-      const { outcome, ownSamples } = await live.check(end);
-      this.join = live.request.start + ownSamples;
+      const { outcome, ownSamples, runUpSamples } = await live.check(end);
+      const at = live.request.start + ownSamples;
+      this.join = { at, runUpFrom: at - runUpSamples };
       return outcome;
     };
     check().then(

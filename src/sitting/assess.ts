@@ -1,5 +1,5 @@
 // What a take's grade means for the sitting: how far the reciter got, and whether it is kept.
-import type { Choices, Grade } from '../grading/types';
+import type { Choices, Grade, Mark } from '../grading/types';
 import { compareAyahs, wordAfter, wordKey } from '../quran';
 import { isLastTry } from './lesson';
 import type { Outcome, TakeEnd } from './state';
@@ -9,9 +9,21 @@ import { inSpan, wordsOfPassage } from './word-spans';
 export interface Assessment extends Pick<Outcome, 'heard' | 'resumeAt' | 'slip'> {
   /** The end of the last word before `resumeAt`, which is where the next part's audio begins. */
   joinMs: number | null;
+  /** The length of the last few words before the join, if they were right. The next part hears them again. */
+  runUpMs: number;
 }
 
-export const NOTHING_HEARD: Assessment = { heard: false, resumeAt: null, slip: null, joinMs: null };
+const RUN_UP = { words: 3, maxMs: 10_000 };
+
+export const NOTHING_HEARD: Assessment = { heard: false, resumeAt: null, slip: null, joinMs: null, runUpMs: 0 };
+
+function runUpTo(joinMs: number | null, marks: readonly Mark[]): number {
+  const upToJoin = marks.slice(0, marks.findLastIndex(({ segEndMs }) => segEndMs === joinMs) + 1);
+  const words = upToJoin.slice(-RUN_UP.words);
+  const startMs = words[0]?.segStartMs ?? null;
+  if (joinMs === null || startMs === null || words.some(({ type }) => type !== 'ok')) return 0;
+  return joinMs - startMs <= RUN_UP.maxMs ? joinMs - startMs : 0;
+}
 
 export function assess(step: Step, grade: Grade): Assessment {
   if (grade.status === 'unclear' || (step.kind === 'test' && grade.otherPassage)) return NOTHING_HEARD;
@@ -26,12 +38,14 @@ export function assess(step: Step, grade: Grade): Assessment {
   const next = lastSaid ? wordAfter(lastSaid) : words.first;
   const resumeAt = next && inSpan(words, next) ? { surah: next.surah, ayah: next.ayah } : null;
   const ends = said.flatMap((mark) => (resumeAt && compareAyahs(mark, resumeAt) >= 0 ? [] : (mark.segEndMs ?? [])));
+  const joinMs = ends.length > 0 ? Math.max(...ends) : null;
   const slip = marks.find(({ type }) => type !== 'ok');
   return {
     heard: true,
     resumeAt,
     slip: slip ? { surah: slip.surah, ayah: slip.ayah, wordIndex: Math.max(1, slip.wordIndex) } : null,
-    joinMs: ends.length > 0 ? Math.max(...ends) : null,
+    joinMs,
+    runUpMs: runUpTo(joinMs, marks),
   };
 }
 

@@ -62,6 +62,17 @@ describe('sittings, with the real model, database and server', needs('fixtures',
     assert.deepEqual(await room.results(), ['114:2-3', '114:4-5']);
   });
 
+  test('the words before a join are heard again, but make no recitation if the reciter stops there', async () => {
+    await room.begin('114:2-4', '114:5');
+    await room.say(recitation('114:2-4'));
+    await room.waitWhile(() => state().steps.length > 1);
+    await room.wait(0.5);
+    const { start, runUpFrom } = room.runner['take'].request;
+    assert.ok(runUpFrom < start);
+    await room.stop();
+    assert.deepEqual(await room.results(), ['114:2-4']);
+  });
+
   test('an engine that is behind gives no prompt for a silence that is over', async () => {
     await room.begin('114:2-3', '114:4-5');
     room.microphone.say(joinAudio(ayahAudio(114, 2), quiet(7)));
@@ -204,7 +215,7 @@ describe('sittings, with the real model, database and server', needs('fixtures',
     const fail = () => Promise.reject(new Failure('low-storage', ''));
     await room.begin('112:1');
     await room.say(ayahAudio(112, 1));
-    t.mock.method(await room.runner['take']['hearing'], 'finish', fail);
+    t.mock.method(await room.runner['take']['engineTake'], 'finish', fail);
     t.mock.method(room.services.library.takes, 'saveAs', fail, { times: 1 });
     for (const name of ['unsaved', 'unsaved', 'ended']) assert.equal((await room.stop()).phase.name, name);
     assert.deepEqual(await room.results(), ['112:1']);
