@@ -14,13 +14,13 @@ import { Loading, Message } from '../ui/Message';
 import { Screen } from '../ui/Screen';
 import { ChosenTheme, useScheme } from '../ui/use-theme';
 import { CrashGuard } from './CrashGuard';
-import { followLanguage, speak } from './language';
+import { followLanguage, applyLanguage } from './language';
 import { Navigation } from './Navigation';
 import { Toast } from './Toast';
 
 async function start() {
   // In the device's language until the settings are read, so that a failure to read them can be explained.
-  const languageApplied = speak('system').catch(() => undefined);
+  const languageApplied = applyLanguage('system').catch(() => undefined);
   const services = await openServices().finally(() => languageApplied);
   await followLanguage(services);
   return { services, store: createStore(services) };

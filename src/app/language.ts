@@ -9,7 +9,7 @@ import { loadFonts } from '../ui/load-fonts';
 
 let wanted: Language | undefined;
 
-export async function speak(setting: LanguageSetting): Promise<void> {
+export async function applyLanguage(setting: LanguageSetting): Promise<void> {
   const deviceCodes = getLocales().map(({ languageCode }) => languageCode);
   const language = (wanted = chooseLanguage(setting, deviceCodes));
   await loadFonts(language);
@@ -33,9 +33,9 @@ const reminderWording =
 
 /** Keeps the screens and the scheduled reminders in the language of the setting, or else of the device. */
 export async function followLanguage({ household, library, device, reminders }: Services): Promise<void> {
-  await speak(library.settings.language);
+  await applyLanguage(library.settings.language);
   // If a typeface cannot be fetched the language stays, and the next change tries again.
-  const follow = () => void speak(library.settings.language).catch(() => undefined);
+  const follow = () => void applyLanguage(library.settings.language).catch(() => undefined);
   library.subscribe(follow);
   device.onForeground(follow);
 

@@ -33,7 +33,7 @@ export interface DownloadRecord<Entry extends FileEntry = FileEntry> {
 
 export interface SlotTools extends DownloadTools {
   device: Pick<Device, 'isOnline' | 'onConnectionChange'>;
-  patience: RetryPolicy;
+  retryPolicy: RetryPolicy;
 }
 
 interface Owner<Entry extends FileEntry> {
@@ -61,7 +61,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
   private offered: Entry | undefined;
   private activity: Activity = { state: 'absent', bytesDone: 0, secondsLeft: null, failure: null };
   private cancelDownload: AbortController | null = null;
-  private readonly inTurn = pLimit(1);
+  private readonly serially = pLimit(1);
 
   constructor(
     private readonly tools: SlotTools,
@@ -107,10 +107,10 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
   }
 
   async download(): Promise<void> {
-    if (this.cancelDownload) return this.inTurn(() => undefined);
+    if (this.cancelDownload) return this.serially(() => undefined);
     const controller = (this.cancelDownload = new AbortController());
     this.show({ state: 'downloading', failure: null });
-    await this.inTurn(async () => {
+    await this.serially(async () => {
       let failure: FailureCode | null = null;
       try {
         this.show({ state: 'downloading' });
@@ -188,7 +188,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
       url,
       file: this.fileOf(entry),
       sizeBytes,
-      stallMs: this.tools.patience.stallMs,
+      stallMs: this.tools.retryPolicy.stallMs,
       signal,
       onProgress: (bytesDone) => {
         const now = Date.now();
@@ -211,7 +211,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
           throw new Failure('offline', 'There is no internet connection.', error);
         }
         if ((await this.pendingBytes()) > bytesBefore) retries = 0;
-        const delay = this.tools.patience.retryDelaysMs[retries];
+        const delay = this.tools.retryPolicy.retryDelaysMs[retries];
         if (delay === undefined || !isTransient(error)) throw error;
         this.show({ secondsLeft: null });
         await pause(delay, signal);
@@ -222,7 +222,7 @@ export class DownloadSlot<Entry extends FileEntry = FileEntry> {
   private interrupt(step: () => Promise<void>): Promise<void> {
     this.cancelDownload?.abort();
     this.cancelDownload = null;
-    return this.inTurn(step);
+    return this.serially(step);
   }
 
   private async rest(): Promise<void> {

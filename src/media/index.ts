@@ -4,6 +4,6 @@ export { ayahAudioPath, httpMediaSource, wordAudioPath, type MediaSource } from 
 export { Models } from './models';
 export type { PackEntry, PackKind, Wording } from './pack-manifest';
 export { Packs, type PackRecords, type PackState } from './packs';
-export { PATIENCE } from './retry';
+export { RETRY_POLICY } from './retry';
 export { DEFAULT_RECITER, RECITER_IDS, type ReciterId } from './reciters';
 export { parseWordTimes, type WordTimes } from './word-times';

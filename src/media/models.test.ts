@@ -8,7 +8,7 @@ import { FakeDevice, until } from '../../test/platform/support/device';
 import { Disk, sha256 } from '../../test/platform/support/disk';
 import { listen } from '../../test/support/server';
 import { rangeFetcher } from '../platform/fetch-range.web';
-import { httpMediaSource, Models, PATIENCE, type DownloadRecord, type DownloadStatus } from '.';
+import { httpMediaSource, Models, RETRY_POLICY, type DownloadRecord, type DownloadStatus } from '.';
 import { parseManifest } from './manifest';
 
 const MB = 2 ** 20;
@@ -51,7 +51,7 @@ async function setUp(t: TestContext, stallMs = 5000) {
         fetchRange: rangeFetcher(world.disk),
         device: world.device,
         newId: randomUUID,
-        patience: { stallMs, retryDelaysMs: PATIENCE.retryDelaysMs.map(() => 1) },
+        retryPolicy: { stallMs, retryDelaysMs: RETRY_POLICY.retryDelaysMs.map(() => 1) },
         records: {
           load: async (kind) => world.records[kind] ?? {},
           async save(kind, record) {
@@ -95,8 +95,8 @@ async function setUp(t: TestContext, stallMs = 5000) {
 }
 
 test('waits 30 s for a stalled server, and retries three times', () => {
-  assert.equal(PATIENCE.stallMs, 30_000);
-  assert.equal(PATIENCE.retryDelaysMs.length, 3);
+  assert.equal(RETRY_POLICY.stallMs, 30_000);
+  assert.equal(RETRY_POLICY.retryDelaysMs.length, 3);
 });
 
 test('downloads with progress and time left, and is still ready after a restart', async (t) => {

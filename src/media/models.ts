@@ -80,8 +80,8 @@ export class Models {
   }
 
   private async fetchManifest(cancelled: AbortSignal): Promise<Manifest> {
-    const { source, patience } = this.tools;
-    const manifest = await unlessStalled(patience.stallMs, cancelled, (signal) => source.getManifest(signal));
+    const { source, retryPolicy } = this.tools;
+    const manifest = await unlessStalled(retryPolicy.stallMs, cancelled, (signal) => source.getManifest(signal));
     for (const kind of MODEL_KINDS) this.slots[kind].offer(manifest[kind]);
     return manifest;
   }

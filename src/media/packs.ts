@@ -116,8 +116,8 @@ export class Packs {
   }
 
   private async fetchManifest(cancelled: AbortSignal): Promise<PackEntry[]> {
-    const { source, patience } = this.tools;
-    const entries = await unlessStalled(patience.stallMs, cancelled, (signal) => source.getPacks(signal));
+    const { source, retryPolicy } = this.tools;
+    const entries = await unlessStalled(retryPolicy.stallMs, cancelled, (signal) => source.getPacks(signal));
     // In the server's order, and then any that it no longer offers.
     this.slots = new Map([...entries.map(({ id }) => [id, this.slot(id)] as const), ...this.slots]);
     for (const [id, slot] of this.slots) slot.offer(entries.find((entry) => entry.id === id));

@@ -9,7 +9,7 @@ export interface RetryPolicy {
   retryDelaysMs: readonly number[];
 }
 
-export const PATIENCE: RetryPolicy = { stallMs: 30_000, retryDelaysMs: [1000, 2000, 4000] };
+export const RETRY_POLICY: RetryPolicy = { stallMs: 30_000, retryDelaysMs: [1000, 2000, 4000] };
 
 /** Runs a request, and cancels it if it goes `stallMs` without calling `alive`. Rejects only with a Failure. */
 export async function unlessStalled<T>(

@@ -162,7 +162,7 @@ describe('packs', needs('fixtures'), () => {
         fetchRange: rangeFetcher(files),
         device: new FakeDevice(),
         newId: randomUUID,
-        patience: { stallMs: 20_000, retryDelaysMs: [] },
+        retryPolicy: { stallMs: 20_000, retryDelaysMs: [] },
         records: { load: async () => saved, save: async (records) => void (saved = structuredClone(records)) },
       });
       return { packs, texts: await ChosenTexts.open(library, packs, async (family) => void world.fonts.push(family)) };

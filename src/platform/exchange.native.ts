@@ -13,7 +13,7 @@ const A4 = { width: 595, height: 842, margins: { top: 40, bottom: 40, left: 40, 
 /** Mail and chat apps do not keep the type that a file was sent with. */
 const ANY_TYPE = '*/*';
 
-const inTurn = pLimit(1);
+const serially = pLimit(1);
 
 const picked = (file: File): PickedFile => ({
   // On Android the last part of a document's address can be its whole path.
@@ -65,7 +65,7 @@ export const exchange: Exchange = {
   },
 
   onReceived(keep, onFailure) {
-    const look = () => void inTurn(() => handOverShared(keep)).catch(onFailure);
+    const look = () => void serially(() => handOverShared(keep)).catch(onFailure);
     look();
     return device.onForeground(look);
   },

@@ -1,7 +1,7 @@
 import type { MediaSource } from '../media';
 import type { DownloadTools } from '../media/download';
 import { HttpFailure } from '../media/media-source';
-import { PATIENCE, unlessStalled } from '../media/retry';
+import { RETRY_POLICY, unlessStalled } from '../media/retry';
 import type { ReciterId } from '../media/reciters';
 import { parseWordTimes, type WordTimes } from '../media/word-times';
 import { Failure } from '../platform/failure';
@@ -41,7 +41,7 @@ export class AudioServer {
     const scratch: FileName = `reference/${newId()}.part`;
     const reply = { status: 0, wholeBytes: NaN };
     try {
-      await unlessStalled(PATIENCE.stallMs, cancelled, (signal, alive) =>
+      await unlessStalled(RETRY_POLICY.stallMs, cancelled, (signal, alive) =>
         fetchRange({
           url,
           firstByte: 0,

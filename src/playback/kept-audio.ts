@@ -43,7 +43,7 @@ type Tools = DownloadTools & { source: MediaSource; device: Pick<Device, 'isOnli
 export class KeptAudio {
   private readonly changes = new Emitter();
   /** A run that has been cancelled may still be writing, so changes take turns. */
-  private readonly inTurn = pLimit(1);
+  private readonly serially = pLimit(1);
   private current: KeptState = { fetching: null };
   private running: AbortController | null = null;
   readonly subscribe = this.changes.subscribe;
@@ -151,7 +151,7 @@ export class KeptAudio {
   remove(ayahs?: readonly AyahRef[], reciter: ReciterId = DEFAULT_RECITER): Promise<void> {
     const namesOf = (ayah: AyahRef) => KINDS.map((kind) => keptName(ayah, reciter, kind));
     this.cancel();
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       if (!ayahs) return this.files.remove();
       await this.files.remove(ayahs.filter((ayah) => !isBasmala(ayah)).flatMap(namesOf));
       const left = this.files.ayahs().get(reciter) ?? [];
@@ -168,7 +168,7 @@ export class KeptAudio {
     this.running?.abort();
     const run = (this.running = new AbortController());
     try {
-      await this.inTurn(() => work(run.signal));
+      await this.serially(() => work(run.signal));
     } catch (error) {
       if (run.signal.aborted) return;
       throw (await this.tools.device.isOnline()) ? error : new Failure('offline', 'There is no connection.', error);

@@ -1,5 +1,5 @@
 import { grade } from '../grading';
-import { httpMediaSource, Models, Packs, PATIENCE, type DownloadRecord, type PackRecords } from '../media';
+import { httpMediaSource, Models, Packs, RETRY_POLICY, type DownloadRecord, type PackRecords } from '../media';
 import { persistence } from '../platform/persistence';
 import type { Device, Exchange, Pictures, Platform } from '../platform/types';
 import {
@@ -59,7 +59,7 @@ export async function assembleServices(platform: Platform): Promise<Services> {
   // Only space is lost if this fails.
   await outbox.empty().catch(() => undefined);
 
-  const downloading = { source, files, fetchRange, device, newId, patience: PATIENCE };
+  const downloading = { source, files, fetchRange, device, newId, retryPolicy: RETRY_POLICY };
   const packs = await Packs.open({
     ...downloading,
     records: {

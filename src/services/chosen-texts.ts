@@ -32,7 +32,7 @@ export class ChosenTexts {
   private mushafPack: Opened<MushafPack> = NOTHING;
   private otherMushafPack: Opened<MushafPack> = NOTHING;
   private translationPack: Opened<Translation> = NOTHING;
-  private readonly inTurn = pLimit(1);
+  private readonly serially = pLimit(1);
   private readonly changes = new Emitter();
   readonly subscribe = this.changes.subscribe;
 
@@ -48,7 +48,7 @@ export class ChosenTexts {
     loadFont: Platform['loadFont'],
   ): Promise<ChosenTexts> {
     const texts = new ChosenTexts(library, packs, loadFont);
-    const follow = () => texts.inTurn(() => texts.update());
+    const follow = () => texts.serially(() => texts.update());
     for (const { subscribe } of [library, packs]) subscribe(() => void follow());
     await follow();
     return texts;

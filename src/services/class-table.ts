@@ -121,7 +121,7 @@ export class ClassTable {
     return ids.filter((id) => !this.failures.has(id));
   }
 
-  /** One pupil's trouble stops no other. */
+  /** A failure for one pupil does not stop the others' rows. */
   private async load(profileId: string, from: Day, days: number): Promise<void> {
     await this.tools.household.summaries
       .load(profileId, this.keysOf(from, days), (db) => this.rowsIn(db, from, days))

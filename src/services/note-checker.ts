@@ -16,7 +16,7 @@ interface CheckerTools extends Pick<Platform, 'files' | 'device' | 'decodeAudio'
   engine: Engine;
   models: Pick<Models, 'subscribe'>;
   now(): number;
-  /** Someone who is reciting has the processor to themselves. */
+  /** No note is checked while someone is reciting, which leaves them the processor. */
   isReciting(): boolean;
 }
 
@@ -85,7 +85,7 @@ export class NoteChecker {
     return this.tools.household.notes;
   }
 
-  /** The user is waiting for one whose passage they have just named. */
+  /** A note whose passage has just been named goes first, since the user is waiting for it. */
   private nextNote(): Note | undefined {
     return this.notes.listed.find(({ named }) => named) ?? this.notes.listed.find(needsChecking);
   }

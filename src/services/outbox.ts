@@ -14,7 +14,9 @@ export class Outbox {
     private readonly now: () => number,
   ) {}
 
-  /** At the start, and on erasing. The share sheet closes while the receiving app may still be reading, so no sooner. */
+  /**
+   * Called only at start and on erasing, since the receiving app may still be reading after the share sheet has closed.
+   */
   async empty(): Promise<void> {
     this.pictures.removeAll();
     for (const name of await this.files.list('outbox')) await this.files.remove(name);

@@ -22,7 +22,7 @@ export class Reminders {
   private wording: ReminderWording | null = null;
   private scheduled: string | null = null;
   private trial: DatedNotification[] = [];
-  private readonly inTurn = pLimit(1);
+  private readonly serially = pLimit(1);
 
   constructor(
     private readonly library: Library,
@@ -57,7 +57,7 @@ export class Reminders {
   /** Schedules one notification for a few seconds from now, beside the reminders. False if they are refused. */
   async sendTrial(words: ReturnType<ReminderWording>): Promise<boolean> {
     if (!(await this.notifier.requestPermission())) return false;
-    await this.inTurn(() => {
+    await this.serially(() => {
       this.trial = [{ at: this.now() + TRIAL_DELAY_MS, ...words }];
       return this.schedule();
     });
@@ -65,12 +65,12 @@ export class Reminders {
   }
 
   idle(): Promise<void> {
-    return this.inTurn(() => undefined);
+    return this.serially(() => undefined);
   }
 
   /** A failure leaves `scheduled` unset, so the next change or return to the app tries again. */
   private update(): Promise<void> {
-    return this.inTurn(() => this.schedule()).catch(() => undefined);
+    return this.serially(() => this.schedule()).catch(() => undefined);
   }
 
   private async schedule(): Promise<void> {

@@ -25,7 +25,7 @@ function driverFor(sqlite: SqlConnection): Driver {
       throw new Error('This driver does not stream.');
     },
   };
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
   let release: () => void;
 
   return {
@@ -36,7 +36,7 @@ function driverFor(sqlite: SqlConnection): Driver {
     },
     acquireConnection: () =>
       new Promise((acquired) => {
-        void inTurn(
+        void serially(
           () =>
             new Promise<void>((released) => {
               release = released;
@@ -49,7 +49,7 @@ function driverFor(sqlite: SqlConnection): Driver {
     commitTransaction: () => run('commit'),
     // On a full disk SQLite has rolled back already. Its complaint about that must not hide the cause.
     rollbackTransaction: () => run('rollback').catch(() => undefined),
-    destroy: () => inTurn(() => sqlite.close()),
+    destroy: () => serially(() => sqlite.close()),
   };
 }
 

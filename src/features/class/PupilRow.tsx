@@ -23,7 +23,7 @@ const SIGNS = {
 interface Props extends Pupil {
   wide: boolean;
   mushaf: Mushaf;
-  /** What stands in for a missing row. */
+  /** Shown while the pupil has no row. */
   placeholder: string;
   onOpen: (id: string) => void;
 }

@@ -26,7 +26,10 @@ function workRank({ parts }: ClassRow): number {
   return set.filter(({ status }) => status === 'passed').length / set.length;
 }
 
-/** The lowest comes first. But for the amount memorised, those are the pupils who most need the teacher. */
+/**
+ * Each column's sort key, lowest first. In every column except the amount memorised, that puts first the pupils who
+ * most need the teacher.
+ */
 const RANKS: Record<Column, (row: ClassRow) => number | null> = {
   name: () => 0,
   work: workRank,
@@ -50,7 +53,7 @@ export function sorted(pupils: readonly Pupil[], { by, reversed }: Order): Pupil
   });
 }
 
-/** By ayahs, since pupils' pages differ with their mushafs. */
+/** Names the passages by ayah and not by page, since pupils may use different mushafs. */
 export function passagesName({ passages }: PartOfDay, mushaf: Mushaf, most = Infinity): string {
   const names = passages.slice(0, most).map((passage) => passageName(passage, mushaf));
   const listed = names.reduce((first, second) => t('work.list', { first, second }));

@@ -26,7 +26,7 @@ export function stretchAround(group: readonly JudgedMark[], { grade, durationMs 
 
 export const awaitsReview = (note: Note): boolean => note.status !== 'failed' && !needsChecking(note) && !isDone(note);
 
-/** It goes round to those that were passed over. */
+/** The next note that awaits review. At the end of the list it wraps around. */
 export function noteAfter(id: string, notes: readonly Note[]): Note | undefined {
   const index = notes.findIndex((note) => note.id === id);
   return [...notes.slice(index + 1), ...notes.slice(0, Math.max(0, index))].find(awaitsReview);

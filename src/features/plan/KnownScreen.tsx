@@ -30,7 +30,6 @@ import { Unloaded } from '../common/Unloaded';
 import { UnsavedGuard } from '../common/UnsavedGuard';
 import type { ScreenProps } from '../routes';
 
-/** Indexes of ayahs. */
 type Ticks = ReadonlySet<AyahIndex>;
 
 const indexesIn = (passage: Passage) => passageAyahs(passage).map(indexOfAyah);

@@ -6,7 +6,7 @@ import { space } from '../../ui/theme';
 import { SearchBar } from '../common/SearchBar';
 import { useProfiles } from './use-profiles';
 
-/** Fewer fit on one screen. */
+/** The search box appears from this many profiles. Fewer fit on one screen. */
 const SEARCH_FROM = 7;
 
 /** The profiles that match what has been typed, with the names that screens show, and the parts to draw around them. */

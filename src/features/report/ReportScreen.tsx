@@ -65,7 +65,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
     );
   }
 
-  // Nothing asks the only profile for a name until a teacher needs one.
+  // A lone profile may have no name yet, and the report needs one.
   const send = (way: Way) => (current.name ? start(way) : setAwaitingName(way));
   const cannotSend = !report?.sections.length || busy !== undefined;
 

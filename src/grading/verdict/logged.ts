@@ -1,7 +1,7 @@
 import { ayahWords, passageAyahs, passageProblem, type Passage, type WordRef } from '../../quran';
 import type { Choices, Graded, JudgedMark } from '../types';
 
-/** Stands for the evidence of a recitation that the app did not hear. */
+/** Stored in place of evidence for a recitation that the app did not hear. */
 export interface LoggedEvidence {
   version: 'logged';
   passage: Passage;
@@ -40,7 +40,7 @@ export function gradeLogged({ passage }: LoggedEvidence, { overrules = {} }: Cho
     passage,
     score: Math.round((1000 * marks.filter(({ type }) => type === 'ok').length) / marks.length) / 10,
     marks,
-    // The user's word is trusted as a clear recording is.
+    // A logged recitation always counts, as a clear recording does.
     clarity: 1,
     clarityLevel: 'clear',
     stoppedEarly: false,

@@ -19,7 +19,7 @@ const UNANSWERED_MS = 5000;
 const turns = pLimit(1);
 
 /** Chromium has left one of a long recording's thousands of calls unanswered. That must not hold up all the later ones. */
-const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
+const serially = <T>(work: () => Promise<T>): Promise<T> =>
   turns(() => {
     let timer: ReturnType<typeof setInterval>;
     return new Promise<T>((resolve, reject) => {
@@ -35,14 +35,14 @@ function nullIfMissing(error: unknown): null {
 }
 
 const files: FileStore = {
-  size: (name) => inTurn(() => openFile(name).then((file) => file.size, nullIfMissing)),
+  size: (name) => serially(() => openFile(name).then((file) => file.size, nullIfMissing)),
 
   read: (name, offset, length) =>
-    inTurn(async () => new Uint8Array(await (await openFile(name)).slice(offset, offset + length).arrayBuffer())),
+    serially(async () => new Uint8Array(await (await openFile(name)).slice(offset, offset + length).arrayBuffer())),
 
   append(name, bytes) {
     let isWritten = false;
-    return inTurn(async () => {
+    return serially(async () => {
       const [folder, baseName] = await locate(name);
       const file = (await folder.getFileHandle(baseName, { create: true })) as WorkerFileHandle;
       // An attempt that was only slow must neither write again nor lock the file against the next call.
@@ -59,20 +59,20 @@ const files: FileStore = {
   },
 
   remove: (name) =>
-    inTurn(async () => {
+    serially(async () => {
       const [folder, baseName] = await locate(name);
       await folder.removeEntry(baseName).catch(nullIfMissing);
     }),
 
   list: (folder) =>
-    inTurn(async () => {
+    serially(async () => {
       const names: FileName[] = [];
       for await (const baseName of (await folderHandle(folder)).keys()) names.push(`${folder}/${baseName}`);
       return names;
     }),
 
   async sha256(name) {
-    const bytes = await inTurn(async () => (await openFile(name)).arrayBuffer());
+    const bytes = await serially(async () => (await openFile(name)).arrayBuffer());
     return toHex(await crypto.subtle.digest('SHA-256', bytes));
   },
 

@@ -44,7 +44,7 @@ function judgeTogether(portion: Ranges, recitations: readonly Recited[], mark: P
   return { mistakes: mistakes.length, prompts, overMark, unrecited, cleared: without(reached, stuckAt) };
 }
 
-/** Give the day's recitations in the order in which they were made. A pass stands, whatever is recited after it. */
+/** Give the day's recitations in the order in which they were made. A later one never undoes a pass. */
 export function judge(portion: Ranges, recitations: readonly Recited[], mark: PassMark | null): Judgement {
   const touching = recitations.filter((recited) =>
     portion.some(({ startIndex, endIndex }) => startIndex <= recited.endIndex && endIndex >= recited.startIndex),

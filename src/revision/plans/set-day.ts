@@ -12,7 +12,7 @@ export const ASSIGNMENT_STATUSES = ['set', 'putOff', 'removed'] as const;
 
 /** What the user has said of one of a day's portions. */
 export interface Assignment {
-  /** That of the portion. */
+  /** The portion's id. */
   id: string;
   /** The plan that set the portion. Null if it was added, and so belongs to every plan. */
   planKind: PlanKind | null;

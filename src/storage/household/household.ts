@@ -78,7 +78,9 @@ export class Household {
       table: this.noteTable,
       profileIds: () => this.roster.profiles.map(({ id }) => id),
       withLibrary: (id, work, options) =>
-        id === null ? this.inTurn(() => this.withLibraryOf(INBOX_DATABASE, work)) : this.withLibrary(id, work, options),
+        id === null
+          ? this.serially(() => this.withLibraryOf(INBOX_DATABASE, work))
+          : this.withLibrary(id, work, options),
     });
   }
 
@@ -103,12 +105,12 @@ export class Household {
   }
 
   switchTo(id: string): Promise<void> {
-    return this.inTurn(() => this.adopt({ ...this.roster, currentId: this.find(id).id }));
+    return this.serially(() => this.adopt({ ...this.roster, currentId: this.find(id).id }));
   }
 
   /** The new profile becomes the current one. */
   add(name: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const { profiles } = this.roster;
       if (profiles.length >= MAX_PROFILES) throw noRoom();
       const id = this.tools.newId();
@@ -119,7 +121,7 @@ export class Household {
 
   /** How many names `addMany` can take. */
   roomLeft(): Promise<number> {
-    return this.inTurn(async () => MAX_PROFILES - (await this.profilesInUse()).length);
+    return this.serially(async () => MAX_PROFILES - (await this.profilesInUse()).length);
   }
 
   /**
@@ -127,7 +129,7 @@ export class Household {
    * its profile is first used.
    */
   addMany(names: readonly string[]): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       if (names.length === 0) return;
       const profiles = [...(await this.profilesInUse())];
       if (profiles.length + names.length > MAX_PROFILES) throw noRoom();
@@ -166,7 +168,7 @@ export class Household {
   }
 
   rename(id: string, typed: string): Promise<void> {
-    return this.inTurn(() => {
+    return this.serially(() => {
       const name = this.checkedName(typed, id);
       const profiles = this.roster.profiles.map((profile) => (profile.id === id ? { ...profile, name } : profile));
       return this.adopt({ ...this.roster, profiles });
@@ -175,7 +177,7 @@ export class Household {
 
   /** With its history and recordings. */
   remove(id: string): Promise<void> {
-    return this.inTurn(() => {
+    return this.serially(() => {
       const profiles = this.roster.profiles.filter((profile) => profile.id !== id);
       if (!profiles[0]) throw new Error('The last profile can only be erased.');
       return this.adopt({ profiles, currentId: this.roster.currentId === id ? profiles[0].id : this.roster.currentId });
@@ -184,7 +186,7 @@ export class Household {
 
   /** The models and the language stay, so that the app can still be used. */
   eraseAll(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       await this.noteTable.removeAll();
       await this.tools.deleteDatabase(INBOX_DATABASE);
       await this.adopt(await freshRoster(this.register, this.tools), ['language']);
@@ -218,11 +220,11 @@ export class Household {
       await removeDiscardedFiles(db, files);
       return freed;
     };
-    return this.inTurn(async () => sum(await this.inEach(removeFrom))).finally(() => this.announceChange());
+    return this.serially(async () => sum(await this.inEach(removeFrom))).finally(() => this.announceChange());
   }
 
   backUp(file: FileName, options: { withRecordings: boolean; onProgress?: OnProgress }): Promise<void> {
-    return this.inTurn(() => writeBackup(file, this.roster, { ...this.tools, databases: this.databases }, options));
+    return this.serially(() => writeBackup(file, this.roster, { ...this.tools, databases: this.databases }, options));
   }
 
   /** Checks every byte, and changes nothing. */
@@ -233,13 +235,13 @@ export class Household {
   /** What the user has to be asked before the backup is added. */
   uncertainProfiles(backup: Backup): Promise<UncertainProfile[]> {
     const { databases } = this;
-    return this.inTurn(async () =>
+    return this.serially(async () =>
       (await isBlank(this.roster, databases)) ? [] : uncertainProfiles(backup, this.roster.profiles, databases),
     );
   }
 
   restore(backup: Backup, mode: RestoreMode, options: RestoreOptions = {}): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const tools = { ...this.tools, databases: this.databases, newDatabase: () => this.newDatabase() };
       // A phone that is in use keeps its defaults too. Any other takes from the backup what its user has not set.
       const inUse = mode === 'add' && !(await isBlank(this.roster, this.databases));
@@ -295,7 +297,7 @@ export class Household {
   }
 
   private lend<T>(id: string, work: (library: Library) => Promise<T>, readOnly: boolean): Promise<T> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const { database } = this.find(id);
       if (id === this.roster.currentId) return work(this.library);
       if (!readOnly) await this.register.deleteSummaries(database);
@@ -315,7 +317,7 @@ export class Household {
     return this.library.refresh(this.library.settings);
   }
 
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+  private serially<T>(work: () => Promise<T>): Promise<T> {
     const done = this.oneAtATime(async () => {
       try {
         return await work();

@@ -25,19 +25,19 @@ const keyOf = ({ name, inputs }: Key) => ({ name, inputs: `${MIGRATIONS.length} 
  * are never cached, and another's are deleted before it is written to.
  */
 export class Summaries {
-  /** Keeps all but one profile's opening out of the household's queue, so that the user waits for one at most. */
+  /** Queues one profile's read at a time on the household, so that a user's action waits for one at most. */
   private readonly oneOpening = pLimit(1);
 
   constructor(
     private readonly register: Register,
     private readonly databases: Databases,
     private readonly roster: () => Roster,
-    private readonly inTurn: Limit,
+    private readonly serially: Limit,
   ) {}
 
   /** Opens no database. The value is null where it is not cached. */
   available<T>(summary: Summary<T>): Promise<{ profile: Profile; value: T | null }[]> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const { profiles, currentId } = this.roster();
       const [cached, own] = await Promise.all([
         this.register.summaries<T>(keyOf(summary)),
@@ -62,7 +62,7 @@ export class Summaries {
 
   /** The ids of the profiles, other than the current one, that lack any of these. */
   uncached(keys: readonly Key[]): Promise<string[]> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const { profiles, currentId } = this.roster();
       const complete = new Set(await this.register.databasesWith(keys.map(keyOf)));
       return profiles.filter(({ id, database }) => id !== currentId && !complete.has(database)).map(({ id }) => id);
@@ -83,6 +83,6 @@ export class Summaries {
       if (profileId !== currentId) await this.register.putSummaries(database, rows);
       return values;
     };
-    return this.oneOpening(() => this.inTurn(work)).catch((error: unknown) => Promise.reject(storageFailure(error)));
+    return this.oneOpening(() => this.serially(work)).catch((error: unknown) => Promise.reject(storageFailure(error)));
   }
 }

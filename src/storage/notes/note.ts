@@ -21,7 +21,7 @@ export type NoteProblem =
 export interface Note {
   id: string;
   fileName: string;
-  /** Of the file. Null if that could not be read. */
+  /** The file's checksum. Null if the file could not be read. */
   sha256: string | null;
   addedAt: number;
   /** When it was recited. */
@@ -47,7 +47,7 @@ export interface Note {
   reviewedAt: number | null;
 }
 
-/** Its two objects are JSON. */
+/** A note as it is stored, with `named` and `summary` as JSON. */
 export type NoteRow = Omit<Note, 'named' | 'summary'> & { named: string; summary: string };
 
 /** The file as it came. It is kept only until it has been checked. */

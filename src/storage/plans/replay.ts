@@ -1,4 +1,4 @@
-// Finds where the plan stands by replaying the record, from the latest cached morning that is still true.
+// Finds the plan's state by replaying the record from the latest cached morning that is still valid.
 import type { Mushaf } from '../../quran';
 import { addDays, endDay, FIRST_STATE, setDay, type Day, type PlanState, type SetDay } from '../../revision';
 import type { Db } from '../schema';
@@ -7,7 +7,9 @@ import { emptyRecord, nextRecordedDay, recordsBetween, undatedTicks } from './re
 
 /** Few enough for the screen to update between batches. */
 const DAYS_AT_ONCE = 30;
-/** Enough for a recitation that is dated some days back to leave an earlier one standing. */
+/**
+ * How many mornings' states are cached. A backdated recitation then needs a replay only from the morning of its day.
+ */
 const MORNINGS_KEPT = 14;
 
 async function remember(db: Db, day: Day, mushaf: Mushaf, state: PlanState): Promise<void> {
