@@ -11,7 +11,7 @@ import { Star } from '../../ui/ornaments/Star';
 import { Row } from '../../ui/Row';
 import { useColours } from '../../ui/use-theme';
 import { SurahNumber } from '../common/SurahRow';
-import { portionName, portionNotes } from '../plan/wording';
+import { portionName, portionNotes, portionTitle } from '../plan/wording';
 import { recitePortions } from '../recite/turns';
 import { PortionSheet } from './PortionSheet';
 
@@ -40,7 +40,7 @@ export function PortionRow({ portion, kind, day }: { portion: Portion; kind: Pla
       <View style={styles.row}>
         <Row
           aria-label={pair(title, detail)}
-          title={title}
+          title={portionTitle(portion.passages, mushaf)}
           detail={detail}
           leading={<StatusStar {...portion} />}
           onPress={() =>

@@ -16,6 +16,7 @@ import { Unloaded } from '../common/Unloaded';
 import { useDay } from '../common/use-day';
 import type { LookOf } from '../mushaf/looks';
 import { Mushaf } from '../mushaf/Mushaf';
+import { backFromPicker } from '../picker/back-from-picker';
 import { portionName } from '../plan/wording';
 import type { ScreenProps } from '../routes';
 
@@ -96,7 +97,7 @@ function LogForm({ navigation, opened, today }: ScreenProps<'Log'> & { opened: L
       throw error;
     }
     show(t('logbook.saved'));
-    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'today' });
+    if (navigation.isFocused()) navigation.dispatch(backFromPicker);
   }
 
   return (

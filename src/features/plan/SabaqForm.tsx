@@ -81,6 +81,7 @@ export function SabaqForm({ plan, onChange }: Props) {
   const [open, setOpen] = useState<SabaqPart>();
   return (
     <>
+      <SectionTitle title={t('plans.eachDay')} />
       {SABAQ_PARTS.map((part) => {
         const { count, mistakes, prompts } = plan[part];
         const title = t(`plans.parts.${part}`);

@@ -63,6 +63,12 @@ export function portionName(passages: readonly Passage[], mushaf: Mushaf): strin
     .reduce((first, second) => t('work.list', { first, second }));
 }
 
+/** For a title, with each passage on a line of its own so that none is broken in two. */
+export const portionTitle = (passages: readonly Passage[], mushaf: Mushaf): string =>
+  passages.length > MAX_PASSAGES_NAMED
+    ? nameOfSpans(passages, mushaf)
+    : passages.map((passage) => nameOfSpan(passage, mushaf)).join('\n');
+
 /** Only sabaq, sabqi and manzil have a mark to pass. */
 export function statusName(kind: PlanKind, { status, again }: Pick<Portion, 'status' | 'again'>): string {
   if (status === 'passed' && kind !== 'sabaq') return t('work.status.done');

@@ -14,6 +14,7 @@ export const plans = translated({
         khatm: 'Everything in order, in equal portions. When one khatm ends, the next begins.',
       },
       parts: { sabaq: 'Sabaq', sabqi: 'Sabqi', manzil: 'Manzil', khatm: 'Khatm', added: 'Added by hand' },
+      eachDay: 'Each day',
       amountOf: { sabaq: 'New each day', sabqi: 'Last learnt', manzil: 'Of the rest, each day' },
       measures: {
         line: 'Lines',
@@ -122,6 +123,7 @@ export const plans = translated({
         khatm: 'الختمة',
         added: 'ورد مضاف',
       },
+      eachDay: 'ورد كل يوم',
       amountOf: { sabaq: 'الجديد كل يوم', sabqi: 'آخر ما حُفظ', manzil: 'من الباقي كل يوم' },
       measures: {
         line: 'أسطر',
@@ -248,6 +250,7 @@ export const plans = translated({
         khatm: 'سب کچھ ترتیب سے، برابر حصوں میں۔ ایک دور ختم ہو تو اگلا شروع ہوتا ہے۔',
       },
       parts: { sabaq: 'سبق', sabqi: 'سبقی', manzil: 'منزل', khatm: 'دور', added: 'اضافی کام' },
+      eachDay: 'روزانہ کا کام',
       amountOf: { sabaq: 'روزانہ نیا', sabqi: 'آخری یاد کیا ہوا', manzil: 'باقی میں سے روزانہ' },
       measures: {
         line: 'سطریں',
@@ -356,6 +359,7 @@ export const plans = translated({
         khatm: 'Khataman',
         added: 'Tambahan',
       },
+      eachDay: 'Setiap hari',
       amountOf: { sabaq: 'Baru tiap hari', sabqi: 'Hafalan terakhir', manzil: 'Dari sisanya, tiap hari' },
       measures: {
         line: 'Baris',

@@ -5,7 +5,7 @@ import { LARGEST_AMOUNTS, type Part } from './plans';
 import { holds, merged, roundFrom, startWithin, without, wordsInAll, type Ranges } from './ranges';
 import type { JudgedPortion, PlanState, SetDay, SetPortion } from './set-day';
 
-/** About a page. Less than this after a portion is a drill that happens to lie there, not reading ahead. */
+/** About a page. A separate recitation of less, just after a portion, is a drill that happens to lie there, not reading ahead. */
 const MIN_WORDS_AHEAD = 100;
 
 /** Outside the sabaq, a new passage becomes known once most of its ayahs have been recited right with no help. */
@@ -21,11 +21,16 @@ function shownKnown(recited: Recited, except: Ranges): IndexRange[] {
  * that fails is dealt with at once, since it is carried over until it passes.
  */
 function lastDealtWith({ rotation, record }: SetDay, portion: JudgedPortion): IndexRange | undefined {
+  if (!hasPassed(portion) && !portion.overMark && !portion.again) return portion.cleared.at(-1);
   const end = portion.ranges.at(-1)!;
   const following = without(roundFrom(rotation, end.endIndex + 1), portion.ranges);
-  const ahead = hasPassed(portion) ? startWithin(following, record.recitations) : [];
+  const ahead = startWithin(following, record.recitations);
   if (wordsInAll(ahead) >= MIN_WORDS_AHEAD) return ahead.at(-1);
-  if (!portion.again) return portion.overMark ? end : portion.cleared.at(-1);
+  const ranOn = startWithin(
+    following,
+    record.recitations.filter((recited) => holds([recited], end.endIndex)),
+  );
+  return ranOn.at(-1) ?? (portion.again ? undefined : end);
 }
 
 /** Where a rotation goes on from, if it has moved. */
@@ -42,8 +47,13 @@ function nextInRotation(set: SetDay, portion: JudgedPortion | undefined, known: 
 
 /** Any other portion that is left undone is simply set afresh, from where the plan has reached. */
 function carriedOver({ portions, state }: SetDay): SetPortion[] {
+  // Lessons and due cards come back by themselves, but newly known ayahs could get ahead in a rotation.
+  const isPutOff = ({ part, assignment }: JudgedPortion) =>
+    assignment?.status === 'putOff' && state.plan.kind !== 'spaced' && (part === 'manzil' || part === 'khatm');
   return portions
-    .filter((portion) => !hasPassed(portion) && (portion.overMark || portion.again || portion.byHand))
+    .filter(
+      (portion) => !hasPassed(portion) && (portion.overMark || portion.again || portion.byHand || isPutOff(portion)),
+    )
     .map(({ id, part, ranges, cleared, overMark, again, byHand }) => ({
       // Spaced revision sets its own parts anew each day.
       ...(state.plan.kind === 'spaced' && part !== 'added'

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { needs } from '../../../test/support/needs';
+import { mushafPack } from '../../../test/support/packs';
 import { indexesIn, Pupil, rangesIn } from '../../../test/support/pupil';
-import { formatPassage, juzPassage, parsePassage } from '../../quran';
+import { formatPassage, juzPassage, PARA_QUARTERS, PARAS, parsePassage, type Passage } from '../../quran';
 import { DEFAULT_PLANS, type KhatmPlan, type SabaqPlan } from '.';
 import { merged, roundFrom, within, without } from './ranges';
 
@@ -127,6 +129,7 @@ describe('sabaq, sabqi and manzil', () => {
     assert.deepEqual(listed(recite(pupil, 'juz 1-2').nextDay()), ['manzil 2:253-3:92']);
     for (const typed of ['18', '3:93', 'juz 3']) recite(pupil, typed);
     assert.deepEqual(listed(pupil.nextDay()), ['manzil 3:93-4:23']);
+    assert.deepEqual(listed(recite(pupil, '3:93-4:25').nextDay()), ['manzil 4:26-147']);
 
     const learner = recite(new Pupil(sabaq({ sabaq: amount(3, 'ayah') })), '114').nextDay();
     assert.deepEqual(listed(learner), ['sabaq 113:1-3', 'sabqi 114:1-6']);
@@ -157,6 +160,27 @@ describe('sabaq, sabqi and manzil', () => {
     assert.match(days[7], /^sabqi 112:1-114:6 \| manzil/);
     assert.match(days[8], /^manzil/);
   });
+});
+
+test('amounts are in the pages, lines, quarters and paras of the profile’s mushaf', needs('fixtures'), async () => {
+  const { asPrinted: mushaf } = await mushafPack('indopak-16');
+  const all = rangesIn('juz 1-30');
+  const days = (part: string, count: number, passage: (number: number) => Passage) =>
+    Array.from({ length: count }, (_, day) => `${part} ${formatPassage(passage(day + 1))}`);
+  const pages = days('manzil', 60, (page) => mushaf.pagePassage(page));
+  assert.deepEqual(follow(new Pupil(manzilOf(1, 'page'), all, mushaf), 60), pages);
+  assert.deepEqual(
+    follow(new Pupil(manzilOf(1, 'quarter'), all, mushaf), 120),
+    days('manzil', 120, PARA_QUARTERS.passage),
+  );
+  assert.deepEqual(follow(new Pupil(khatm(), all, mushaf), 30), days('khatm', 30, PARAS.passage));
+
+  const lines = sabaq({ fromEnd: false, sabaq: amount(16, 'line') });
+  const { start } = mushaf.pagePassage(3);
+  const [lesson] = listed(new Pupil(lines, rangesIn(`1:1-2:${start.ayah - 1}`), mushaf));
+  assert.notEqual(lesson, listed(new Pupil(lines, rangesIn(`1:1-2:${start.ayah - 1}`)))[0]);
+  const next = mushaf.firstWordOn(4);
+  assert.equal(lesson, `sabaq 2:${start.ayah}-${next.ayah - 1}`);
 });
 
 describe('a khatm', () => {

@@ -1,11 +1,13 @@
 // The three portions of sabaq, sabqi and manzil.
-import { rangeOf, SURAHS, wholeSurah, type AyahIndex, type IndexRange, type Mushaf } from '../../quran';
-import { firstAmount, lastAmount } from './amounts';
+import { rangeOf, SURAHS, wholeSurah, wordsIn, type AyahIndex, type IndexRange, type Mushaf } from '../../quran';
+import { firstAmount, lastAmount, type Amount } from './amounts';
 import type { SabaqPlan } from './plans';
-import { cutAt, merged, startWithin, within, without, type Ranges } from './ranges';
+import { cutAt, merged, startWithin, within, without, wordsInAll, type Ranges } from './ranges';
 
 /** With the whole Quran learnt there are no last pages to move on from, so the last lessons stay for this long. */
 const LAST_SABQI_DAYS = 7;
+/** A sabqi does not reach into a further surah for less than this share of its length. */
+const MIN_SHARE = 0.1;
 
 const FROM_START = SURAHS.map(({ number }) => rangeOf(wholeSurah(number)));
 const FROM_END = [...FROM_START].reverse();
@@ -17,6 +19,13 @@ export interface Learning {
   lastLearnt: AyahIndex | null;
   /** The latest days' lessons, oldest first. */
   lessons: readonly Ranges[];
+}
+
+function latest(learnt: Ranges, amount: Amount, mushaf: Mushaf): IndexRange[] {
+  const taken = lastAmount(learnt, amount, mushaf);
+  const [first, ...rest] = taken;
+  const isWhole = learnt.some(({ startIndex }) => startIndex === first?.startIndex);
+  return first && !isWhole && wordsIn(first) < MIN_SHARE * wordsInAll(taken) ? rest : taken;
 }
 
 /** The next sabaq, and the sabqi that goes with it. */
@@ -39,11 +48,11 @@ export function sabaqAndSabqi(
     if (sabqi.count === 0) return [];
     const isFinished = unlearnt.length === 0;
     if (sabqi.unit === 'page')
-      return lastAmount(isFinished ? lastLessons(LAST_SABQI_DAYS) : learnt, { ...sabqi, unit: 'page' }, mushaf);
+      return latest(isFinished ? lastLessons(LAST_SABQI_DAYS) : learnt, { ...sabqi, unit: 'page' }, mushaf);
     const dated = lastLessons(sabqi.count);
     if (isFinished) return dated;
     const undated = { ...sabaq, count: sabaq.count * Math.max(0, sabqi.count - lessons.length) };
-    return [...dated, ...lastAmount(without(learnt, dated), undated, mushaf)];
+    return [...dated, ...latest(without(learnt, dated), undated, mushaf)];
   }
 
   return { sabaq: firstAmount(unlearnt, sabaq, mushaf), sabqi: merged(recent()) };

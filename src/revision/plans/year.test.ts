@@ -144,7 +144,7 @@ test('sabaq, sabqi and manzil: no ayah waits longer than the rotation and the da
   };
   fc.assert(fc.property(sabaqPlans, fc.oneof(fc.constant([]), knowns, knowns), fc.nat(1e6), year), {
     seed: 17,
-    numRuns: Number(process.env.RUNS ?? 20),
+    numRuns: 25,
     endOnFailure: true,
     examples: [[DEFAULT_PLANS.sabaq, [], 1]],
   });

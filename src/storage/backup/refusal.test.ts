@@ -7,6 +7,7 @@ import { family } from '../../../test/platform/support/family';
 import type { TestLibrary } from '../../../test/platform/support/library';
 import { snapshot } from '../../../test/platform/support/snapshot';
 import { Failure } from '../../platform/failure';
+import { DEFAULT_PLANS } from '../../revision';
 import { ArchiveWriter, MAX_ENTRY_BYTES } from './archive';
 import { MANIFEST } from './format';
 import { BLOCK, encodeHeader } from './tar';
@@ -107,6 +108,11 @@ describe('a bad backup is refused with its cause, and changes nothing', () => {
     }
     const stray = JSON.stringify([{ name: 'models/words.onnx' }]);
     await refused(await forged([...entries, ['profiles/1/discardedFile-1.json', stray]]), 'backup-damaged');
+    const khatm = (days: number) => [{ day: '2026-01-01', rules: JSON.stringify({ ...DEFAULT_PLANS.khatm, days }) }];
+    const backwards = JSON.stringify([{ startIndex: 9, endIndex: 1 }]);
+    const added = { day: '2026-01-01', id: 'a', planKind: null, part: 'added', planned: '[]', status: 'set' };
+    for (const [table, rows] of Object.entries({ plan: khatm(0), assignment: [{ ...added, ranges: backwards }] }))
+      await refused(await forged([...entries, [`profiles/1/${table}-9.json`, JSON.stringify(rows)]]), 'backup-damaged');
     await refused(await forged(entries.filter(([name]) => !name.includes('evidence'))), 'backup-damaged');
     for (const [from, to] of [
       [/\{"id":"/, '{"id":"../'],

@@ -165,6 +165,7 @@ describe('today’s work, set by hand', () => {
       await library.assignments.setStatus(await portion(part), 'set');
       assert.deepEqual(await listed(), before);
       await library.assignments.setStatus(await portion(part), 'putOff');
+      await app.recite('1');
       app.on(day(1));
       assert.deepEqual((await portion(part)).left[0].start, passages[0].start);
     });
