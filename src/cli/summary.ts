@@ -22,7 +22,7 @@ export interface Finding {
 export const numbered = ({ surah, ayah }: AyahRef): string => `${surah}:${ayah}`;
 
 /** `Al-Ikhlas 112:1-4`, or `Al-Ikhlas to An-Nas 112:1-114:6`. */
-export function passageName(passage: Passage): string {
+function passageName(passage: Passage): string {
   const names = new Set([passage.start, passage.end].map(({ surah }) => getSurah(surah).nameTranslit));
   return `${[...names].join(' to ')} ${formatPassage(passage)}`;
 }

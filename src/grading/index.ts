@@ -1,8 +1,7 @@
 export { shiftEvidence, withoutExtrasAfter, type Evidence } from './evidence/evidence';
 export type { StoredEvidence } from './evidence/first-format';
-export type { OpenTakeOptions } from './finding/open-listener';
 export { OpenTake } from './finding/open-take';
 export { groupMistakes } from './verdict/mistakes';
-export { Take, type Live } from './take';
+export { Take } from './take';
 export * from './types';
 export { grade } from './verdict/verdict';

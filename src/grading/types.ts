@@ -3,7 +3,7 @@ import type { AyahRef, Passage, WordRef } from '../quran';
 export const MODES = ['easy', 'medium', 'hard'] as const;
 export type Mode = (typeof MODES)[number];
 
-export type MarkType = 'ok' | 'wrong' | 'missed' | 'extra';
+type MarkType = 'ok' | 'wrong' | 'missed' | 'extra';
 export type ClarityLevel = 'clear' | 'fair' | 'poor';
 
 export interface Mark extends AyahRef {

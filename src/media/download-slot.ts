@@ -8,7 +8,7 @@ import { TimeLeft } from './time-left';
 
 const REPORT_EVERY_MS = 200;
 
-export interface FileVersion {
+interface FileVersion {
   version: string;
   sizeBytes: number;
 }

@@ -33,7 +33,7 @@ const inTimeOrder = ({ grade }: Part) =>
     .sort((a, b) => a.startMs - b.startMs);
 
 /** Covers the parts' audio from a moment on, with no gap. */
-export function clipsOf(parts: readonly Part[], from = { part: 0, ms: 0 }): Clip[] {
+function clipsOf(parts: readonly Part[], from = { part: 0, ms: 0 }): Clip[] {
   return parts.flatMap((recitation, part) => {
     if (part < from.part || !recitation.hasAudio) return [];
     const gaps = inTimeOrder(recitation).map(({ startMs }, index, words) => {

@@ -12,7 +12,7 @@ export * from './parse-passage';
 export * from './passage';
 export { searchSurahs } from './search';
 export { ayahAt, ayahCount, ayahIndex, getSurah, hasBasmala, isAyah, SURAHS, TOTAL_AYAHS } from './surahs';
-export type { AyahRef, Surah } from './surahs';
+export type { AyahRef } from './surahs';
 export * from './spans';
 export * from './text';
 export * from './text-search';

@@ -1,2 +1,2 @@
 export type { Feedback, SittingRunner, Voice } from './sitting-runner';
-export { Sittings, type Unfinished, type UnfinishedTake } from './sittings';
+export { Sittings, type Unfinished } from './sittings';

@@ -5,7 +5,7 @@ import { countSamples, samplesToMs } from './audio-file';
 import { SittingRunner, type Feedback, type RunnerTools } from './sitting-runner';
 import { checkStoredTake } from './stored-takes';
 
-export interface UnfinishedTake extends StoredTake {
+interface UnfinishedTake extends StoredTake {
   durationMs: number;
 }
 

@@ -3,7 +3,7 @@ export { addDays, type Day } from './days';
 export { duePassages, forecast, type DuePassage, type ScheduledAyah } from './due';
 export { goalProgress, type Goal, type GoalProgress } from './goal';
 export { spreadKnown } from './known';
-export { earliestDate, type Lesson } from './lesson';
+export { earliestDate } from './lesson';
 export { countWithCards, isLearntAt, LEVEL, levelsOf, tally, type Levels, type Tally } from './levels';
 export {
   activityMilestones,
@@ -14,7 +14,7 @@ export {
 } from './milestones';
 export { outcomesOf } from './outcomes';
 export { paceOf } from './pace';
-export { planDay, type DailyPlan, type PlanRequest } from './plan';
+export { planDay, type DailyPlan } from './plan';
 export * from './plans';
 export { currentStreak } from './streak';
 export { SlipTally, type WeakSpot } from './weak-spots';

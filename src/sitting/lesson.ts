@@ -31,7 +31,7 @@ const JOINED_AYAHS = 3;
 export const MAX_ROUNDS = 10;
 const CUE_WORDS = 2;
 /** Then the lesson moves on: the app may be the one that is wrong. */
-export const MAX_SLIPS = 3;
+const MAX_SLIPS = 3;
 
 const cueOf = (ayah: AyahRef) => Math.min(CUE_WORDS, countWords(ayah) - 1);
 

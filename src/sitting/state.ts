@@ -126,7 +126,7 @@ export interface Outcome {
   unplacedId?: string;
 }
 
-export type UserEvent =
+type UserEvent =
   | { type: 'start' | 'cancel' | 'stop' | 'retry' | 'discard' | 'leave' | 'prompt' | 'peek' | 'skip' }
   | { type: 'pause'; reason: PauseReason }
   | { type: 'choose'; ayah: AyahRef };

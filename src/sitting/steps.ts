@@ -34,7 +34,7 @@ export interface TestStep {
 }
 
 /** Whatever is recited, wherever it is from. */
-export interface OpenStep {
+interface OpenStep {
   kind: 'open';
 }
 

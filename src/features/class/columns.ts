@@ -11,7 +11,7 @@ export interface Pupil extends Profile {
 }
 
 export const COLUMNS = ['name', 'work', 'mistakes', 'lastHeard', 'memorised'] as const;
-export type Column = (typeof COLUMNS)[number];
+type Column = (typeof COLUMNS)[number];
 
 export interface Order {
   by: Column;

@@ -10,7 +10,7 @@ export interface DecodeRequest {
 }
 
 /** Interleaved samples of one or two channels. */
-export interface Sound {
+interface Sound {
   samples: Float32Array;
   channels: number;
 }

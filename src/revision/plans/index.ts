@@ -11,7 +11,6 @@ export {
   SABAQ_PARTS,
   type KhatmPlan,
   type Part,
-  type PassMark,
   type Plan,
   type PlanKind,
   type PlanOfEachKind,

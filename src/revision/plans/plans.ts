@@ -66,7 +66,7 @@ export const DEFAULT_PLANS: PlanOfEachKind = {
 };
 
 /** 1 January 1970 was a Thursday. */
-export const weekdayOf = (day: Day): Weekday => (dayNumber(day) + 4) % 7;
+const weekdayOf = (day: Day): Weekday => (dayNumber(day) + 4) % 7;
 
 export const isDayOff = (plan: Plan, day: Day): boolean =>
   plan.kind !== 'spaced' && plan.daysOff.includes(weekdayOf(day));

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { plain } from '../../quran/spelling';
 import { MAX_NAME_LENGTH, nameKey, tidyName } from './profile';
 
-export type SkipReason = 'repeated' | 'taken' | 'long' | 'notName';
+type SkipReason = 'repeated' | 'taken' | 'long' | 'notName';
 
 export interface NameList {
   names: string[];
