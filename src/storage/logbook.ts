@@ -35,6 +35,9 @@ const draftName = (passages: Passage[]) => DRAFT + passages.map(formatPassage).j
 
 /** Recitations that the app did not hear. They have no audio, and their only marks are the user's own. */
 export class Logbook {
+  /** By what they save, so that a double tap saves once. */
+  private readonly saving = new Map<string, Promise<void>>();
+
   constructor(private readonly store: Store) {}
 
   /** What has been tapped so far, which outlives the app's being closed during a long recitation. */
@@ -55,15 +58,23 @@ export class Logbook {
 
   /** "Recited to my teacher." */
   add(entry: LogEntry, mushaf: Mushaf): Promise<void> {
-    return this.store.change(async (trx) => {
-      await removeState(trx, draftName(entry.passages));
-      await this.insert(trx, entry, 'teacher', mushaf);
-    });
+    return this.save(entry, 'teacher', mushaf);
   }
 
   markDone(passages: Passage[], mushaf: Mushaf): Promise<void> {
     const entry = { passages, day: localDay(this.store.now()), mistakes: [], prompts: [] };
-    return this.store.change((trx) => this.insert(trx, entry, 'self', mushaf));
+    return this.save(entry, 'self', mushaf);
+  }
+
+  private save(entry: LogEntry, heardBy: HeardBy, mushaf: Mushaf): Promise<void> {
+    const key = JSON.stringify([entry, heardBy]);
+    const write = async (trx: Db) => {
+      if (heardBy === 'teacher') await removeState(trx, draftName(entry.passages));
+      await this.insert(trx, entry, heardBy, mushaf);
+    };
+    const saved = this.saving.get(key) ?? this.store.change(write).finally(() => this.saving.delete(key));
+    this.saving.set(key, saved);
+    return saved;
   }
 
   /** Like a sitting, a long entry is saved in parts. */

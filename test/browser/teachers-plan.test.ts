@@ -148,6 +148,6 @@ describe('a teacher’s plan', inChromium, () => {
     await withPortion('Al-Baqarah 255', 'Remove it');
     await text('You are done for today.').waitFor();
     await wakeAt(page, morning(4));
-    await button(/^Al-Qalam.*Al-Mursalat · /).waitFor();
+    await button(new RegExp(` · ${indexesIn(rangesIn('68:1-77:50')).length}\\sayahs$`)).waitFor();
   });
 });

@@ -231,13 +231,14 @@ describe('a recitation to a teacher', () => {
     assert.equal((await portion('khatm')).seconds, seconds);
   });
 
-  test('keeps its taps through a restart until it is saved', async () => {
+  test('keeps its taps through a restart until it is saved, which a double tap does once', async () => {
     const { app } = await following(SABAQ);
     const entry = { passages: [span('112')], day: day(0), mistakes: [word(112, 1, 1)], prompts: [] };
     await app.library.logbook.keepDraft(entry);
     const { logbook } = (await app.restart()).library;
     assert.deepEqual(await logbook.drafts(), [entry]);
-    await logbook.add(entry, MADINAH);
+    await Promise.all([logbook.add(entry, MADINAH), logbook.add(entry, MADINAH)]);
+    assert.equal((await app.library.history()).length, 1);
     assert.deepEqual(await logbook.drafts(), []);
   });
 });
