@@ -252,6 +252,19 @@ async function save(evidence: Evidence) {
     }
   });
 
+  test('a voice note that is shared to the app is graded, and its feedback is a picture with a text', async () => {
+    const { user } = outside.exchange;
+    screen.unmount();
+    user.shares = [outside.writeAudio(recitation('112', { omit: '112:4:3' }), 'note.opus')];
+    render(<App />);
+    await press('Review them in turn');
+    await text('Missed · 1 of 1');
+    await press('Feedback');
+    await press('Send the feedback');
+    await waitFor(() => expect(user.captions).toEqual([expect.stringMatching(/Al-Ikhlas 4: Missed$/)]));
+    expect(user.received.at(-1)?.mimeType).toBe('image/png');
+  });
+
   test('the self-check exercises every native adapter', async () => {
     audio.phone.voice = joinAudio(recitation('112:1'), quiet(3));
     await tab('Settings');

@@ -40,7 +40,7 @@ export async function readParts({ table, withLibrary }: FilingTools, note: Note)
  * they are withdrawn, and each step can be repeated, so a move that is cut short is finished by the next call.
  */
 export async function fileNote(tools: FilingTools, note: Note): Promise<void> {
-  const { table, withLibrary } = tools;
+  const { withLibrary } = tools;
   const { sittingId, holderId: from } = note;
   if (sittingId === null || note.isFiled) return;
   const to = note.named ? null : note.profileId;
