@@ -388,7 +388,7 @@ async function voiceNotes({ page, named, names, press, back, close, tab, stop }:
   await page.getByRole('checkbox').first().click();
   await press('notes.assign');
   await stop('Notes', 'whose');
-  await page.getByRole('radio', { name: names[0] }).click();
+  await page.getByRole('radio', { name: names[0], exact: true }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await press('notes.review');
   await stop('Note');
