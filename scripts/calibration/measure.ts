@@ -29,15 +29,26 @@ function scriptWord(word: number | string): ScriptWord {
 
 async function main([folder = '', wordsModel = '', endingsModel = '']: string[]) {
   const model = await loadCachedModel(wordsModel, endingsModel);
-  const takes: { file: string; words: (number | string)[] }[] = JSON.parse(
+  const takes: { file: string; words: (number | string)[]; slips: number[] }[] = JSON.parse(
     readFileSync(join(folder, 'takes.json'), 'utf8'),
   );
-  for (const take of takes) {
+  // The model's output is kept, so a second set of changes to the same take costs little.
+  const seeded = takes.flatMap((take) =>
+    (take.slips.length > 0 ? [''] : ['', 'again']).map((seed) => ({ ...take, seed })),
+  );
+  for (const take of seeded) {
     const audio = new Float32Array(new Uint8Array(readFileSync(join(folder, take.file))).buffer);
-    const { words, slips } = plant(take.words.map(scriptWord), picker(take.file));
+    const text = take.words.map(scriptWord);
+    const spliced = new Map(take.slips.map((position) => [position, 'word']));
+    const { words, slips } =
+      spliced.size > 0 ? { words: text, slips: spliced } : plant(text, picker(take.seed + take.file));
     const script = { words, start: 0, end: words.length };
     const slots: ScoredSlot[] = [];
-    await listenWith(model, audio, passageIn(1, 1), { script, onScored: (slot) => slots.push(slot) });
+    await listenWith(model, audio, passageIn(1, 1), {
+      script,
+      asksAboutAll: true,
+      onScored: (slot) => slots.push(slot),
+    });
     const questions = slots.flatMap((slot) =>
       slot.questions.map((question) => ({
         kind: question.kind,

@@ -68,19 +68,18 @@ export const altered =
     return variant && [{ ...word, word: 0, entry: variants.newEntry(variant) }];
   };
 
-/** Each change, how often it is drawn, and the kind of question that should find it. Most real slips are of one affix. */
+/** Each change, how often it is drawn, and the kind of question that should find it. Most one-letter slips are made in the audio. */
 const CHANGES: [Change, number, RivalKind][] = [
-  [altered(variants.withOtherConjunction), 4, 'word'],
-  [altered((word) => (/^[wf]a/.test(word.stem) ? variants.withOtherConjunction(word) : [])), 5, 'word'],
-  [altered(variants.withOtherPerson), 7, 'word'],
+  [altered(variants.withOtherConjunction), 2, 'word'],
+  [altered(variants.withOtherPerson), 2, 'word'],
   [altered(variants.withOtherPlural), 4, 'word'],
   [altered(variants.withOtherPronoun), 2, 'word'],
   [altered(variants.withOtherLetter), 3, 'word'],
-  [nearWord, 7, 'word'],
+  [nearWord, 4, 'word'],
   [altered((word) => (word.stem.length <= 4 ? variants.withOtherLength(word) : [])), 1, 'word'],
-  [fromSimilarAyah, 6, 'word'],
-  [(word, pick) => [anyWord(word, pick)], 2, 'word'],
-  [(word, pick) => [anyWord(word, pick), word], 1, 'word'],
+  [fromSimilarAyah, 16, 'word'],
+  [(word, pick) => [anyWord(word, pick)], 3, 'word'],
+  [(word, pick) => [anyWord(word, pick), word], 2, 'word'],
   [(word, pick) => [anyWord(word, pick, SHORT_WORDS), word], 4, 'word'],
   [(word, pick) => (isShort(word) ? [anyWord(word, pick, SHORT_WORDS)] : undefined), 2, 'word'],
   [() => [], 2, 'extra'],

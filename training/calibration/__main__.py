@@ -14,7 +14,7 @@ from training.corpus import load_corpus
 
 WEIGHTS = Path(__file__).parents[2] / "src/grading/calibrate/weights.json"
 # The share of words that have a slip of each kind. They set the balance of slips caught and false marks.
-SLIP_RATES = {"word": 0.025, "extra": 0.002, "letter": 0.01, "vowel": 0.01, "ending": 0.01}
+SLIP_RATES = {"word": 0.04, "extra": 0.002, "letter": 0.01, "vowel": 0.01, "ending": 0.01}
 
 
 def fit_all(takes: list[dict[str, Any]]) -> dict[str, list[Features]]:
@@ -51,7 +51,7 @@ def main() -> None:
     corpus.clips = [clip for clip in corpus.clips if clip.held_out]
     clips = align(options.words, corpus, options.runs / "alignments.json")
     with tempfile.TemporaryDirectory() as folder:
-        write_takes(corpus, clips, options.takes, Path(folder))
+        write_takes(corpus, clips, options.words, options.takes, Path(folder))
         command = ["node", "--import=tsx", "scripts/calibration/measure.ts", folder, options.words, options.endings]
         lines = subprocess.run(command, stdout=subprocess.PIPE, check=True).stdout.splitlines()
     WEIGHTS.write_text(json.dumps(fit_all([json.loads(line) for line in lines]), indent=2) + "\n")

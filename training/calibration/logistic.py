@@ -8,11 +8,13 @@ Features = dict[str, float]
 
 # The clips are model-labelled, so a few words that count as right are not.
 MISLABELLED = 0.01
-PENALTY = 0.15
+PENALTY = 0.3
+# With this weight a small margin counts at face value. A kind of question with few examples stays near it.
+PRIOR_WEIGHTS = {"margin": 4.0}
 # The held-out voices are better than users', so what can only excuse a reciter is never allowed to accuse one.
 EXCUSES = {
     *("misfit", "secondMisfit", "usualMisfit", "alone", "startsBreath", "endsBreath", "endsWord", "lostOnset"),
-    *("vowelLength", "faintLetter", "nearSound", "shorter"),
+    *("vowelLength", "faintLetter", "nearSound", "shorter", "opensRecording", "hurried"),
 }
 
 
@@ -33,12 +35,13 @@ def fit_weights(questions: list[list[Features]], slips: list[bool], prior_odds: 
     is_slip = torch.tensor(slips)
     weights = torch.zeros(len(names), dtype=torch.float64, requires_grad=True)
     penalties = torch.tensor([0 if name == "bias" else PENALTY for name in names])
+    prior = torch.tensor([PRIOR_WEIGHTS.get(name, 0.0) for name in names])
     optimiser = torch.optim.LBFGS([weights], max_iter=300, line_search_fn="strong_wolfe")
 
     def loss() -> Tensor:
         optimiser.zero_grad()
         chance = slip_log_odds(features, present, weights).sigmoid() * (1 - MISLABELLED) + 1e-4
-        total = (penalties * weights**2).sum() - torch.where(is_slip, chance, 1 - chance).log().sum()
+        total = (penalties * (weights - prior) ** 2).sum() - torch.where(is_slip, chance, 1 - chance).log().sum()
         total.backward()
         return total
 

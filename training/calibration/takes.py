@@ -8,17 +8,23 @@ from pathlib import Path
 import numpy as np
 from numpy.typing import NDArray
 
+from training.calibration.slips import Slips, is_plain, join_at, omission
 from training.corpus import Clip, Corpus
-from training.examples import Examples, Span
+from training.examples import FADE_SAMPLES, Examples
+from training.export import open_exported
 from training.features import SAMPLE_RATE
 
 SHARES = {"recitation": 0.8, "clips": 0.17, "everyday-speech": 0.03}
 # Spans in a random order, in which a slip cannot be told by knowing the text. The rest are whole clips.
-SHUFFLED_SHARE = 0.3
+SHUFFLED_SHARE = 0.15
+# Of the takes of whole breaths, these have slips in their audio. The others get theirs in the expected text.
+SPLICED_SHARE = 0.5
 # Stricter than for training: a wrong label here would teach the grader to forgive plain slips.
 WORST_FIT = 0.5
+# A noise gate takes away the plosives that open breaths, and a recording that starts late loses any first sound.
 PLOSIVES = set("btdkqTDj")
-CLIPPED_EVERY = 2
+GATED_EVERY = 2
+LATE_EVERY = 5
 TAKE_SAMPLES = 14 * SAMPLE_RATE
 RAW = ["-f", "f32le", "-ar", str(SAMPLE_RATE), "-ac", "1"]
 
@@ -42,30 +48,43 @@ def roughened(audio: NDArray[np.float32], chance: random.Random) -> bytes:
     return bytes(subprocess.run(command, input=audio.tobytes(), capture_output=True, check=True).stdout)
 
 
-def start_of(span: Span, take: int) -> int:
-    """A recording that starts late, or a noise gate, can take away a breath's first plosive."""
-    is_clipped = span.starts_breath and span.sounds[:1] in PLOSIVES and take % CLIPPED_EVERY == 0
-    return min(span.clip.heard_at[0] + SAMPLE_RATE // 50, span.end - 1) if is_clipped else span.start
-
-
-def write_takes(corpus: Corpus, held_out: list[Clip], count: int, folder: Path) -> None:
-    examples = Examples(corpus, [clip for clip in held_out if clip.misfit <= WORST_FIT])
+def write_takes(corpus: Corpus, held_out: list[Clip], words_model: Path, count: int, folder: Path) -> None:
+    clips = [clip for clip in held_out if clip.misfit <= WORST_FIT]
+    examples = Examples(corpus, clips)
+    slips = Slips([clip for clip in clips if clip.kind == "recitation"])
+    model = open_exported(words_model)
     chance = examples.random
     kinds = [kind for kind in SHARES if kind in examples.voices]
     takes: list[dict[str, object]] = []
     while len(takes) < count:
         kind = chance.choices(kinds, [SHARES[each] for each in kinds])[0]
-        placed = examples.spans(kind, TAKE_SAMPLES, whole=chance.random() > SHUFFLED_SHARE)
+        is_whole = chance.random() > SHUFFLED_SHARE
+        placed = examples.spans(kind, TAKE_SAMPLES, whole=is_whole)
         if not placed:
             continue
-        rows = [(at, start_of(span, len(takes)), span.end - start_of(span, len(takes))) for at, span in placed]
+        is_spliced = is_whole and kind == "recitation" and chance.random() < SPLICED_SHARE
+        rows: list[tuple[int, int, int]] = []
+        words: list[str | int] = []
+        slipped, added = [], 0
+        for at, span in placed:
+            is_late = not rows and not is_spliced and span.starts_breath and len(takes) % LATE_EVERY == 0
+            is_gated = span.starts_breath and span.sounds[:1] in PLOSIVES and len(takes) % GATED_EVERY == 0
+            pieces = [(min(join_at(span.clip, 0), span.end - 1) if is_late or is_gated else span.start, span.end)]
+            slip = slips.draw(span.clip, chance) if is_spliced else None
+            if is_spliced and not (slip and is_plain(slip, span.clip, corpus, model)):
+                slip = omission(span.clip)
+            if slip:
+                slipped.append(len(words) + slip.word)
+                pieces = slip.pieces
+            to = 0 if is_late else at + added
+            for start, end in pieces:
+                rows.append((to, start, end - start + FADE_SAMPLES))
+                to += end - start
+            added = to - at - (span.end - span.start)
+            first = span.clip.first_word
+            words += [span.clip.words[i] if first is None else first + i for i in span.words if span.clip.words[i]]
         audio = examples.join(rows, 1, rows[-1][0] + rows[-1][2] + SAMPLE_RATE // 4)[0].numpy()
         file = f"{kind}-{len(takes)}.f32"
         (folder / file).write_bytes(roughened(audio, chance))
-        words = [
-            span.clip.words[i] if span.clip.first_word is None else span.clip.first_word + i
-            for _, span in placed
-            for i in span.words
-        ]
-        takes.append({"file": file, "words": [word for word in words if word != ""]})
+        takes.append({"file": file, "words": words, "slips": slipped})
     (folder / "takes.json").write_text(json.dumps(takes))

@@ -13,8 +13,9 @@ import torch
 from training.align import align, forced_alignment
 from training.augment.batch import augmented_mels
 from training.calibration.logistic import fit_weights
+from training.calibration.slips import Slips
 from training.combine import combine
-from training.corpus import load_corpus
+from training.corpus import Clip, load_corpus
 from training.evaluate import edit_distance
 from training.examples import Examples
 from training.export import export, read_exported
@@ -142,6 +143,18 @@ def test_the_calibration_recovers_the_weights_that_made_its_data():
     slips = [chance.random() < 1 / (1 + np.exp(1 - 2 * margin)) for margin in margins]
     fitted = fit_weights([[{"bias": 1.0, "margin": margin}] for margin in margins], slips, prior_odds=np.e)
     assert fitted == pytest.approx({"bias": 0, "margin": 2}, abs=0.2)
+
+
+def test_a_slip_is_joined_from_the_same_sounds_elsewhere():
+    def clip(start, words):
+        heard_at = [start + 1000 * i for i in range(len("".join(words)))]
+        return Clip("", "voice", "recitation", True, start, start + 20000, [], 0, words, heard_at=heard_at)
+
+    clips = [clip(0, ["qAla", "lahum"]), clip(50000, ["walakum"])]
+    slips = {slip.sounds: slip for _, slip in Slips(clips).slips_in(clips[0], 1, random.Random(0))}
+    assert list(slips) == ["qAlalakum"]
+    # From just after "a" is heard to just after "u" is.
+    assert slips["qAlalakum"].pieces == [(0, 5320), (53320, 55320), (7320, 20000)]
 
 
 def test_the_endings_recipe_trains_on_the_vowels_that_were_aligned(aligned_folder, tmp_path):
