@@ -31,6 +31,8 @@ export class Continuity {
 
   /** Returns whether it follows on. */
   add({ kind, position, confidence, lastFrame }: Slot): boolean {
+    // A word that is left out does not break the run that it is in.
+    if (kind === 'deletion' && position === this.expected && this.strayWords === 0) this.expected++;
     if (kind === 'aside' || kind === 'deletion') return false;
     const followsOn =
       kind === 'match' &&

@@ -13,6 +13,8 @@ const SCORES = {
   /** To name a place at all, and how near the best one it must be. */
   least: 12,
   near: 5,
+  /** Most takes of a few words are of the surahs that are learnt first, which are a hundredth of the ayahs. */
+  leastIfLearntFirst: 6,
   /** To name places while the reciter goes on. */
   worthAsking: 22,
 };
@@ -49,6 +51,8 @@ export interface Search {
 }
 
 const isAyah = ({ part }: Match) => part < TOTAL_AYAHS;
+/** Al-Fatiha and the last ten surahs. */
+const isLearntFirst = (part: number) => ayahAt(part).surah === 1 || ayahAt(part).surah >= 105;
 
 /** Finds where in the Quran a take begins, from its frames. */
 export class Finder {
@@ -92,9 +96,10 @@ export class Finder {
   search(ended = false): Search {
     const matches = (this.matches ??= this.matchPastOpenings());
     const [best, second] = matches;
-    const explains = ({ score, from, to }: Match) =>
-      score >= SCORES.sure ||
-      score - UNEXPLAINED_SOUND * (this.sounds.length - (to - from)) >= (ended ? SCORES.least : SCORES.worthAsking);
+    const needed = (part: number) =>
+      !ended ? SCORES.worthAsking : isLearntFirst(part) ? SCORES.leastIfLearntFirst : SCORES.least;
+    const explains = ({ score, from, to, part }: Match) =>
+      score >= SCORES.sure || score - UNEXPLAINED_SOUND * (this.sounds.length - (to - from)) >= needed(part);
     if (!best || !isAyah(best) || !explains(best)) {
       const onlyBasmala = this.opening?.isBasmala && this.sounds.length < FEW_SOUNDS;
       const starts = ended && onlyBasmala ? [{ ayah: ayahAt(0), frame: this.opening!.frame }] : [];

@@ -43,6 +43,11 @@ test('grades from the first ayah said to the last, across surahs too', async () 
   assert.deepEqual(await found(ayahs('114:4-6'), ['SadaqalAhul3aZIm']), ['114:4-6']);
 });
 
+test('a short last ayah that lacks a word is kept, and the word is missed', async () => {
+  assert.deepEqual(await found(ayahs('1:5'), words('1:6').toSpliced(1, 1)), ['1:5-6', 'missed 6:2']);
+  assert.deepEqual(await found(ayahs('1:2-3'), words('1:4').toSpliced(1, 1)), ['1:2-4', 'missed 4:2']);
+});
+
 test('a basmala is text only before 1:2, alone, and in 27:30', async () => {
   assert.deepEqual(await found(ISTIADHA, ayahs('1')), ['1:1-7']);
   assert.deepEqual(await found(ayahs('1:2-4')), ['1:2-4']);
