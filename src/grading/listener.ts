@@ -27,10 +27,14 @@ export interface ListenerOptions {
   onSegment?(segment: Segment): void;
   /** For fitting the calibration. A slot's margins are whole once `consult` has run. */
   onScored?(slot: ScoredSlot): void;
+  /** For fitting too: every doubted word gets a second opinion. */
+  asksAboutAll?: boolean;
 }
 
-/** The second network is asked while the text's probability lies between these. Above them, a rival is not kept. */
-const DISPUTED = { least: 0.002, most: 0.985 };
+/** The second network is asked while the text's probability lies between these. Outside them it changes no verdict. */
+const DISPUTED = { least: 0.05, most: 0.93 };
+/** A rival is kept while the text's probability is under this. */
+const DOUBTED = 0.985;
 const REMEMBERED_MS = 40_000;
 /** After this much silence, the last word is scored with no word after it. */
 const LAST_WORD_MS = 1200;
@@ -119,11 +123,12 @@ export class Listener {
   private addSlot(scored: ScoredSlot, stretch: Stretch): void {
     const { questions, ...measured } = scored;
     const answers = questions.map((question) => calibrate(this.script, scored, question));
-    const open = questions.filter((_, i) => answers[i]!.textChance < DISPUTED.most);
-    const slot = { ...measured, rivals: answers.filter(({ textChance }) => textChance < DISPUTED.most) };
+    const open = questions.filter((_, i) => answers[i]!.textChance < DOUBTED);
+    const slot = { ...measured, rivals: answers.filter(({ textChance }) => textChance < DOUBTED) };
     this.slots.push(slot);
     this.options.onScored?.(scored);
-    if (slot.rivals.every(({ textChance }) => textChance <= DISPUTED.least)) return;
+    const isDisputed = answers.some(({ textChance }) => textChance > DISPUTED.least && textChance < DISPUTED.most);
+    if (!isDisputed && !(this.options.asksAboutAll && open.length > 0)) return;
     this.disputes.push(async () => {
       await addSecondOpinion(this.model, this.frames, stretch, open);
       slot.rivals = open.map((question) => calibrate(this.script, scored, question));

@@ -52,6 +52,10 @@ export function allowingSilence(frame: HeardFrame): HeardFrame {
   return { ...frame, exact, merged };
 }
 
+const SILENCE = scale(Float32Array.from(SYMBOLS, (_, symbol) => Number(symbol === BLANK)));
+
+export const asSilence = (frame: HeardFrame): HeardFrame => ({ ...frame, exact: SILENCE, merged: SILENCE });
+
 /** Makes the function that reads a row of log probabilities in the order of a model's vocabulary. */
 export function posteriorReader(vocabulary: string): (logProbs: Float32Array) => Posteriors {
   const columns = [...SYMBOLS].map((symbol) => vocabulary.indexOf(symbol));

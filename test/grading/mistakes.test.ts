@@ -64,6 +64,17 @@ describe('a correction', () => {
 
   test('on the spot', () => assert.deepEqual(corrected('114:1', [...words('113:1'), PAUSE, '2anAs']), ['1:4']));
 
+  test('of a stumble, with no pause', () =>
+    assert.deepEqual(corrected('10:16', words('10:16').toSpliced(8, 0, '2arA')), ['16:9']));
+
+  test('is not a short word that the next one begins like', () =>
+    everyMode('10:38', words('10:38').toSpliced(6, 0, 'min'), ['extra 38:6']));
+
+  test('of a phrase that was said too early, with no pause', () => {
+    const said = [...words('10:108').slice(0, 16), ...words('10:108').slice(18, 21), ...words('10:108').slice(16)];
+    assert.deepEqual(mistakesOf(graded('10:108', said)), []);
+  });
+
   test('by going back', () => {
     assert.deepEqual(corrected('114:1-2', [...words('113:1'), PAUSE, ...ayahs('114:1-2')]), ['1:4']);
   });

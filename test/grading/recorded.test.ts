@@ -50,6 +50,15 @@ describe('with the real models', needs('fixtures', 'ffmpeg'), () => {
     assert.deepEqual(mistakesOf(await graded('108:1', recitation('108:1', { omit: '108:1:1' }))), ['missed 1:1']);
   });
 
+  test('a breath before a word is not taken for its و', async () => {
+    const { marks } = await graded(
+      '40:23',
+      learner('khalifa-at-tunaiji-050022-0-960'),
+      cut(learner('khalifa-at-tunaiji-040023'), 1120),
+    );
+    assert.equal(marks[0].type, 'wrong');
+  });
+
   test('a word said twice with no pause is a repeat', async () => {
     const [start, end] = sampleTimings()['113:1'][1];
     assert.deepEqual(

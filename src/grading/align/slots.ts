@@ -16,6 +16,8 @@ export interface Slot extends Omit<Segment, 'kind' | 'said'> {
 const MAX_DELETIONS = 2;
 /** An insertion that has this many after it replaces no word. */
 const MAX_WAITING = 12;
+/** In words. Fewer than this are the same as others of their ayah by chance. */
+const SHORTEST_PHRASE = 3;
 /** Of leaving a word unpaired. Pairing costs from 0, for the same sounds, to 1. */
 const UNPAIRED = 0.7;
 
@@ -47,7 +49,7 @@ export class SlotBuilder {
       if (this.inserted.push(segment) > MAX_WAITING) this.emit(this.inserted.shift()!);
       return;
     }
-    this.matchInsertedAyah();
+    this.matchInsertedText();
     this.reach(segment.position, segment.firstFrame);
     this.emit(segment);
     this.position = segment.position + Number(segment.kind === 'match');
@@ -67,18 +69,27 @@ export class SlotBuilder {
   }
 
   finish(frameCount: number): void {
-    this.matchInsertedAyah();
+    this.matchInsertedText();
     this.reach(this.script.end, frameCount);
     this.position = this.script.end;
   }
 
-  /** Inserting a short ayah of the passage costs the aligner less than the jumps to it and back. */
-  private matchInsertedAyah(): void {
+  /** Inserting a short ayah of the passage, or a phrase from just ahead, costs the aligner less than jumping there and back. */
+  private matchInsertedText(): void {
     const { script, inserted } = this;
     if (inserted.length < 2) return;
     const said = inserted.map(wordOf);
     const at = script.words.findIndex((_, from) => isGraded(script, from) && isAyahAt(script, from, said));
-    if (at >= 0) inserted.splice(0).forEach((segment, i) => this.add({ ...segment, kind: 'match', position: at + i }));
+    const match = (from: number, count: number) => {
+      const [matched, rest] = [inserted.splice(0, count), inserted.splice(0)];
+      matched.forEach((segment, i) => this.add({ ...segment, kind: 'match', position: from + i }));
+      inserted.push(...rest);
+    };
+    if (at >= 0) return match(at, said.length);
+    for (let from = this.position + 1; !startsAyah(script, from); from++) {
+      const count = [...said, -1].findIndex((word, i) => word !== script.words[from + i]?.word);
+      if (count >= SHORTEST_PHRASE) return match(from, count);
+    }
   }
 
   private emit(slot: Slot): void {

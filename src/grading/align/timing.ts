@@ -7,6 +7,8 @@ const LONGEST_HOLD_MS = 5400;
 /** The model reports a sound about this long after it begins. */
 const ONSET_MS = 120;
 const SHORT_VOWEL_MS = 80;
+/** A first consonant such as ف can be as quiet as a pause for this long. */
+const FAINT_CONSONANT_MS = 160;
 /** With a ghunna. */
 const LONGEST_DOUBLING_MS = 1600;
 /** A pause is 16 dB under the word's loudest frame, for longer than a doubled stop is held. */
@@ -47,6 +49,13 @@ export function extentOf(
   const runsOn = !!next && pause < 0 && /[aiu]$/.test(said!.sounds) && limit - sounded < inFrames(LONGEST_DOUBLING_MS);
   const held = runsOn ? inFrames(SHORT_VOWEL_MS) : pause < 0 ? following.length : pause - inFrames(PAUSE_MS / 2);
   return { start, end: Math.max(start + 1, Math.min(sounded + held, limit)), pausedAfter: pause >= 0 || !next, runsOn };
+}
+
+/** The frame at which the voice begins in a word after a pause. The model can take a breath or a hiss before it for a syllable. */
+export function voiceOnset({ firstFrame, lastFrame }: Slot, frames: Recent<HeardFrame>, frameMs: number): number {
+  const powers = frames.slice(firstFrame, lastFrame + 1).map(({ power }) => power);
+  const quiet = QUIET * Math.max(...powers);
+  return firstFrame + powers.findIndex((power) => power >= quiet) - Math.round(FAINT_CONSONANT_MS / frameMs);
 }
 
 /** Measures the time since the voice stopped. A held vowel is reported once, but stays loud. */

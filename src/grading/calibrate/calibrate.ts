@@ -9,6 +9,12 @@ import fitted from './weights.json';
 /** From `python -m training.calibration`. For each kind of question: the weights after one opinion, and after two. */
 const WEIGHTS = fitted as unknown as Record<RivalKind, Features[]>;
 
+/**
+ * Log odds. Few words have a look-alike, so the recipe plants slips there far more often than people make them. Without
+ * this limit, such a word could be marked with no evidence from the audio.
+ */
+const MAX_PRIOR = Math.log(0.2);
+
 const rounded = (value: number, steps: number) => Math.round(value * steps) / steps;
 
 /** A multinomial logistic model, in which the text has the score 0. Gives the likeliest rival, and the text's probability. */
@@ -17,8 +23,12 @@ export function calibrate(script: Script, slot: ScoredSlot, question: Question):
   const networks = rivals[0]!.margins.length;
   const weights = WEIGHTS[kind][networks - 1]!;
   const odds = rivals.map((rival) => {
-    const features = Object.entries(featuresOf(script, slot, question, rival, networks));
-    return Math.exp(features.reduce((sum, [name, value]) => sum + value * (weights[name] ?? 0), 0));
+    let [prior, acoustic] = [0, 0];
+    for (const [name, value] of Object.entries(featuresOf(script, slot, question, rival, networks))) {
+      if (/margin/i.test(name)) acoustic += value * (weights[name] ?? 0);
+      else prior += value * (weights[name] ?? 0);
+    }
+    return Math.exp(acoustic + (kind === 'word' ? Math.min(prior, MAX_PRIOR) : prior));
   });
   const { letters, sounds, entry, margins } = rivals[odds.indexOf(Math.max(...odds))]!;
   return {

@@ -1,7 +1,7 @@
 import { concordance, lettersOf } from '../../quran';
 import type { MeasuredRival, Question } from '../rescore/questions';
 import type { ScoredSlot } from '../rescore/rescorer';
-import type { Script } from '../script';
+import { startsAyah, type Script } from '../script';
 import { editDistance, mergeSimilar, swapsPronoun } from '../verdict/modes';
 
 /** By name. One that is left out is 0. */
@@ -12,6 +12,9 @@ const NEAR_SOUNDS = /^(mn|ln|hx|gx|kx|gk|gr|dz|st|fs|jz|dj|cs|Iy|Uw|2h|bf|bm|bw|
 
 /** In nats. One misheard sound seldom gives more. */
 const LARGE_MARGIN = 12;
+
+/** Sounds that are quicker than this are often misheard. */
+const UNHURRIED_SOUND_MS = 110;
 
 /** Beyond a few nats, each further one says less. */
 const soften = (nats: number) => Math.asinh(Math.max(-40, Math.min(40, nats)) / 4);
@@ -31,7 +34,7 @@ function likenessOf(
   return quran.likeness(quran.wordOf(entry), own.place - 1, own.place + Number(kind === 'word'));
 }
 
-function editFeatures(slot: ScoredSlot, { text }: Question, rival: MeasuredRival): Features {
+function editFeatures(script: Script, slot: ScoredSlot, { text }: Question, rival: MeasuredRival): Features {
   const said = mergeSimilar(lettersOf(rival.sounds));
   const forms = text.map(({ sounds }) => mergeSimilar(lettersOf(sounds)));
   const written = forms.reduce((best, form) => (editDistance(form, said) < editDistance(best, said) ? form : best));
@@ -42,6 +45,8 @@ function editFeatures(slot: ScoredSlot, { text }: Question, rival: MeasuredRival
   const [dropped, added] = [written.slice(start, written.length - end), said.slice(start, said.length - end)];
   const changed = [...dropped, ...added].sort().join('');
   const isConjunction = start === 0 && /^2?(f|w|fw)$/.test(changed);
+  // A breath between ayahs can be too quick to count as a pause.
+  const opensBreath = start === 0 && (slot.pausedBefore || startsAyah(script, slot.position));
   return {
     severalEdits: Number(editDistance(written, said) > 1 && !rival.isAffix),
     drops: Number(added === '' && !isConjunction),
@@ -49,13 +54,14 @@ function editFeatures(slot: ScoredSlot, { text }: Question, rival: MeasuredRival
     vowelLength: Number(/^[AIU]+$/.test(changed)),
     faintLetter: Number(/^2?[AIU]*h?$/.test(changed)),
     nearSound: Number(NEAR_SOUNDS.test(changed) && !rival.isAffix),
-    lostOnset: Number(start === 0 && slot.pausedBefore && /^2?$/.test(added)),
+    lostOnset: Number(opensBreath && /^2?$/.test(added)),
+    opensRecording: Number(start === 0 && slot.opensRecording && /^2?$/.test(added)),
     addsConjunction: Number(isConjunction && /^2?$/.test(dropped)),
     conjunction: Number(isConjunction),
     pronoun: Number(swapsPronoun(text[0]!.letters, rival.letters)),
     affix: Number(!!rival.isAffix),
     nonWord: Number(rival.entry === undefined && !rival.isAffix),
-    startsBreath: Number(start === 0 && slot.pausedBefore && !isConjunction),
+    startsBreath: Number(opensBreath && !isConjunction),
     endsBreath: Number(end === 0 && slot.pausedAfter),
     endsWord: Number(end === 0 && !rival.isAffix),
   };
@@ -95,14 +101,17 @@ export function featuresOf(
       sounds: Math.log(rival.sounds.length),
       confidence: slot.confidence,
     };
+  // The shorter of the two, since a word that was left out takes no time either.
+  const sounds = Math.min(question.text[0]!.sounds.length, rival.sounds.length);
   const edits = Math.max(1, editDistance(question.text[0]!.sounds, rival.sounds));
   return {
     ...lexical,
     marginPerEdit: soften(Math.min(...margins) / edits),
     shorter: Number(rival.sounds.length < question.text[0]!.sounds.length),
+    hurried: Math.max(0, Math.log((UNHURRIED_SOUND_MS * sounds) / slot.durationMs)),
     unaligned: Number(slot.kind !== 'match'),
     ...(rival.letters === ''
       ? { noWord: 1, skipped: Number(!slot.said || rival.sounds !== '') }
-      : editFeatures(slot, question, rival)),
+      : editFeatures(script, slot, question, rival)),
   };
 }

@@ -33,7 +33,7 @@ export interface ExtraEvidence extends RivalEvidence, WordRef {
 }
 
 /** Raised when the same audio and model would give other evidence. */
-export const GRADER_VERSION = 2;
+export const GRADER_VERSION = 3;
 
 /** All that was measured of a take's audio. It is stored, and any mode's marks follow from it without the model. */
 export interface Evidence {

@@ -62,13 +62,26 @@ function detours(script: Script, slots: CalibratedSlot[]): Set<CalibratedSlot> {
 /** In words. */
 const LONGEST_SLIP = 4;
 
-/** A slip, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
+/** In letters. A shorter word, such as من before مثله, is like the start of the next by chance. */
+const SHORTEST_STUMBLE = 3;
+
+/** Whether the letters are a try at the word that broke off: its opening, with at most one letter wrong. */
+const isStumble = (said: string, entry: number) =>
+  said.length >= SHORTEST_STUMBLE &&
+  formsOf(entry).some(
+    ({ letters }) =>
+      letters[0] === said[0] &&
+      letters.length > said.length + 1 &&
+      [0, 1].some((more) => editDistance(letters.slice(0, said.length + more), said) <= 1),
+  );
+
+/** A stumble, or a slip, a stop, then the right word. Between ayahs a stop means nothing, so there the two must be alike. */
 function isCorrection(script: Script, added: CalibratedSlot[], { kind, position }: CalibratedSlot): boolean {
   const slip = added.at(-1);
   if (kind !== 'match' || slip?.position !== position || added.length > LONGEST_SLIP) return false;
   const { entry, wordIndex } = script.words[position]!;
   const alike = formsOf(entry).some(({ letters }) => editDistance(letters, slip.said!.letters) <= letters.length / 3);
-  return slip.pausedAfter && (wordIndex > 1 || (alike && added.length === 1));
+  return isStumble(slip.said!.letters, entry) || (slip.pausedAfter && (wordIndex > 1 || (alike && added.length === 1)));
 }
 
 export function passesOf(script: Script, slots: CalibratedSlot[]): Passes {

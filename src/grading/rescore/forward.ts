@@ -10,6 +10,8 @@ export interface Context {
   after: Readings[];
   /** How many sounds of the outermost neighbours may lie before the first frame, and after the last. */
   cut: { before: number; after: number };
+  /** The recording began as the word did, so any one sound may have gone unrecorded. */
+  opensRecording?: boolean;
 }
 
 /** `done[t]` is the likelihood of some sounds over the first t frames, and `last` is the last sound's symbol. */
@@ -20,6 +22,8 @@ interface Prefix {
 
 /** How many prefixes of each length a search of the lexicon keeps. */
 const SEARCH_BEAM = 12;
+/** The prior that a given sound came just before the recording began. */
+const UNRECORDED_SOUND = 0.1;
 
 function raise(target: Float64Array, values: Float64Array, weight = 1): void {
   for (let t = 0; t < target.length; t++) if (values[t]! * weight > target[t]!) target[t] = values[t]! * weight;
@@ -36,11 +40,12 @@ export class ForwardScorer {
   private readonly suffixes = new Map<string, Float64Array>();
   private readonly remainders = new Map<number, Float64Array>();
 
-  constructor(frames: Float32Array[], { before, after, cut }: Context) {
+  constructor(frames: Float32Array[], { before, after, cut, opensRecording }: Context) {
     const length = (this.length = frames.length);
     const table = new Float32Array(length * SYMBOLS.length);
     for (let t = 0; t < length; t++) for (let s = 0; s < SYMBOLS.length; s++) table[s * length + t] = frames[t]![s]!;
     this.columns = Array.from(SYMBOLS, (_, s) => table.subarray(s * length, (s + 1) * length));
+    if (opensRecording) for (const column of this.columns) column[0] = Math.max(column[0]!, UNRECORDED_SOUND);
     this.after = after;
     this.cutAfter = cut.after;
     const silence = new Float64Array(length + 1).fill(1);

@@ -1,7 +1,7 @@
 import { formsOf } from '../../quran';
 import { isWord, type Slot } from '../align/slots';
-import { extentOf, type Extent } from '../align/timing';
-import { allowingSilence, decibels, type HeardFrame } from '../posteriors';
+import { extentOf, voiceOnset, type Extent } from '../align/timing';
+import { allowingSilence, asSilence, decibels, type HeardFrame } from '../posteriors';
 import type { Recent } from '../recent';
 import { isGraded, startsAyah, type Script } from '../script';
 import { withOtherPrefix } from './affixes';
@@ -14,7 +14,10 @@ export interface ScoredSlot extends Slot, Extent {
   questions: Question[];
   /** Of its audio, in decibels. */
   level: number;
+  durationMs: number;
   pausedBefore: boolean;
+  /** The recording began as this word did. */
+  opensRecording: boolean;
   /** How much worse the text fits than the likeliest sounds do, in nats: here, and as a rule in the words before. */
   misfit: number;
   usualMisfit: number;
@@ -31,6 +34,8 @@ export interface Stretch {
 const CONTEXT_MS = { least: 480, most: 1400, pause: 400 };
 /** How far into a pause a word that the model dropped is listened for. */
 const DELETION_MS = 1600;
+/** A first sound this early in the frames, which begin with some silence, was under way when the recording began. */
+const OPENING_MS = 320;
 /** The prior of a neighbour's not being the text. Two neighbours then cannot both be blamed for one slip. */
 const OTHER_READING = 0.02;
 const USUAL_WORDS = 20;
@@ -86,7 +91,14 @@ export class Rescorer {
 
     const isInPause = (frame: number) =>
       !slot.said || (frame < extent.start - 1 && pausedBefore) || (frame > extent.end && extent.pausedAfter);
-    const heard = frames.slice(start, end).map((frame, i) => (isInPause(start + i) ? allowingSilence(frame) : frame));
+    const onset = slot.said && pausedBefore ? voiceOnset(slot, frames, this.frameMs) : 0;
+    context.opensRecording = !!slot.said && !previous && onset <= first && first * this.frameMs < OPENING_MS;
+    const isBeforeVoice = (frame: number) => onset > first && frame < onset && frame >= (previous?.end ?? 0);
+    const heard = frames
+      .slice(start, end)
+      .map((frame, i) =>
+        isBeforeVoice(start + i) ? asSilence(frame) : isInPause(start + i) ? allowingSilence(frame) : frame,
+      );
 
     let [questions, misfit]: [Question[], number] = [[], 0];
     if (isWord(slot) && isGraded(script, slot.position)) {
@@ -107,7 +119,9 @@ export class Rescorer {
       ...extent,
       questions,
       level: decibels(own.reduce((sum, { power }) => sum + power, 0) / (own.length || 1)),
+      durationMs: (extent.end - extent.start) * this.frameMs,
       pausedBefore,
+      opensRecording: context.opensRecording,
       misfit,
       usualMisfit: misfits.reduce((sum, each) => sum + each) / misfits.length,
     };
@@ -162,7 +176,12 @@ export class Rescorer {
         { sounds: slot.said!.sounds, prior: 1 },
         { sounds: '', prior: 1 },
       ];
-    const text = isWord(slot) ? formsOf(this.script.words[slot.position]!.entry) : [NO_WORD];
+    // A word that ran on keeps the ending that it was heard with, or a rival could take that for its own first syllable.
+    const ranOn =
+      'questions' in slot && !slot.pausedAfter && slot.kind === 'match' ? slot.said!.sounds.slice(0, -1) : '';
+    const text = isWord(slot)
+      ? formsOf(this.script.words[slot.position]!.entry).filter(({ sounds }) => sounds !== ranOn)
+      : [NO_WORD];
     const rivals =
       'questions' in slot
         ? slot.questions

@@ -16,12 +16,21 @@ export interface Rival extends Utterance {
 /** A rival is kept while it scores within this many nats of both the text and the best rival. */
 export const RIVAL_BEAM = 5;
 const MOST_RIVALS = 4;
+const MOST_NEAR_RIVALS = 2;
 /** With a badly heard word as the only bar, the search would try the whole lexicon. */
 const LEAST_SEARCHED = -40;
 
 export const NO_WORD = { sounds: '', letters: '' };
 
 const asMerged = (sounds: string) => mergeSimilar(lettersOf(sounds)).replace(/(.)\1/g, '$1');
+
+type Scored = { word: Utterance; score: number };
+
+const distinct = (found: Scored[]) =>
+  found.filter(
+    ({ word: { sounds, letters } }, i) =>
+      found.findIndex(({ word }) => word.letters === letters || word.sounds === sounds) === i,
+  );
 
 /** The likeliest sound of each frame, whatever the text says. */
 export const greedySounds = (frames: HeardFrame[]): string =>
@@ -52,17 +61,19 @@ export function otherWords(
   const least = Math.max(LEAST_SEARCHED, Math.max(bar, ...given.map(({ score }) => score)) - RIVAL_BEAM);
   const quran = concordance();
   const count = ({ entry }: Utterance) => (entry === undefined ? 0 : quran.count(quran.wordOf(entry)));
-  const found = [...given, ...scorer.search(lexicon(), least), ...scorer.search(new PrefixTree(affixed), least)]
-    .filter(({ word }) => differs(word))
-    .sort((a, b) => b.score - a.score || count(b.word) - count(a.word));
+  const ranked = (found: Scored[]) =>
+    distinct(
+      found.filter(({ word }) => differs(word)).sort((a, b) => b.score - a.score || count(b.word) - count(a.word)),
+    );
+  // A small slip is likelier than a large one, so it stays a rival even when the rest of the word is badly heard.
+  const near = [...affixed, ...forms.flatMap(({ sounds }) => lexicon().oneApart(sounds))];
+  const nearFound = scorer.search(new PrefixTree(near), bar - RIVAL_BEAM);
+  const found = ranked([...given, ...scorer.search(lexicon(), least), ...nearFound]);
   const best = Math.max(bar, found[0]!.score);
-  const rivals: Rival[] = found
-    .filter(
-      ({ word, score }, i) =>
-        score > best - RIVAL_BEAM && found.findIndex((each) => each.word.letters === word.letters) === i,
-    )
-    .slice(0, MOST_RIVALS)
-    .map(({ word }) => ({ ...word, isAffix: affixed.some(({ sounds }) => sounds === word.sounds) }));
+  const rivals: Rival[] = distinct([
+    ...found.filter(({ score }) => score > best - RIVAL_BEAM).slice(0, MOST_RIVALS),
+    ...ranked(nearFound).slice(0, MOST_NEAR_RIVALS),
+  ]).map(({ word }) => ({ ...word, isAffix: affixed.some(({ sounds }) => sounds === word.sounds) }));
   const nonWord = { sounds: heard, letters: lettersAsHeard(heard) };
   const isNew = differs(nonWord) && !rivals.some(({ sounds }) => asMerged(sounds) === asMerged(heard));
   return nonWord.letters && isNew && scorer.score(heard) > best ? [...rivals, nonWord] : rivals;
