@@ -73,7 +73,8 @@ describe('a teacher’s plan', inChromium, () => {
     await button('Al-Falaq 2–5 · Today · Marked as done, not heard').waitFor();
     await button('Report').click();
     await text(/^Page 604 · Heard by a teacher, not the app/).waitFor();
-    const [download] = await Promise.all([page.waitForEvent('download'), button('All history as CSV').click()]);
+    await button('All history as CSV').click();
+    const [download] = await Promise.all([page.waitForEvent('download'), inDialog('Leave the name out').click()]);
     const { data } = Papa.parse(readFileSync(await download.path(), 'utf8'), { header: true, skipEmptyLines: true });
     assert.deepEqual(
       data.map((row) => [row.Surah, row.Score, row.Audio, row['Heard by']]),
@@ -88,6 +89,7 @@ describe('a teacher’s plan', inChromium, () => {
     await wakeAt(page, morning(1));
     await text('Today is a day off.').waitFor();
     await wakeAt(page, morning(4));
+    await button(/^Start the plan/).waitFor();
     await button(/^Al-Ikhlas 1–4 · .*Set again$/).waitFor();
     await withPortion('Al-Falaq 1, An-Nas 1–6', 'Put off');
     await button(/^Al-Falaq 1, An-Nas 1–6 · .*Put off$/).waitFor();
