@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { featuresOf } from '../../src/grading/calibrate/features';
 import type { ScoredSlot } from '../../src/grading/rescore/rescorer';
-import type { ScriptWord } from '../../src/grading/script';
+import type { TranscriptWord } from '../../src/grading/transcript';
 import { passageIn } from '../../src/quran';
 import { loadCachedModel } from './cached-model';
 import { listenWith } from './listen';
@@ -12,7 +12,7 @@ import { picker, plant, QURAN } from './plant';
 import { newEntry } from './variants';
 
 /** A word of the Quran is its place among them all. Any other is its sounds. */
-function scriptWord(word: number | string): ScriptWord {
+function transcriptWord(word: number | string): TranscriptWord {
   if (typeof word === 'number') return QURAN[word]!;
   const [, stem = '', ending = ''] = /^(.+?)([aiu]?)$/.exec(word) ?? [];
   const reading = {
@@ -38,28 +38,28 @@ async function main([folder = '', wordsModel = '', endingsModel = '']: string[])
   );
   for (const take of seeded) {
     const audio = new Float32Array(new Uint8Array(readFileSync(join(folder, take.file))).buffer);
-    const text = take.words.map(scriptWord);
+    const text = take.words.map(transcriptWord);
     const spliced = new Map(take.slips.map((position) => [position, 'word']));
     const { words, slips } =
       spliced.size > 0 ? { words: text, slips: spliced } : plant(text, picker(take.seed + take.file));
-    const script = { words, start: 0, end: words.length };
+    const transcript = { words, start: 0, end: words.length };
     const slots: ScoredSlot[] = [];
     await listenWith(model, audio, passageIn(1, 1), {
-      script,
+      transcript,
       asksAboutAll: true,
       onScored: (slot) => slots.push(slot),
     });
-    const questions = slots.flatMap((slot) =>
-      slot.questions.map((question) => ({
-        kind: question.kind,
+    const rivalSets = slots.flatMap((slot) =>
+      slot.rivalSets.map((rivalSet) => ({
+        kind: rivalSet.kind,
         planted: slips.get(slot.position) ?? null,
         // For each number of networks, then for each rival.
-        features: question.rivals[0]!.margins.map((_, i) =>
-          question.rivals.map((rival) => featuresOf(script, slot, question, rival, i + 1)),
+        features: rivalSet.rivals[0]!.margins.map((_, i) =>
+          rivalSet.rivals.map((rival) => featuresOf(transcript, slot, rivalSet, rival, i + 1)),
         ),
       })),
     );
-    console.log(JSON.stringify({ file: take.file, words: words.length, planted: [...slips.values()], questions }));
+    console.log(JSON.stringify({ file: take.file, words: words.length, planted: [...slips.values()], rivalSets }));
   }
 }
 

@@ -1,5 +1,5 @@
 import type { RivalKind } from '../../src/grading/evidence/evidence';
-import { scriptFor, type ScriptWord } from '../../src/grading/script';
+import { transcriptFor, type TranscriptWord } from '../../src/grading/transcript';
 import { accepts } from '../../src/grading/verdict/modes';
 import { formsOf, passageAt, TOTAL_AYAHS, type Pronunciation } from '../../src/quran';
 import * as variants from './variants';
@@ -14,29 +14,29 @@ export function picker(seed: string): Pick {
 }
 
 /** What is expected in place of a word, if the change can be made to it. */
-export type Change = (word: ScriptWord, pick: Pick) => ScriptWord[] | undefined;
+export type Change = (word: TranscriptWord, pick: Pick) => TranscriptWord[] | undefined;
 
-export const QURAN = scriptFor(passageAt({ startIndex: 0, endIndex: TOTAL_AYAHS - 1 })).words;
+export const QURAN = transcriptFor(passageAt({ startIndex: 0, endIndex: TOTAL_AYAHS - 1 })).words;
 const AT_PLACE = new Map(QURAN.map((word) => [word.place, word]));
-const neighboursOf = ({ place }: ScriptWord) => [-1, 1].map((step) => AT_PLACE.get(place + step)?.word).join();
-const BETWEEN = new Map<string, ScriptWord[]>();
+const neighboursOf = ({ place }: TranscriptWord) => [-1, 1].map((step) => AT_PLACE.get(place + step)?.word).join();
+const BETWEEN = new Map<string, TranscriptWord[]>();
 for (const word of QURAN) if (!BETWEEN.get(neighboursOf(word))?.push(word)) BETWEEN.set(neighboursOf(word), [word]);
 
-const differs = (said: ScriptWord, { entry }: ScriptWord) =>
+const differs = (said: TranscriptWord, { entry }: TranscriptWord) =>
   !formsOf(said.entry).some(({ letters }) => accepts('medium', entry, letters));
 
-const isShort = ({ entry }: ScriptWord) => variants.usual(entry).stem.length <= 3;
+const isShort = ({ entry }: TranscriptWord) => variants.usual(entry).stem.length <= 3;
 const SHORT_WORDS = QURAN.filter(isShort);
 
-export function anyWord(like: ScriptWord, pick: Pick, among = QURAN): ScriptWord {
+export function anyWord(like: TranscriptWord, pick: Pick, among = QURAN): TranscriptWord {
   const other = pick(among)!;
   return differs(like, other) ? { ...like, entry: other.entry, word: other.word } : anyWord(like, pick, among);
 }
 
 /** The Quran's words, by each way to leave one sound of them open. */
-const withOneOpen = ({ entry }: ScriptWord) =>
+const withOneOpen = ({ entry }: TranscriptWord) =>
   [...variants.usual(entry).stem].map((_, i, sounds) => sounds.with(i, '?').join(''));
-const ONE_APART = new Map<string, ScriptWord[]>();
+const ONE_APART = new Map<string, TranscriptWord[]>();
 for (const word of new Map(QURAN.map((each) => [each.entry, each])).values())
   for (const key of withOneOpen(word)) if (!ONE_APART.get(key)?.push(word)) ONE_APART.set(key, [word]);
 
@@ -68,7 +68,7 @@ export const altered =
     return variant && [{ ...word, word: 0, entry: variants.newEntry(variant) }];
   };
 
-/** Each change, how often it is drawn, and the kind of question that should find it. Most one-letter slips are made in the audio. */
+/** Each change, how often it is drawn, and the kind of rival that should find it. Most one-letter slips are made in the audio. */
 const CHANGES: [Change, number, RivalKind][] = [
   [altered(variants.withOtherConjunction), 2, 'word'],
   [altered(variants.withOtherPerson), 2, 'word'],
@@ -94,8 +94,8 @@ const BLOCK = 6;
 const CHOICES = 4;
 
 /** The words with slips planted in them, and the kind of slip at each position. */
-export function plant(said: ScriptWord[], pick: Pick): { words: ScriptWord[]; slips: Map<number, RivalKind> } {
-  const words: ScriptWord[] = [];
+export function plant(said: TranscriptWord[], pick: Pick): { words: TranscriptWord[]; slips: Map<number, RivalKind> } {
+  const words: TranscriptWord[] = [];
   const slips = new Map<number, RivalKind>();
   for (let from = 0; from < said.length; from += BLOCK) {
     const block = said.slice(from, from + BLOCK);

@@ -1,15 +1,15 @@
 // People recite in classrooms and mosques. A voice further off is told from the reciter's by its level.
 import type { Frame } from '../recognition';
-import { BLANK, decibels, posteriorReader, type HeardFrame } from './posteriors';
 import type { CalibratedSlot } from './evidence/passes';
-import { startsAyah, type Script } from './script';
+import { BLANK, decibels, posteriorReader, type HeardFrame } from './posteriors';
+import { startsAyah, type Transcript } from './transcript';
 
 /** In decibels under the reciter: a sound that may be passed over, a word that may be another's, and a run that is. */
 const FAINT_SOUND_DB = 11;
 const FAINT_WORD_DB = 7;
 const OTHER_VOICE_DB = 14;
 /** A reciter's own voice can trail off for a word or two. */
-const FEWEST_WORDS = 3;
+const MIN_WORDS = 3;
 const NEARBY_WORDS = 40;
 /** A sound's level is the loudest within this many frames, since a consonant is faint by itself. */
 const LEVEL_FRAMES = 3;
@@ -54,7 +54,7 @@ export class LevelGate {
 }
 
 /** The slots without those that someone further off said. It looks ahead too, since that voice may be heard first. */
-export function withoutOtherVoices(script: Script, slots: CalibratedSlot[]): CalibratedSlot[] {
+export function withoutOtherVoices(transcript: Transcript, slots: CalibratedSlot[]): CalibratedSlot[] {
   const spoken = slots.filter(({ said }) => said);
   const loudest = spoken.reduce((most, { level }) => Math.max(most, level), -Infinity);
   const under = spoken.map(({ level }, i) => {
@@ -68,11 +68,11 @@ export function withoutOtherVoices(script: Script, slots: CalibratedSlot[]): Cal
     while (under[to]! >= FAINT_WORD_DB) to++;
     const run = spoken.slice(from, to);
     if (run.length === 0) continue;
-    const isAyah = startsAyah(script, run[0]!.position) && startsAyah(script, run.at(-1)!.position + 1);
+    const isAyah = startsAyah(transcript, run[0]!.position) && startsAyah(transcript, run.at(-1)!.position + 1);
     const mean = under.slice(from, to).reduce((sum, each) => sum + each) / run.length;
     // A reciter's own voice fades. Another's is faint from its first word.
     const isSudden = under[from]! - (under[from - 1] ?? 0) >= FAINT_WORD_DB;
-    const isOther = isSudden && mean >= OTHER_VOICE_DB && (run.length >= FEWEST_WORDS || isAyah);
+    const isOther = isSudden && mean >= OTHER_VOICE_DB && (run.length >= MIN_WORDS || isAyah);
     for (const slot of run) if (isOther || slot.kind === 'insertion') others.add(slot);
   }
   return slots.filter((slot) => !others.has(slot));

@@ -6,7 +6,7 @@ export interface Utterance extends Form {
   entry?: number;
 }
 
-/** Stands for the forms of an entry that begin with these sounds, until a take gets that far. */
+/** A placeholder for an entry's forms that begin with these sounds. It is expanded when a search reaches it. */
 interface Unopened {
   sounds: string;
   entry: number;

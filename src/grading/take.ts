@@ -1,9 +1,9 @@
-import type { Passage } from '../quran';
+import type { Passage, WordIndex } from '../quran';
 import { FrameStream, type Recogniser } from '../recognition';
 import { AudioQueue } from './audio-queue';
 import { shiftEvidence, type Evidence } from './evidence/evidence';
-import { Listener } from './listener';
-import { scriptFor } from './script';
+import { Pipeline } from './pipeline';
+import { transcriptFor } from './transcript';
 import type { Mode, Progress } from './types';
 
 export interface Live {
@@ -14,7 +14,7 @@ export interface Live {
 
 interface TakeOptions {
   /** The word of the first ayah, from 1, at which the reciter is to begin. Those before it get no mark. */
-  firstWord?: number;
+  firstWord?: WordIndex;
   /** The longer text of which the passage is one part. Going back or ahead within that adds nothing. */
   span?: Passage;
   /** The audio opens with this much of the part before, so that the first word is heard in its context. */
@@ -23,7 +23,7 @@ interface TakeOptions {
 
 /** One recitation, heard as it is recorded. A file is graded by feeding it through the same way. */
 export class Take {
-  private readonly listener: Listener;
+  private readonly pipeline: Pipeline;
   private readonly audio: AudioQueue;
   private readonly runUpMs: number;
 
@@ -34,16 +34,16 @@ export class Take {
     { firstWord = 1, span, runUpMs = 0 }: TakeOptions = {},
   ) {
     this.runUpMs = runUpMs;
-    const script = scriptFor(passage);
-    const start = script.start + firstWord - 1;
-    this.listener = new Listener(passage, recogniser, { script: { ...script, start, span } });
+    const transcript = transcriptFor(passage);
+    const start = transcript.start + firstWord - 1;
+    this.pipeline = new Pipeline(passage, recogniser, { transcript: { ...transcript, start, span } });
     this.audio = new AudioQueue(
       new FrameStream(
         recogniser,
-        (frame) => this.listener.hear(frame),
+        (frame) => this.pipeline.hear(frame),
         async () => {
-          await this.listener.consult();
-          live?.onProgress(this.listener.progress(live.mode));
+          await this.pipeline.getSecondOpinions();
+          live?.onProgress(this.pipeline.progress(live.mode));
         },
       ),
     );
@@ -56,14 +56,14 @@ export class Take {
 
   async finish(): Promise<Evidence> {
     await this.audio.end();
-    const evidence = await this.listener.finish();
+    const evidence = await this.pipeline.finish();
     return this.runUpMs > 0 ? this.withoutRunUp() : evidence;
   }
 
   private withoutRunUp(): Evidence {
-    const { script, slots } = this.listener;
-    const first = slots.findIndex(({ position }) => position >= script.start);
-    const evidence = this.listener.evidence(script, first < 0 ? [] : slots.slice(first));
+    const { transcript, slots } = this.pipeline;
+    const first = slots.findIndex(({ position }) => position >= transcript.start);
+    const evidence = this.pipeline.evidence(transcript, first < 0 ? [] : slots.slice(first));
     const extras = evidence.extras.filter(({ span: [start, end] }) => (start + end) / 2 > this.runUpMs);
     return shiftEvidence({ ...evidence, extras }, this.runUpMs);
   }

@@ -1,4 +1,4 @@
-import type { AyahRef, Passage, WordRef } from '../quran';
+import type { AyahRef, Passage, WordIndex, WordRef } from '../quran';
 
 export const MODES = ['easy', 'medium', 'hard'] as const;
 export type Mode = (typeof MODES)[number];
@@ -8,7 +8,7 @@ export type ClarityLevel = 'clear' | 'fair' | 'poor';
 
 export interface Mark extends AyahRef {
   /** From 1. An extra word has the index of the word before it, or 0 before the passage's first. */
-  wordIndex: number;
+  wordIndex: WordIndex;
   type: MarkType;
   /** In Arabic letters. Null for a missed word. */
   heard: string | null;

@@ -32,7 +32,7 @@ export class FrameStream {
   private hasBegun = false;
   /** The time of the next frame that the model is given. */
   private nextMs = -LEAD_IN_MS;
-  /** The frames that the model has been given but has not yet answered for. Null is before the audio. */
+  /** The frames whose output is still due, because of the model's delay. Null is a frame from before the audio. */
   private readonly awaited: (Omit<Frame, 'logProbs'> | null)[];
 
   constructor(recogniser: Recogniser, onFrame: (frame: Frame) => void, onChunk?: () => unknown) {

@@ -1,12 +1,4 @@
-import { grade, type Evidence, type Mode } from '../../src/grading';
-import { wasSaid } from '../../src/grading/evidence/evidence';
-import { accepts } from '../../src/grading/verdict/modes';
-import { scriptFor, type ScriptWord } from '../../src/grading/script';
-import { wordMark } from '../../src/grading/verdict/marks';
-import type { Listen } from './listen';
-import type { Recording } from './recordings';
 import { altered, anyWord, picker, type Pick } from '../../scripts/calibration/plant';
-import { Tally } from './tally';
 import {
   withOtherEnding,
   withOtherLetter,
@@ -14,6 +6,14 @@ import {
   withOtherVowel,
   withSimilarLetter,
 } from '../../scripts/calibration/variants';
+import { grade, type Evidence, type Mode } from '../../src/grading';
+import { wasSaid } from '../../src/grading/evidence/evidence';
+import { transcriptFor, type TranscriptWord } from '../../src/grading/transcript';
+import { wordMark } from '../../src/grading/verdict/marks';
+import { accepts } from '../../src/grading/verdict/modes';
+import type { Listen } from './listen';
+import type { Recording } from './recordings';
+import { Tally } from './tally';
 
 /** Changes in one take stay at least this many words apart. */
 const SPACING = 8;
@@ -22,7 +22,7 @@ const CHANCES = [0, 0.1, 0.6, 0.9];
 interface Change {
   name: string;
   /** What is expected in place of a word, if the change can be made to it. */
-  expect(word: ScriptWord, pick: Pick, isJoined: boolean): ScriptWord[] | undefined;
+  expect(word: TranscriptWord, pick: Pick, isJoined: boolean): TranscriptWord[] | undefined;
   mode?: Mode;
 }
 
@@ -47,8 +47,8 @@ export const runsOn = ({ words }: Evidence, index: number): boolean => {
 
 async function plant(recording: Recording, clean: Evidence, change: Change, round: number, listen: Listen) {
   const pick = picker(`${change.name} ${round} ${recording.voice} ${JSON.stringify(recording.passage)}`);
-  const { words, start, end } = scriptFor(recording.passage);
-  const expected: ScriptWord[] = [];
+  const { words, start, end } = transcriptFor(recording.passage);
+  const expected: TranscriptWord[] = [];
   const places: number[] = [];
   for (let from = start; from < end; from += 2 * SPACING) {
     const block = words.slice(from, Math.min(end, from + 2 * SPACING));
@@ -61,8 +61,8 @@ async function plant(recording: Recording, clean: Evidence, change: Change, roun
     expected.push(...(chosen ? block.toSpliced(chosen.i, 1, ...chosen.instead) : block));
   }
   if (places.length === 0) return undefined;
-  const script = { words: words.toSpliced(start, end - start, ...expected), start, end: start + expected.length };
-  const evidence = await listen(recording, { script });
+  const transcript = { words: words.toSpliced(start, end - start, ...expected), start, end: start + expected.length };
+  const evidence = await listen(recording, { transcript });
   const markAt = (i: number) =>
     expected[i] && wordMark(evidence.words[i], '', change.mode ?? 'medium', expected[i].entry);
   const isMarked = (i: number) => !!expected[i] && markAt(i).type !== 'ok';

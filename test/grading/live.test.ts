@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { grade, type Graded, type Mark, type Progress } from '../../src/grading';
+import { Pipeline } from '../../src/grading/pipeline';
 import { SYMBOLS } from '../../src/grading/posteriors';
-import { Listener } from '../../src/grading/listener';
 import { parsePassage, SOUNDS, type WordRef } from '../../src/quran';
 import { ayahs, finished, framesOf, PAUSE, words } from './perfect-ear';
 
@@ -12,13 +12,13 @@ const name = ({ ayah, wordIndex }: WordRef) => `${ayah}:${wordIndex}`;
 const described = (mark: Mark) => `${mark.type} ${name(mark)} ${mark.heard}`;
 
 function follow(passage: string, said: string[]) {
-  const listener = new Listener(parsePassage(passage), { vocabulary: SYMBOLS, frameMs: 40 });
+  const pipeline = new Pipeline(parsePassage(passage), { vocabulary: SYMBOLS, frameMs: 40 });
   const reports: Progress[] = [];
   framesOf(said).forEach((frame, i) => {
-    listener.hear(frame);
-    if (i % CHUNK_FRAMES === CHUNK_FRAMES - 1) reports.push(listener.progress('medium'));
+    pipeline.hear(frame);
+    if (i % CHUNK_FRAMES === CHUNK_FRAMES - 1) reports.push(pipeline.progress('medium'));
   });
-  return { reports, last: reports.at(-1)!, result: grade(finished(listener), 'medium') as Graded };
+  return { reports, last: reports.at(-1)!, result: grade(finished(pipeline), 'medium') as Graded };
 }
 
 test('each word is reported once and in order, through refrains and a repeat', () => {
@@ -68,9 +68,9 @@ test('with no going back, every mark that is shown is in the result', () => {
 });
 
 test('words that were given as a cue may be said or left out', () => {
-  const listener = new Listener(parsePassage('2:2'), { vocabulary: SYMBOLS, frameMs: 40 });
-  for (const frame of framesOf(words('2:2', 3))) listener.hear(frame);
-  const evidence = finished(listener);
+  const pipeline = new Pipeline(parsePassage('2:2'), { vocabulary: SYMBOLS, frameMs: 40 });
+  for (const frame of framesOf(words('2:2', 3))) pipeline.hear(frame);
+  const evidence = finished(pipeline);
   assert.ok((grade(evidence, 'medium') as Graded).score < 100);
   const { score, marks } = grade(evidence, 'medium', { givenWords: 3 }) as Graded;
   assert.deepEqual([score, marks[0]!.wordIndex], [100, 3]);

@@ -1,7 +1,7 @@
 import type { Evidence, Graded, Mode } from '../../src/grading';
 import { grade } from '../../src/grading';
+import { Pipeline } from '../../src/grading/pipeline';
 import { SYMBOLS } from '../../src/grading/posteriors';
-import { Listener } from '../../src/grading/listener';
 import { ayahEntries, parsePassage, passageAyahs, pronunciations } from '../../src/quran';
 import type { Frame } from '../../src/recognition';
 import assert from 'node:assert/strict';
@@ -46,15 +46,15 @@ export function framesOf(said: string[], doubt = 0.2): Frame[] {
 }
 
 /** With no second network there is nothing to wait for. */
-export function finished(listener: Listener): Evidence {
-  listener.end();
-  return JSON.parse(JSON.stringify(listener.evidence()));
+export function finished(pipeline: Pipeline): Evidence {
+  pipeline.end();
+  return JSON.parse(JSON.stringify(pipeline.evidence()));
 }
 
 export function evidenceOf(passage: string, said: string[], doubt?: number): Evidence {
-  const listener = new Listener(parsePassage(passage), { vocabulary: SYMBOLS, frameMs: 40 });
-  for (const each of framesOf(said, doubt)) listener.hear(each);
-  return finished(listener);
+  const pipeline = new Pipeline(parsePassage(passage), { vocabulary: SYMBOLS, frameMs: 40 });
+  for (const each of framesOf(said, doubt)) pipeline.hear(each);
+  return finished(pipeline);
 }
 
 export function graded(passage: string, said: string[], mode: Mode = 'medium'): Graded {

@@ -1,5 +1,5 @@
 import { grade, MODES } from '../../src/grading';
-import { Listener } from '../../src/grading/listener';
+import { Pipeline } from '../../src/grading/pipeline';
 import { parsePassage } from '../../src/quran';
 
 export interface ModelOutput {
@@ -11,10 +11,10 @@ export interface ModelOutput {
 
 /** The same code runs in both engines. */
 export function gradesOf({ passage, frames, ...model }: ModelOutput) {
-  const listener = new Listener(parsePassage(passage), model);
+  const pipeline = new Pipeline(parsePassage(passage), model);
   for (const { logProbs, power } of frames)
-    listener.hear({ logProbs: Float32Array.from(logProbs), power, startMs: 0, samples: new Float32Array() });
-  listener.end();
-  const evidence = listener.evidence();
+    pipeline.hear({ logProbs: Float32Array.from(logProbs), power, startMs: 0, samples: new Float32Array() });
+  pipeline.end();
+  const evidence = pipeline.evidence();
   return MODES.map((mode) => grade(evidence, mode));
 }

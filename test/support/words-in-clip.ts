@@ -1,4 +1,4 @@
-import { fold, soundPicker } from '../../src/grading/finding/sounds';
+import { fold, greedyDecoder } from '../../src/grading/finding/sounds';
 import { editDistance } from '../../src/grading/verdict/modes';
 import { loadWordsModel } from '../../src/node/model';
 import { ayahEntries, formsOf, type AyahRef } from '../../src/quran';
@@ -31,7 +31,7 @@ function placeOf(padded: Float32Array, recording: Float32Array): number[] {
 export async function wordsInClip(clip: Float32Array, recording: Float32Array, { surah, ayah }: AyahRef) {
   const [fromMs, toMs] = placeOf(clip, recording);
   const recogniser = await (model ??= loadWordsModel());
-  const pick = soundPicker(recogniser.vocabulary);
+  const pick = greedyDecoder(recogniser.vocabulary);
   let heard = '';
   const stream = new FrameStream(recogniser, (frame) => {
     const sound = pick(frame, 0);

@@ -24,17 +24,17 @@ def fit_all(takes: list[dict[str, Any]]) -> dict[str, list[Features]]:
         planted = sum(take["planted"].count(kind) for take in takes)
         # The sounds of a word that is another word altogether are neither right nor wrong.
         asked = [
-            question
+            rival_set
             for take in takes
-            for question in take["questions"]
-            if question["kind"] == kind and (kind == "word" or question["planted"] != "word")
+            for rival_set in take["rivalSets"]
+            if rival_set["kind"] == kind and (kind == "word" or rival_set["planted"] != "word")
         ]
         fitted[kind] = []
         for networks in (1, 2):
-            heard = [question for question in asked if len(question["features"]) >= networks]
-            slips = [question["planted"] == kind for question in heard]
-            print(f"{kind}, {networks} opinion(s): {len(heard)} questions, {sum(slips)} of {planted} planted slips")
-            features = [question["features"][networks - 1] for question in heard]
+            heard = [rival_set for rival_set in asked if len(rival_set["features"]) >= networks]
+            slips = [rival_set["planted"] == kind for rival_set in heard]
+            print(f"{kind}, {networks} opinion(s): {len(heard)} rival sets, {sum(slips)} of {planted} planted slips")
+            features = [rival_set["features"][networks - 1] for rival_set in heard]
             fitted[kind].append(fit_weights(features, slips, rate * words / planted))
     return fitted
 

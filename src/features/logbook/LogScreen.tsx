@@ -72,7 +72,7 @@ function LogForm({ navigation, opened, today }: ScreenProps<'Log'> & { opened: L
   useEffect(() => {
     if (!saving) attempt(library.logbook.keepDraft(entry));
   }, [entry, saving, library, attempt]);
-  // So that Today offers the draft, if the screen is left with one.
+  // On leaving, refreshes Today so that it offers any unsaved draft.
   useEffect(() => () => void dispatch(refreshQueries()), [dispatch]);
 
   const ayahs = useMemo(() => passages.flatMap(passageAyahs), [passages]);

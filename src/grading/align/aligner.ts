@@ -1,7 +1,7 @@
-import { concordance } from '../../quran';
+import { concordance, type WordPosition } from '../../quran';
 import { allowingSilence, BLANK, type HeardFrame } from '../posteriors';
 import { lexicon, PrefixTree, utterancesOf, type Utterance } from '../prefix-tree';
-import { isGraded, startsAyah, type Script } from '../script';
+import { isGraded, startsAyah, type Transcript } from '../transcript';
 import { ASIDES } from './asides';
 import { asideCost, COSTS, insertionCost, jumpCost, stopCost, type Place } from './costs';
 import { emissionsOf } from './emissions';
@@ -10,7 +10,7 @@ import { emissionsOf } from './emissions';
 export interface Segment {
   /** A `match` is the word at `position`. An `insertion` and an `aside` (or a false start) come just before it. */
   kind: 'match' | 'insertion' | 'aside';
-  position: number;
+  position: WordPosition;
   said: Utterance;
   /** Those of its first and last sounds. */
   firstFrame: number;
@@ -25,13 +25,13 @@ interface Trace extends Place {
   previous?: Trace;
 }
 
-/** What a hypothesis is in the middle of: nothing, a word of the script, any word of the Quran, or an aside. */
+/** What a hypothesis is in the middle of: nothing, a word of the transcript, any word of the Quran, or an aside. */
 type Within = 'gap' | 'text' | 'lexicon' | 'aside';
 
 interface Hypothesis {
   score: number;
   within: Within;
-  position: number;
+  position: WordPosition;
   node: PrefixTree;
   /** Whether this frame is its node's sound, and not the blank after it. */
   sounding: boolean;
@@ -44,11 +44,11 @@ interface Hypothesis {
 const BEAM = 30;
 /** Only hypotheses this near the best one between two words try anything but the next word. */
 const JUMP_BEAM = 10;
-/** Each kind has its own room: the lexicon would crowd out the text, which has to survive a badly heard stretch. */
-const MOST_HYPOTHESES: Record<Within, number> = { gap: 16, text: 50, lexicon: 50, aside: 12 };
+/** A separate limit for each kind, or lexicon hypotheses would crowd out the text's in a badly heard stretch. */
+const MAX_HYPOTHESES: Record<Within, number> = { gap: 16, text: 50, lexicon: 50, aside: 12 };
 /** Only the likeliest next words are followed through sounds with a lower log score than this. */
 const PLAUSIBLE = -4.5;
-/** Every hypothesis passes a run of blanks alike. Its first frames are searched for sounds that the model dropped. */
+/** In a run of blank frames only the first few are searched. The rest would change every hypothesis's score equally. */
 const BLANKS_SEARCHED = 2;
 const SHORTEST_FALSE_START: Record<Within, number> = { gap: Infinity, text: 2, lexicon: Infinity, aside: 10 };
 const WORDS_BACK = 6;
@@ -59,18 +59,21 @@ const SETTLE_MS = { undisputed: 1200, disputed: 6000, unplaced: 20_000 };
 const DISPUTE_BEAM = 16;
 const SETTLE_EVERY_FRAMES = 6;
 
-/** Paid on entering the lexicon, so that it is pruned sooner, and returned when the word's own cost is known. */
-const deposit = ({ inserted }: Trace) => (inserted > 0 ? COSTS.phraseInsertion : COSTS.insertion);
+/**
+ * A look-ahead cost, charged on entering the lexicon so that pruning comes sooner. The word's real cost replaces it at
+ * its end.
+ */
+const lookAheadCost = ({ inserted }: Trace) => (inserted > 0 ? COSTS.phraseInsertion : COSTS.insertion);
 
 /** A beam search for which stretch of audio is which word: the text, with jumps, asides and inserted words. */
 export class Aligner {
-  private readonly script: Script;
+  private readonly transcript: Transcript;
   private readonly frameMs: number;
   private readonly openEnded: boolean;
   private readonly onSegment: (segment: Segment) => void;
   private readonly quran = concordance();
   private readonly trees: PrefixTree[] = [];
-  private readonly positionsOfWord = new Map<number, number[]>();
+  private readonly positionsOfWord = new Map<number, WordPosition[]>();
   private beam: Hypothesis[];
   private next: Hypothesis[] = [];
   private readonly nextAt = new Map<PrefixTree, Hypothesis[]>();
@@ -80,15 +83,15 @@ export class Aligner {
   private frame = 0;
   private settled: Trace;
 
-  constructor(script: Script, frameMs: number, openEnded: boolean, onSegment: (segment: Segment) => void) {
-    this.script = script;
+  constructor(transcript: Transcript, frameMs: number, openEnded: boolean, onSegment: (segment: Segment) => void) {
+    this.transcript = transcript;
     this.frameMs = frameMs;
     this.openEnded = openEnded;
     this.onSegment = onSegment;
-    script.words.forEach(({ word }, position) => {
+    transcript.words.forEach(({ word }, position) => {
       if (!this.positionsOfWord.get(word)?.push(position)) this.positionsOfWord.set(word, [position]);
     });
-    const position = script.start;
+    const position = transcript.start;
     const trace = (this.settled = { position, furthest: position, inserted: 0 });
     this.beam = [
       { score: 0, within: 'gap', position, node: ASIDES, sounding: false, firstFrame: 0, firstScore: 0, trace },
@@ -104,7 +107,7 @@ export class Aligner {
   }
 
   /** The best guess so far: the segments that are not yet settled, and the position of the word that should come next. */
-  latest(paused: boolean): { unsettled: Pick<Segment, 'kind' | 'position'>[]; next: number } {
+  latest(paused: boolean): { unsettled: Pick<Segment, 'kind' | 'position'>[]; next: WordPosition } {
     // In a pause, a hypothesis that is still inside a word will never finish it.
     const between = paused ? this.beam.find(({ within }) => within === 'gap') : undefined;
     const { within, node, position, trace } = between ?? this.beam[0]!;
@@ -112,14 +115,14 @@ export class Aligner {
     if (within === 'text' && node.complete.length > 0)
       return { unsettled: [...unsettled, { kind: 'match', position }], next: position + 1 };
     // One inserted word is most often a wrong word in place of the next.
-    const replaces = within !== 'text' && trace.inserted === 1 && !startsAyah(this.script, position);
+    const replaces = within !== 'text' && trace.inserted === 1 && !startsAyah(this.transcript, position);
     return { unsettled, next: position + Number(replaces) };
   }
 
   finish(): void {
     // A word that Stop cut short is dropped, as a false start would be.
     const final = ({ score, trace, within }: Hypothesis) =>
-      score - stopCost(this.script, trace, this.openEnded) - (within === 'gap' ? 0 : BEAM);
+      score - stopCost(this.transcript, trace, this.openEnded) - (within === 'gap' ? 0 : BEAM);
     this.emitUpTo(this.beam.reduce((best, each) => (final(each) > final(best) ? each : best)).trace);
   }
 
@@ -135,7 +138,7 @@ export class Aligner {
       else this.branch(each, scores, each.within === 'lexicon' ? PLAUSIBLE : -Infinity);
     }
     for (const each of this.next) if (each.sounding && each.score > this.cutoff) this.endWords(each);
-    const room = { ...MOST_HYPOTHESES };
+    const room = { ...MAX_HYPOTHESES };
     this.beam = this.next
       .filter(({ score }) => score > this.cutoff)
       .sort((a, b) => b.score - a.score)
@@ -172,46 +175,46 @@ export class Aligner {
     }
   }
 
-  private jumpCost(trace: Trace, to: number, frame: number): number {
+  private jumpCost(trace: Trace, to: WordPosition, frame: number): number {
     const { segment } = trace;
     const afterBreath = !segment || segment.kind === 'aside' || (frame - segment.lastFrame) * this.frameMs > BREATH_MS;
-    return jumpCost(this.script, trace, to, afterBreath);
+    return jumpCost(this.transcript, trace, to, afterBreath);
   }
 
   private beginWords(gap: Hypothesis, scores: Float32Array): void {
-    const { script, frame } = this;
+    const { transcript, frame } = this;
     const { position, trace } = gap;
-    const begin = (within: Within, at: number, node: PrefixTree, cost: number, least: number) => {
+    const begin = (within: Within, at: WordPosition, node: PrefixTree, cost: number, least: number) => {
       const score = gap.score - cost;
       if (score <= this.cutoff) return;
       const from = { score, within, position: at, node, sounding: false, firstFrame: frame, firstScore: score, trace };
       this.branch(from, scores, least);
     };
-    const beginText = (to: number, least: number) => {
-      const word = script.words[to];
+    const beginText = (to: WordPosition, least: number) => {
+      const word = transcript.words[to];
       const tree = word && (this.trees[to] ??= new PrefixTree(utterancesOf(word.entry)));
       if (tree?.branches.some(({ symbol }) => scores[symbol]! > least && gap.score + scores[symbol]! > this.cutoff))
         begin('text', to, tree, this.jumpCost(trace, to, frame), least);
     };
     beginText(position, -Infinity);
     if (gap.score <= this.bestGap - JUMP_BEAM) return;
-    begin('lexicon', position, lexicon(), deposit(trace), PLAUSIBLE);
-    begin('aside', position, ASIDES, asideCost(script, position, this.openEnded), -Infinity);
+    begin('lexicon', position, lexicon(), lookAheadCost(trace), PLAUSIBLE);
+    begin('aside', position, ASIDES, asideCost(transcript, position, this.openEnded), -Infinity);
     for (let to = position - WORDS_BACK; to <= position + WORDS_AHEAD; to++)
       if (to !== position) beginText(to, PLAUSIBLE);
     // The commonest long jumps. Through the lexicon they would be found only if every sound of the word were clear.
     if (trace.inserted > 0) beginText(position + trace.inserted, -Infinity);
     if (trace.furthest > position) beginText(trace.furthest, -Infinity);
     let nextAyah = position + 1;
-    if (!startsAyah(script, position)) return;
-    while (!startsAyah(script, nextAyah)) nextAyah++;
-    if (isGraded(script, nextAyah)) beginText(nextAyah, -Infinity);
+    if (!startsAyah(transcript, position)) return;
+    while (!startsAyah(transcript, nextAyah)) nextAyah++;
+    if (isGraded(transcript, nextAyah)) beginText(nextAyah, -Infinity);
   }
 
   private endWords(from: Hypothesis): void {
     const { within, position, node, firstFrame, trace: previous } = from;
-    const end = (kind: Segment['kind'], at: number, said: Utterance, cost: number) => {
-      const score = from.score - cost + (within === 'lexicon' ? deposit(previous) : 0);
+    const end = (kind: Segment['kind'], at: WordPosition, said: Utterance, cost: number) => {
+      const score = from.score - cost + (within === 'lexicon' ? lookAheadCost(previous) : 0);
       if (score <= this.cutoff) return;
       const confidence = Math.exp((from.score - from.firstScore) / node.depth);
       const reached = kind === 'match' ? at + 1 : at;
@@ -219,7 +222,7 @@ export class Aligner {
         segment: { kind, position: at, said, firstFrame, lastFrame: this.frame, confidence },
         previous,
         position: reached,
-        furthest: isGraded(this.script, at) ? Math.max(previous.furthest, reached) : previous.furthest,
+        furthest: isGraded(this.transcript, at) ? Math.max(previous.furthest, reached) : previous.furthest,
         inserted: kind === 'insertion' ? previous.inserted + 1 : 0,
       };
       this.extend({ ...from, within: 'gap', position: reached, trace }, ASIDES, false, score);
@@ -262,7 +265,7 @@ export class Aligner {
     const disputing = likely.filter((each) => olderPart(each, SETTLE_MS.undisputed) !== recent);
     // Twin ayahs sound the same, and only what follows them tells which was meant.
     const lastWords = ({ trace: { position } }: Hypothesis) =>
-      [1, 2].map((back) => this.script.words[position - back]?.word).join();
+      [1, 2].map((back) => this.transcript.words[position - back]?.word).join();
     const isTwin = (one: Hypothesis) =>
       likely.some((other) => other.trace.position !== one.trace.position && lastWords(other) === lastWords(one));
     const age = SETTLE_MS[disputing.length === 0 ? 'undisputed' : disputing.some(isTwin) ? 'unplaced' : 'disputed'];

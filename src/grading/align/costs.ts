@@ -1,10 +1,10 @@
-import { concordance } from '../../quran';
-import { startsAyah, type Script } from '../script';
+import { concordance, type WordPosition } from '../../quran';
+import { startsAyah, type Transcript } from '../transcript';
 
 /** The cost of each kind of arc, in nats. They only steer the alignment: what is marked is decided by rescoring. */
 export const COSTS = {
   insertion: 11,
-  /** Of another inserted word, and of one that follows the last somewhere in the Quran. */
+  /** For each further inserted word, and for one that follows the previous one somewhere in the Quran. */
   nextInsertion: 9,
   phraseInsertion: 3,
   skip: 7,
@@ -27,9 +27,9 @@ export const COSTS = {
 
 /** Where a hypothesis is between two words. */
 export interface Place {
-  position: number;
+  position: WordPosition;
   /** The position after the furthest word that has been said. */
-  furthest: number;
+  furthest: WordPosition;
   /** How many words have been inserted since the last word of the text. */
   inserted: number;
 }
@@ -42,48 +42,48 @@ export const insertionCost = (previous: number | undefined, word: number): numbe
       : COSTS.nextInsertion;
 
 /** The first word that a jump forward leaves out. Returning to the furthest point leaves out nothing. */
-export const firstSkipped = ({ position, furthest }: Omit<Place, 'inserted'>, to: number): number =>
+export const firstSkipped = ({ position, furthest }: Omit<Place, 'inserted'>, to: WordPosition): number =>
   to >= furthest ? Math.max(position, furthest) : position;
 
-function skipCost(script: Script, place: Place, to: number): number {
+function skipCost(transcript: Transcript, place: Place, to: WordPosition): number {
   const from = firstSkipped(place, to);
   // Each inserted word may have been said in place of a skipped one, and has been paid for.
   const count = to - from - place.inserted;
   if (count <= 0) return 0;
-  const words = startsAyah(script, from) && startsAyah(script, to) ? 0 : Math.min(count, 5);
+  const words = startsAyah(transcript, from) && startsAyah(transcript, to) ? 0 : Math.min(count, 5);
   return COSTS.skip + COSTS.distance * Math.log(count) + COSTS.skippedWord * words;
 }
 
-/** Of saying the word at `to` next. */
-export function jumpCost(script: Script, place: Place, to: number, afterBreath: boolean): number {
-  const { start, end } = script;
+/** The cost of saying the word at `to` next. */
+export function jumpCost(transcript: Transcript, place: Place, to: WordPosition, afterBreath: boolean): number {
+  const { start, end } = transcript;
   const from = place.position;
   const leaves = (from >= start && to < start) || (from <= end && to >= end);
   const away = Math.max(start - to, to - end);
   const leaving = leaves ? COSTS.leavePassage + Math.min(away * COSTS.wordAway, COSTS.missPassage) : 0;
   const missesStart = (from < start && to > start) || (from === start && to >= end);
   if (to >= from)
-    return skipCost(script, place, to) + leaving + (missesStart && place.furthest <= start ? COSTS.missPassage : 0);
-  const distance = (COSTS.distance * Math.log(from - to)) / (startsAyah(script, to) ? 4 : 1);
+    return skipCost(transcript, place, to) + leaving + (missesStart && place.furthest <= start ? COSTS.missPassage : 0);
+  const distance = (COSTS.distance * Math.log(from - to)) / (startsAyah(transcript, to) ? 4 : 1);
   return (afterBreath || to === from - 1 ? COSTS.goBackAfterBreath : COSTS.goBack) + distance + leaving;
 }
 
 /** With `openEnded`, the reciter may stop after any ayah. */
-export function asideCost(script: Script, position: number, openEnded: boolean): number {
+export function asideCost(transcript: Transcript, position: WordPosition, openEnded: boolean): number {
   const atEdge =
-    position === script.start ||
-    position === script.end ||
-    (startsAyah(script, position) && (openEnded || script.words[position]?.ayah === 1));
+    position === transcript.start ||
+    position === transcript.end ||
+    (startsAyah(transcript, position) && (openEnded || transcript.words[position]?.ayah === 1));
   return atEdge ? COSTS.aside : COSTS.asideMidPassage;
 }
 
-/** Of ending the take here. */
-export function stopCost(script: Script, place: Place, openEnded: boolean): number {
-  const { start, end } = script;
+/** The cost of ending the take here. */
+export function stopCost(transcript: Transcript, place: Place, openEnded: boolean): number {
+  const { start, end } = transcript;
   if (place.position < end && !(openEnded && place.position > start))
     return (
-      skipCost(script, place, end) +
+      skipCost(transcript, place, end) +
       (Math.max(place.furthest, place.position + place.inserted) <= start ? COSTS.missPassage : 0)
     );
-  return startsAyah(script, place.position + place.inserted) ? 0 : COSTS.leavePassage;
+  return startsAyah(transcript, place.position + place.inserted) ? 0 : COSTS.leavePassage;
 }

@@ -1,5 +1,5 @@
 import type { HeardFrame } from '../posteriors';
-import type { Recent } from '../recent';
+import type { SlidingWindow } from '../sliding-window';
 import type { Slot } from './slots';
 
 /** A long vowel is reported once, however long it is held. */
@@ -9,7 +9,7 @@ const ONSET_MS = 120;
 const SHORT_VOWEL_MS = 80;
 /** A first consonant such as ف can be as quiet as a pause for this long. */
 const FAINT_CONSONANT_MS = 160;
-/** With a ghunna. */
+/** The longest that a doubled letter is held, which is with a ghunna. */
 const LONGEST_DOUBLING_MS = 1600;
 /** A pause is 16 dB under the word's loudest frame, for longer than a doubled stop is held. */
 const QUIET = 0.025;
@@ -31,7 +31,7 @@ export function extentOf(
   { firstFrame, lastFrame, said }: Slot,
   previous: Extent | undefined,
   next: Slot | undefined,
-  frames: Recent<HeardFrame>,
+  frames: SlidingWindow<HeardFrame>,
   frameMs: number,
 ): Extent {
   const inFrames = (ms: number) => Math.round(ms / frameMs);
@@ -52,7 +52,11 @@ export function extentOf(
 }
 
 /** The frame at which the voice begins in a word after a pause. The model can take a breath or a hiss before it for a syllable. */
-export function voiceOnset({ firstFrame, lastFrame }: Slot, frames: Recent<HeardFrame>, frameMs: number): number {
+export function voiceOnset(
+  { firstFrame, lastFrame }: Slot,
+  frames: SlidingWindow<HeardFrame>,
+  frameMs: number,
+): number {
   const powers = frames.slice(firstFrame, lastFrame + 1).map(({ power }) => power);
   const quiet = QUIET * Math.max(...powers);
   return firstFrame + powers.findIndex((power) => power >= quiet) - Math.round(FAINT_CONSONANT_MS / frameMs);

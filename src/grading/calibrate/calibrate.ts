@@ -1,12 +1,12 @@
 import { concordance, spell } from '../../quran';
 import type { RivalEvidence, RivalKind } from '../evidence/evidence';
-import type { Question } from '../rescore/questions';
 import type { ScoredSlot } from '../rescore/rescorer';
-import type { Script } from '../script';
+import type { RivalSet } from '../rescore/rival-sets';
+import type { Transcript } from '../transcript';
 import { featuresOf, type Features } from './features';
 import fitted from './weights.json';
 
-/** From `python -m training.calibration`. For each kind of question: the weights after one opinion, and after two. */
+/** From `python -m training.calibration`. For each kind of rival: the weights after one opinion, and after two. */
 const WEIGHTS = fitted as unknown as Record<RivalKind, Features[]>;
 
 /**
@@ -18,13 +18,17 @@ const MAX_PRIOR = Math.log(0.2);
 const rounded = (value: number, steps: number) => Math.round(value * steps) / steps;
 
 /** A multinomial logistic model, in which the text has the score 0. Gives the likeliest rival, and the text's probability. */
-export function calibrate(script: Script, slot: ScoredSlot, question: Question): RivalEvidence & { entry?: number } {
-  const { kind, rivals } = question;
+export function calibrate(
+  transcript: Transcript,
+  slot: ScoredSlot,
+  rivalSet: RivalSet,
+): RivalEvidence & { entry?: number } {
+  const { kind, rivals } = rivalSet;
   const networks = rivals[0]!.margins.length;
   const weights = WEIGHTS[kind][networks - 1]!;
   const odds = rivals.map((rival) => {
     let [prior, acoustic] = [0, 0];
-    for (const [name, value] of Object.entries(featuresOf(script, slot, question, rival, networks))) {
+    for (const [name, value] of Object.entries(featuresOf(transcript, slot, rivalSet, rival, networks))) {
       if (/margin/i.test(name)) acoustic += value * (weights[name] ?? 0);
       else prior += value * (weights[name] ?? 0);
     }

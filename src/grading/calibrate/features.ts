@@ -1,7 +1,7 @@
 import { concordance, lettersOf } from '../../quran';
-import type { MeasuredRival, Question } from '../rescore/questions';
 import type { ScoredSlot } from '../rescore/rescorer';
-import { startsAyah, type Script } from '../script';
+import type { MeasuredRival, RivalSet } from '../rescore/rival-sets';
+import { startsAyah, type Transcript } from '../transcript';
 import { editDistance, mergeSimilar, swapsPronoun } from '../verdict/modes';
 
 /** By name. One that is left out is 0. */
@@ -16,14 +16,14 @@ const LARGE_MARGIN = 12;
 /** Sounds that are quicker than this are often misheard. */
 const UNHURRIED_SOUND_MS = 110;
 
-/** Beyond a few nats, each further one says less. */
-const soften = (nats: number) => Math.asinh(Math.max(-40, Math.min(40, nats)) / 4);
+/** About linear up to a few nats, and logarithmic beyond. */
+const compress = (nats: number) => Math.asinh(Math.max(-40, Math.min(40, nats)) / 4);
 
 /** How much a similar ayah has this word here, or leaves the text's word out. In nats. */
 function likenessOf(
-  { words }: Script,
+  { words }: Transcript,
   { position }: ScoredSlot,
-  { kind }: Question,
+  { kind }: RivalSet,
   { entry, letters }: MeasuredRival,
 ): number {
   const quran = concordance();
@@ -34,7 +34,7 @@ function likenessOf(
   return quran.likeness(quran.wordOf(entry), own.place - 1, own.place + Number(kind === 'word'));
 }
 
-function editFeatures(script: Script, slot: ScoredSlot, { text }: Question, rival: MeasuredRival): Features {
+function editFeatures(transcript: Transcript, slot: ScoredSlot, { text }: RivalSet, rival: MeasuredRival): Features {
   const said = mergeSimilar(lettersOf(rival.sounds));
   const forms = text.map(({ sounds }) => mergeSimilar(lettersOf(sounds)));
   const written = forms.reduce((best, form) => (editDistance(form, said) < editDistance(best, said) ? form : best));
@@ -46,7 +46,7 @@ function editFeatures(script: Script, slot: ScoredSlot, { text }: Question, riva
   const changed = [...dropped, ...added].sort().join('');
   const isConjunction = start === 0 && /^2?(f|w|fw)$/.test(changed);
   // A breath between ayahs can be too quick to count as a pause.
-  const opensBreath = start === 0 && (slot.pausedBefore || startsAyah(script, slot.position));
+  const opensBreath = start === 0 && (slot.pausedBefore || startsAyah(transcript, slot.position));
   return {
     severalEdits: Number(editDistance(written, said) > 1 && !rival.isAffix),
     drops: Number(added === '' && !isConjunction),
@@ -69,32 +69,32 @@ function editFeatures(script: Script, slot: ScoredSlot, { text }: Question, riva
 
 /** What the calibration knows of a rival, from the first `networks` opinions. */
 export function featuresOf(
-  script: Script,
+  transcript: Transcript,
   slot: ScoredSlot,
-  question: Question,
+  rivalSet: RivalSet,
   rival: MeasuredRival,
   networks: number,
 ): Features {
   const margins = rival.margins.slice(0, networks);
-  const [first = 0, second = 0] = margins.map(soften);
-  const [misfit = 0, secondMisfit = 0] = rival.scores.map((score) => soften(Math.max(0, -score)));
+  const [first = 0, second = 0] = margins.map(compress);
+  const [misfit = 0, secondMisfit = 0] = rival.scores.map((score) => compress(Math.max(0, -score)));
   const acoustic = {
     bias: 1,
     margin: first,
     largeMargin: Math.max(0, Math.min(...margins, 50) - LARGE_MARGIN) / LARGE_MARGIN,
     misfit,
-    usualMisfit: soften(slot.usualMisfit),
+    usualMisfit: compress(slot.usualMisfit),
     ...(networks > 1 && { secondMargin: second, leastMargin: Math.min(first, second), secondMisfit }),
-    ...(rival.vowelMargin !== undefined && { vowelMargin: soften(rival.vowelMargin) }),
+    ...(rival.vowelMargin !== undefined && { vowelMargin: compress(rival.vowelMargin) }),
   };
   if (rival.changed) return acoustic;
   const quran = concordance();
   const lexical = {
     ...acoustic,
-    likeness: Math.min(2, likenessOf(script, slot, question, rival) / 10),
+    likeness: Math.min(2, likenessOf(transcript, slot, rivalSet, rival) / 10),
     frequency: rival.entry === undefined ? 0 : Math.log10(1 + quran.count(quran.wordOf(rival.entry))),
   };
-  if (question.kind === 'extra')
+  if (rivalSet.kind === 'extra')
     return {
       ...lexical,
       alone: Number(slot.pausedBefore && slot.pausedAfter),
@@ -102,16 +102,16 @@ export function featuresOf(
       confidence: slot.confidence,
     };
   // The shorter of the two, since a word that was left out takes no time either.
-  const sounds = Math.min(question.text[0]!.sounds.length, rival.sounds.length);
-  const edits = Math.max(1, editDistance(question.text[0]!.sounds, rival.sounds));
+  const sounds = Math.min(rivalSet.text[0]!.sounds.length, rival.sounds.length);
+  const edits = Math.max(1, editDistance(rivalSet.text[0]!.sounds, rival.sounds));
   return {
     ...lexical,
-    marginPerEdit: soften(Math.min(...margins) / edits),
-    shorter: Number(rival.sounds.length < question.text[0]!.sounds.length),
+    marginPerEdit: compress(Math.min(...margins) / edits),
+    shorter: Number(rival.sounds.length < rivalSet.text[0]!.sounds.length),
     hurried: Math.max(0, Math.log((UNHURRIED_SOUND_MS * sounds) / slot.durationMs)),
     unaligned: Number(slot.kind !== 'match'),
     ...(rival.letters === ''
       ? { noWord: 1, skipped: Number(!slot.said || rival.sounds !== '') }
-      : editFeatures(script, slot, question, rival)),
+      : editFeatures(transcript, slot, rivalSet, rival)),
   };
 }

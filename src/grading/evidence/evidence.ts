@@ -18,17 +18,17 @@ export interface RivalEvidence {
 }
 
 export interface WordEvidence extends WordRef {
-  /** Of the last pass. Null when the reciter was never near it. */
+  /** The time of the last pass over it. Null if it was skipped with a stretch of text, or never reached. */
   span: Span | null;
   rivals?: RivalEvidence[];
   /** From passes before the last. */
   earlierRivals?: RivalEvidence[];
 }
 
-/** Its place is that of the word before it. */
+/** An added word. Its `WordRef` is that of the word before it. */
 export interface ExtraEvidence extends RivalEvidence, WordRef {
   span: Span;
-  /** Where the run of added words that it is in stands in the Quran. */
+  /** The passage that its run of added words comes from. */
   source?: Passage;
 }
 
@@ -42,11 +42,11 @@ export interface Evidence {
   model: string | null;
   grader: number;
   passage: Passage;
-  /** In the passage or not, but without the isti'adha and the like. */
+  /** How many words were heard, in the passage or not. The isti'adha and the like are not counted. */
   wordsHeard: number;
-  /** Those of them that are the text before or after the passage. */
+  /** How many of those are from the text just before or after the passage. */
   wordsAround: number;
-  /** The passage's words that were aligned as themselves, before rescoring gave any the benefit of the doubt. */
+  /** How many of the passage's words the aligner matched, before rescoring accepted any others. */
   wordsMatched: number;
   clarity: number;
   words: WordEvidence[];

@@ -1,6 +1,6 @@
-import { ayahAt, concordance, indexOfAyah, passageBetween } from '../../quran';
+import { ayahAt, concordance, indexOfAyah, passageBetween, type AyahIndex, type WordPosition } from '../../quran';
 import { withoutOtherVoices } from '../near-voice';
-import { refAt, type Script } from '../script';
+import { refAt, type Transcript } from '../transcript';
 import {
   GRADER_VERSION,
   wasSaid,
@@ -12,7 +12,7 @@ import {
 } from './evidence';
 import { passesOf, type CalibratedSlot, type Passes } from './passes';
 
-/** A word that fits worse than this is noise, and does not show that anyone spoke. */
+/** A word with less confidence than this is taken as noise, and does not count as speech. */
 const AUDIBLE = 0.04;
 
 /** A word of the text that fits badly still counts after one that fits. */
@@ -24,12 +24,17 @@ type SpanOf = (slot: CalibratedSlot) => Span;
 
 const stored = ({ entry, ...rival }: CalibratedSlot['rivals'][number]): RivalEvidence => rival;
 
-export function wordEvidence(script: Script, { words }: Passes, position: number, spanOf: SpanOf): WordEvidence {
+export function wordEvidence(
+  transcript: Transcript,
+  { words }: Passes,
+  position: WordPosition,
+  spanOf: SpanOf,
+): WordEvidence {
   const passes = words.get(position) ?? [];
   const last = passes.at(-1);
   const earlier = passes.slice(0, -1).flatMap(({ rivals }) => rivals);
   return {
-    ...refAt(script, position),
+    ...refAt(transcript, position),
     span: last ? spanOf(last) : null,
     ...(last && last.rivals.length > 0 && { rivals: last.rivals.map(stored) }),
     ...(earlier.length > 0 && { earlierRivals: earlier.map(stored) }),
@@ -37,15 +42,17 @@ export function wordEvidence(script: Script, { words }: Passes, position: number
 }
 
 export function extraEvidence(
-  script: Script,
+  transcript: Transcript,
   { position, slots }: Passes['extras'][number],
   spanOf: SpanOf,
 ): ExtraEvidence[] {
   const after =
-    position > script.start ? refAt(script, position - 1) : { ...refAt(script, script.start), wordIndex: 0 };
+    position > transcript.start
+      ? refAt(transcript, position - 1)
+      : { ...refAt(transcript, transcript.start), wordIndex: 0 };
   return slots.flatMap((slot) => {
     const { letters, entry } = slot.said!;
-    // A refrain too many was scored as a word of the text, which shows that it was said.
+    // A refrain said once too often was aligned as text and has no rival, so it counts as certainly said.
     const matched = {
       kind: 'extra' as const,
       letters,
@@ -58,16 +65,16 @@ export function extraEvidence(
   });
 }
 
-function driftsOf({ words, start, end }: Script, passes: Passes): Evidence['drifts'] {
+function driftsOf({ words, start, end }: Transcript, passes: Passes): Evidence['drifts'] {
   const quran = concordance();
-  const said = new Map<number, { words: number[]; departs: boolean }>();
-  const ayahOf = (position: number) => {
+  const said = new Map<AyahIndex, { words: number[]; departs: boolean }>();
+  const ayahOf = (position: WordPosition) => {
     const index = indexOfAyah(words[position]!);
     return said.get(index) ?? said.set(index, { words: [], departs: false }).get(index)!;
   };
   const rivalIn = (slot: CalibratedSlot) =>
     slot.rivals.find((rival) => (rival.kind === 'word' || rival.kind === 'extra') && wasSaid(rival));
-  // To start late or stop short is no drift: only a short skip, with more of its ayah after it, departs.
+  // A late start or an early stop is not a drift. A skip counts only if it is short and more of its ayah follows.
   let leftOut: unknown;
   for (let position = start; position <= end; position++) {
     for (const slot of passes.extras.filter((run) => run.position === position).flatMap(({ slots }) => slots)) {
@@ -93,11 +100,16 @@ function driftsOf({ words, start, end }: Script, passes: Passes): Evidence['drif
 }
 
 /** Writes the slots of a take as evidence. */
-export function gather(script: Script, allSlots: CalibratedSlot[], model: string | null, spanOf: SpanOf): Evidence {
+export function gather(
+  transcript: Transcript,
+  allSlots: CalibratedSlot[],
+  model: string | null,
+  spanOf: SpanOf,
+): Evidence {
   const quran = concordance();
-  const { start, end, words } = script;
-  const slots = withoutOtherVoices(script, allSlots);
-  const passes = passesOf(script, slots);
+  const { start, end, words } = transcript;
+  const slots = withoutOtherVoices(transcript, allSlots);
+  const passes = passesOf(transcript, slots);
   const spoken = slots.filter(({ kind, said }) => said && kind !== 'aside');
   const sources = passes.extras.map((run) =>
     quran.sourceOf(
@@ -115,11 +127,11 @@ export function gather(script: Script, allSlots: CalibratedSlot[], model: string
     wordsMatched: [...passes.words.values()].filter((each) => each.some(({ kind }) => kind === 'match')).length,
     clarity:
       Math.round((100 * spoken.reduce((sum, { confidence }) => sum + confidence, 0)) / (spoken.length || 1)) / 100,
-    words: Array.from({ length: end - start }, (_, i) => wordEvidence(script, passes, start + i, spanOf)),
+    words: Array.from({ length: end - start }, (_, i) => wordEvidence(transcript, passes, start + i, spanOf)),
     extras: passes.extras.flatMap((run, i) =>
-      extraEvidence(script, run, spanOf).map((extra) => ({ ...extra, ...(sources[i] && { source: sources[i] }) })),
+      extraEvidence(transcript, run, spanOf).map((extra) => ({ ...extra, ...(sources[i] && { source: sources[i] }) })),
     ),
     runs: passes.runs.map(([first, last]) => [first - start, last - start]),
-    drifts: driftsOf(script, { ...passes, extras: passes.extras.filter((_, i) => !sources[i]) }),
+    drifts: driftsOf(transcript, { ...passes, extras: passes.extras.filter((_, i) => !sources[i]) }),
   };
 }

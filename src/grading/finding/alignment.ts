@@ -1,5 +1,5 @@
 import { partHolding } from '../../quran/surahs';
-import type { Lead } from './leads';
+import type { SeedChain } from './seed-chains';
 import type { SoundText } from './sound-text';
 import type { HeardSound } from './sounds';
 
@@ -7,14 +7,14 @@ import type { HeardSound } from './sounds';
 const COSTS = {
   addedSound: 2.5,
   droppedSound: 2,
-  /** Of beginning at an ayah that opens no surah. */
+  /** The cost of beginning at an ayah other than a surah's first. */
   midSurah: 2,
   midSurahAfterBasmala: 5,
-  /** Of beginning within an ayah: one for each sound passed over, up to this. */
+  /** The cost of beginning within an ayah is 1 for each sound skipped, up to this. */
   midAyah: 6,
   unfinishedAyah: 3,
 };
-/** How far an alignment may go beyond its lead: in sounds before and after it, and in shift. */
+/** How far an alignment may reach past its seed chain: in sounds before and after it, and in shift. */
 const BEFORE = 40;
 const AFTER = 16;
 const SLACK = 5;
@@ -33,12 +33,18 @@ export interface Match {
   to: number;
 }
 
-/** The best local alignment along a lead. `sounds[0]` is the sound numbered `oldest`. */
-export function align(text: SoundText, lead: Lead, sounds: HeardSound[], oldest: number, afterBasmala: boolean): Match {
-  const from = Math.max(oldest, lead.firstSound - BEFORE);
-  const to = Math.min(oldest + sounds.length, lead.lastSound + AFTER);
-  const width = lead.mostShift - lead.leastShift + 2 * SLACK + 1;
-  const origin = from + lead.leastShift - SLACK;
+/** The best banded local alignment along a seed chain. `sounds[0]` is the sound numbered `oldest`. */
+export function align(
+  text: SoundText,
+  chain: SeedChain,
+  sounds: HeardSound[],
+  oldest: number,
+  afterBasmala: boolean,
+): Match {
+  const from = Math.max(oldest, chain.firstSound - BEFORE);
+  const to = Math.min(oldest + sounds.length, chain.lastSound + AFTER);
+  const width = chain.mostShift - chain.leastShift + 2 * SLACK + 1;
+  const origin = from + chain.leastShift - SLACK;
 
   const length = to - from + width;
   const codes = new Uint8Array(length);

@@ -1,22 +1,22 @@
 import { ayahAt, TOTAL_AYAHS, type AyahRef } from '../../quran';
 import type { Frame, Recogniser } from '../../recognition';
 import { align, type Match } from './alignment';
-import { Leads } from './leads';
+import { SeedChains } from './seed-chains';
 import { soundText } from './sound-text';
-import { soundPicker, type HeardSound } from './sounds';
+import { greedyDecoder, type HeardSound } from './sounds';
 
 /** Scores, in nats over chance. A word is worth about 10. */
 const SCORES = {
-  /** To settle on a place while the reciter goes on, and by how much it must lead every other. */
+  /** The score that settles a place during the take, and the margin that it needs over every other place. */
   sure: 32,
-  lead: 14,
-  /** To name a place at all, and how near the best one it must be. */
+  margin: 14,
+  /** The least score for a candidate, and how close to the best one it must be. */
   least: 12,
   near: 5,
   /** Most takes of a few words are of the surahs that are learnt first, which are a hundredth of the ayahs. */
   leastIfLearntFirst: 6,
-  /** To name places while the reciter goes on. */
-  worthAsking: 22,
+  /** The least score for a candidate that is offered during the take. */
+  offer: 22,
 };
 /** Talk holds words of the Quran too, so a match that is not sure needs this much more for each sound it leaves out. */
 const UNEXPLAINED_SOUND = 0.3;
@@ -30,7 +30,7 @@ const PHRASE_OVER_SOUNDS = 4;
 const NEARBY_AYAHS = 3;
 /** A word or two. */
 const FEW_SOUNDS = 12;
-/** Between two sounds. */
+/** A gap between two sounds that counts as a breath. */
 const BREATH_MS = 600;
 /** Replay starts this long before the first sound, for any that the model dropped. */
 const LEAD_IN_MS = 2000;
@@ -44,7 +44,7 @@ export interface Start {
 export interface Search {
   /** The places that fit about equally well, the likeliest first. */
   starts: Start[];
-  /** There is one, and more words would not change it. */
+  /** Only one place fits, by a margin that more words would not overturn. */
   settled: boolean;
   /** Enough was said to show that it is one of them. */
   isSure: boolean;
@@ -57,9 +57,9 @@ const isLearntFirst = (part: number) => ayahAt(part).surah === 1 || ayahAt(part)
 /** Finds where in the Quran a take begins, from its frames. */
 export class Finder {
   private readonly text = soundText();
-  private readonly pickSound: ReturnType<typeof soundPicker>;
+  private readonly decodeFrame: ReturnType<typeof greedyDecoder>;
   private readonly frameMs: number;
-  private leads = new Leads(this.text);
+  private chains = new SeedChains(this.text);
   /** Since the last opening phrase. The first is numbered `oldest`. */
   private readonly sounds: HeardSound[] = [];
   private oldest = 0;
@@ -73,15 +73,15 @@ export class Finder {
   /** `firstFrame` is the number, within the take, of the first frame that it will hear. */
   constructor({ vocabulary, frameMs }: Pick<Recogniser, 'vocabulary' | 'frameMs'>, firstFrame = 0) {
     this.frameCount = this.firstFrame = firstFrame;
-    this.pickSound = soundPicker(vocabulary);
+    this.decodeFrame = greedyDecoder(vocabulary);
     this.frameMs = frameMs;
   }
 
   hear(frame: Pick<Frame, 'logProbs'>): void {
-    const sound = this.pickSound(frame, this.frameCount++);
+    const sound = this.decodeFrame(frame, this.frameCount++);
     const firstKept = this.frameCount - REMEMBERED_MS / this.frameMs;
     if (sound) {
-      this.leads.hear(sound.likeliest, this.oldest + this.sounds.length);
+      this.chains.hear(sound.likeliest, this.oldest + this.sounds.length);
       this.sounds.push(sound);
       this.matches = undefined;
     }
@@ -97,7 +97,7 @@ export class Finder {
     const matches = (this.matches ??= this.matchPastOpenings());
     const [best, second] = matches;
     const needed = (part: number) =>
-      !ended ? SCORES.worthAsking : isLearntFirst(part) ? SCORES.leastIfLearntFirst : SCORES.least;
+      !ended ? SCORES.offer : isLearntFirst(part) ? SCORES.leastIfLearntFirst : SCORES.least;
     const explains = ({ score, from, to, part }: Match) =>
       score >= SCORES.sure || score - UNEXPLAINED_SOUND * (this.sounds.length - (to - from)) >= needed(part);
     if (!best || !isAyah(best) || !explains(best)) {
@@ -109,7 +109,7 @@ export class Finder {
     return {
       starts: near.map((match) => this.startOf(match, matches)),
       isSure: best.score >= SCORES.sure,
-      settled: best.score >= SCORES.sure && best.score - (second?.score ?? 0) >= SCORES.lead,
+      settled: best.score >= SCORES.sure && best.score - (second?.score ?? 0) >= SCORES.margin,
     };
   }
 
@@ -121,10 +121,10 @@ export class Finder {
   /** The best match for each part, the best first. An isti'adha or a basmala that is over is set aside first. */
   private matchPastOpenings(): Match[] {
     const { text, sounds, oldest } = this;
-    const matches = this.leads
+    const matches = this.chains
       .ranked(oldest)
       .slice(0, MAX_ALIGNED)
-      .map((lead) => align(text, lead, sounds, oldest, !!this.opening?.isBasmala))
+      .map((chain) => align(text, chain, sounds, oldest, !!this.opening?.isBasmala))
       .sort((a, b) => b.score - a.score || a.part - b.part)
       .filter((match, i, all) => all.findIndex(({ part }) => part === match.part) === i);
     const [best] = matches;
@@ -135,8 +135,8 @@ export class Finder {
     this.opening = { isBasmala, frame: this.leadIn(best), lastFrame: sounds[best.to - oldest - 1]!.frame, to: best.to };
     sounds.splice(0, best.to - oldest);
     this.oldest = best.to;
-    this.leads = new Leads(text);
-    sounds.forEach(({ likeliest }, i) => this.leads.hear(likeliest, best.to + i));
+    this.chains = new SeedChains(text);
+    sounds.forEach(({ likeliest }, i) => this.chains.hear(likeliest, best.to + i));
     return this.matchPastOpenings();
   }
 

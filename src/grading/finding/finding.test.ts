@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { ayahs, framesOf, mistakesOf, PAUSE, words } from '../../../test/grading/perfect-ear';
 import { ayahAt, countAyahs, formatPassage, indexOfAyah, parsePassage, passageAt, TOTAL_AYAHS } from '../../quran';
-import { SYMBOLS } from '../posteriors';
 import { BASMALAS, ISTIADHAS } from '../align/asides';
+import { SYMBOLS } from '../posteriors';
 import { grade } from '../verdict/verdict';
-import { OpenListener, type OpenTakeOptions } from './open-listener';
+import { OpenPipeline, type OpenTakeOptions } from './open-pipeline';
 
 const FRAME_MS = 40;
 const BASMALA = [BASMALAS[0], PAUSE];
@@ -14,21 +14,21 @@ const ISTIADHA = [ISTIADHAS[0], PAUSE];
 const TALK = ['2iftaHilbAb', PAUSE, '2incA2alAh', PAUSE, 'vamAniyah', PAUSE, '2arba3ah', PAUSE, 'yasAr', PAUSE];
 const numbered = ({ surah, ayah }) => `${surah}:${ayah}`;
 
-async function feed(listener: OpenListener, said: string[]): Promise<OpenListener> {
+async function feed(pipeline: OpenPipeline, said: string[]): Promise<OpenPipeline> {
   for (const [i, frame] of framesOf(said).entries()) {
-    listener.hear(frame);
-    if (i % 12 === 11) await listener.report();
+    pipeline.hear(frame);
+    if (i % 12 === 11) await pipeline.report();
   }
-  await listener.report();
-  return listener;
+  await pipeline.report();
+  return pipeline;
 }
 
 const hear = (said: string[], options?: OpenTakeOptions) =>
-  feed(new OpenListener({ vocabulary: SYMBOLS, frameMs: FRAME_MS }, options), said);
+  feed(new OpenPipeline({ vocabulary: SYMBOLS, frameMs: FRAME_MS }, options), said);
 
 /** Each passage, followed by its mistakes. */
-async function resultOf(listener: OpenListener): Promise<string[] | null> {
-  const results = (await listener.finish()).map((evidence) => grade(evidence, 'medium'));
+async function resultOf(pipeline: OpenPipeline): Promise<string[] | null> {
+  const results = (await pipeline.finish()).map((evidence) => grade(evidence, 'medium'));
   const lines = results.flatMap((result) =>
     result.status === 'graded' ? [formatPassage(result.passage), ...mistakesOf(result)] : [],
   );
@@ -69,23 +69,23 @@ test('silence and talk are no place', async () => {
 
 test('waits while two places fit, offers them, and settles on more words', async () => {
   const [offers, places] = [[], []];
-  const listener = await hear(ayahs('23:5-8'), {
+  const pipeline = await hear(ayahs('23:5-8'), {
     onCandidates: (offered) => offers.push(offered.map(numbered)),
     onPlace: (passage) => places.push(passage),
   });
   assert.deepEqual([offers.at(-1), places], [['23:5', '70:29'], []]);
-  await feed(listener, ayahs('70:33'));
+  await feed(pipeline, ayahs('70:33'));
   assert.deepEqual([offers.at(-1), places.map(({ start }) => numbered(start))], [[], ['70:29']]);
   assert.equal(countAyahs(places[0]), 50);
-  assert.deepEqual(await resultOf(listener), ['70:29-33']);
+  assert.deepEqual(await resultOf(pipeline), ['70:29-33']);
 });
 
 test('a refrain is placed by what follows it, or by the user', async () => {
   assert.deepEqual(await found(ayahs('55:45-46')), ['55:45-46']);
-  const listener = await hear(ayahs('55:13'));
-  assert.equal(listener.undecided().length, 31);
-  listener.choose({ surah: 55, ayah: 77 });
-  assert.deepEqual(await resultOf(listener), ['55:77']);
+  const pipeline = await hear(ayahs('55:13'));
+  assert.equal(pipeline.undecided().length, 31);
+  pipeline.choose({ surah: 55, ayah: 77 });
+  assert.deepEqual(await resultOf(pipeline), ['55:77']);
 });
 
 test('reports every word once, those before the place was known too', async () => {
@@ -138,10 +138,10 @@ test('any three ayahs are placed where they are, or are among the places offered
   await fc.assert(
     fc.asyncProperty(fc.nat(TOTAL_AYAHS - 3), async (startIndex) => {
       const typed = formatPassage(passageAt({ startIndex, endIndex: startIndex + 2 }));
-      const listener = await hear(ayahs(typed));
-      const offered = listener.undecided().map(indexOfAyah);
-      if (offered.includes(startIndex)) listener.choose(ayahAt(startIndex));
-      assert.deepEqual((await listener.finish())[0].passage, parsePassage(typed));
+      const pipeline = await hear(ayahs(typed));
+      const offered = pipeline.undecided().map(indexOfAyah);
+      if (offered.includes(startIndex)) pipeline.choose(ayahAt(startIndex));
+      assert.deepEqual((await pipeline.finish())[0].passage, parsePassage(typed));
     }),
     { seed: 1, numRuns: 25 },
   );

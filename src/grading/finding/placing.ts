@@ -4,7 +4,7 @@ import type { CalibratedSlot } from '../evidence/passes';
 import { SYMBOLS, type HeardFrame } from '../posteriors';
 import { Finder } from './finder';
 
-/** A word that fits this well is plainly the text's. */
+/** A match with at least this confidence counts as clearly heard. */
 const CLEAR_WORD = 0.6;
 
 /**

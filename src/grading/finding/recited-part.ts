@@ -1,22 +1,25 @@
+import type { WordPosition } from '../../quran';
 import { isWord } from '../align/slots';
 import type { Evidence } from '../evidence/evidence';
 import type { CalibratedSlot } from '../evidence/passes';
-import type { Listener } from '../listener';
-import type { Script } from '../script';
+import type { Pipeline } from '../pipeline';
+import type { Transcript } from '../transcript';
 import { Continuity } from './continuity';
 
-/** What a word that is not the text's takes from the case that the recitation goes on. A word that follows on adds 1. */
+/**
+ * In the running score that finds where the recitation ends, a word that follows on adds 1 and any other costs this.
+ */
 const DEPARTURE = 0.5;
-/** More added words than this before the first word or after the last are talk, and no slip. */
+/** More added words than this, before the first word or after the last, are taken as talk and are not marked. */
 const MAX_EDGE_EXTRAS = 2;
-/** To leave out fewer of the first ayah's words than this is a mistake, and more a choice of where to start. */
+/** Leaving out this many of the first ayah's words counts as starting later. Leaving out fewer is a mistake. */
 const MIN_BEFORE_START = 3;
 
 const isSaidWord = (slot: CalibratedSlot) => isWord(slot) && !!slot.said;
 
 /** The slots that follow on from the word before, up to where the reciter stopped, talked, or took up another passage. */
-function followingOn(script: Script, slots: CalibratedSlot[]): CalibratedSlot[] {
-  const continuity = new Continuity(script);
+function followingOn(transcript: Transcript, slots: CalibratedSlot[]): CalibratedSlot[] {
+  const continuity = new Continuity(transcript);
   const following: CalibratedSlot[] = [];
   let [sum, bestSum, bestCount] = [0, 0, 0];
   for (const slot of slots) {
@@ -28,10 +31,10 @@ function followingOn(script: Script, slots: CalibratedSlot[]): CalibratedSlot[] 
   return following.slice(0, bestCount);
 }
 
-/** The position after the last ayah that was recited. One word of an ayah is chance, unless that is half of it. */
-function endOfRecital({ words, start }: Script, following: CalibratedSlot[]): number {
+/** The position after the last ayah that was recited. An ayah counts if two of its words were said, or half of them. */
+function endOfRecital({ words, start }: Transcript, following: CalibratedSlot[]): number {
   const said = new Set(following.map(({ position }) => position));
-  const ayahAround = (position: number) => {
+  const ayahAround = (position: WordPosition) => {
     const from = position - words[position]!.wordIndex + 1;
     let to = position + 1;
     while ((words[to]?.wordIndex ?? 1) > 1) to++;
@@ -48,10 +51,10 @@ function endOfRecital({ words, start }: Script, following: CalibratedSlot[]): nu
  * The evidence for the ayahs that were recited, from all that was found in a take. Whatever came afterwards is left
  * out, since the aligner takes any of its words that it can for another pass over the text.
  */
-export function recitedPart(listener: Listener, slots: CalibratedSlot[]): Evidence {
-  const { script } = listener;
-  const following = followingOn(script, slots);
-  const end = endOfRecital(script, following);
+export function recitedPart(pipeline: Pipeline, slots: CalibratedSlot[]): Evidence {
+  const { transcript } = pipeline;
+  const following = followingOn(transcript, slots);
+  const end = endOfRecital(transcript, following);
   const lastRight = following.findLast(({ position }) => position < end);
   let count = lastRight ? slots.indexOf(lastRight) + 1 : slots.length;
   // The last ayah may end in mistakes.
@@ -68,9 +71,9 @@ export function recitedPart(listener: Listener, slots: CalibratedSlot[]): Eviden
     ...(afterwards.length <= MAX_EDGE_EXTRAS ? afterwards.filter(({ kind }) => kind === 'insertion') : []),
   ];
 
-  const wordsBeforeStart = (slots[firstWord]?.position ?? script.start) - script.start;
+  const wordsBeforeStart = (slots[firstWord]?.position ?? transcript.start) - transcript.start;
   return {
-    ...listener.evidence({ ...script, end }, kept),
+    ...pipeline.evidence({ ...transcript, end }, kept),
     ...(wordsBeforeStart >= MIN_BEFORE_START && { wordsBeforeStart }),
   };
 }

@@ -2,13 +2,17 @@ import { ayahEntries, pronunciations, SURAHS } from '../../quran';
 import { BASMALAS, ISTIADHAS } from '../align/asides';
 import { fold } from './sounds';
 
-/** Matches nothing, and is too long for an alignment to cross. */
-const WALL = '#'.repeat(24);
+/**
+ * Put between parts that must not be aligned as one. It matches no sound, and is too long for an alignment to cross.
+ */
+const SEPARATOR = '#'.repeat(24);
 
 /** An ayah, or a phrase that opens a recitation. The ayahs come first, in order, so an ayah's index is its part's. */
 export type PartKind = 'ayah' | 'first ayah' | 'basmala' | 'istiadha';
 
-/** All that a recitation can begin with, as one row of folded sounds. The engine's own `indexOf` is its index. */
+/**
+ * The Quran and the opening phrases as one string of folded sounds. `indexOf` searches it fast enough with no index.
+ */
 export class SoundText {
   readonly sounds: string;
   readonly kinds: PartKind[] = [];
@@ -35,7 +39,7 @@ export class SoundText {
     for (const { number: surah, ayahCount } of SURAHS) {
       for (let ayah = 1; ayah <= ayahCount; ayah++) {
         // A basmala opens any surah alike, so 1:1 is left to the phrases, and what follows tells whether it was text.
-        if (surah === 1 && ayah === 1) add('ayah', WALL);
+        if (surah === 1 && ayah === 1) add('ayah', SEPARATOR);
         else
           add(ayah === (surah === 1 ? 2 : 1) ? 'first ayah' : 'ayah', ayahEntries(surah, ayah).map(soundsOf).join(''));
       }
@@ -45,7 +49,7 @@ export class SoundText {
       ['istiadha', ISTIADHAS],
     ] as const) {
       for (const phrase of phrases) {
-        add(kind, WALL);
+        add(kind, SEPARATOR);
         add(kind, phrase);
       }
     }

@@ -2,11 +2,11 @@ import { SOUNDS } from '../../quran';
 import type { Frame } from '../../recognition';
 import { SIMILAR_LETTERS } from '../verdict/modes';
 
-/** Finding hears each group as its first sound: accents and the length of a vowel say nothing about the place. */
+/** Each group is folded into its first sound, since accent and vowel length say nothing about the place. */
 const ALIKE = [...SIMILAR_LETTERS, 'aA', 'iI', 'uU'];
 const VOWELS = 'aiu';
-/** The model drops sounds more often than it invents them, so a sound counts while it is this near to silence, in nats. */
-const BLANK_HANDICAP = 1.6;
+/** Taken from the blank's log probability, since the model drops sounds more often than it invents them. */
+const BLANK_PENALTY = 1.6;
 /** How often a sound is the right one by chance. */
 const CHANCE = { vowel: 0.35, consonant: 0.08 };
 const MISMATCH = -3;
@@ -26,7 +26,7 @@ export interface HeardSound {
 }
 
 /** Makes a function that takes each frame in turn, and returns the sound that starts there, if one does. */
-export function soundPicker(
+export function greedyDecoder(
   vocabulary: string,
 ): (frame: Pick<Frame, 'logProbs'>, number: number) => HeardSound | undefined {
   const blank = vocabulary.indexOf('_');
@@ -42,7 +42,7 @@ export function soundPicker(
   return ({ logProbs }, frame) => {
     let best = columns[0]!;
     for (const column of columns) if (logProbs[column]! > logProbs[best]!) best = column;
-    const likeliest = logProbs[best]! > logProbs[blank]! - BLANK_HANDICAP ? folded[best]! : '';
+    const likeliest = logProbs[best]! > logProbs[blank]! - BLANK_PENALTY ? folded[best]! : '';
     const isNew = likeliest !== '' && likeliest !== previous;
     previous = likeliest;
     if (!isNew) return undefined;

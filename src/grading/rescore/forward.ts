@@ -25,7 +25,7 @@ const SEARCH_BEAM = 12;
 /** The prior that a given sound came just before the recording began. */
 const UNRECORDED_SOUND = 0.1;
 
-function raise(target: Float64Array, values: Float64Array, weight = 1): void {
+function maxInto(target: Float64Array, values: Float64Array, weight = 1): void {
   for (let t = 0; t < target.length; t++) if (values[t]! * weight > target[t]!) target[t] = values[t]! * weight;
 }
 
@@ -73,9 +73,10 @@ export class ForwardScorer {
   search(tree: PrefixTree, least: number): { word: Utterance; score: number }[] {
     const limit = Math.exp(least);
     // The most that the frames from t on can give, if the rest of the word fits perfectly.
-    const hope = this.remainder(0, BLANK).slice();
-    for (const { sounds } of this.after[0] ?? []) raise(hope, this.remainder(0, SYMBOLS.indexOf(sounds.charAt(0))));
-    for (let t = this.length - 1; t >= 0; t--) hope[t] = Math.max(hope[t]!, hope[t + 1]!);
+    const upperBound = this.remainder(0, BLANK).slice();
+    for (const { sounds } of this.after[0] ?? [])
+      maxInto(upperBound, this.remainder(0, SYMBOLS.indexOf(sounds.charAt(0))));
+    for (let t = this.length - 1; t >= 0; t--) upperBound[t] = Math.max(upperBound[t]!, upperBound[t + 1]!);
     const peaks = this.columns.map((column) => column.reduce((most, chance) => (chance > most ? chance : most), 0));
     const found = [];
     let level = [{ node: tree, prefixes: this.starts, bound: 1 }];
@@ -86,7 +87,7 @@ export class ForwardScorer {
           if (parent.bound * peaks[node.symbol]! < limit) continue;
           const prefix = this.step(parent.prefixes, node.symbol);
           let bound = 0;
-          for (let t = 0; t <= this.length; t++) bound = Math.max(bound, prefix.done[t]! * hope[t]!);
+          for (let t = 0; t <= this.length; t++) bound = Math.max(bound, prefix.done[t]! * upperBound[t]!);
           if (bound >= limit) next.push({ node, prefixes: [prefix], bound });
         }
       }
@@ -102,7 +103,7 @@ export class ForwardScorer {
   private step(prefixes: Prefix[], symbol: number): Prefix {
     if (prefixes.length > 1) {
       const done = new Float64Array(this.length + 1);
-      for (const prefix of prefixes) raise(done, this.step([prefix], symbol).done);
+      for (const prefix of prefixes) maxInto(done, this.step([prefix], symbol).done);
       return { done, last: symbol };
     }
     const { done: before, last } = prefixes[0]!;
@@ -132,7 +133,7 @@ export class ForwardScorer {
     for (const { sounds, prior } of readings) {
       for (const { done, last } of this.forward(prefixes, sounds, cut)) {
         if (!byLast.has(last)) byLast.set(last, new Float64Array(this.length + 1));
-        raise(byLast.get(last)!, done, prior);
+        maxInto(byLast.get(last)!, done, prior);
       }
     }
     return [...byLast].map(([last, done]) => ({ last, done }));
@@ -166,7 +167,7 @@ export class ForwardScorer {
     best[this.length] = Number(readings.length === 0);
     for (const { sounds, prior } of readings) {
       const rest = sounds[0] === SYMBOLS[last] ? sounds.slice(1) : sounds;
-      raise(best, rest ? this.backward(rest, neighbour + 1) : this.remainder(neighbour + 1, last), prior);
+      maxInto(best, rest ? this.backward(rest, neighbour + 1) : this.remainder(neighbour + 1, last), prior);
     }
     return best;
   }

@@ -2,16 +2,16 @@ import { formsOf } from '../../quran';
 import { isWord, type Slot } from '../align/slots';
 import { extentOf, voiceOnset, type Extent } from '../align/timing';
 import { allowingSilence, asSilence, decibels, type HeardFrame } from '../posteriors';
-import type { Recent } from '../recent';
-import { isGraded, startsAyah, type Script } from '../script';
+import type { SlidingWindow } from '../sliding-window';
+import { isGraded, startsAyah, type Transcript } from '../transcript';
 import { withOtherPrefix } from './affixes';
 import type { Context, Readings } from './forward';
-import { questionsOfExtra, questionsOfWord, type Question } from './questions';
+import { rivalSetsOfExtra, rivalSetsOfWord, type RivalSet } from './rival-sets';
 import { greedySounds, NO_WORD } from './rivals';
 
 /** A slot with all that was measured of it. */
 export interface ScoredSlot extends Slot, Extent {
-  questions: Question[];
+  rivalSets: RivalSet[];
   /** Of its audio, in decibels. */
   level: number;
   durationMs: number;
@@ -39,28 +39,28 @@ const OPENING_MS = 320;
 /** The prior of a neighbour's not being the text. Two neighbours then cannot both be blamed for one slip. */
 const OTHER_READING = 0.02;
 const USUAL_WORDS = 20;
-/** A slip says nothing of how well this voice is heard, so one word's misfit counts up to here. */
-const MOST_MISFIT = 12;
+/** The cap on one word's misfit in the running mean, so that a slip does not make the voice seem poorly heard. */
+const MAX_MISFIT = 12;
 
 /** Scores each slot against its rivals, between its neighbours, as soon as the next word is known. */
 export class Rescorer {
-  private readonly script: Script;
-  private readonly frames: Recent<HeardFrame>;
+  private readonly transcript: Transcript;
+  private readonly frames: SlidingWindow<HeardFrame>;
   private readonly frameMs: number;
   private readonly onScored: (slot: ScoredSlot, stretch: Stretch) => void;
   private readonly waiting: Slot[] = [];
   /** The last slot in which something was said, and the deletions since. */
   private before: ScoredSlot[] = [];
-  /** It starts from what an ordinary voice gives. */
+  /** The latest words' misfits, seeded with an ordinary voice's. */
   private readonly misfits = [3, 3];
 
   constructor(
-    script: Script,
-    frames: Recent<HeardFrame>,
+    transcript: Transcript,
+    frames: SlidingWindow<HeardFrame>,
     frameMs: number,
     onScored: (slot: ScoredSlot, stretch: Stretch) => void,
   ) {
-    this.script = script;
+    this.transcript = transcript;
     this.frames = frames;
     this.frameMs = frameMs;
     this.onScored = onScored;
@@ -71,13 +71,13 @@ export class Rescorer {
     while (slot.said && this.waiting.length > 1) this.scoreNext();
   }
 
-  /** No word follows closely. */
+  /** Scores the waiting slots now, with no next word as context. */
   flush(): void {
     while (this.waiting.length > 0) this.scoreNext();
   }
 
   private scoreNext(): void {
-    const { script, frames, misfits } = this;
+    const { transcript, frames, misfits } = this;
     const slot = this.waiting.shift()!;
     const previous = this.before.find(({ said }) => said);
     const next = this.waiting.find(({ said }) => said);
@@ -100,24 +100,24 @@ export class Rescorer {
         isBeforeVoice(start + i) ? asSilence(frame) : isInPause(start + i) ? allowingSilence(frame) : frame,
       );
 
-    let [questions, misfit]: [Question[], number] = [[], 0];
-    if (isWord(slot) && isGraded(script, slot.position)) {
+    let [rivalSets, misfit]: [RivalSet[], number] = [[], 0];
+    if (isWord(slot) && isGraded(transcript, slot.position)) {
       const isJoined = !extent.pausedAfter && next?.position === slot.position + 1;
       const word = {
         said: slot.said,
-        entry: script.words[slot.position]!.entry,
+        entry: transcript.words[slot.position]!.entry,
         heard: greedySounds(own),
         isJoined,
         isBeforeOther: !extent.pausedAfter && (!isJoined || next.kind !== 'match'),
       };
-      const asked = questionsOfWord(word, heard, context);
-      [questions, misfit] = [asked.questions, Math.max(0, -asked.textScore)];
-    } else if (slot.kind === 'insertion') questions = questionsOfExtra(slot, heard, context);
+      const rescored = rivalSetsOfWord(word, heard, context);
+      [rivalSets, misfit] = [rescored.rivalSets, Math.max(0, -rescored.textScore)];
+    } else if (slot.kind === 'insertion') rivalSets = rivalSetsOfExtra(slot, heard, context);
 
     const scored = {
       ...slot,
       ...extent,
-      questions,
+      rivalSets,
       level: decibels(own.reduce((sum, { power }) => sum + power, 0) / (own.length || 1)),
       durationMs: (extent.end - extent.start) * this.frameMs,
       pausedBefore,
@@ -127,8 +127,8 @@ export class Rescorer {
     };
     if (
       slot.kind === 'match' &&
-      isGraded(script, slot.position) &&
-      misfits.push(Math.min(misfit, MOST_MISFIT)) > USUAL_WORDS
+      isGraded(transcript, slot.position) &&
+      misfits.push(Math.min(misfit, MAX_MISFIT)) > USUAL_WORDS
     )
       misfits.shift();
     this.before = slot.said ? [scored] : [...this.before, scored];
@@ -166,7 +166,7 @@ export class Rescorer {
   /** In a long pause, an ayah's first word would have come at its end, and any other word at its start. */
   private deletionExtent({ firstFrame, lastFrame, position }: Slot, isFirst: boolean, isLast: boolean): Extent {
     const length = Math.max(1, Math.min(lastFrame - firstFrame, Math.round(DELETION_MS / this.frameMs)));
-    const start = isFirst || (!isLast && startsAyah(this.script, position)) ? lastFrame - length : firstFrame;
+    const start = isFirst || (!isLast && startsAyah(this.transcript, position)) ? lastFrame - length : firstFrame;
     return { start: Math.max(0, start), end: Math.max(1, start + length), pausedAfter: isLast };
   }
 
@@ -178,14 +178,14 @@ export class Rescorer {
       ];
     // A word that ran on keeps the ending that it was heard with, or a rival could take that for its own first syllable.
     const ranOn =
-      'questions' in slot && !slot.pausedAfter && slot.kind === 'match' ? slot.said!.sounds.slice(0, -1) : '';
+      'rivalSets' in slot && !slot.pausedAfter && slot.kind === 'match' ? slot.said!.sounds.slice(0, -1) : '';
     const text = isWord(slot)
-      ? formsOf(this.script.words[slot.position]!.entry).filter(({ sounds }) => sounds !== ranOn)
+      ? formsOf(this.transcript.words[slot.position]!.entry).filter(({ sounds }) => sounds !== ranOn)
       : [NO_WORD];
     const rivals =
-      'questions' in slot
-        ? slot.questions
-            .flatMap((question) => question.rivals)
+      'rivalSets' in slot
+        ? slot.rivalSets
+            .flatMap((rivalSet) => rivalSet.rivals)
             .filter(({ margins }) => margins[0]! > 1 - Math.log(OTHER_READING))
         : slot.kind === 'match'
           ? withOtherPrefix(slot.said!)

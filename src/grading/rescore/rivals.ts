@@ -15,10 +15,12 @@ export interface Rival extends Utterance {
 
 /** A rival is kept while it scores within this many nats of both the text and the best rival. */
 export const RIVAL_BEAM = 5;
-const MOST_RIVALS = 4;
-const MOST_NEAR_RIVALS = 2;
-/** With a badly heard word as the only bar, the search would try the whole lexicon. */
-const LEAST_SEARCHED = -40;
+const MAX_RIVALS = 4;
+const MAX_NEAR_RIVALS = 2;
+/**
+ * The lowest threshold for the search. Without it, a badly heard word would send the search through the whole lexicon.
+ */
+const MIN_SEARCHED = -40;
 
 export const NO_WORD = { sounds: '', letters: '' };
 
@@ -43,7 +45,7 @@ export const greedySounds = (frames: HeardFrame[]): string =>
 export function otherWords(
   scorer: ForwardScorer,
   forms: Form[],
-  bar: number,
+  textScore: number,
   heard: string,
   aligned?: Utterance,
 ): Rival[] {
@@ -58,7 +60,7 @@ export function otherWords(
     word,
     score: scorer.score(word.sounds),
   }));
-  const least = Math.max(LEAST_SEARCHED, Math.max(bar, ...given.map(({ score }) => score)) - RIVAL_BEAM);
+  const least = Math.max(MIN_SEARCHED, Math.max(textScore, ...given.map(({ score }) => score)) - RIVAL_BEAM);
   const quran = concordance();
   const count = ({ entry }: Utterance) => (entry === undefined ? 0 : quran.count(quran.wordOf(entry)));
   const ranked = (found: Scored[]) =>
@@ -67,12 +69,12 @@ export function otherWords(
     );
   // A small slip is likelier than a large one, so it stays a rival even when the rest of the word is badly heard.
   const near = [...affixed, ...forms.flatMap(({ sounds }) => lexicon().oneApart(sounds))];
-  const nearFound = scorer.search(new PrefixTree(near), bar - RIVAL_BEAM);
+  const nearFound = scorer.search(new PrefixTree(near), textScore - RIVAL_BEAM);
   const found = ranked([...given, ...scorer.search(lexicon(), least), ...nearFound]);
-  const best = Math.max(bar, found[0]!.score);
+  const best = Math.max(textScore, found[0]!.score);
   const rivals: Rival[] = distinct([
-    ...found.filter(({ score }) => score > best - RIVAL_BEAM).slice(0, MOST_RIVALS),
-    ...ranked(nearFound).slice(0, MOST_NEAR_RIVALS),
+    ...found.filter(({ score }) => score > best - RIVAL_BEAM).slice(0, MAX_RIVALS),
+    ...ranked(nearFound).slice(0, MAX_NEAR_RIVALS),
   ]).map(({ word }) => ({ ...word, isAffix: affixed.some(({ sounds }) => sounds === word.sounds) }));
   const nonWord = { sounds: heard, letters: lettersAsHeard(heard) };
   const isNew = differs(nonWord) && !rivals.some(({ sounds }) => asMerged(sounds) === asMerged(heard));

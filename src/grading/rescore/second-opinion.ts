@@ -1,8 +1,8 @@
 import type { Frame, Recogniser } from '../../recognition';
 import { posteriorReader, type HeardFrame } from '../posteriors';
-import type { Recent } from '../recent';
-import { measure, scorersFor, type Question } from './questions';
+import type { SlidingWindow } from '../sliding-window';
 import type { Stretch } from './rescorer';
+import { measure, scorersFor, type RivalSet } from './rival-sets';
 
 type Model = Pick<Recogniser, 'second' | 'vocabulary' | 'frameMs'>;
 
@@ -22,17 +22,17 @@ export async function hearAgain(
   return frames.map((_, i) => logProbs.subarray(i * vocabulary.length, (i + 1) * vocabulary.length));
 }
 
-/** Adds the larger network's margins to the questions. It hears a word or three: too little to recite from memory. */
+/** Adds the larger network's margins to the rivals. It hears a word or three: too little to recite from memory. */
 export async function addSecondOpinion(
   model: Model,
-  frames: Recent<HeardFrame>,
+  frames: SlidingWindow<HeardFrame>,
   { start, end, context }: Stretch,
-  questions: Question[],
+  rivalSets: RivalSet[],
 ): Promise<void> {
   const margin = Math.round(MARGIN_MS / model.frameMs);
   const first = Math.max(frames.first, start - margin);
   const heard = first <= start && (await hearAgain(model, frames.slice(first, end + margin)));
   if (!heard) return;
   const scorers = scorersFor(heard.slice(start - first, end - first).map(posteriorReader(model.vocabulary)), context);
-  for (const question of questions) measure(question, scorers(question.kind));
+  for (const rivalSet of rivalSets) measure(rivalSet, scorers(rivalSet.kind));
 }

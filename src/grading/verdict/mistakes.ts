@@ -1,4 +1,4 @@
-import { ayahEntries, indexOfAyah } from '../../quran';
+import { ayahEntries, indexOfAyah, type AyahIndex } from '../../quran';
 import type { Graded, JudgedMark } from '../types';
 
 /**
@@ -6,7 +6,7 @@ import type { Graded, JudgedMark } from '../types';
  * order, and a stretch added from elsewhere are each one mistake.
  */
 export function groupMistakes({ marks, added }: Pick<Graded, 'marks' | 'added'>): JudgedMark[][] {
-  const missed = new Map<number, number>();
+  const missed = new Map<AyahIndex, number>();
   for (const mark of marks)
     if (mark.type === 'missed') missed.set(indexOfAyah(mark), (missed.get(indexOfAyah(mark)) ?? 0) + 1);
   const stretches = new Map(added.flatMap(({ markKeys }, i) => markKeys.map((key) => [key, `added ${i}`] as const)));

@@ -5,7 +5,7 @@ import type { Choices, ClarityLevel, Grade, Graded, JudgedMark, Mark, Mode } fro
 import { extraMark, inTextOrder, wordMark } from './marks';
 import { outOfOrder } from './order';
 
-const FEWEST_WORDS = 2;
+const MIN_WORDS = 2;
 /** With less than this share of what was said in the text, it was some other passage. */
 const OWN_PASSAGE_SHARE = 0.4;
 
@@ -57,7 +57,7 @@ function addedText(extras: ExtraEvidence[], marks: JudgedMark[]): Graded['added'
 export function grade(stored: StoredEvidence, mode: Mode, choices: Choices = {}): Grade {
   const evidence = upgraded(stored);
   const { passage, clarity, words } = evidence;
-  if (evidence.wordsHeard < Math.min(FEWEST_WORDS, words.length)) return { status: 'unclear' };
+  if (evidence.wordsHeard < Math.min(MIN_WORDS, words.length)) return { status: 'unclear' };
   const spellings = passageAyahs(passage)
     .flatMap(({ surah, ayah }) => everydayWords(surah, ayah))
     .slice(words[0]!.wordIndex - 1);

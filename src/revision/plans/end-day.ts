@@ -17,8 +17,8 @@ function shownKnown(recited: Recited, except: Ranges): IndexRange[] {
 }
 
 /**
- * The last of the rotation that the day has dealt with. It follows someone who recites more than was set. A portion
- * that fails is dealt with at once, since it is carried over until it passes.
+ * The last range of the rotation that the day covered, including any recited beyond what was set. A failed portion
+ * counts as covered, since it is carried over separately.
  */
 function lastDealtWith({ rotation, record }: SetDay, portion: JudgedPortion): IndexRange | undefined {
   if (!hasPassed(portion) && !portion.overMark && !portion.again) return portion.cleared.at(-1);

@@ -11,21 +11,21 @@ import { placing } from './finding/placing';
 import { LiveReport } from './live-report';
 import { LevelGate } from './near-voice';
 import type { HeardFrame } from './posteriors';
-import { Recent } from './recent';
 import { Rescorer, type ScoredSlot, type Stretch } from './rescore/rescorer';
 import { addSecondOpinion } from './rescore/second-opinion';
-import { scriptFor, type Script } from './script';
+import { SlidingWindow } from './sliding-window';
+import { transcriptFor, type Transcript } from './transcript';
 import type { Mode, Progress } from './types';
 
 export type Model = Pick<Recogniser, 'vocabulary' | 'frameMs' | 'version' | 'second'>;
 
-export interface ListenerOptions {
+export interface PipelineOptions {
   /** The reciter may stop after any ayah. */
   openEnded?: boolean;
   /** In place of the passage's own: for a phrase, or to plant a change in what is expected. */
-  script?: Script;
+  transcript?: Transcript;
   onSegment?(segment: Segment): void;
-  /** For fitting the calibration. A slot's margins are whole once `consult` has run. */
+  /** For fitting the calibration. A slot's margins are whole once `getSecondOpinions` has run. */
   onScored?(slot: ScoredSlot): void;
   /** For fitting too: every doubted word gets a second opinion. */
   asksAboutAll?: boolean;
@@ -40,33 +40,35 @@ const REMEMBERED_MS = 40_000;
 const LAST_WORD_MS = 1200;
 
 /** Frames in, evidence out: align, rescore, calibrate. */
-export class Listener {
-  readonly script: Script;
+export class Pipeline {
+  readonly transcript: Transcript;
   /** In the order in which they were said. */
   readonly slots: CalibratedSlot[] = [];
   private readonly model: Model;
-  private readonly options: ListenerOptions;
+  private readonly options: PipelineOptions;
   private readonly gate: LevelGate;
-  private readonly frames: Recent<HeardFrame>;
+  private readonly frames: SlidingWindow<HeardFrame>;
   private readonly silence = new SilenceTimer();
   private readonly aligner: Aligner;
   private readonly slotBuilder: SlotBuilder;
   private readonly rescorer: Rescorer;
   private readonly report: LiveReport;
-  private readonly disputes: (() => Promise<void>)[] = [];
+  private readonly pendingOpinions: (() => Promise<void>)[] = [];
   private startMs: number | undefined;
 
-  constructor(passage: Passage, model: Model, options: ListenerOptions = {}) {
-    const { script = scriptFor(passage), openEnded = false, onSegment } = options;
-    this.script = script;
+  constructor(passage: Passage, model: Model, options: PipelineOptions = {}) {
+    const { transcript = transcriptFor(passage), openEnded = false, onSegment } = options;
+    this.transcript = transcript;
     this.model = model;
     this.options = options;
     this.gate = new LevelGate(model.vocabulary);
-    this.frames = new Recent(REMEMBERED_MS / model.frameMs);
-    this.report = new LiveReport(script, this.slots, this.spanOf);
-    this.rescorer = new Rescorer(script, this.frames, model.frameMs, (slot, stretch) => this.addSlot(slot, stretch));
-    this.slotBuilder = new SlotBuilder(script, (slot) => this.rescorer.add(slot));
-    this.aligner = new Aligner(script, model.frameMs, openEnded, (segment) => {
+    this.frames = new SlidingWindow(REMEMBERED_MS / model.frameMs);
+    this.report = new LiveReport(transcript, this.slots, this.spanOf);
+    this.rescorer = new Rescorer(transcript, this.frames, model.frameMs, (slot, stretch) =>
+      this.addSlot(slot, stretch),
+    );
+    this.slotBuilder = new SlotBuilder(transcript, (slot) => this.rescorer.add(slot));
+    this.aligner = new Aligner(transcript, model.frameMs, openEnded, (segment) => {
       onSegment?.(segment);
       this.slotBuilder.add(segment);
     });
@@ -86,24 +88,24 @@ export class Listener {
   }
 
   /** Gets a second opinion on the words that have been disputed since the last call. Await it after each chunk. */
-  async consult(): Promise<void> {
-    for (const settle of this.disputes.splice(0)) await settle();
+  async getSecondOpinions(): Promise<void> {
+    for (const settle of this.pendingOpinions.splice(0)) await settle();
   }
 
   progress(mode: Mode): Progress {
     return { ...this.report.next(this.aligner.latest(this.silence.paused), mode), quietMs: this.silence.ms };
   }
 
-  /** After the last frame. `consult` once more, then take the evidence. */
+  /** After the last frame. `getSecondOpinions` once more, then take the evidence. */
   end(): void {
     this.aligner.finish();
     this.slotBuilder.finish(this.frames.length);
     this.rescorer.flush();
   }
 
-  /** Of the whole take, or of a part of its script and slots. */
-  evidence(script = this.script, slots = this.slots): Evidence {
-    const evidence = gather(script, slots, this.model.version ?? null, this.spanOf);
+  /** The evidence of the whole take, or of a part of its transcript and slots. */
+  evidence(transcript = this.transcript, slots = this.slots): Evidence {
+    const evidence = gather(transcript, slots, this.model.version ?? null, this.spanOf);
     const isWholeTake = this.frames.first === 0 && !this.options.openEnded;
     const placed = isWholeTake && placing(evidence, slots, this.frames.slice(0), this.model.frameMs);
     return { ...evidence, ...(placed && { placing: placed }) };
@@ -111,7 +113,7 @@ export class Listener {
 
   async finish(): Promise<Evidence> {
     this.end();
-    await this.consult();
+    await this.getSecondOpinions();
     return this.evidence();
   }
 
@@ -121,17 +123,17 @@ export class Listener {
   };
 
   private addSlot(scored: ScoredSlot, stretch: Stretch): void {
-    const { questions, ...measured } = scored;
-    const answers = questions.map((question) => calibrate(this.script, scored, question));
-    const open = questions.filter((_, i) => answers[i]!.textChance < DOUBTED);
-    const slot = { ...measured, rivals: answers.filter(({ textChance }) => textChance < DOUBTED) };
+    const { rivalSets, ...measured } = scored;
+    const calibrated = rivalSets.map((rivalSet) => calibrate(this.transcript, scored, rivalSet));
+    const open = rivalSets.filter((_, i) => calibrated[i]!.textChance < DOUBTED);
+    const slot = { ...measured, rivals: calibrated.filter(({ textChance }) => textChance < DOUBTED) };
     this.slots.push(slot);
     this.options.onScored?.(scored);
-    const isDisputed = answers.some(({ textChance }) => textChance > DISPUTED.least && textChance < DISPUTED.most);
+    const isDisputed = calibrated.some(({ textChance }) => textChance > DISPUTED.least && textChance < DISPUTED.most);
     if (!isDisputed && !(this.options.asksAboutAll && open.length > 0)) return;
-    this.disputes.push(async () => {
+    this.pendingOpinions.push(async () => {
       await addSecondOpinion(this.model, this.frames, stretch, open);
-      slot.rivals = open.map((question) => calibrate(this.script, scored, question));
+      slot.rivals = open.map((rivalSet) => calibrate(this.transcript, scored, rivalSet));
     });
   }
 }

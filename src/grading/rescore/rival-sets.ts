@@ -23,17 +23,17 @@ export interface MeasuredRival extends Rival {
   vowelMargin?: number;
 }
 
-/** Was the text said in a slot, or one of these rivals? */
-export interface Question {
+/** The rivals of one kind that compete with the text in a slot. */
+export interface RivalSet {
   kind: RivalKind;
   /** The ways to say the text, the best fitting first. For an added word, the text is no word. */
   text: Form[];
   rivals: MeasuredRival[];
 }
 
-const LEAST_CHANCE = Math.exp(-RIVAL_BEAM);
+const MIN_CHANCE = Math.exp(-RIVAL_BEAM);
 
-/** Gives the scorer for each kind of question, over one network's frames. */
+/** Gives the scorer for each kind of rival, over one network's frames. */
 export function scorersFor(frames: Posteriors[], context: Context): (kind: RivalKind) => ForwardScorer {
   const made: Partial<Record<keyof Posteriors, ForwardScorer>> = {};
   return (kind) => {
@@ -45,8 +45,8 @@ export function scorersFor(frames: Posteriors[], context: Context): (kind: Rival
   };
 }
 
-/** Adds one network's margins to a question's rivals. */
-export function measure({ text, rivals }: Question, scorer: ForwardScorer): void {
+/** Adds one network's margins to a set's rivals. */
+export function measure({ text, rivals }: RivalSet, scorer: ForwardScorer): void {
   const bar = Math.max(...text.map(({ sounds }) => scorer.score(sounds)));
   for (const { sounds, margins, scores } of rivals) {
     scores.push(scorer.score(sounds));
@@ -54,35 +54,40 @@ export function measure({ text, rivals }: Question, scorer: ForwardScorer): void
   }
 }
 
-function ask(kind: RivalKind, text: Form[], rivals: Rival[], scorers: ReturnType<typeof scorersFor>): Question[] {
+function scoreRivals(
+  kind: RivalKind,
+  text: Form[],
+  rivals: Rival[],
+  scorers: ReturnType<typeof scorersFor>,
+): RivalSet[] {
   if (rivals.length === 0) return [];
-  const question = {
+  const rivalSet = {
     kind,
     text,
     rivals: rivals.map((rival): MeasuredRival => ({ ...rival, margins: [], scores: [] })),
   };
-  measure(question, scorers(kind));
-  question.rivals = question.rivals.filter(({ margins }) => margins[0]! > -RIVAL_BEAM);
-  return question.rivals.length > 0 ? [question] : [];
+  measure(rivalSet, scorers(kind));
+  rivalSet.rivals = rivalSet.rivals.filter(({ margins }) => margins[0]! > -RIVAL_BEAM);
+  return rivalSet.rivals.length > 0 ? [rivalSet] : [];
 }
 
-function addVowelMargins({ rivals }: Question, frames: HeardFrame[], scorer: ForwardScorer): void {
+function addVowelMargins({ rivals }: RivalSet, frames: HeardFrame[], scorer: ForwardScorer): void {
   for (const rival of rivals) {
     const { index, from } = rival.changed!;
     const likelier =
       rival.margins[0]! > 0 ? rival.sounds : rival.sounds.slice(0, index) + from + rival.sounds.slice(index + 1);
     const at = scorer.frameOf(likelier, index);
     const [said, written] = [rival.sounds[index]!, from].map((vowel) => VOWELS.indexOf(vowel.toLowerCase()));
-    // Where a vowel is reported wanders by a frame, so its neighbours have a say.
+    // The frame at which a vowel is reported can be off by one, so three frames are averaged.
     const around = frames.slice(Math.max(0, at - 1), at + 2);
     rival.vowelMargin =
       around.reduce((sum, { vowels }) => sum + vowels![said!]! - vowels![written!]!, 0) / around.length;
   }
 }
 
-/** Was a word said here at all? */
-export const questionsOfExtra = ({ said }: Slot, frames: HeardFrame[], context: Context): Question[] =>
-  ask('extra', [NO_WORD], [said!], scorersFor(frames, context));
+/** An added word competes with silence. */
+export const rivalSetsOfExtra = ({ said }: Slot, frames: HeardFrame[], context: Context): RivalSet[] =>
+  scoreRivals('extra', [NO_WORD], [said!], scorersFor(frames, context));
 
 interface AlignedWord extends Pick<Slot, 'said'> {
   entry: number;
@@ -99,12 +104,12 @@ const shortened = ({ sounds, letters }: Form) => ({
   letters,
 });
 
-/** What can be asked about a word of the text, and the text's own forward score. */
-export function questionsOfWord(
+/** The rivals of a word of the text, and the text's own forward score. */
+export function rivalSetsOfWord(
   { said, entry, heard, isJoined, isBeforeOther }: AlignedWord,
   frames: HeardFrame[],
   context: Context,
-): { questions: Question[]; textScore: number } {
+): { rivalSets: RivalSet[]; textScore: number } {
   const scorers = scorersFor(frames, context);
   const text = formsOf(entry)
     .flatMap((form) => (isBeforeOther ? [form, shortened(form)] : form))
@@ -113,20 +118,25 @@ export function questionsOfWord(
   const best = text[0]!;
   const isPlausible = ({ sounds, changed }: Rival) => {
     const symbol = SYMBOLS.indexOf(sounds[changed!.index]!);
-    return frames.some(({ exact }) => exact[symbol]! > LEAST_CHANCE) && !text.some((form) => form.sounds === sounds);
+    return frames.some(({ exact }) => exact[symbol]! > MIN_CHANCE) && !text.some((form) => form.sounds === sounds);
   };
   const vowels =
     said && frames[0]?.vowels
       ? [
-          ...ask('vowel', text, otherVowels(entry, best).filter(isPlausible), scorers),
-          ...ask('ending', text, isJoined ? otherEndings(entry, best).filter(isPlausible) : [], scorers),
+          ...scoreRivals('vowel', text, otherVowels(entry, best).filter(isPlausible), scorers),
+          ...scoreRivals('ending', text, isJoined ? otherEndings(entry, best).filter(isPlausible) : [], scorers),
         ]
       : [];
-  for (const question of vowels) addVowelMargins(question, frames, scorers(question.kind));
-  const questions = [
-    ...ask('word', text, otherWords(scorers('word'), text, best.score, heard, said), scorers),
-    ...ask('letter', text, said ? [...similarLetters(best), ...forShortHa(best)].filter(isPlausible) : [], scorers),
+  for (const rivalSet of vowels) addVowelMargins(rivalSet, frames, scorers(rivalSet.kind));
+  const rivalSets = [
+    ...scoreRivals('word', text, otherWords(scorers('word'), text, best.score, heard, said), scorers),
+    ...scoreRivals(
+      'letter',
+      text,
+      said ? [...similarLetters(best), ...forShortHa(best)].filter(isPlausible) : [],
+      scorers,
+    ),
     ...vowels,
   ];
-  return { questions, textScore: best.score };
+  return { rivalSets, textScore: best.score };
 }

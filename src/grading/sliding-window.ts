@@ -1,5 +1,5 @@
 /** The latest items of a stream, by their number from its start, so that memory stays flat. */
-export class Recent<Item> {
+export class SlidingWindow<Item> {
   private readonly limit: number;
   private readonly items: Item[] = [];
   /** The number of the oldest item that is kept. */

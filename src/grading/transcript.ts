@@ -5,31 +5,34 @@ import {
   inPassage,
   rangeOf,
   TOTAL_AYAHS,
+  type AyahIndex,
+  type ConcordancePlace,
   type Passage,
+  type WordPosition,
   type WordRef,
 } from '../quran';
 
 /** How much text on each side of the passage may be recited without being graded. */
 const SURROUNDING_WORDS = 400;
 
-export interface ScriptWord extends WordRef {
+export interface TranscriptWord extends WordRef {
   /** In the pronunciation table. */
   entry: number;
-  /** Its number and its place in the concordance. */
+  /** Its id in the concordance, and its place there. */
   word: number;
-  place: number;
+  place: ConcordancePlace;
 }
 
 /** The passage within the text around it. A position is the point just before the word with that index. */
-export interface Script {
-  words: ScriptWord[];
-  start: number;
-  end: number;
+export interface Transcript {
+  words: TranscriptWord[];
+  start: WordPosition;
+  end: WordPosition;
   /** The longer text of a sitting, of which the passage is one part. */
   span?: Passage;
 }
 
-function wordsOfAyah(index: number): ScriptWord[] {
+function wordsOfAyah(index: AyahIndex): TranscriptWord[] {
   const ref = ayahAt(index);
   const quran = concordance();
   return ayahEntries(ref.surah, ref.ayah).map((entry, i) => ({
@@ -41,27 +44,29 @@ function wordsOfAyah(index: number): ScriptWord[] {
   }));
 }
 
-export const isGraded = ({ start, end }: Script, position: number): boolean => position >= start && position < end;
+export const isGraded = ({ start, end }: Transcript, position: WordPosition): boolean =>
+  position >= start && position < end;
 
-export const isInSpan = ({ words, span }: Script, position: number): boolean =>
+export const isInSpan = ({ words, span }: Transcript, position: WordPosition): boolean =>
   span !== undefined && inPassage(span, words[position]!);
 
-export const startsAyah = ({ words }: Script, position: number): boolean => (words[position]?.wordIndex ?? 1) === 1;
+export const startsAyah = ({ words }: Transcript, position: WordPosition): boolean =>
+  (words[position]?.wordIndex ?? 1) === 1;
 
 /** Whether these words, by their numbers, are the whole ayah that starts at a position. */
-export const isAyahAt = (script: Script, position: number, words: number[]): boolean =>
-  startsAyah(script, position) &&
-  startsAyah(script, position + words.length) &&
-  words.every((word, i) => script.words[position + i]?.word === word);
+export const isAyahAt = (transcript: Transcript, position: WordPosition, words: number[]): boolean =>
+  startsAyah(transcript, position) &&
+  startsAyah(transcript, position + words.length) &&
+  words.every((word, i) => transcript.words[position + i]?.word === word);
 
-export function refAt({ words }: Script, position: number): WordRef {
+export function refAt({ words }: Transcript, position: WordPosition): WordRef {
   const { surah, ayah, wordIndex } = words[position]!;
   return { surah, ayah, wordIndex };
 }
 
-export function scriptFor(passage: Passage): Script {
+export function transcriptFor(passage: Passage): Transcript {
   const { startIndex: first, endIndex: last } = rangeOf(passage);
-  const words: ScriptWord[] = [];
+  const words: TranscriptWord[] = [];
   for (let index = first - 1; index >= 0 && words.length < SURROUNDING_WORDS; index--)
     words.unshift(...wordsOfAyah(index));
   const start = words.length;

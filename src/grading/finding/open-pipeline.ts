@@ -10,18 +10,18 @@ import {
 } from '../../quran';
 import type { Frame } from '../../recognition';
 import type { Evidence } from '../evidence/evidence';
-import { Listener, type Model } from '../listener';
-import { Recent } from '../recent';
+import { Pipeline, type Model } from '../pipeline';
 import { hearAgain } from '../rescore/second-opinion';
-import { scriptFor } from '../script';
+import { SlidingWindow } from '../sliding-window';
 import type { Live } from '../take';
+import { transcriptFor } from '../transcript';
 import { Continuity } from './continuity';
 import { Finder, REMEMBERED_MS, type Start } from './finder';
 import { recitedPart } from './recited-part';
 
 /** Places are offered while the reciter goes on only if they are few enough to choose from at a glance. */
 const MAX_OFFERED = 5;
-/** Replay reports as often as a live take does, or words would pass unreported between a guess and a verdict. */
+/** Frames between progress reports when kept frames are replayed. With more, some words would never be reported. */
 const REPLAY_FRAMES = 12;
 /** After this many words that do not follow on, another passage is looked for. */
 const STRAY_WORDS = 3;
@@ -36,22 +36,22 @@ export interface OpenTakeOptions extends Partial<Live> {
 }
 
 /** Frames in, evidence out, with no passage given: find the place, listen from there, and look again if the reciter leaves. */
-export class OpenListener {
+export class OpenPipeline {
   private readonly model: Model;
   private readonly options: OpenTakeOptions;
-  private readonly frames: Recent<Frame>;
+  private readonly frames: SlidingWindow<Frame>;
   private readonly finished: Evidence[] = [];
-  /** It has heard every frame up to `heard`, as the listener has. */
+  /** The finder and the current pipeline have both been given every frame before `heard`. */
   private finder: Finder | undefined;
   private heard = 0;
-  private current: { passage: Passage; firstFrame: number; listener: Listener; continuity: Continuity } | undefined;
+  private current: { passage: Passage; firstFrame: number; pipeline: Pipeline; continuity: Continuity } | undefined;
   private offered: Start[] = [];
   private chosen: Start | undefined;
 
   constructor(model: Model, options: OpenTakeOptions = {}) {
     this.model = model;
     this.options = options;
-    this.frames = new Recent(REMEMBERED_MS / model.frameMs);
+    this.frames = new SlidingWindow(REMEMBERED_MS / model.frameMs);
     this.finder = new Finder(model);
   }
 
@@ -65,11 +65,11 @@ export class OpenListener {
       if (this.chosen) await this.follow(this.chosen);
       for (const frame of this.frames.slice(this.heard, this.heard + REPLAY_FRAMES)) {
         this.finder?.hear(frame);
-        this.current?.listener.hear(frame);
+        this.current?.pipeline.hear(frame);
         this.heard++;
       }
-      await this.current?.listener.consult();
-      if (this.current) this.options.onProgress?.(this.current.listener.progress(this.options.mode ?? 'medium'));
+      await this.current?.pipeline.getSecondOpinions();
+      if (this.current) this.options.onProgress?.(this.current.pipeline.progress(this.options.mode ?? 'medium'));
       this.chosen ??= this.nextPlace(false);
     }
   }
@@ -99,7 +99,7 @@ export class OpenListener {
   async finish(): Promise<Evidence[]> {
     do {
       await this.report();
-      this.current?.listener.end();
+      this.current?.pipeline.end();
       this.chosen = this.nextPlace(true);
     } while (this.chosen);
     await this.close(Infinity);
@@ -142,13 +142,13 @@ export class OpenListener {
   /** Ends the passage that is being followed, at a frame of the take. */
   private async close(frame: number): Promise<void> {
     if (!this.current) return;
-    const { listener, firstFrame } = this.current;
-    listener.end();
-    await listener.consult();
+    const { pipeline, firstFrame } = this.current;
+    pipeline.end();
+    await pipeline.getSecondOpinions();
     this.finished.push(
       recitedPart(
-        listener,
-        listener.slots.filter((slot) => firstFrame + slot.firstFrame < frame),
+        pipeline,
+        pipeline.slots.filter((slot) => firstFrame + slot.firstFrame < frame),
       ),
     );
   }
@@ -158,15 +158,15 @@ export class OpenListener {
     const startIndex = indexOfAyah(ayah);
     const endIndex = Math.min(startIndex + (this.options.maxAyahs ?? MAX_PASSAGE_AYAHS), TOTAL_AYAHS) - 1;
     const passage = passageAt({ startIndex, endIndex });
-    const script = scriptFor(passage);
-    const continuity = new Continuity(script);
-    const listener = new Listener(passage, this.model, {
-      script,
+    const transcript = transcriptFor(passage);
+    const continuity = new Continuity(transcript);
+    const pipeline = new Pipeline(passage, this.model, {
+      transcript,
       openEnded: true,
       onSegment: (segment) => continuity.add(segment),
     });
     this.heard = Math.max(frame, this.frames.first);
-    this.current = { passage, firstFrame: this.heard, listener, continuity };
+    this.current = { passage, firstFrame: this.heard, pipeline, continuity };
     this.finder = this.chosen = undefined;
     this.offer([]);
     this.options.onPlace?.(passage);
