@@ -61,7 +61,7 @@ describe('packs', needs('fixtures'), () => {
         'mushaf 1 indopak-15-66ef694662b0.zip',
         'mushaf 1 indopak-16-dd0f5f14e9c5.zip',
         'mushaf 1 indopak-13-127f1067796c.zip',
-        'mushaf 1 madinah-1405-940c96d93dd4.zip',
+        'mushaf 2 madinah-1405-22e1af12243b.zip',
         'translation 1 en-rwwad-d5d090aa7b40.zip',
         'translation 1 ur-junagarhi-d2f0d8e89434.zip',
         'translation 1 id-affairs-5c30bcec9e2a.zip',
