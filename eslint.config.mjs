@@ -51,7 +51,11 @@ const HERMES_LACKS = {
     message,
   })),
   properties: [
-    ...['toSorted', 'union', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({ property, message })),
+    ...['toSorted', 'union', 'intersection', 'difference', 'isSubsetOf'].map((property) => ({
+      property,
+      allowObjects: ['z'],
+      message,
+    })),
     ...[
       'Object.groupBy',
       'Map.groupBy',

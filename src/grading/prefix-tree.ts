@@ -49,20 +49,20 @@ export class PrefixTree {
     this.longer = [];
     return (this.grown = [...bySound].map(([sound, group]) => new PrefixTree(group, this.sounds + sound)));
   }
+}
 
-  /** The words that have these sounds but for one. */
-  oneApart(sounds: string): Utterance[] {
-    const next = (node: PrefixTree) => node.branches.find((branch) => branch.sounds[node.depth] === sounds[node.depth]);
-    const found: Utterance[] = [];
-    for (let same: PrefixTree | undefined = this; same && same.depth < sounds.length; same = next(same)) {
-      for (const other of same.branches) {
-        let node: PrefixTree | undefined = other;
-        while (node && node.depth < sounds.length) node = next(node);
-        if (node && node.sounds !== sounds) found.push(...node.complete);
-      }
+/** A tree's words that differ from these sounds in exactly one place. */
+export function oneApart(tree: PrefixTree, sounds: string): Utterance[] {
+  const next = (node: PrefixTree) => node.branches.find((branch) => branch.sounds[node.depth] === sounds[node.depth]);
+  const found: Utterance[] = [];
+  for (let same: PrefixTree | undefined = tree; same && same.depth < sounds.length; same = next(same)) {
+    for (const other of same.branches) {
+      let node: PrefixTree | undefined = other;
+      while (node && node.depth < sounds.length) node = next(node);
+      if (node && node.sounds !== sounds) found.push(...node.complete);
     }
-    return found;
   }
+  return found;
 }
 
 export const utterancesOf = (entry: number): Utterance[] =>

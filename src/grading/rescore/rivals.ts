@@ -1,6 +1,6 @@
 import { concordance, lettersOf, pronunciations, type Form } from '../../quran';
 import { SYMBOLS, type HeardFrame } from '../posteriors';
-import { lexicon, PrefixTree, type Utterance } from '../prefix-tree';
+import { lexicon, oneApart, PrefixTree, type Utterance } from '../prefix-tree';
 import { mergeSimilar, SIMILAR_LETTERS } from '../verdict/modes';
 import { lettersAsHeard, withOtherPrefix, withOtherPronoun } from './affixes';
 import type { ForwardScorer } from './forward';
@@ -68,7 +68,7 @@ export function otherWords(
       found.filter(({ word }) => differs(word)).sort((a, b) => b.score - a.score || count(b.word) - count(a.word)),
     );
   // A small slip is likelier than a large one, so it stays a rival even when the rest of the word is badly heard.
-  const near = [...affixed, ...forms.flatMap(({ sounds }) => lexicon().oneApart(sounds))];
+  const near = [...affixed, ...forms.flatMap(({ sounds }) => oneApart(lexicon(), sounds))];
   const nearFound = scorer.search(new PrefixTree(near), textScore - RIVAL_BEAM);
   const found = ranked([...given, ...scorer.search(lexicon(), least), ...nearFound]);
   const best = Math.max(textScore, found[0]!.score);
