@@ -134,6 +134,13 @@ export class Concordance {
     return [...shared].sort((a, b) => b[1] - a[1] || a[0] - b[0]).map(([index]) => index);
   }
 
+  /** Whether an ayah has more than half of another's words. */
+  holdsMostOf(ayah: AyahRef, other: AyahRef): boolean {
+    const wordsOf = (ref: AyahRef) => ayahEntries(ref.surah, ref.ayah).map((entry) => this.wordOf(entry));
+    const [own, wanted] = [wordsOf(ayah), wordsOf(other)];
+    return wanted.filter((word) => own.includes(word)).length > wanted.length / 2;
+  }
+
   /** The ayahs that best explain how `said`, a list of words, departs from an ayah. */
   lookAlikes({ surah, ayah }: AyahRef, said: number[]): AyahRef[] {
     const own = ayahIndex(surah, ayah);

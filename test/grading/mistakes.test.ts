@@ -88,6 +88,11 @@ describe('a correction', () => {
   });
 });
 
+test('a look-alike is named when it differs by a phrase that is added or left out', () => {
+  assert.deepEqual(graded('26:8', words('26:139')).drifts[0].into, { surah: 26, ayah: 139 });
+  assert.deepEqual(graded('29:22', words('42:31')).drifts[0].into, { surah: 42, ayah: 31 });
+});
+
 describe('what is a mistake', () => {
   test('a skipped word', () => everyMode('112:4', words('112:4').toSpliced(2, 1), ['missed 4:3']));
 

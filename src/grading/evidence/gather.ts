@@ -74,7 +74,7 @@ function driftsOf({ words, start, end }: Transcript, passes: Passes): Evidence['
   };
   const rivalIn = (slot: CalibratedSlot) =>
     slot.rivals.find((rival) => (rival.kind === 'word' || rival.kind === 'extra') && wasSaid(rival));
-  // A late start or an early stop is not a drift. A skip counts only if it is short and more of its ayah follows.
+  // A late start or an early stop is not a drift. A skip counts only if more of its ayah follows.
   let leftOut: unknown;
   for (let position = start; position <= end; position++) {
     for (const slot of passes.extras.filter((run) => run.position === position).flatMap(({ slots }) => slots)) {
@@ -86,7 +86,7 @@ function driftsOf({ words, start, end }: Transcript, passes: Passes): Evidence['
     if (position === end) break;
     const [ayah, last] = [ayahOf(position), passes.words.get(position)?.at(-1)];
     const rival = last && rivalIn(last);
-    if (!last || rival?.letters === '') leftOut = last && ayah;
+    if (!last || rival?.letters === '') leftOut = (last || ayah.words.length > 0) && ayah;
     else {
       ayah.words.push(rival?.entry === undefined ? words[position]!.word : quran.wordOf(rival.entry));
       ayah.departs ||= !!rival || leftOut === ayah;
@@ -117,6 +117,9 @@ export function gather(
       words[Math.min(run.position, end - 1)]!,
     ),
   );
+  // Text from elsewhere is a drift only if it comes from a look-alike of the ayah that it was added to.
+  const mayBeDrift = ({ position }: Passes['extras'][number], i: number) =>
+    !sources[i] || quran.holdsMostOf(sources[i].start, words[Math.max(start, position - 1)]!);
   return {
     version: 2,
     model,
@@ -132,6 +135,6 @@ export function gather(
       extraEvidence(transcript, run, spanOf).map((extra) => ({ ...extra, ...(sources[i] && { source: sources[i] }) })),
     ),
     runs: passes.runs.map(([first, last]) => [first - start, last - start]),
-    drifts: driftsOf(transcript, { ...passes, extras: passes.extras.filter((_, i) => !sources[i]) }),
+    drifts: driftsOf(transcript, { ...passes, extras: passes.extras.filter(mayBeDrift) }),
   };
 }
