@@ -13,7 +13,7 @@ import { fixture, needs, root, tempFolder } from '../support';
 const GROUPS: Record<string, { every: number; rightPct?: number; caughtPct?: number; falseMarks?: number }> = {
   studio: { every: 17, falseMarks: 1 },
   room: { every: 17, falseMarks: 1 },
-  learner: { every: 4, falseMarks: 5 },
+  learner: { every: 4, falseMarks: 1 },
   gated: { every: 3, falseMarks: 2 },
   similar: { every: 12, caughtPct: 94, falseMarks: 2 },
   flow: { every: 7, caughtPct: 100, falseMarks: 2 },
