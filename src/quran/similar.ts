@@ -134,10 +134,10 @@ export class Concordance {
     return [...shared].sort((a, b) => b[1] - a[1] || a[0] - b[0]).map(([index]) => index);
   }
 
-  /** Whether an ayah has more than half of another's words. */
-  holdsMostOf(ayah: AyahRef, other: AyahRef): boolean {
+  /** Whether some ayahs have more than half of another's words. */
+  holdsMostOf(ayahs: AyahRef[], other: AyahRef): boolean {
     const wordsOf = (ref: AyahRef) => ayahEntries(ref.surah, ref.ayah).map((entry) => this.wordOf(entry));
-    const [own, wanted] = [wordsOf(ayah), wordsOf(other)];
+    const [own, wanted] = [ayahs.flatMap(wordsOf), wordsOf(other)];
     return wanted.filter((word) => own.includes(word)).length > wanted.length / 2;
   }
 

@@ -119,7 +119,7 @@ export function gather(
   );
   // Text from elsewhere is a drift only if it comes from a look-alike of the ayah that it was added to.
   const mayBeDrift = ({ position }: Passes['extras'][number], i: number) =>
-    !sources[i] || quran.holdsMostOf(sources[i].start, words[Math.max(start, position - 1)]!);
+    !sources[i] || quran.holdsMostOf([sources[i].start], words[Math.max(start, position - 1)]!);
   return {
     version: 2,
     model,

@@ -1,4 +1,4 @@
-import { ayahAt, ayahEntries, concordance, passageAyahs, rangeOf, type AyahRef } from '../../quran';
+import { ayahAt, concordance, passageAyahs, rangeOf } from '../../quran';
 import type { Evidence } from '../evidence/evidence';
 import type { CalibratedSlot } from '../evidence/passes';
 import { SYMBOLS, type HeardFrame } from '../posteriors';
@@ -25,9 +25,7 @@ export function placing(
   const matches = finder.placesHeard();
   if (!matches[0]) return undefined;
   // To say a look-alike of the passage is a drift.
-  const wordsOf = ({ surah, ayah }: AyahRef) => ayahEntries(surah, ayah).map((entry) => concordance().wordOf(entry));
-  const [own, best] = [passageAyahs(passage).flatMap(wordsOf), wordsOf(ayahAt(matches[0].part))];
-  if (best.filter((word) => own.includes(word)).length > best.length / 2) return undefined;
+  if (concordance().holdsMostOf(passageAyahs(passage), ayahAt(matches[0].part))) return undefined;
   const bestWhere = (isHere: boolean) =>
     Math.round(matches.find(({ part }) => (part >= startIndex - 1 && part <= endIndex) === isHere)?.score ?? 0);
   return { here: bestWhere(true), elsewhere: bestWhere(false) };
